@@ -1,0 +1,1 @@
+"""Development entries, fakes and demo data. The wheel does not include this package."""

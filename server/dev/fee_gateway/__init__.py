@@ -1,0 +1,1 @@
+"""A demo fee gateway that follows the contract in docs/gateways.md."""

@@ -1,0 +1,1 @@
+"""Five invented retailers: their catalogue, feeds and web sites."""

@@ -1,0 +1,8 @@
+"""Development worker entry: `celery --app dev.worker worker --beat`."""
+
+from dev.adapters import create_development_runtime
+from tuppence.core.logging_config import configure_logging
+from tuppence.jobs import create_worker
+
+configure_logging()
+app = create_worker(create_development_runtime())

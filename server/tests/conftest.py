@@ -1,0 +1,94 @@
+"""Tests run on a real, migrated PostgreSQL database, which is emptied after each one."""
+
+import pytest
+from fastapi.testclient import TestClient
+from hypothesis import HealthCheck
+from hypothesis import settings as hypothesis_settings
+from sqlalchemy import text
+from sqlalchemy.orm import Session
+
+from dev.databases import open_scratch_database
+from dev.settings import DevelopmentSettings
+from tests.support.adapters import create_test_adapters
+from tests.support.users import create_user, sign_in
+from tuppence.app import create_app
+from tuppence.core.database import Base
+from tuppence.settings import Settings
+
+hypothesis_settings.register_profile(
+    "seeded",
+    derandomize=True,
+    database=None,
+    deadline=None,
+    suppress_health_check=[HealthCheck.too_slow],
+)
+hypothesis_settings.load_profile("seeded")
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with open_scratch_database(DevelopmentSettings().database_url) as url:
+        yield url
+
+
+@pytest.fixture
+def settings(database_url):
+    return Settings(
+        database_url=database_url,
+        redis_url=DevelopmentSettings().redis_url,
+        secret_key="test-secret-key-of-32-characters",
+        public_url="https://api.tuppence.example",
+        smtp_url="smtp://127.0.0.1:1025",
+        mail_from="Tuppence <hello@tuppence.example>",
+        app_launch_url="https://open.tuppence.example/app",
+    )
+
+
+@pytest.fixture
+def adapters():
+    return create_test_adapters()
+
+
+@pytest.fixture
+def app(settings, adapters):
+    app = create_app(settings, adapters)
+    yield app
+    engine = app.state.runtime.engine
+    tables = reversed(Base.metadata.sorted_tables)
+    with engine.begin() as connection:
+        connection.execute(text("".join(f"DELETE FROM {table.name};" for table in tables)))
+    engine.dispose()
+
+
+@pytest.fixture
+def runtime(app):
+    return app.state.runtime
+
+
+@pytest.fixture
+def session(runtime):
+    """A session for set-up and assertions. Factories commit, so that requests see their rows."""
+    with Session(runtime.engine) as session:
+        yield session
+
+
+@pytest.fixture
+def anonymous_client(app):
+    return TestClient(app)
+
+
+@pytest.fixture
+def user(session):
+    return create_user(session)
+
+
+@pytest.fixture
+def client(app, session, user):
+    """A client signed in as `user`."""
+    return sign_in(app, session, user)
+
+
+@pytest.fixture
+def other_client(app, session):
+    """A client signed in as a second user."""
+    return sign_in(app, session, create_user(session))

@@ -1,0 +1,1 @@
+"""The Tuppence API and its workers."""

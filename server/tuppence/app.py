@@ -1,0 +1,76 @@
+"""Builds the FastAPI application."""
+
+from anyio import Semaphore
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from fastapi.routing import APIRoute
+from pydantic.alias_generators import to_camel
+
+from tuppence.adapters import Adapters
+from tuppence.assistant.router import router as assistant_router
+from tuppence.auth.app_links import router as app_links_router
+from tuppence.auth.router import router as auth_router
+from tuppence.basket.router import router as basket_router
+from tuppence.checkouts.router import router as checkouts_router
+from tuppence.core.body_limit import BodyLimitMiddleware
+from tuppence.core.database import POOL_SIZE
+from tuppence.core.error_responses import add_error_handlers
+from tuppence.core.schemas import ErrorBody
+from tuppence.fees.router import router as fees_router
+from tuppence.live.router import router as live_router
+from tuppence.orders.router import router as orders_router
+from tuppence.price_watches.router import router as price_watches_router
+from tuppence.products.router import router as products_router
+from tuppence.runtime import Runtime
+from tuppence.settings import Settings
+from tuppence.store_picks.router import router as store_picks_router
+from tuppence.system.router import router as system_router
+from tuppence.taste.router import router as taste_router
+from tuppence.users.router import router as users_router
+
+ROUTERS = [
+    system_router,
+    live_router,
+    auth_router,
+    app_links_router,
+    users_router,
+    taste_router,
+    products_router,
+    price_watches_router,
+    store_picks_router,
+    assistant_router,
+    basket_router,
+    fees_router,
+    checkouts_router,
+    orders_router,
+]
+
+
+def get_operation_id(route: APIRoute) -> str:
+    """Name the operation, and so the generated hook, after the route's function."""
+    return to_camel(route.name)
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    app = FastAPI(
+        title="Tuppence API",
+        generate_unique_id_function=get_operation_id,
+        separate_input_output_schemas=False,
+        responses={"4XX": {"model": ErrorBody}},
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.state.runtime = Runtime(settings, adapters)
+    app.state.database_semaphore = Semaphore(POOL_SIZE)
+
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=settings.cors_origins,
+        allow_methods=["*"],
+        allow_headers=["*"],
+    )
+    add_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

@@ -1,0 +1,1 @@
+"""Chat: understands a request and answers it from the catalogue."""

@@ -1,0 +1,33 @@
+"""The SMS interface and its HTTP gateway adapter. docs/gateways.md gives the contract."""
+
+from typing import Protocol
+
+import httpx2
+
+from tuppence.settings import Settings
+
+GATEWAY_TIMEOUT_SECONDS = 10
+
+
+class SmsSender(Protocol):
+    def send_text(self, phone: str, text: str) -> None: ...
+
+
+class HttpSmsSender:
+    def __init__(self, client: httpx2.Client) -> None:
+        self._client = client
+
+    def send_text(self, phone: str, text: str) -> None:
+        self._client.post("/messages", json={"to": phone, "text": text}).raise_for_status()
+
+
+def create_sms_sender(settings: Settings) -> SmsSender | None:
+    if settings.sms_gateway_url is None:
+        return None
+    return HttpSmsSender(
+        httpx2.Client(
+            base_url=settings.sms_gateway_url,
+            headers={"Authorization": f"Bearer {settings.sms_gateway_key.get_secret_value()}"},
+            timeout=GATEWAY_TIMEOUT_SECONDS,
+        )
+    )

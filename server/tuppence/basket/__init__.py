@@ -1,0 +1,1 @@
+"""One basket across retailers, and its quote."""

@@ -1,0 +1,1 @@
+"""Retailers, products and offers, and the feeds that they come from."""

@@ -1,0 +1,1 @@
+"""Approval of a basket, and a prepared checkout at each retailer."""

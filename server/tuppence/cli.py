@@ -1,0 +1,28 @@
+"""Production command line: `tuppence --help`."""
+
+import click
+
+from tuppence.adapters import create_adapters
+from tuppence.catalog import commands as catalog_commands
+from tuppence.core.logging_config import configure_logging
+from tuppence.core.migrations import migrate_database
+from tuppence.reviews import commands as review_commands
+from tuppence.runtime import Runtime
+from tuppence.settings import load_settings
+
+
+@click.group(commands=[*catalog_commands.COMMANDS, *review_commands.COMMANDS])
+@click.pass_context
+def cli(context: click.Context) -> None:
+    """Administer a Tuppence server."""
+    configure_logging()
+    if context.obj is None:
+        settings = load_settings()
+        context.obj = Runtime(settings, create_adapters(settings))
+
+
+@cli.command("migrate")
+@click.pass_obj
+def run_migrations(runtime: Runtime) -> None:
+    """Upgrade the database to the latest schema."""
+    migrate_database(runtime.settings.database_url)

@@ -1,0 +1,1 @@
+"""Fee rules, charges, refunds and the saved payment method."""

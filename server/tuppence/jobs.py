@@ -1,0 +1,86 @@
+"""Runs outbox jobs and scheduled jobs in a Celery worker."""
+
+import logging
+from datetime import timedelta
+from uuid import UUID
+
+from celery import Celery
+
+from tuppence.auth import jobs as auth_jobs
+from tuppence.catalog import jobs as catalog_jobs
+from tuppence.checkouts import jobs as checkouts_jobs
+from tuppence.core import outbox
+from tuppence.core.job_queue import RUN_JOB_TASK_NAME, create_celery_app
+from tuppence.fees import jobs as fees_jobs
+from tuppence.price_watches import jobs as price_watches_jobs
+from tuppence.runtime import JobHandlers, JobSchedules, Runtime
+from tuppence.store_picks import jobs as store_picks_jobs
+
+logger = logging.getLogger(__name__)
+
+
+def resend_due_jobs(runtime: Runtime) -> None:
+    """Send the jobs that are delayed, failed, lost by the broker or left by a dead worker."""
+    with runtime.open_transaction() as session:
+        job_ids = outbox.list_due_job_ids(session)
+    runtime.adapters.job_queue.send_jobs(job_ids)
+
+
+HANDLERS: JobHandlers = {
+    **auth_jobs.HANDLERS,
+    **catalog_jobs.HANDLERS,
+    **fees_jobs.HANDLERS,
+    **checkouts_jobs.HANDLERS,
+    **price_watches_jobs.HANDLERS,
+    **store_picks_jobs.HANDLERS,
+}
+
+SCHEDULES: JobSchedules = {
+    resend_due_jobs: timedelta(seconds=10),
+    **auth_jobs.SCHEDULES,
+    **catalog_jobs.SCHEDULES,
+    **fees_jobs.SCHEDULES,
+    **checkouts_jobs.SCHEDULES,
+    **price_watches_jobs.SCHEDULES,
+    **store_picks_jobs.SCHEDULES,
+}
+
+
+def run_job(runtime: Runtime, job_id: UUID, handlers: JobHandlers = HANDLERS) -> None:
+    """Run the job unless it is finished or leased. A handler's exception schedules a retry."""
+    with runtime.open_transaction() as session:
+        job = outbox.lease_job(session, job_id)
+    if job is None:
+        return
+
+    try:
+        handlers[job.name](runtime, job.record_id)
+    except Exception:
+        logger.warning(
+            "job %s(%s) failed on attempt %d", job.name, job.record_id, job.attempt_count
+        )
+        with runtime.open_transaction() as session:
+            outbox.schedule_retry(session, job)
+        raise
+
+    with runtime.open_transaction() as session:
+        outbox.delete_job(session, job)
+
+
+def create_worker(runtime: Runtime) -> Celery:
+    celery_app = create_celery_app(runtime.settings.redis_url, runtime.settings.redis_namespace)
+    scheduled_jobs = {f"{job.__module__}.{job.__name__}": job for job in SCHEDULES}
+
+    @celery_app.task(name=RUN_JOB_TASK_NAME, shared=False)
+    def run_outbox_job(job_id: str) -> None:
+        run_job(runtime, UUID(job_id))
+
+    @celery_app.task(name="run_scheduled_job", shared=False)
+    def run_scheduled_job(name: str) -> None:
+        scheduled_jobs[name](runtime)
+
+    celery_app.conf.beat_schedule = {
+        name: {"task": "run_scheduled_job", "args": [name], "schedule": SCHEDULES[job]}
+        for name, job in scheduled_jobs.items()
+    }
+    return celery_app

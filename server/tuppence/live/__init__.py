@@ -1,0 +1,1 @@
+"""The WebSocket that tells clients which data changed."""

@@ -1,0 +1,1 @@
+"""Purchases that the user has paid for."""

@@ -1,0 +1,1 @@
+"""Tells a user when a product's price drops."""

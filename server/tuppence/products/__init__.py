@@ -1,0 +1,1 @@
+"""Product detail and category browsing."""

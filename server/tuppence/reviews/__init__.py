@@ -1,0 +1,1 @@
+"""Imported product reviews and their summaries."""

@@ -1,0 +1,1 @@
+"""Your store: a new batch of picks every Friday."""

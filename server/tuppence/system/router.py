@@ -1,0 +1,30 @@
+from fastapi import APIRouter
+from sqlalchemy import select
+
+from tuppence.dependencies import AppRuntime, DatabaseSession
+from tuppence.system.schemas import Capabilities, Health
+
+router = APIRouter()
+
+
+@router.get("/health")
+async def get_health() -> Health:
+    """Liveness: the process answers."""
+    return Health(status="ok")
+
+
+@router.get("/health/ready")
+def get_readiness(session: DatabaseSession, runtime: AppRuntime) -> Health:
+    """Readiness: 503 without the database. Without Redis, requests still succeed."""
+    session.execute(select(1))
+    return Health(status="ok" if runtime.change_publisher.is_reachable() else "degraded")
+
+
+@router.get("/capabilities")
+async def get_capabilities(runtime: AppRuntime) -> Capabilities:
+    """Which optional services are configured. The app hides the others."""
+    adapters = runtime.adapters
+    return Capabilities(
+        phone_sign_in=adapters.sms_sender is not None,
+        fee_payments=adapters.fee_payer is not None,
+    )

@@ -1,0 +1,1 @@
+"""What each user likes, dislikes and spends."""

@@ -1,0 +1,50 @@
+"""Opaque session tokens, stored as digests."""
+
+from datetime import timedelta
+from hashlib import sha256
+
+from authlib.common.security import generate_token
+from sqlalchemy import delete, select
+from sqlalchemy.orm import Session
+
+from tuppence.core.clock import get_now
+from tuppence.core.errors import UnauthorizedError
+from tuppence.users.models import Role, User, UserSession
+
+TOKEN_LENGTH = 48
+IDLE_TIMEOUT_BY_ROLE = {Role.USER: timedelta(days=30), Role.OPERATOR: timedelta(hours=12)}
+# Recording every use would turn every read into a write.
+LAST_USED_RESOLUTION = timedelta(minutes=5)
+
+
+def create_session_token(session: Session, user: User) -> str:
+    token: str = generate_token(TOKEN_LENGTH)
+    session.add(UserSession(user=user, token_digest=_digest_token(token), last_used_at=get_now()))
+    return token
+
+
+def authenticate_session(session: Session, token: str) -> UserSession:
+    user_session = session.scalar(select(UserSession).filter_by(token_digest=_digest_token(token)))
+    if user_session is None:
+        raise UnauthorizedError("session_invalid", "session token is unknown or revoked")
+
+    now = get_now()
+    idle_time = now - user_session.last_used_at
+    if idle_time >= IDLE_TIMEOUT_BY_ROLE[user_session.user.role]:
+        raise UnauthorizedError("session_invalid", f"session expired after {idle_time} idle")
+    if idle_time >= LAST_USED_RESOLUTION:
+        user_session.last_used_at = now
+    return user_session
+
+
+def revoke_session(session: Session, user_session: UserSession) -> None:
+    session.execute(delete(UserSession).where(UserSession.id == user_session.id))
+
+
+def delete_expired_sessions(session: Session) -> None:
+    cutoff = get_now() - max(IDLE_TIMEOUT_BY_ROLE.values())
+    session.execute(delete(UserSession).where(UserSession.last_used_at <= cutoff))
+
+
+def _digest_token(token: str) -> str:
+    return sha256(token.encode()).hexdigest()
