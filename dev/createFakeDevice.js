@@ -1,0 +1,58 @@
+import {View} from 'react-native';
+
+function createEmitter() {
+  const listeners = new Set();
+  return {
+    emit: value => listeners.forEach(listener => listener(value)),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+/**
+ * An in-memory equivalent of src/device/createDevice.js, for tests and the preview.
+ * Each adapter adds `simulate…` functions and records what the app asked of it.
+ */
+export function createFakeDevice({
+  linkPrefix = 'tuppence://app/',
+  initialUrl = null,
+} = {}) {
+  const linkEmitter = createEmitter();
+  const networkEmitter = createEmitter();
+  const copiedTexts = [];
+  const openedUrls = [];
+  let hasNetwork = true;
+
+  const haptics = {
+    impactCount: 0,
+    playLightImpact() {
+      haptics.impactCount += 1;
+    },
+  };
+
+  return {
+    clipboard: {copiedTexts, copyText: text => copiedTexts.push(text)},
+    haptics,
+    links: {
+      prefixes: [linkPrefix],
+      openedUrls,
+      getInitialUrl: async () => initialUrl,
+      openUrl: async url => openedUrls.push(url),
+      subscribe: linkEmitter.subscribe,
+      simulateLink: path => linkEmitter.emit(linkPrefix + path),
+    },
+    network: {
+      subscribe(listener) {
+        listener(hasNetwork);
+        return networkEmitter.subscribe(listener);
+      },
+      simulateConnection(isConnected) {
+        hasNetwork = isConnected;
+        networkEmitter.emit(isConnected);
+      },
+    },
+    WebView: View,
+  };
+}

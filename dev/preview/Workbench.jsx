@@ -1,0 +1,62 @@
+import {useRef} from 'react';
+
+import {Logo} from '../../src/components/Logo';
+import {createDemoSession, DEMO_LOGINS} from './demoLogins';
+
+const {URLS} = import.meta.env;
+const INITIAL_URL = window.location.href;
+
+const THINGS_TO_TRY = [
+  'Ask for “a bedside lamp under £80”.',
+  'Add things from two shops, then prepare the checkouts.',
+  'Sign in with any email or UK mobile: links and codes arrive in the mailbox.',
+];
+
+/** The wide-window preview: the app in a phone-sized frame, with demo controls beside it. */
+export function Workbench() {
+  const frameRef = useRef(null);
+
+  async function signIn(loginName) {
+    const session = await createDemoSession(loginName);
+    frameRef.current.contentWindow.preview.startSession(session);
+  }
+
+  return (
+    <main className="workbench">
+      <iframe
+        ref={frameRef}
+        name="phone"
+        title="Tuppence on a phone"
+        src={INITIAL_URL}
+      />
+      <aside>
+        <Logo />
+        <h2>Sign in with one tap</h2>
+        {Object.entries(DEMO_LOGINS).map(
+          ([loginName, {title, description}]) => (
+            <button
+              key={loginName}
+              type="button"
+              onClick={() => signIn(loginName)}>
+              <strong>{title}</strong>
+              {description}
+            </button>
+          ),
+        )}
+        <h2>Things to try</h2>
+        <ul>
+          {THINGS_TO_TRY.map(suggestion => (
+            <li key={suggestion}>{suggestion}</li>
+          ))}
+        </ul>
+        <h2>Behind the scenes</h2>
+        <a href={URLS.mailbox} target="_blank" rel="noreferrer">
+          Mailbox
+        </a>
+        <a href={URLS.sites} target="_blank" rel="noreferrer">
+          Demo shops
+        </a>
+      </aside>
+    </main>
+  );
+}

@@ -1,0 +1,48 @@
+// Helpers for the *.screenshots.js files, which write to the ignored screenshots/ directory.
+import {urls} from '../scripts/addresses';
+
+const SMALL_PHONE = {width: 320, height: 568};
+const LAYOUT_DELAY_MS = 400;
+
+export async function captureScreen(page, name) {
+  await page.waitForFunction(() =>
+    [...document.images].every(image => image.complete),
+  );
+  await page.evaluate(() => document.fonts.ready);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await page.screenshot({path: `screenshots/${name}.png`});
+}
+
+/** Captures at the configured size, and again as `<name>-small` on a small phone. */
+export async function captureBothSizes(page, name) {
+  const viewport = page.viewportSize();
+  await captureScreen(page, name);
+  await page.setViewportSize(SMALL_PHONE);
+  await captureScreen(page, `${name}-small`);
+  await page.setViewportSize(viewport);
+}
+
+function matchApiPath(path) {
+  return url => url.origin === urls.api && url.pathname.startsWith(path);
+}
+
+/** Leaves requests under `path` pending, for a loading or submitting state. */
+export function stallRequests(page, path) {
+  return page.route(matchApiPath(path), () => {});
+}
+
+/** Answers requests under `path` with an API error. */
+export function failRequests(
+  page,
+  path,
+  status = 500,
+  code = 'internal_error',
+) {
+  return page.route(matchApiPath(path), route =>
+    route.fulfill({
+      status,
+      json: {code, detail: code},
+      headers: {'Access-Control-Allow-Origin': '*'},
+    }),
+  );
+}

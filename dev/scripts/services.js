@@ -1,0 +1,82 @@
+const net = require('node:net');
+const os = require('node:os');
+const path = require('node:path');
+
+const waitOn = require('wait-on');
+
+const {SERVER_DIRECTORY} = require('./python');
+
+/** Returns the server settings that depend on the stack's ports. */
+function getServerEnvironment({ports, urls}) {
+  return {
+    PUBLIC_URL: urls.api,
+    APP_LAUNCH_URL: urls.preview,
+    DEMO_SITES_URL: urls.sites,
+    FEE_GATEWAY_URL: `${urls.sites}/fee-gateway`,
+    SMTP_URL: `smtp://127.0.0.1:${ports.smtp}`,
+  };
+}
+
+/** Returns the commands, for `concurrently`, of every service except Metro. */
+function listServices({ports}, env, {shouldReload = false} = {}) {
+  const uvicornOptions = shouldReload
+    ? '--log-level warning --reload --reload-dir tuppence --reload-dir dev'
+    : '--log-level warning';
+  const schedulePath = path.join(os.tmpdir(), `tuppence-beat-${ports.api}`);
+  const pythonCommands = {
+    api: `uvicorn dev.api:app --port ${ports.api} ${uvicornOptions}`,
+    sites: `uvicorn dev.sites:app --port ${ports.sites} ${uvicornOptions}`,
+    worker: `celery --quiet --app dev.worker worker --concurrency 2 --beat --schedule "${schedulePath}"`,
+  };
+  return [
+    ...Object.entries(pythonCommands).map(([name, command]) => ({
+      name,
+      command: `.venv/bin/python -m ${command}`,
+      cwd: SERVER_DIRECTORY,
+      env,
+    })),
+    {
+      name: 'mailbox',
+      command: `maildev --silent --ip 127.0.0.1 --smtp ${ports.smtp} --web-ip 127.0.0.1 --web ${ports.mailbox}`,
+    },
+    {
+      name: 'preview',
+      command: 'vite --config dev/preview/vite.config.mjs',
+      env,
+    },
+  ];
+}
+
+function waitForServices({ports}) {
+  const {api, sites, mailbox, preview} = ports;
+  return waitOn({
+    resources: [api, sites, mailbox, preview].map(
+      port => `tcp:127.0.0.1:${port}`,
+    ),
+    timeout: 120_000,
+  });
+}
+
+function isPortFree(port) {
+  return new Promise(resolve => {
+    const server = net.createServer();
+    server.once('error', () => resolve(false));
+    server.listen(port, '127.0.0.1', () => server.close(() => resolve(true)));
+  });
+}
+
+async function findBusyPort({ports}) {
+  for (const port of Object.values(ports)) {
+    if (!(await isPortFree(port))) {
+      return port;
+    }
+  }
+  return null;
+}
+
+module.exports = {
+  findBusyPort,
+  getServerEnvironment,
+  listServices,
+  waitForServices,
+};

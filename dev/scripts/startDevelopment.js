@@ -1,0 +1,57 @@
+// `npm run dev`: prepares the database, then runs every service until Ctrl-C.
+const {concurrently} = require('concurrently');
+
+const addresses = require('./addresses');
+const {runPythonModule} = require('./python');
+const {
+  findBusyPort,
+  getServerEnvironment,
+  listServices,
+  waitForServices,
+} = require('./services');
+
+function printAddresses({urls}) {
+  console.log(`
+Tuppence is running. Ctrl-C stops it.
+
+  App preview  ${urls.preview}
+  Mailbox      ${urls.mailbox}  (sign-in links and text codes)
+  API          ${urls.api}
+  Demo shops   ${urls.sites}
+  Metro        ${urls.metro}
+
+  Demo login   shopper@example.com, or ${urls.preview}/?demo=shopper
+  New account  any other address, or ${urls.preview}/?demo=new
+`);
+}
+
+async function startDevelopment() {
+  const busyPort = await findBusyPort(addresses);
+  if (busyPort) {
+    console.error(`Port ${busyPort} is in use: free it, or set PORT_OFFSET.`);
+    process.exit(1);
+  }
+
+  const env = {...getServerEnvironment(addresses), ...process.env};
+  console.log('Preparing the database…');
+  runPythonModule(['dev.manage_database', 'prepare'], env);
+
+  const metro = {
+    name: 'metro',
+    command: `react-native start --no-interactive --port ${addresses.ports.metro}`,
+  };
+  const {result} = concurrently(
+    [...listServices(addresses, env, {shouldReload: true}), metro],
+    {prefixColors: 'auto'},
+  );
+  waitForServices(addresses).then(
+    () => printAddresses(addresses),
+    console.error,
+  );
+  result.then(
+    () => process.exit(0),
+    () => process.exit(1),
+  );
+}
+
+startDevelopment();

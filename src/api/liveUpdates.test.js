@@ -1,0 +1,57 @@
+import {FakeWebSocket} from '../../test/support/FakeWebSocket';
+import {connectLiveUpdates} from './liveUpdates';
+
+function connectWithFakeTimers() {
+  jest.useFakeTimers();
+  const callbacks = {
+    onReady: jest.fn(),
+    onChange: jest.fn(),
+    onDrop: jest.fn(),
+    onUnauthorized: jest.fn(),
+  };
+  connectLiveUpdates({
+    apiUrl: 'https://api.example',
+    token: 'secret',
+    ...callbacks,
+  });
+  return callbacks;
+}
+
+function closeLastSocket(code) {
+  FakeWebSocket.instances.at(-1).onclose({code});
+}
+
+it('sends the token in the first message and not in the URL', () => {
+  connectWithFakeTimers();
+  const [socket] = FakeWebSocket.instances;
+
+  socket.onopen();
+
+  expect(socket).toMatchObject({
+    url: 'wss://api.example/live',
+    sentMessages: [{token: 'secret'}],
+  });
+});
+
+it('waits longer after each failed connection', () => {
+  connectWithFakeTimers();
+  for (const ceilingMs of [1000, 2000]) {
+    closeLastSocket(1006);
+    jest.advanceTimersByTime(ceilingMs);
+  }
+
+  closeLastSocket(1006);
+  jest.advanceTimersByTime(1999);
+
+  expect(FakeWebSocket.instances).toHaveLength(3);
+});
+
+it('stops reconnecting when the session is refused', () => {
+  const {onUnauthorized} = connectWithFakeTimers();
+
+  closeLastSocket(4401);
+  jest.runAllTimers();
+
+  expect(onUnauthorized).toHaveBeenCalledTimes(1);
+  expect(FakeWebSocket.instances).toHaveLength(1);
+});

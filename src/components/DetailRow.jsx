@@ -1,0 +1,34 @@
+import {StyleSheet, View} from 'react-native';
+
+import {spacing} from '../theme';
+import {Text} from './Text';
+
+/** A label and its value on one line. `isTotal` emphasises both. */
+export function DetailRow({label, value, isTotal = false}) {
+  return (
+    <View accessible style={styles.row}>
+      <Text
+        variant={isTotal ? 'subheading' : 'body'}
+        color={isTotal ? 'text' : 'textMuted'}
+        style={styles.cell}>
+        {label}
+      </Text>
+      <Text
+        variant={isTotal ? 'heading' : 'body'}
+        align="right"
+        style={styles.cell}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    gap: spacing.lg,
+  },
+  cell: {flexShrink: 1},
+});

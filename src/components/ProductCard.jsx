@@ -1,0 +1,108 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {colors, radii, spacing} from '../theme';
+import {formatPence} from '../utils/money';
+import {formatCount} from '../utils/text';
+import {Icon} from './Icon';
+import {ProductImage} from './ProductImage';
+import {Ribbon} from './Ribbon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+function RatingPill({score}) {
+  return (
+    <View style={styles.rating}>
+      <Text variant="caption" weight="semiBold" maxFontSizeMultiplier={1.3}>
+        {score.toFixed(1)}
+      </Text>
+      <Icon name="star" size={13} color="primary" />
+    </View>
+  );
+}
+
+/**
+ * Opens Product detail, which `product` seeds. `accessory` replaces the shop count.
+ *
+ * @param {{product: import('../api/generated/types').ProductCard}} props
+ */
+export const ProductCard = memo(function ProductCardContent({
+  product,
+  reason,
+  ribbon,
+  accessory,
+  style,
+}) {
+  const navigation = useNavigation();
+  const price =
+    product.totalPence === null ? 'Sold out' : formatPence(product.totalPence);
+  const caption = reason || product.brand;
+
+  function openProduct() {
+    navigation.navigate('ProductDetail', {
+      productId: product.id,
+      product,
+      reason,
+    });
+  }
+
+  return (
+    <View style={[styles.card, style]}>
+      <Touchable
+        aria-label={[product.title, price, ribbon, caption]
+          .filter(Boolean)
+          .join(', ')}
+        onPress={openProduct}>
+        <ProductImage url={product.imageUrl} style={styles.image}>
+          {ribbon && <Ribbon label={ribbon} />}
+          {product.reviewCount > 0 && (
+            <RatingPill score={product.reviewScore} />
+          )}
+        </ProductImage>
+        <Text variant="label" numberOfLines={2}>
+          {product.title}
+        </Text>
+        {Boolean(caption) && (
+          <Text variant="caption" color="textMuted" numberOfLines={2}>
+            {caption}
+          </Text>
+        )}
+      </Touchable>
+      <View style={styles.footer}>
+        <Text variant="subheading" weight="bold">
+          {price}
+        </Text>
+        {accessory ??
+          (product.offerCount > 0 && (
+            <Text variant="caption" color="textMuted">
+              {formatCount(product.offerCount, 'shop')}
+            </Text>
+          ))}
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {flexGrow: 1, justifyContent: 'space-between', gap: 2},
+  image: {marginBottom: spacing.sm},
+  rating: {
+    position: 'absolute',
+    right: spacing.sm,
+    bottom: spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: 7,
+    paddingVertical: 2,
+    borderRadius: radii.round,
+    backgroundColor: colors.background,
+  },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

@@ -1,0 +1,83 @@
+import {createContext, useContext, useEffect, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import Animated, {FadeInDown} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {useAnnouncement} from '../hooks/useAnnouncement';
+import {colors, radii, sizes, spacing} from '../theme';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+const DURATION_MS = 5000;
+/** Clears the tab bar or an action bar. */
+const BOTTOM_OFFSET = 84;
+
+const ToastContext = createContext(null);
+
+/** Returns `showToast({message, actionLabel, onAction})`. A new toast replaces the last. */
+export function useToast() {
+  return useContext(ToastContext);
+}
+
+export function ToastProvider({children}) {
+  const [toast, setToast] = useState(null);
+  const insets = useSafeAreaInsets();
+
+  useAnnouncement(toast?.message);
+
+  useEffect(() => {
+    if (!toast) {
+      return undefined;
+    }
+    const timer = setTimeout(() => setToast(null), DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  function handleAction() {
+    setToast(null);
+    toast.onAction();
+  }
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && (
+        <Animated.View
+          entering={FadeInDown.duration(200)}
+          style={[styles.toast, {bottom: insets.bottom + BOTTOM_OFFSET}]}>
+          <Text role="alert" color="textInverse" style={styles.message}>
+            {toast.message}
+          </Text>
+          {toast.actionLabel && (
+            <Touchable onPress={handleAction} style={styles.action}>
+              <Text variant="label" color="action">
+                {toast.actionLabel}
+              </Text>
+            </Touchable>
+          )}
+        </Animated.View>
+      )}
+    </ToastContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.control,
+    backgroundColor: colors.text,
+  },
+  message: {flex: 1, paddingVertical: 14},
+  action: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,3 @@
+export function useBasketItemCount() {
+  return 0;
+}

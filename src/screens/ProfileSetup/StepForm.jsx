@@ -1,0 +1,50 @@
+import {useEffect} from 'react';
+import {useForm} from 'react-hook-form';
+
+import {ADDRESS_FIELD_BY_ERROR_CODE} from '../../components/AddressFields';
+import {Button} from '../../components/Button';
+import {FieldError} from '../../components/FieldError';
+import {FormLayout} from '../../components/FormLayout';
+import {useSubmit} from '../../hooks/useSubmit';
+
+const FIELD_BY_ERROR_CODE = {
+  ...ADDRESS_FIELD_BY_ERROR_CODE,
+  invalid_email: 'email',
+};
+
+/** The form of one step. It copies its values to `draftRef`, so going back loses nothing. */
+export function StepForm({Fields, draftRef, needsEmail, submitLabel, onSave}) {
+  const form = useForm({defaultValues: draftRef.current});
+  const {submit, isSubmitting, errorMessage} = useSubmit(
+    form,
+    onSave,
+    FIELD_BY_ERROR_CODE,
+  );
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: {values: true},
+        callback({values}) {
+          draftRef.current = values;
+        },
+      }),
+    [draftRef, form],
+  );
+
+  return (
+    <FormLayout
+      actions={
+        <>
+          <FieldError message={errorMessage} />
+          <Button
+            label={submitLabel}
+            isLoading={isSubmitting}
+            onPress={submit}
+          />
+        </>
+      }>
+      <Fields form={form} needsEmail={needsEmail} onSubmit={submit} />
+    </FormLayout>
+  );
+}

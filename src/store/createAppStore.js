@@ -1,0 +1,32 @@
+import {combineSlices, configureStore} from '@reduxjs/toolkit';
+import {persistReducer, persistStore} from 'redux-persist';
+
+import {api} from '../api';
+import {configSlice} from './configSlice';
+import {connectivitySlice} from './connectivitySlice';
+import {messageQueueSlice} from './messageQueueSlice';
+import {createPersistConfig} from './persistence';
+import {sessionMiddleware} from './sessionMiddleware';
+import {sessionSlice} from './sessionSlice';
+
+const rootReducer = combineSlices(
+  api,
+  configSlice,
+  connectivitySlice,
+  messageQueueSlice,
+  sessionSlice,
+);
+
+export function createAppStore({apiUrl, storage}) {
+  const store = configureStore({
+    reducer: persistReducer(createPersistConfig(storage), rootReducer),
+    preloadedState: {config: {apiUrl}},
+    middleware: getDefaultMiddleware =>
+      // Both checks would walk the whole cache on every action.
+      getDefaultMiddleware({
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(api.middleware, sessionMiddleware),
+  });
+  return {store, persistor: persistStore(store)};
+}

@@ -1,0 +1,43 @@
+import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
+
+const UK_TIME_ZONE = 'Europe/London';
+
+/** Returns `value` (an ISO date or instant; by default, now) in UK time, wherever the phone is. */
+export function getUkMoment(value = Date.now()) {
+  return moment.tz(value, UK_TIME_ZONE);
+}
+
+function formatWithYearIfNeeded(value, format) {
+  const date = getUkMoment(value);
+  return date.format(
+    date.isSame(getUkMoment(), 'year') ? format : `${format} YYYY`,
+  );
+}
+
+/** "4 Jan" */
+export function formatShortDate(value) {
+  return formatWithYearIfNeeded(value, 'D MMM');
+}
+
+/** "4 January" */
+export function formatLongDate(value) {
+  return formatWithYearIfNeeded(value, 'D MMMM');
+}
+
+/** "Mon 4 Jan" */
+export function formatWeekdayDate(value) {
+  return formatWithYearIfNeeded(value, 'ddd D MMM');
+}
+
+/** "Today", "Yesterday" or "4 Jan" */
+export function formatRecentDate(value) {
+  const dayCount = getUkMoment()
+    .startOf('day')
+    .diff(getUkMoment(value).startOf('day'), 'days');
+  return {0: 'Today', 1: 'Yesterday'}[dayCount] ?? formatShortDate(value);
+}
+
+/** "2 hours ago". A phone whose clock is slow still never reads "in 2 minutes". */
+export function formatTimeAgo(value) {
+  return moment.min(getUkMoment(value), getUkMoment()).fromNow();
+}
