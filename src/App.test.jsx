@@ -55,7 +55,9 @@ it('shows the offline notice when the server is unreachable', async () => {
 });
 
 it('offers Retry after the 10 second timeout', async () => {
-  jest.useFakeTimers({advanceTimers: true});
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
+  });
   mockApi({'GET /me': neverRespond});
   await renderApp();
 

@@ -26,8 +26,9 @@ function buildBundle(platform) {
 }
 
 function listDevelopmentSources(bundlePath) {
-  const {sources} = JSON.parse(fs.readFileSync(`${bundlePath}.map`, 'utf8'));
-  return sources
+  const {sections} = JSON.parse(fs.readFileSync(`${bundlePath}.map`, 'utf8'));
+  return sections
+    .flatMap(section => section.map.sources)
     .map(source => path.relative('.', source))
     .filter(source => DEVELOPMENT_PATH_PATTERN.test(source));
 }
