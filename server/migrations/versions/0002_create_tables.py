@@ -32,6 +32,53 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_phone_codes_expires_at"), "phone_codes", ["expires_at"], unique=False)
     op.create_table(
+        "products",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("variant_group_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("brand", sa.Text(), nullable=False),
+        sa.Column("category", sa.Text(), nullable=False),
+        sa.Column("product_type", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("image_urls", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("attributes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("variant_label", sa.Text(), nullable=False),
+        sa.Column("gtin", sa.Text(), nullable=True),
+        sa.Column(
+            "condition",
+            sa.Enum("new", "refurbished", "used", name="condition", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("styles", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("colors", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("materials", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("review_score", sa.Numeric(precision=3, scale=2), nullable=False),
+        sa.Column("review_count", sa.Integer(), nullable=False),
+        sa.Column("best_total_pence", sa.Integer(), nullable=True),
+        sa.Column("offer_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "search_vector",
+            postgresql.TSVECTOR(),
+            sa.Computed(
+                "setweight(to_tsvector('english', title), 'A') || setweight(to_tsvector('english', product_type), 'B') || setweight(to_tsvector('english', brand || ' ' || category), 'C') || setweight(to_tsvector('english', description), 'D')",
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
+    )
+    op.create_index(op.f("ix_products_gtin"), "products", ["gtin"], unique=False)
+    op.create_index(
+        "ix_products_search_vector",
+        "products",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
+        op.f("ix_products_variant_group_id"), "products", ["variant_group_id"], unique=False
+    )
+    op.create_table(
         "rate_limit_windows",
         sa.Column("key_digest", sa.Text(), nullable=False),
         sa.Column("request_count", sa.Integer(), nullable=False),
@@ -40,6 +87,31 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_rate_limit_windows_expires_at"), "rate_limit_windows", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "retailers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("slug", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("website_url", sa.Text(), nullable=False),
+        sa.Column("delivery_pence", sa.Integer(), nullable=False),
+        sa.Column("free_delivery_threshold_pence", sa.Integer(), nullable=True),
+        sa.Column("delivery_working_days", sa.Integer(), nullable=False),
+        sa.Column(
+            "checkout_route",
+            sa.Enum(
+                "product_page",
+                "shopify",
+                "woocommerce",
+                "ucp",
+                name="checkoutroute",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_retailers")),
+        sa.UniqueConstraint("slug", name=op.f("uq_retailers_slug")),
     )
     op.create_table(
         "users",
@@ -83,6 +155,74 @@ def upgrade() -> None:
         ["user_id"],
         unique=True,
         postgresql_where=sa.text("is_default"),
+    )
+    op.create_table(
+        "offers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("retailer_id", sa.Uuid(), nullable=False),
+        sa.Column("sku", sa.Text(), nullable=False),
+        sa.Column("price_pence", sa.Integer(), nullable=False),
+        sa.Column("delivery_pence", sa.Integer(), nullable=False),
+        sa.Column("in_stock", sa.Boolean(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("fetched_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["product_id"], ["products.id"], name=op.f("fk_offers_product_id")),
+        sa.ForeignKeyConstraint(
+            ["retailer_id"], ["retailers.id"], name=op.f("fk_offers_retailer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_offers")),
+        sa.UniqueConstraint("retailer_id", "sku", name=op.f("uq_offers_retailer_id_sku")),
+    )
+    op.create_index(op.f("ix_offers_product_id"), "offers", ["product_id"], unique=False)
+    op.create_table(
+        "price_changes",
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("total_pence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_price_changes_product_id")
+        ),
+        sa.PrimaryKeyConstraint("product_id", "changed_at", name=op.f("pk_price_changes")),
+    )
+    op.create_table(
+        "product_feedback",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "feedback",
+            sa.Enum("none", "like", "dislike", name="feedback", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "style",
+                "color",
+                "material",
+                "brand",
+                "product_type",
+                "price",
+                name="dislikereason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["product_id"],
+            ["products.id"],
+            name=op.f("fk_product_feedback_product_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_product_feedback_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "product_id", name=op.f("pk_product_feedback")),
+    )
+    op.create_index(
+        op.f("ix_product_feedback_product_id"), "product_feedback", ["product_id"], unique=False
     )
     op.create_table(
         "taste_profiles",
@@ -146,14 +286,24 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_table("taste_profiles")
+    op.drop_index(op.f("ix_product_feedback_product_id"), table_name="product_feedback")
+    op.drop_table("product_feedback")
+    op.drop_table("price_changes")
+    op.drop_index(op.f("ix_offers_product_id"), table_name="offers")
+    op.drop_table("offers")
     op.drop_index(
         "uq_addresses_default", table_name="addresses", postgresql_where=sa.text("is_default")
     )
     op.drop_index(op.f("ix_addresses_user_id"), table_name="addresses")
     op.drop_table("addresses")
     op.drop_table("users")
+    op.drop_table("retailers")
     op.drop_index(op.f("ix_rate_limit_windows_expires_at"), table_name="rate_limit_windows")
     op.drop_table("rate_limit_windows")
+    op.drop_index(op.f("ix_products_variant_group_id"), table_name="products")
+    op.drop_index("ix_products_search_vector", table_name="products", postgresql_using="gin")
+    op.drop_index(op.f("ix_products_gtin"), table_name="products")
+    op.drop_table("products")
     op.drop_index(op.f("ix_phone_codes_expires_at"), table_name="phone_codes")
     op.drop_table("phone_codes")
     op.drop_index(op.f("ix_outbox_jobs_due_at"), table_name="outbox_jobs")

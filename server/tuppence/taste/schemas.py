@@ -6,8 +6,9 @@ from pydantic import Field, model_validator
 from tuppence.core.schemas import ApiModel, Pence
 
 MAX_TERM_COUNT = 50
+MAX_TERM_LENGTH = 40
 
-TasteTerm = Annotated[str, Field(min_length=1, max_length=40)]
+TasteTerm = Annotated[str, Field(min_length=1, max_length=MAX_TERM_LENGTH)]
 TasteTerms = Annotated[list[TasteTerm], Field(max_length=MAX_TERM_COUNT)]
 
 

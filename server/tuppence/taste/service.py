@@ -7,7 +7,8 @@ from sqlalchemy.orm import Session
 from tuppence.core.live_updates import announce_change
 from tuppence.core.tags import Tag
 from tuppence.taste.models import TasteProfile
-from tuppence.taste.schemas import TasteProfileInput
+from tuppence.taste.schemas import MAX_TERM_COUNT, MAX_TERM_LENGTH, TasteProfileInput
+from tuppence.users.service import lock_user
 
 
 def get_or_create_profile(session: Session, user_id: UUID) -> TasteProfile:
@@ -18,18 +19,41 @@ def get_or_create_profile(session: Session, user_id: UUID) -> TasteProfile:
     return session.get_one(TasteProfile, user_id)
 
 
+def lock_profile(session: Session, user_id: UUID) -> TasteProfile:
+    """Lock the user, and return the profile as it is once the lock is held."""
+    lock_user(session, user_id)
+    profile = session.get(TasteProfile, user_id, populate_existing=True)
+    return profile or get_or_create_profile(session, user_id)
+
+
 def update_profile(session: Session, user_id: UUID, fields: TasteProfileInput) -> TasteProfile:
     """Replace the likes, dislikes and budget. A term in both lists is kept as a dislike."""
-    profile = get_or_create_profile(session, user_id)
-    profile.dislikes = _normalize_terms(fields.dislikes)
-    profile.likes = [
-        term for term in _normalize_terms(fields.likes) if term not in profile.dislikes
-    ]
+    profile = lock_profile(session, user_id)
+    _set_terms(profile, fields.likes, fields.dislikes)
     profile.budget_min_pence = fields.budget_min_pence
     profile.budget_max_pence = fields.budget_max_pence
     announce_change(session, user_id, Tag.TASTE)
     return profile
 
 
+def add_terms(
+    session: Session, user_id: UUID, likes: Iterable[str] = (), dislikes: Iterable[str] = ()
+) -> TasteProfile:
+    """Add each term to its list and remove it from the other. A full list drops its oldest."""
+    profile = lock_profile(session, user_id)
+    new_likes = _normalize_terms(likes)
+    kept_dislikes = [term for term in profile.dislikes if term not in new_likes]
+    _set_terms(profile, [*profile.likes, *new_likes], [*kept_dislikes, *dislikes])
+    announce_change(session, user_id, Tag.TASTE)
+    return profile
+
+
+def _set_terms(profile: TasteProfile, likes: Iterable[str], dislikes: Iterable[str]) -> None:
+    profile.dislikes = _normalize_terms(dislikes)[-MAX_TERM_COUNT:]
+    kept_likes = [term for term in _normalize_terms(likes) if term not in profile.dislikes]
+    profile.likes = kept_likes[-MAX_TERM_COUNT:]
+
+
 def _normalize_terms(terms: Iterable[str]) -> list[str]:
-    return list(dict.fromkeys(" ".join(term.lower().split()) for term in terms))
+    normalized_terms = (" ".join(term.lower().split())[:MAX_TERM_LENGTH] for term in terms)
+    return list(dict.fromkeys(filter(None, normalized_terms)))

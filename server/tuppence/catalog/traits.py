@@ -1,0 +1,110 @@
+"""Derives a product's styles, colors and materials from its text."""
+
+import re
+from collections import Counter
+from collections.abc import Iterable
+from dataclasses import dataclass
+from functools import lru_cache
+from itertools import pairwise
+
+from tuppence.catalog.trait_terms import TRAIT_NAMES, add_families, extract_terms, split_words
+from tuppence.catalog.trait_vocabulary import (
+    AMBIGUOUS_NAMES,
+    COLOR_FAMILIES,
+    COLORS,
+    MATERIAL_FAMILIES,
+    MATERIALS,
+    STYLE_CUES,
+    STYLES,
+)
+
+# Shops describe the product first; care, delivery and cross-selling follow.
+MAX_DESCRIPTION_LENGTH = 800
+STYLE_NAME_WEIGHT = 3
+TITLE_MULTIPLIER = 2
+MIN_STYLE_WEIGHT = 2
+MAX_STYLE_COUNT = 2
+
+_SENTENCE_END_PATTERN = re.compile(r"[.!?;\n•]")
+# From one of these phrases on, a sentence is about the room or about other products.
+_DIGRESSION_PATTERN = re.compile(
+    r"\b(?:complement|suits?\b|whether|unlike|instead of|free (?:from|of)|also (?:comes|in)\b"
+    r"|available in|at home in"
+    r"|(?:pairs?|go|goes|works?|blends?|teams?|fits?) (?:\w+ )?(?:with|into)\b)"
+)
+_STYLE_CUES_BY_WORD_PAIR = {tuple(cue.split()): cue for cue in STYLE_CUES if " " in cue}
+# Copy that lists these beside a style is naming every style to suit every buyer.
+_STYLE_LIST_TERMS = STYLES | {"modern", "contemporary", "boho", "bohemian", "coastal", "eclectic"}
+
+
+@dataclass(frozen=True)
+class ProductTraits:
+    """Canonical names. Styles are strongest first; a color or material precedes its family."""
+
+    styles: list[str]
+    colors: list[str]
+    materials: list[str]
+
+
+def derive_traits(
+    title: str, description: str, color: str = "", material: str = ""
+) -> ProductTraits:
+    """`color` and `material` are the feed's fields. They outrank `title`, then `description`."""
+    title_signals = _find_signals(title, extract_terms(title))
+    description_signals = _find_description_signals(description[:MAX_DESCRIPTION_LENGTH])
+    colors = (
+        _filter_names(extract_terms(color), COLORS)
+        or _filter_names(title_signals, COLORS)
+        or _filter_names(description_signals, COLORS)
+    )
+    stated_materials = _filter_names([*extract_terms(material), *title_signals], MATERIALS)
+    materials = stated_materials or _filter_names(description_signals, MATERIALS)
+    return ProductTraits(
+        styles=_rank_styles(title_signals, description_signals),
+        colors=add_families(colors, COLOR_FAMILIES),
+        materials=add_families(materials, MATERIAL_FAMILIES),
+    )
+
+
+def _filter_names(terms: Iterable[str], names: frozenset[str]) -> list[str]:
+    return [term for term in terms if term in names]
+
+
+def _find_signals(text: str, terms: list[str]) -> list[str]:
+    """Return the unambiguous trait names and the style cues in `text`, whose terms are `terms`."""
+    cue_pairs = _STYLE_CUES_BY_WORD_PAIR.keys() & pairwise(split_words(text))
+    return [
+        term
+        for term in terms
+        if (term in TRAIT_NAMES or term in STYLE_CUES) and term not in AMBIGUOUS_NAMES
+    ] + sorted(_STYLE_CUES_BY_WORD_PAIR[pair] for pair in cue_pairs)
+
+
+# The variants of an item are adjacent in a feed and share a description.
+@lru_cache(maxsize=256)
+def _find_description_signals(description: str) -> tuple[str, ...]:
+    signals: list[str] = []
+    for sentence in _SENTENCE_END_PATTERN.split(description.lower()):
+        text = _DIGRESSION_PATTERN.split(sentence, maxsplit=1)[0]
+        terms = extract_terms(text)
+        if len(_STYLE_LIST_TERMS.intersection(terms)) > MAX_STYLE_COUNT:
+            terms = [term for term in terms if term not in STYLES]
+        signals += _find_signals(text, terms)
+    return tuple(signals)
+
+
+def _rank_styles(title_signals: Iterable[str], description_signals: Iterable[str]) -> list[str]:
+    weights: Counter[str] = Counter()
+    for signals, multiplier in ((title_signals, TITLE_MULTIPLIER), (description_signals, 1)):
+        for signal in dict.fromkeys(signals):
+            if signal in STYLES:
+                weights[signal] += STYLE_NAME_WEIGHT * multiplier
+            elif signal not in TRAIT_NAMES:
+                weights[STYLE_CUES[signal]] += multiplier
+    # A color or material counts once, so that oak alone does not make a product Scandi.
+    for signal in dict.fromkeys([*title_signals, *description_signals]):
+        if signal in TRAIT_NAMES and signal in STYLE_CUES:
+            weights[STYLE_CUES[signal]] += 1
+
+    threshold = max(MIN_STYLE_WEIGHT, max(weights.values(), default=0) / 2)
+    return [style for style, weight in weights.most_common(MAX_STYLE_COUNT) if weight >= threshold]
