@@ -157,6 +157,73 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_default"),
     )
     op.create_table(
+        "card_setups",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_completed", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_card_setups_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_card_setups")),
+    )
+    op.create_index(op.f("ix_card_setups_user_id"), "card_setups", ["user_id"], unique=False)
+    op.create_table(
+        "fee_charges",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "source_type",
+            sa.Enum("basket", "task", name="feesourcetype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("source_id", sa.Uuid(), nullable=False),
+        sa.Column("original_charge_id", sa.Uuid(), nullable=True),
+        sa.Column("amount_pence", sa.Integer(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "paid", "failed", name="feestatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("decline_count", sa.Integer(), nullable=False),
+        sa.Column("retry_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "amount_pence <> 0 AND (amount_pence > 0) = (original_charge_id IS NULL)",
+            name=op.f("ck_fee_charges_amount_sign"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["original_charge_id"],
+            ["fee_charges.id"],
+            name=op.f("fk_fee_charges_original_charge_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_fee_charges_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_fee_charges")),
+    )
+    op.create_index(
+        op.f("ix_fee_charges_original_charge_id"),
+        "fee_charges",
+        ["original_charge_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_fee_charges_user_id_created_at_id"),
+        "fee_charges",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_fee_charges_source",
+        "fee_charges",
+        ["source_type", "source_id"],
+        unique=True,
+        postgresql_where=sa.text("original_charge_id IS NULL"),
+    )
+    op.create_table(
         "offers",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("product_id", sa.Uuid(), nullable=False),
@@ -175,6 +242,82 @@ def upgrade() -> None:
         sa.UniqueConstraint("retailer_id", "sku", name=op.f("uq_offers_retailer_id_sku")),
     )
     op.create_index(op.f("ix_offers_product_id"), "offers", ["product_id"], unique=False)
+    op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("checkout_id", sa.Uuid(), nullable=False),
+        sa.Column("retailer_id", sa.Uuid(), nullable=False),
+        sa.Column("order_number", sa.Text(), nullable=True),
+        sa.Column("lines", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("address", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("delivery_pence", sa.Integer(), nullable=False),
+        sa.Column("total_pence", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "placed",
+                "delivered",
+                "problem",
+                "closed",
+                name="orderstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("placed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expected_date", sa.Date(), nullable=False),
+        sa.Column("arrival_check_date", sa.Date(), nullable=False),
+        sa.Column("delivered_date", sa.Date(), nullable=True),
+        sa.Column("problem_reported_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("problem_resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "close_reason",
+            sa.Enum(
+                "kept",
+                "returned",
+                "cancelled",
+                "refunded",
+                name="closereason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["retailer_id"], ["retailers.id"], name=op.f("fk_orders_retailer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_orders_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+        sa.UniqueConstraint("checkout_id", name=op.f("uq_orders_checkout_id")),
+    )
+    op.create_index(
+        op.f("ix_orders_user_id_placed_at_id"),
+        "orders",
+        ["user_id", "placed_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_user_id_status_placed_at_id"),
+        "orders",
+        ["user_id", "status", "placed_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "payment_methods",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("brand", sa.Text(), nullable=False),
+        sa.Column("last_four", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_payment_methods_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_payment_methods")),
+    )
     op.create_table(
         "price_changes",
         sa.Column("product_id", sa.Uuid(), nullable=False),
@@ -289,8 +432,22 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_product_feedback_product_id"), table_name="product_feedback")
     op.drop_table("product_feedback")
     op.drop_table("price_changes")
+    op.drop_table("payment_methods")
+    op.drop_index(op.f("ix_orders_user_id_status_placed_at_id"), table_name="orders")
+    op.drop_index(op.f("ix_orders_user_id_placed_at_id"), table_name="orders")
+    op.drop_table("orders")
     op.drop_index(op.f("ix_offers_product_id"), table_name="offers")
     op.drop_table("offers")
+    op.drop_index(
+        "uq_fee_charges_source",
+        table_name="fee_charges",
+        postgresql_where=sa.text("original_charge_id IS NULL"),
+    )
+    op.drop_index(op.f("ix_fee_charges_user_id_created_at_id"), table_name="fee_charges")
+    op.drop_index(op.f("ix_fee_charges_original_charge_id"), table_name="fee_charges")
+    op.drop_table("fee_charges")
+    op.drop_index(op.f("ix_card_setups_user_id"), table_name="card_setups")
+    op.drop_table("card_setups")
     op.drop_index(
         "uq_addresses_default", table_name="addresses", postgresql_where=sa.text("is_default")
     )

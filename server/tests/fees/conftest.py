@@ -1,0 +1,6 @@
+import pytest
+
+
+@pytest.fixture
+def fee_payer(adapters):
+    return adapters.fee_payer

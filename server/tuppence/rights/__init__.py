@@ -1,0 +1,1 @@
+"""A buyer's statutory rights over an order, and their deadlines."""
