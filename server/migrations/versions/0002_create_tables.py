@@ -10,6 +10,12 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "lexeme_frequencies",
+        sa.Column("lexeme", sa.Text(), nullable=False),
+        sa.Column("frequency", sa.Double(), nullable=False),
+        sa.PrimaryKeyConstraint("lexeme", name=op.f("pk_lexeme_frequencies")),
+    )
+    op.create_table(
         "outbox_jobs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -31,6 +37,14 @@ def upgrade() -> None:
         sa.UniqueConstraint("phone", name=op.f("uq_phone_codes_phone")),
     )
     op.create_index(op.f("ix_phone_codes_expires_at"), "phone_codes", ["expires_at"], unique=False)
+    op.create_table(
+        "product_type_summaries",
+        sa.Column("category", sa.Text(), nullable=False),
+        sa.Column("product_type", sa.Text(), nullable=False),
+        sa.Column("product_count", sa.Integer(), nullable=False),
+        sa.Column("min_total_pence", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("category", "product_type", name=op.f("pk_product_type_summaries")),
+    )
     op.create_table(
         "products",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -60,7 +74,7 @@ def upgrade() -> None:
             "search_vector",
             postgresql.TSVECTOR(),
             sa.Computed(
-                "setweight(to_tsvector('english', title), 'A') || setweight(to_tsvector('english', product_type), 'B') || setweight(to_tsvector('english', brand || ' ' || category), 'C') || setweight(to_tsvector('english', description), 'D')",
+                "strip(to_tsvector('english', translate(left(product_type || ' ' || category || ' ' || brand || ' ' || title, 500) || ' ' || description || ' ' || attributes::text, 'éèÉÈ/-', 'eeee  ')))",
             ),
             nullable=False,
         ),
@@ -112,6 +126,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_retailers")),
         sa.UniqueConstraint("slug", name=op.f("uq_retailers_slug")),
+    )
+    op.create_table(
+        "spelling_words",
+        sa.Column("initial", sa.Text(), nullable=False),
+        sa.Column("word", sa.Text(), nullable=False),
+        sa.Column("product_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("initial", "word", name=op.f("pk_spelling_words")),
     )
     op.create_table(
         "users",
@@ -168,6 +189,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_card_setups")),
     )
     op.create_index(op.f("ix_card_setups_user_id"), "card_setups", ["user_id"], unique=False)
+    op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_conversations_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+    )
+    op.create_index(
+        op.f("ix_conversations_user_id_updated_at_id"),
+        "conversations",
+        ["user_id", "updated_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "fee_charges",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -420,9 +459,43 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_email_links_user_session_id"), "email_links", ["user_session_id"], unique=False
     )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("user", "assistant", name="messagerole", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("product_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("queued", "sent", "failed", name="messagestate", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_messages_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+    )
+    op.create_index(
+        op.f("ix_messages_conversation_id_sent_at_id"),
+        "messages",
+        ["conversation_id", "sent_at", "id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_messages_conversation_id_sent_at_id"), table_name="messages")
+    op.drop_table("messages")
     op.drop_index(op.f("ix_email_links_user_session_id"), table_name="email_links")
     op.drop_index(op.f("ix_email_links_expires_at"), table_name="email_links")
     op.drop_table("email_links")
@@ -446,6 +519,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_fee_charges_user_id_created_at_id"), table_name="fee_charges")
     op.drop_index(op.f("ix_fee_charges_original_charge_id"), table_name="fee_charges")
     op.drop_table("fee_charges")
+    op.drop_index(op.f("ix_conversations_user_id_updated_at_id"), table_name="conversations")
+    op.drop_table("conversations")
     op.drop_index(op.f("ix_card_setups_user_id"), table_name="card_setups")
     op.drop_table("card_setups")
     op.drop_index(
@@ -454,6 +529,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_addresses_user_id"), table_name="addresses")
     op.drop_table("addresses")
     op.drop_table("users")
+    op.drop_table("spelling_words")
     op.drop_table("retailers")
     op.drop_index(op.f("ix_rate_limit_windows_expires_at"), table_name="rate_limit_windows")
     op.drop_table("rate_limit_windows")
@@ -461,7 +537,9 @@ def downgrade() -> None:
     op.drop_index("ix_products_search_vector", table_name="products", postgresql_using="gin")
     op.drop_index(op.f("ix_products_gtin"), table_name="products")
     op.drop_table("products")
+    op.drop_table("product_type_summaries")
     op.drop_index(op.f("ix_phone_codes_expires_at"), table_name="phone_codes")
     op.drop_table("phone_codes")
     op.drop_index(op.f("ix_outbox_jobs_due_at"), table_name="outbox_jobs")
     op.drop_table("outbox_jobs")
+    op.drop_table("lexeme_frequencies")

@@ -1,12 +1,86 @@
-"""The definition of the full-text index on products."""
+"""The full-text index on products, and the statistics that are derived from it."""
 
-from sqlalchemy import Index
+from sqlalchemy import Index, text
+from sqlalchemy.orm import Mapped, Session, mapped_column
 
-SEARCH_VECTOR_SQL = (
-    "setweight(to_tsvector('english', title), 'A')"
-    " || setweight(to_tsvector('english', product_type), 'B')"
-    " || setweight(to_tsvector('english', brand || ' ' || category), 'C')"
-    " || setweight(to_tsvector('english', description), 'D')"
+from tuppence.core.database import Base
+
+# Truncated, because a B-tree entry holds the name's vector and is limited to about 2,700 bytes.
+_NAME_SQL = "left(product_type || ' ' || category || ' ' || brand || ' ' || title, 500)"
+
+
+def _build_vector_sql(configuration: str, text_sql: str) -> str:
+    # PostgreSQL's parser keeps accents, and reads "black/white" as one file path.
+    return f"strip(to_tsvector('{configuration}', translate({text_sql}, 'éèÉÈ/-', 'eeee  ')))"
+
+
+NAME_VECTOR_SQL = _build_vector_sql("english", _NAME_SQL)
+SEARCH_VECTOR_SQL = _build_vector_sql(
+    "english", f"{_NAME_SQL} || ' ' || description || ' ' || attributes::text"
 )
 
 SEARCH_INDEXES = [Index("ix_products_search_vector", "search_vector", postgresql_using="gin")]
+
+
+class LexemeFrequency(Base):
+    """The share of products whose text contains a stem."""
+
+    __tablename__ = "lexeme_frequencies"
+
+    lexeme: Mapped[str] = mapped_column(primary_key=True)
+    frequency: Mapped[float]
+
+
+class SpellingWord(Base):
+    """A word from product names, to which a typo can be corrected."""
+
+    __tablename__ = "spelling_words"
+
+    initial: Mapped[str] = mapped_column(primary_key=True)
+    word: Mapped[str] = mapped_column(primary_key=True)
+    product_count: Mapped[int]
+
+
+class ProductTypeSummary(Base):
+    """The in-stock products of one type."""
+
+    __tablename__ = "product_type_summaries"
+
+    category: Mapped[str] = mapped_column(primary_key=True)
+    product_type: Mapped[str] = mapped_column(primary_key=True)
+    product_count: Mapped[int]
+    min_total_pence: Mapped[int]
+
+
+_REFRESH_STATEMENTS = (
+    # Serializes concurrent imports. Readers see the previous rows until the commit.
+    "LOCK TABLE lexeme_frequencies IN EXCLUSIVE MODE",
+    "DELETE FROM lexeme_frequencies",
+    """
+    INSERT INTO lexeme_frequencies (lexeme, frequency)
+    SELECT word, ndoc / (SELECT count(*)::float FROM products)
+    FROM ts_stat('SELECT search_vector FROM products')
+    """,
+    "DELETE FROM spelling_words",
+    f"""
+    INSERT INTO spelling_words (initial, word, product_count)
+    SELECT left(word, 1), word, ndoc
+    FROM ts_stat($$SELECT {_build_vector_sql("simple", _NAME_SQL)} FROM products$$)
+    WHERE word ~ '^[a-z]{{3,}}$'
+    """,
+    "DELETE FROM product_type_summaries",
+    """
+    INSERT INTO product_type_summaries (category, product_type, product_count, min_total_pence)
+    SELECT left(category, 200), left(product_type, 200), count(*), min(best_total_pence)
+    FROM products WHERE best_total_pence IS NOT NULL GROUP BY 1, 2
+    """,
+    # The planner chooses an index by how common a term is.
+    "ANALYZE products",
+)
+
+
+def refresh_search_index(session: Session) -> None:
+    """Rebuild the statistics. Call it after products are added or their text changes."""
+    session.flush()
+    for statement in _REFRESH_STATEMENTS:
+        session.execute(text(statement))
