@@ -1,3 +1,5 @@
+import {useGetBasketQuery} from '../api';
+
 export function useBasketItemCount() {
-  return 0;
+  return useGetBasketQuery().data?.itemCount ?? 0;
 }

@@ -435,6 +435,24 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
+        "basket_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("offer_id", sa.Uuid(), nullable=False),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "quantity BETWEEN 1 AND 10", name=op.f("ck_basket_items_quantity_range")
+        ),
+        sa.ForeignKeyConstraint(["offer_id"], ["offers.id"], name=op.f("fk_basket_items_offer_id")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_basket_items_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_basket_items")),
+        sa.UniqueConstraint("user_id", "offer_id", name=op.f("uq_basket_items_user_id_offer_id")),
+    )
+    op.create_index(op.f("ix_basket_items_user_id"), "basket_items", ["user_id"], unique=False)
+    op.create_table(
         "email_links",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -491,14 +509,32 @@ def upgrade() -> None:
         ["conversation_id", "sent_at", "id"],
         unique=False,
     )
+    op.create_table(
+        "offer_failures",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("offer_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["offer_id"], ["offers.id"], name=op.f("fk_offer_failures_offer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_offer_failures_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "offer_id", name=op.f("pk_offer_failures")),
+    )
+    op.create_index(op.f("ix_offer_failures_user_id"), "offer_failures", ["user_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_offer_failures_user_id"), table_name="offer_failures")
+    op.drop_table("offer_failures")
     op.drop_index(op.f("ix_messages_conversation_id_sent_at_id"), table_name="messages")
     op.drop_table("messages")
     op.drop_index(op.f("ix_email_links_user_session_id"), table_name="email_links")
     op.drop_index(op.f("ix_email_links_expires_at"), table_name="email_links")
     op.drop_table("email_links")
+    op.drop_index(op.f("ix_basket_items_user_id"), table_name="basket_items")
+    op.drop_table("basket_items")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_table("taste_profiles")
