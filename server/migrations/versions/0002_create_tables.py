@@ -81,6 +81,24 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
     )
+    op.create_index(
+        "ix_products_category_price",
+        "products",
+        ["category", "best_total_pence", "id"],
+        unique=False,
+        postgresql_where=sa.text("best_total_pence IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_products_category_rating",
+        "products",
+        [
+            "category",
+            sa.literal_column("((review_score * review_count + 35) / (review_count + 10))"),
+            "id",
+        ],
+        unique=False,
+        postgresql_where=sa.text("best_total_pence IS NOT NULL"),
+    )
     op.create_index(op.f("ix_products_gtin"), "products", ["gtin"], unique=False)
     op.create_index(
         "ix_products_search_vector",
@@ -88,6 +106,13 @@ def upgrade() -> None:
         ["search_vector"],
         unique=False,
         postgresql_using="gin",
+    )
+    op.create_index(
+        "ix_products_type_price",
+        "products",
+        ["product_type", "best_total_pence"],
+        unique=False,
+        postgresql_where=sa.text("best_total_pence IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_products_variant_group_id"), "products", ["variant_group_id"], unique=False
@@ -407,6 +432,36 @@ def upgrade() -> None:
         op.f("ix_product_feedback_product_id"), "product_feedback", ["product_id"], unique=False
     )
     op.create_table(
+        "reviews",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("publisher", sa.Text(), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=False),
+        sa.Column("author_name", sa.Text(), nullable=False),
+        sa.Column("written_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("rating", sa.Numeric(precision=3, scale=2), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("content", sa.Text(), nullable=False),
+        sa.Column("pros", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("cons", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_reviews_product_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reviews")),
+        sa.UniqueConstraint(
+            "publisher",
+            "external_id",
+            "product_id",
+            name=op.f("uq_reviews_publisher_external_id_product_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_reviews_product_id_written_at"),
+        "reviews",
+        ["product_id", "written_at"],
+        unique=False,
+    )
+    op.create_table(
         "taste_profiles",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("styles", postgresql.ARRAY(sa.Text()), nullable=False),
@@ -538,6 +593,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_table("taste_profiles")
+    op.drop_index(op.f("ix_reviews_product_id_written_at"), table_name="reviews")
+    op.drop_table("reviews")
     op.drop_index(op.f("ix_product_feedback_product_id"), table_name="product_feedback")
     op.drop_table("product_feedback")
     op.drop_table("price_changes")
@@ -570,8 +627,23 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_rate_limit_windows_expires_at"), table_name="rate_limit_windows")
     op.drop_table("rate_limit_windows")
     op.drop_index(op.f("ix_products_variant_group_id"), table_name="products")
+    op.drop_index(
+        "ix_products_type_price",
+        table_name="products",
+        postgresql_where=sa.text("best_total_pence IS NOT NULL"),
+    )
     op.drop_index("ix_products_search_vector", table_name="products", postgresql_using="gin")
     op.drop_index(op.f("ix_products_gtin"), table_name="products")
+    op.drop_index(
+        "ix_products_category_rating",
+        table_name="products",
+        postgresql_where=sa.text("best_total_pence IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_products_category_price",
+        table_name="products",
+        postgresql_where=sa.text("best_total_pence IS NOT NULL"),
+    )
     op.drop_table("products")
     op.drop_table("product_type_summaries")
     op.drop_index(op.f("ix_phone_codes_expires_at"), table_name="phone_codes")
