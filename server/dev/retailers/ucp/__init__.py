@@ -1,0 +1,1 @@
+"""The business side of the Universal Commerce Protocol: discovery and Create Checkout."""
