@@ -46,78 +46,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("category", "product_type", name=op.f("pk_product_type_summaries")),
     )
     op.create_table(
-        "products",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("variant_group_id", sa.Uuid(), nullable=False),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("brand", sa.Text(), nullable=False),
-        sa.Column("category", sa.Text(), nullable=False),
-        sa.Column("product_type", sa.Text(), nullable=False),
-        sa.Column("description", sa.Text(), nullable=False),
-        sa.Column("image_urls", postgresql.ARRAY(sa.Text()), nullable=False),
-        sa.Column("attributes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("variant_label", sa.Text(), nullable=False),
-        sa.Column("gtin", sa.Text(), nullable=True),
-        sa.Column(
-            "condition",
-            sa.Enum("new", "refurbished", "used", name="condition", native_enum=False, length=40),
-            nullable=False,
-        ),
-        sa.Column("styles", postgresql.ARRAY(sa.Text()), nullable=False),
-        sa.Column("colors", postgresql.ARRAY(sa.Text()), nullable=False),
-        sa.Column("materials", postgresql.ARRAY(sa.Text()), nullable=False),
-        sa.Column("review_score", sa.Numeric(precision=3, scale=2), nullable=False),
-        sa.Column("review_count", sa.Integer(), nullable=False),
-        sa.Column("best_total_pence", sa.Integer(), nullable=True),
-        sa.Column("offer_count", sa.Integer(), nullable=False),
-        sa.Column(
-            "search_vector",
-            postgresql.TSVECTOR(),
-            sa.Computed(
-                "strip(to_tsvector('english', translate(left(product_type || ' ' || category || ' ' || brand || ' ' || title, 500) || ' ' || description || ' ' || attributes::text, 'éèÉÈ/-', 'eeee  ')))",
-            ),
-            nullable=False,
-        ),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
-    )
-    op.create_index(
-        "ix_products_category_price",
-        "products",
-        ["category", "best_total_pence", "id"],
-        unique=False,
-        postgresql_where=sa.text("best_total_pence IS NOT NULL"),
-    )
-    op.create_index(
-        "ix_products_category_rating",
-        "products",
-        [
-            "category",
-            sa.literal_column("((review_score * review_count + 35) / (review_count + 10))"),
-            "id",
-        ],
-        unique=False,
-        postgresql_where=sa.text("best_total_pence IS NOT NULL"),
-    )
-    op.create_index(op.f("ix_products_gtin"), "products", ["gtin"], unique=False)
-    op.create_index(
-        "ix_products_search_vector",
-        "products",
-        ["search_vector"],
-        unique=False,
-        postgresql_using="gin",
-    )
-    op.create_index(
-        "ix_products_type_price",
-        "products",
-        ["product_type", "best_total_pence"],
-        unique=False,
-        postgresql_where=sa.text("best_total_pence IS NOT NULL"),
-    )
-    op.create_index(
-        op.f("ix_products_variant_group_id"), "products", ["variant_group_id"], unique=False
-    )
-    op.create_table(
         "rate_limit_windows",
         sa.Column("key_digest", sa.Text(), nullable=False),
         sa.Column("request_count", sa.Integer(), nullable=False),
@@ -149,6 +77,8 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("feed_url", sa.Text(), nullable=True),
+        sa.Column("feed_refresh_enqueued_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_retailers")),
         sa.UniqueConstraint("slug", name=op.f("uq_retailers_slug")),
     )
@@ -288,24 +218,27 @@ def upgrade() -> None:
         postgresql_where=sa.text("original_charge_id IS NULL"),
     )
     op.create_table(
-        "offers",
+        "feed_imports",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("product_id", sa.Uuid(), nullable=False),
         sa.Column("retailer_id", sa.Uuid(), nullable=False),
-        sa.Column("sku", sa.Text(), nullable=False),
-        sa.Column("price_pence", sa.Integer(), nullable=False),
-        sa.Column("delivery_pence", sa.Integer(), nullable=False),
-        sa.Column("in_stock", sa.Boolean(), nullable=False),
-        sa.Column("url", sa.Text(), nullable=False),
-        sa.Column("fetched_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(["product_id"], ["products.id"], name=op.f("fk_offers_product_id")),
+        sa.Column("failure_reason", sa.Text(), nullable=True),
+        sa.Column("imported_count", sa.Integer(), nullable=False),
+        sa.Column("new_product_count", sa.Integer(), nullable=False),
+        sa.Column("delisted_count", sa.Integer(), nullable=False),
+        sa.Column("rejected_count", sa.Integer(), nullable=False),
+        sa.Column("first_rejections", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
-            ["retailer_id"], ["retailers.id"], name=op.f("fk_offers_retailer_id")
+            ["retailer_id"], ["retailers.id"], name=op.f("fk_feed_imports_retailer_id")
         ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_offers")),
-        sa.UniqueConstraint("retailer_id", "sku", name=op.f("uq_offers_retailer_id_sku")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_feed_imports")),
     )
-    op.create_index(op.f("ix_offers_product_id"), "offers", ["product_id"], unique=False)
+    op.create_index(
+        op.f("ix_feed_imports_retailer_id_created_at"),
+        "feed_imports",
+        ["retailer_id", "created_at"],
+        unique=False,
+    )
     op.create_table(
         "orders",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -382,6 +315,202 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_payment_methods")),
     )
+    op.create_table(
+        "products",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("variant_group_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("brand", sa.Text(), nullable=False),
+        sa.Column("category", sa.Text(), nullable=False),
+        sa.Column("product_type", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("image_urls", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("attributes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("variant_label", sa.Text(), nullable=False),
+        sa.Column("gtin", sa.Text(), nullable=True),
+        sa.Column(
+            "condition",
+            sa.Enum("new", "refurbished", "used", name="condition", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("mpn_key", sa.Text(), nullable=True),
+        sa.Column("pack_count", sa.Integer(), server_default="1", nullable=False),
+        sa.Column("size_terms", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
+        sa.Column("color_key", sa.Text(), server_default="", nullable=False),
+        sa.Column("source_retailer_id", sa.Uuid(), nullable=True),
+        sa.Column("styles", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("colors", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("materials", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("review_score", sa.Numeric(precision=3, scale=2), nullable=False),
+        sa.Column("review_count", sa.Integer(), nullable=False),
+        sa.Column("best_total_pence", sa.Integer(), nullable=True),
+        sa.Column("offer_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "search_vector",
+            postgresql.TSVECTOR(),
+            sa.Computed(
+                "strip(to_tsvector('english', translate(left(product_type || ' ' || category || ' ' || brand || ' ' || title, 500) || ' ' || description || ' ' || attributes::text, 'éèÉÈ/-', 'eeee  ')))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "name_vector",
+            postgresql.TSVECTOR(),
+            sa.Computed(
+                "strip(to_tsvector('english', translate(left(product_type || ' ' || category || ' ' || brand || ' ' || title, 500), 'éèÉÈ/-', 'eeee  ')))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["source_retailer_id"], ["retailers.id"], name=op.f("fk_products_source_retailer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
+    )
+    op.create_index(
+        "ix_products_category_price",
+        "products",
+        ["category", "best_total_pence", "id"],
+        unique=False,
+        postgresql_where=sa.text("best_total_pence IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_products_category_rating",
+        "products",
+        [
+            "category",
+            sa.literal_column("((review_score * review_count + 35) / (review_count + 10))"),
+            "id",
+        ],
+        unique=False,
+        postgresql_where=sa.text("best_total_pence IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_products_gtin"), "products", ["gtin"], unique=False)
+    op.create_index(op.f("ix_products_mpn_key"), "products", ["mpn_key"], unique=False)
+    op.create_index(
+        "ix_products_search_vector",
+        "products",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
+        "ix_products_type_price",
+        "products",
+        ["product_type", "best_total_pence"],
+        unique=False,
+        postgresql_where=sa.text("best_total_pence IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_products_variant_group_id"), "products", ["variant_group_id"], unique=False
+    )
+    op.create_table(
+        "taste_profiles",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("styles", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("likes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("dislikes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("budget_min_pence", sa.Integer(), nullable=False),
+        sa.Column("budget_max_pence", sa.Integer(), nullable=True),
+        sa.Column("test_completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_taste_profiles_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_taste_profiles")),
+    )
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("token_digest", sa.Text(), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+        sa.UniqueConstraint("token_digest", name=op.f("uq_user_sessions_token_digest")),
+    )
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "email_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum("sign_in", "verify_email", name="linkpurpose", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("secret_hash", sa.Text(), nullable=True),
+        sa.Column("user_session_id", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_session_id"],
+            ["user_sessions.id"],
+            name=op.f("fk_email_links_user_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_email_links")),
+    )
+    op.create_index(op.f("ix_email_links_expires_at"), "email_links", ["expires_at"], unique=False)
+    op.create_index(
+        op.f("ix_email_links_user_session_id"), "email_links", ["user_session_id"], unique=False
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("user", "assistant", name="messagerole", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("product_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("queued", "sent", "failed", name="messagestate", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_messages_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+    )
+    op.create_index(
+        op.f("ix_messages_conversation_id_sent_at_id"),
+        "messages",
+        ["conversation_id", "sent_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "offers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("retailer_id", sa.Uuid(), nullable=False),
+        sa.Column("sku", sa.Text(), nullable=False),
+        sa.Column("price_pence", sa.Integer(), nullable=False),
+        sa.Column("delivery_pence", sa.Integer(), nullable=False),
+        sa.Column("uses_standard_delivery", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("in_stock", sa.Boolean(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("fetched_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["product_id"], ["products.id"], name=op.f("fk_offers_product_id")),
+        sa.ForeignKeyConstraint(
+            ["retailer_id"], ["retailers.id"], name=op.f("fk_offers_retailer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_offers")),
+        sa.UniqueConstraint("retailer_id", "sku", name=op.f("uq_offers_retailer_id_sku")),
+    )
+    op.create_index(op.f("ix_offers_product_id"), "offers", ["product_id"], unique=False)
     op.create_table(
         "price_changes",
         sa.Column("product_id", sa.Uuid(), nullable=False),
@@ -462,34 +591,6 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
-        "taste_profiles",
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("styles", postgresql.ARRAY(sa.Text()), nullable=False),
-        sa.Column("likes", postgresql.ARRAY(sa.Text()), nullable=False),
-        sa.Column("dislikes", postgresql.ARRAY(sa.Text()), nullable=False),
-        sa.Column("budget_min_pence", sa.Integer(), nullable=False),
-        sa.Column("budget_max_pence", sa.Integer(), nullable=True),
-        sa.Column("test_completed_at", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_taste_profiles_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_taste_profiles")),
-    )
-    op.create_table(
-        "user_sessions",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("token_digest", sa.Text(), nullable=False),
-        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
-        sa.UniqueConstraint("token_digest", name=op.f("uq_user_sessions_token_digest")),
-    )
-    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
-    op.create_table(
         "basket_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -507,63 +608,6 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", "offer_id", name=op.f("uq_basket_items_user_id_offer_id")),
     )
     op.create_index(op.f("ix_basket_items_user_id"), "basket_items", ["user_id"], unique=False)
-    op.create_table(
-        "email_links",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "purpose",
-            sa.Enum("sign_in", "verify_email", name="linkpurpose", native_enum=False, length=40),
-            nullable=False,
-        ),
-        sa.Column("email", sa.Text(), nullable=False),
-        sa.Column("secret_hash", sa.Text(), nullable=True),
-        sa.Column("user_session_id", sa.Uuid(), nullable=True),
-        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["user_session_id"],
-            ["user_sessions.id"],
-            name=op.f("fk_email_links_user_session_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_email_links")),
-    )
-    op.create_index(op.f("ix_email_links_expires_at"), "email_links", ["expires_at"], unique=False)
-    op.create_index(
-        op.f("ix_email_links_user_session_id"), "email_links", ["user_session_id"], unique=False
-    )
-    op.create_table(
-        "messages",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("conversation_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "role",
-            sa.Enum("user", "assistant", name="messagerole", native_enum=False, length=40),
-            nullable=False,
-        ),
-        sa.Column("text", sa.Text(), nullable=False),
-        sa.Column("product_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
-        sa.Column("details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column(
-            "state",
-            sa.Enum("queued", "sent", "failed", name="messagestate", native_enum=False, length=40),
-            nullable=False,
-        ),
-        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["conversation_id"],
-            ["conversations.id"],
-            name=op.f("fk_messages_conversation_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
-    )
-    op.create_index(
-        op.f("ix_messages_conversation_id_sent_at_id"),
-        "messages",
-        ["conversation_id", "sent_at", "id"],
-        unique=False,
-    )
     op.create_table(
         "offer_failures",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -583,27 +627,49 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_offer_failures_user_id"), table_name="offer_failures")
     op.drop_table("offer_failures")
-    op.drop_index(op.f("ix_messages_conversation_id_sent_at_id"), table_name="messages")
-    op.drop_table("messages")
-    op.drop_index(op.f("ix_email_links_user_session_id"), table_name="email_links")
-    op.drop_index(op.f("ix_email_links_expires_at"), table_name="email_links")
-    op.drop_table("email_links")
     op.drop_index(op.f("ix_basket_items_user_id"), table_name="basket_items")
     op.drop_table("basket_items")
-    op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
-    op.drop_table("user_sessions")
-    op.drop_table("taste_profiles")
     op.drop_index(op.f("ix_reviews_product_id_written_at"), table_name="reviews")
     op.drop_table("reviews")
     op.drop_index(op.f("ix_product_feedback_product_id"), table_name="product_feedback")
     op.drop_table("product_feedback")
     op.drop_table("price_changes")
+    op.drop_index(op.f("ix_offers_product_id"), table_name="offers")
+    op.drop_table("offers")
+    op.drop_index(op.f("ix_messages_conversation_id_sent_at_id"), table_name="messages")
+    op.drop_table("messages")
+    op.drop_index(op.f("ix_email_links_user_session_id"), table_name="email_links")
+    op.drop_index(op.f("ix_email_links_expires_at"), table_name="email_links")
+    op.drop_table("email_links")
+    op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
+    op.drop_table("user_sessions")
+    op.drop_table("taste_profiles")
+    op.drop_index(op.f("ix_products_variant_group_id"), table_name="products")
+    op.drop_index(
+        "ix_products_type_price",
+        table_name="products",
+        postgresql_where=sa.text("best_total_pence IS NOT NULL"),
+    )
+    op.drop_index("ix_products_search_vector", table_name="products", postgresql_using="gin")
+    op.drop_index(op.f("ix_products_mpn_key"), table_name="products")
+    op.drop_index(op.f("ix_products_gtin"), table_name="products")
+    op.drop_index(
+        "ix_products_category_rating",
+        table_name="products",
+        postgresql_where=sa.text("best_total_pence IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_products_category_price",
+        table_name="products",
+        postgresql_where=sa.text("best_total_pence IS NOT NULL"),
+    )
+    op.drop_table("products")
     op.drop_table("payment_methods")
     op.drop_index(op.f("ix_orders_user_id_status_placed_at_id"), table_name="orders")
     op.drop_index(op.f("ix_orders_user_id_placed_at_id"), table_name="orders")
     op.drop_table("orders")
-    op.drop_index(op.f("ix_offers_product_id"), table_name="offers")
-    op.drop_table("offers")
+    op.drop_index(op.f("ix_feed_imports_retailer_id_created_at"), table_name="feed_imports")
+    op.drop_table("feed_imports")
     op.drop_index(
         "uq_fee_charges_source",
         table_name="fee_charges",
@@ -626,25 +692,6 @@ def downgrade() -> None:
     op.drop_table("retailers")
     op.drop_index(op.f("ix_rate_limit_windows_expires_at"), table_name="rate_limit_windows")
     op.drop_table("rate_limit_windows")
-    op.drop_index(op.f("ix_products_variant_group_id"), table_name="products")
-    op.drop_index(
-        "ix_products_type_price",
-        table_name="products",
-        postgresql_where=sa.text("best_total_pence IS NOT NULL"),
-    )
-    op.drop_index("ix_products_search_vector", table_name="products", postgresql_using="gin")
-    op.drop_index(op.f("ix_products_gtin"), table_name="products")
-    op.drop_index(
-        "ix_products_category_rating",
-        table_name="products",
-        postgresql_where=sa.text("best_total_pence IS NOT NULL"),
-    )
-    op.drop_index(
-        "ix_products_category_price",
-        table_name="products",
-        postgresql_where=sa.text("best_total_pence IS NOT NULL"),
-    )
-    op.drop_table("products")
     op.drop_table("product_type_summaries")
     op.drop_index(op.f("ix_phone_codes_expires_at"), table_name="phone_codes")
     op.drop_table("phone_codes")

@@ -4,11 +4,11 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import Computed, ForeignKey, Numeric, UniqueConstraint
+from sqlalchemy import Computed, ForeignKey, Index, Numeric, UniqueConstraint
 from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from tuppence.catalog.search_index import SEARCH_INDEXES, SEARCH_VECTOR_SQL
+from tuppence.catalog.search_index import NAME_VECTOR_SQL, SEARCH_INDEXES, SEARCH_VECTOR_SQL
 from tuppence.core.database import Base, CreatedAt, PrimaryKey
 
 
@@ -37,6 +37,9 @@ class Retailer(Base):
     free_delivery_threshold_pence: Mapped[int | None]
     delivery_working_days: Mapped[int]
     checkout_route: Mapped[CheckoutRoute]
+    # Can hold an API key, so it is never logged or displayed.
+    feed_url: Mapped[str | None]
+    feed_refresh_enqueued_at: Mapped[datetime | None]
 
 
 class Product(Base):
@@ -61,6 +64,13 @@ class Product(Base):
     # Padded with zeros to 14 digits.
     gtin: Mapped[str | None] = mapped_column(index=True)
     condition: Mapped[Condition] = mapped_column(default=Condition.NEW)
+    # With `gtin` and `condition`, these match feed rows to the product. See `identity`.
+    mpn_key: Mapped[str | None] = mapped_column(index=True)
+    pack_count: Mapped[int] = mapped_column(default=1, server_default="1")
+    size_terms: Mapped[list[str]] = mapped_column(server_default="{}")
+    color_key: Mapped[str] = mapped_column(server_default="")
+    # The retailer whose feed supplies the text and pictures. If None, the next to list it does.
+    source_retailer_id: Mapped[UUID | None] = mapped_column(ForeignKey("retailers.id"))
     styles: Mapped[list[str]] = mapped_column(default=list)
     colors: Mapped[list[str]] = mapped_column(default=list)
     materials: Mapped[list[str]] = mapped_column(default=list)
@@ -69,7 +79,12 @@ class Product(Base):
     # Derived from the in-stock offers: the lowest price with delivery and the fee, or None.
     best_total_pence: Mapped[int | None]
     offer_count: Mapped[int] = mapped_column(default=0)
-    search_vector: Mapped[str] = mapped_column(TSVECTOR, Computed(SEARCH_VECTOR_SQL), deferred=True)
+    search_vector: Mapped[str] = mapped_column(
+        TSVECTOR, Computed(SEARCH_VECTOR_SQL, persisted=True), deferred=True
+    )
+    name_vector: Mapped[str] = mapped_column(
+        TSVECTOR, Computed(NAME_VECTOR_SQL, persisted=True), deferred=True
+    )
     created_at: Mapped[CreatedAt]
 
 
@@ -85,6 +100,8 @@ class Offer(Base):
     price_pence: Mapped[int]
     # The charge below the retailer's free-delivery threshold.
     delivery_pence: Mapped[int]
+    # True if the feed states no charge, so that `delivery_pence` follows the retailer's.
+    uses_standard_delivery: Mapped[bool] = mapped_column(server_default="false")
     in_stock: Mapped[bool]
     url: Mapped[str]
     fetched_at: Mapped[datetime]
@@ -101,3 +118,22 @@ class PriceChange(Base):
     product_id: Mapped[UUID] = mapped_column(ForeignKey("products.id"), primary_key=True)
     changed_at: Mapped[datetime] = mapped_column(primary_key=True)
     total_pence: Mapped[int]
+
+
+class FeedImport(Base):
+    """The outcome of one attempt to import a retailer's feed."""
+
+    __tablename__ = "feed_imports"
+    __table_args__ = (Index(None, "retailer_id", "created_at"),)
+
+    id: Mapped[PrimaryKey]
+    retailer_id: Mapped[UUID] = mapped_column(ForeignKey("retailers.id"))
+    # None if the import succeeded. A failed import changes nothing.
+    failure_reason: Mapped[str | None]
+    imported_count: Mapped[int] = mapped_column(default=0)
+    new_product_count: Mapped[int] = mapped_column(default=0)
+    # Offers that went out of stock because the feed no longer lists them.
+    delisted_count: Mapped[int] = mapped_column(default=0)
+    rejected_count: Mapped[int] = mapped_column(default=0)
+    first_rejections: Mapped[list[str]] = mapped_column(default=list)
+    created_at: Mapped[CreatedAt]

@@ -1,0 +1,74 @@
+"""Downloads and imports each retailer's feed on a schedule."""
+
+import asyncio
+import logging
+from datetime import timedelta
+from pathlib import Path
+from tempfile import TemporaryDirectory
+from uuid import UUID
+
+from sqlalchemy import update
+
+from tuppence.catalog.importer import import_feed
+from tuppence.catalog.models import FeedImport, Retailer
+from tuppence.core.clock import get_now
+from tuppence.core.http_client import FetchError, PublicHttpClient
+from tuppence.core.outbox import enqueue_job
+from tuppence.runtime import Runtime
+
+logger = logging.getLogger(__name__)
+
+REFRESH_FEED_JOB = "refresh_feed"
+# Allows three attempts before the last import's offers become stale.
+REFRESH_INTERVAL = timedelta(hours=6)
+DOWNLOAD_TIMEOUT_SECONDS = 240
+MAX_FEED_BYTES = 4 * 1024**3
+
+
+def enqueue_feed_refreshes(runtime: Runtime) -> None:
+    now = get_now()
+    enqueued_at = Retailer.feed_refresh_enqueued_at
+    statement = (
+        update(Retailer)
+        .where(Retailer.feed_url.is_not(None))
+        .where(enqueued_at.is_(None) | (enqueued_at <= now - REFRESH_INTERVAL))
+        .values(feed_refresh_enqueued_at=now)
+        .returning(Retailer.id)
+    )
+    with runtime.open_transaction() as session:
+        for retailer_id in session.scalars(statement).all():
+            enqueue_job(session, REFRESH_FEED_JOB, retailer_id)
+
+
+def refresh_feed(runtime: Runtime, retailer_id: UUID) -> None:
+    """A failed download or a refused feed is recorded, and waits for the next refresh."""
+    with runtime.open_transaction() as session:
+        feed_url = session.get_one(Retailer, retailer_id).feed_url
+    if feed_url is None:
+        return
+
+    with TemporaryDirectory() as download_directory:
+        path = Path(download_directory, "feed")
+        try:
+            asyncio.run(download_feed(runtime.adapters.http_client, feed_url, path))
+        except FetchError as error:
+            report = FeedImport(retailer_id=retailer_id, failure_reason=f"download failed: {error}")
+            with runtime.open_transaction() as session:
+                session.add(report)
+        else:
+            with runtime.open_transaction() as session:
+                report = import_feed(session, session.get_one(Retailer, retailer_id), path)
+
+    if report.failure_reason:
+        logger.error("feed of retailer %s was not imported: %s", retailer_id, report.failure_reason)
+
+
+async def download_feed(http_client: PublicHttpClient, url: str, path: Path) -> None:
+    async with http_client.open_stream(url, timeout_seconds=DOWNLOAD_TIMEOUT_SECONDS) as response:
+        if not response.is_success:
+            raise FetchError(f"response status is {response.status_code}")
+        with path.open("wb") as stream:
+            async for chunk in response.aiter_bytes():
+                stream.write(chunk)
+                if stream.tell() > MAX_FEED_BYTES:
+                    raise FetchError(f"response body exceeds {MAX_FEED_BYTES} bytes")

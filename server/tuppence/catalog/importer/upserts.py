@@ -1,0 +1,146 @@
+"""Writes the staged and matched rows to the catalogue's tables."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import Uuid, column, select, table, text
+from sqlalchemy.orm import Session
+
+from tuppence.catalog.models import Offer
+from tuppence.catalog.offers import lock_rows, refresh_product_summaries
+from tuppence.core.clock import get_now
+
+CONTENT_COLUMNS = [
+    *("title", "brand", "category", "product_type", "description", "image_urls", "attributes"),
+    *("styles", "colors", "materials", "condition", "pack_count"),
+]
+NEW_PRODUCT_COLUMNS = ", ".join([*CONTENT_COLUMNS, "gtin", "mpn_key", "size_terms", "color_key"])
+OFFER_COLUMNS = ["price_pence", "delivery_pence", "uses_standard_delivery", "in_stock", "url"]
+
+VARIANT_GROUP_ID = """coalesce(
+    feed_groups.variant_group_id,
+    md5(:retailer_id || coalesce('group ' || staged.group_key, 'sku ' || staged.sku))::uuid
+)"""
+
+# Variants join the group in which another retailer's feed put one of their siblings.
+STAGE_GROUPS_SQL = """
+    INSERT INTO feed_groups
+    SELECT DISTINCT ON (group_key) group_key, variant_group_id
+    FROM feed_rows JOIN feed_matches USING (row_id) JOIN products ON products.id = product_id
+    WHERE group_key IS NOT NULL AND source_retailer_id IS DISTINCT FROM :retailer_id
+    ORDER BY group_key, variant_group_id
+"""
+STAGE_AFFECTED_PRODUCTS_SQL = """
+    INSERT INTO feed_affected_products
+    SELECT product_id FROM feed_matches
+    UNION SELECT product_id FROM offers WHERE retailer_id = :retailer_id
+"""
+# A new product has one offer, so its summary is known here and the row is written only once.
+INSERT_PRODUCTS_SQL = f"""
+    INSERT INTO products (
+        id, variant_group_id, variant_label, {NEW_PRODUCT_COLUMNS},
+        best_total_pence, offer_count, review_score, review_count, source_retailer_id, created_at
+    )
+    SELECT new_product_id, {VARIANT_GROUP_ID}, coalesce(label, ''), {NEW_PRODUCT_COLUMNS},
+        total_pence, in_stock::int, 0, 0, :retailer_id, :now
+    FROM feed_rows AS staged
+    LEFT JOIN feed_labels USING (row_id)
+    LEFT JOIN feed_groups USING (group_key)
+    WHERE NOT EXISTS (SELECT FROM feed_matches WHERE row_id = staged.row_id)
+"""
+INSERT_FIRST_PRICES_SQL = """
+    INSERT INTO price_changes (product_id, changed_at, total_pence)
+    SELECT new_product_id, :now, total_pence FROM feed_rows AS staged
+    WHERE in_stock AND NOT EXISTS (SELECT FROM feed_matches WHERE row_id = staged.row_id)
+"""
+UPSERT_OFFERS_SQL = f"""
+    INSERT INTO offers (id, retailer_id, sku, product_id, fetched_at, {", ".join(OFFER_COLUMNS)})
+    SELECT gen_random_uuid(), :retailer_id, sku, coalesce(product_id, new_product_id), :now,
+        {", ".join(OFFER_COLUMNS)}
+    FROM feed_rows LEFT JOIN feed_matches USING (row_id)
+    ON CONFLICT (retailer_id, sku) DO UPDATE
+    SET product_id = excluded.product_id, fetched_at = excluded.fetched_at,
+        {", ".join(f"{name} = excluded.{name}" for name in OFFER_COLUMNS)}
+"""
+DELIST_OFFERS_SQL = """
+    UPDATE offers SET in_stock = false
+    WHERE retailer_id = :retailer_id AND in_stock
+        AND NOT EXISTS (SELECT FROM feed_rows WHERE feed_rows.sku = offers.sku)
+"""
+# A delisted item's pictures soon disappear, so the next feed that lists it supplies the content.
+CLEAR_SOURCE_RETAILER_SQL = """
+    UPDATE products SET source_retailer_id = NULL
+    FROM feed_affected_products AS affected
+    WHERE id = affected.product_id AND source_retailer_id = :retailer_id
+        AND NOT EXISTS (SELECT FROM feed_matches WHERE product_id = affected.product_id)
+"""
+
+# What any retailer's feed can add to a product.
+SUPPLEMENTARY_VALUES = {
+    "gtin": "coalesce(product.gtin, staged.gtin)",
+    "mpn_key": "coalesce(product.mpn_key, staged.mpn_key)",
+    "color_key": "coalesce(nullif(product.color_key, ''), staged.color_key)",
+    "variant_label": "coalesce(nullif(product.variant_label, ''), label, '')",
+    "size_terms": """CASE WHEN product.size_terms @> staged.size_terms
+        THEN product.size_terms ELSE staged.size_terms END""",
+    "description": "coalesce(nullif(product.description, ''), staged.description)",
+    "image_urls": "coalesce(nullif(product.image_urls, '{}'), staged.image_urls)",
+}
+# What the feed of a product's source retailer sets.
+SOURCE_VALUES = {
+    **SUPPLEMENTARY_VALUES,
+    **{name: f"staged.{name}" for name in CONTENT_COLUMNS},
+    "mpn_key": "coalesce(staged.mpn_key, product.mpn_key)",
+    "color_key": "coalesce(nullif(staged.color_key, ''), product.color_key)",
+    "variant_label": "coalesce(label, product.variant_label)",
+    "description": "coalesce(nullif(staged.description, ''), product.description)",
+    "image_urls": "coalesce(nullif(staged.image_urls, '{}'), product.image_urls)",
+    "variant_group_id": VARIANT_GROUP_ID,
+    "source_retailer_id": ":retailer_id",
+}
+IS_SOURCE_RETAILER = "coalesce(product.source_retailer_id = :retailer_id, true)"
+
+
+@dataclass(frozen=True)
+class WriteCounts:
+    new_product_count: int
+    delisted_count: int
+
+
+def write_catalog(session: Session, retailer_id: UUID) -> WriteCounts:
+    parameters = {"retailer_id": retailer_id, "now": get_now()}
+
+    def execute_sql(statement: str) -> int:
+        return session.connection().execute(text(statement), parameters).rowcount
+
+    execute_sql(STAGE_GROUPS_SQL)
+    execute_sql(STAGE_AFFECTED_PRODUCTS_SQL)
+    execute_sql("ANALYZE feed_matches, feed_groups, feed_affected_products")
+    new_product_count = execute_sql(INSERT_PRODUCTS_SQL)
+    execute_sql(INSERT_FIRST_PRICES_SQL)
+
+    lock_rows(session, Offer, Offer.retailer_id == retailer_id)
+    execute_sql(UPSERT_OFFERS_SQL)
+    delisted_count = execute_sql(DELIST_OFFERS_SQL)
+
+    affected_ids = select(column("product_id", Uuid())).select_from(table("feed_affected_products"))
+    refresh_product_summaries(session, affected_ids)
+    execute_sql(CLEAR_SOURCE_RETAILER_SQL)
+    execute_sql(build_product_update(SOURCE_VALUES, IS_SOURCE_RETAILER))
+    execute_sql(build_product_update(SUPPLEMENTARY_VALUES, f"NOT {IS_SOURCE_RETAILER}"))
+    return WriteCounts(new_product_count, delisted_count)
+
+
+def build_product_update(values: dict[str, str], condition: str) -> str:
+    """Unchanged rows are skipped, because each write also updates the search indexes."""
+    new_values = ", ".join(values.values())
+    current_values = ", ".join(f"product.{name}" for name in values)
+    return f"""
+        UPDATE products AS product SET ({", ".join(values)}) = ({new_values})
+        FROM feed_rows AS staged
+        JOIN feed_matches USING (row_id)
+        LEFT JOIN feed_labels USING (row_id)
+        LEFT JOIN feed_groups USING (group_key)
+        WHERE product.id = feed_matches.product_id AND {condition}
+            AND ({current_values}) IS DISTINCT FROM ({new_values})
+    """
