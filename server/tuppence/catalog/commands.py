@@ -54,7 +54,7 @@ def select_given_options(options: dict[str, object]) -> dict[str, object]:
 
 @click.command("create-retailer", params=[*RETAILER_PARAMETERS])
 @click.pass_obj
-def create_retailer(runtime: Runtime, **options: object) -> None:
+def create_retailer(runtime: Runtime, /, **options: object) -> None:
     """Create a retailer.
 
     It needs --name, --website-url, --delivery-pence and --delivery-working-days.
@@ -66,7 +66,7 @@ def create_retailer(runtime: Runtime, **options: object) -> None:
 
 @click.command("update-retailer", params=[*RETAILER_PARAMETERS])
 @click.pass_obj
-def update_retailer(runtime: Runtime, slug: str, **options: object) -> None:
+def update_retailer(runtime: Runtime, /, slug: str, **options: object) -> None:
     """Change the given settings of a retailer."""
     with open_command_transaction(runtime) as session:
         retailer = retailers.get_retailer(session, slug)
