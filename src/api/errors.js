@@ -3,7 +3,6 @@ import {feeErrorMessages} from './errorMessages/fees';
 import {orderErrorMessages} from './errorMessages/orders';
 import {productErrorMessages} from './errorMessages/products';
 import {shoppingErrorMessages} from './errorMessages/shopping';
-import {tasteErrorMessages} from './errorMessages/taste';
 
 const FALLBACK_MESSAGE = 'Something went wrong on our side. Please try again.';
 
@@ -19,7 +18,6 @@ const MESSAGES_BY_CODE = {
   ...feeErrorMessages,
   ...orderErrorMessages,
   ...productErrorMessages,
-  ...tasteErrorMessages,
   ...shoppingErrorMessages,
 };
 

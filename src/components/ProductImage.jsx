@@ -13,6 +13,7 @@ export function ProductImage({url, size = '100%', style, children}) {
         <Image
           aria-hidden
           source={{uri: url}}
+          resizeMode="contain"
           onError={() => setFailedUrl(url)}
           style={StyleSheet.absoluteFill}
         />
