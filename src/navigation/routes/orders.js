@@ -1,1 +1,10 @@
-export const orderRoutes = [];
+import {OrderDetailScreen} from '../../screens/OrderDetail/OrderDetailScreen';
+
+export const orderRoutes = [
+  {
+    name: 'OrderDetail',
+    component: OrderDetailScreen,
+    path: 'orders/:orderId',
+    getId: ({params}) => params.orderId,
+  },
+];

@@ -1,0 +1,75 @@
+import {StyleSheet, View} from 'react-native';
+
+import {useGetFeeTotalsQuery, useListFeeChargesPagesQuery} from '../../api';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {FeeProblemBanner} from '../../components/FeeProblemBanner';
+import {IconButton} from '../../components/IconButton';
+import {PagedList} from '../../components/PagedList';
+import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {CardListSkeleton} from '../../components/skeleton/CardListSkeleton';
+import {useRefreshControl} from '../../hooks/useRefreshControl';
+import {spacing} from '../../theme';
+import {FeeChargeRow} from './FeeChargeRow';
+import {FeeTotals} from './FeeTotals';
+
+function renderCharge({item}) {
+  return <FeeChargeRow charge={item} />;
+}
+
+export function FeeHistoryScreen({navigation}) {
+  const chargesQuery = useListFeeChargesPagesQuery({});
+  const totalsQuery = useGetFeeTotalsQuery();
+  const refreshControl = useRefreshControl(() =>
+    Promise.all([chargesQuery.refetch(), totalsQuery.refetch()]),
+  );
+
+  function openHowFeesWork() {
+    navigation.navigate('HowFeesWork');
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title="Fee history"
+          action={
+            <IconButton
+              icon="help-circle-outline"
+              label="How fees work"
+              onPress={openHowFeesWork}
+            />
+          }
+        />
+      }>
+      <PagedList
+        query={chargesQuery}
+        renderItem={renderCharge}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.list}
+        skeleton={<CardListSkeleton cardCount={5} />}
+        ListHeaderComponent={
+          <View style={styles.summary}>
+            <FeeProblemBanner />
+            {totalsQuery.data && <FeeTotals totals={totalsQuery.data} />}
+          </View>
+        }
+        emptyState={
+          <EmptyState
+            icon="receipt-text-outline"
+            sideIcons={['shopping-outline', 'piggy-bank-outline']}
+            title="No fees yet"
+            message="Every fee and refund will be listed here. You always see a fee before you approve it.">
+            <Button label="See how fees work" onPress={openHowFeesWork} />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {gap: spacing.xs},
+  summary: {gap: spacing.md, marginBottom: spacing.sm},
+});

@@ -1,0 +1,83 @@
+import {useState} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {Divider} from '../../components/Divider';
+import {QueryBoundary} from '../../components/QueryBoundary';
+import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {CardListSkeleton} from '../../components/skeleton/CardListSkeleton';
+import {useRefreshControl} from '../../hooks/useRefreshControl';
+import {spacing} from '../../theme';
+import {ArrivalPrompt} from './ArrivalPrompt';
+import {CloseOrderSheet} from './CloseOrderSheet';
+import {DeliveryDateSheet} from './DeliveryDateSheet';
+import {EditOrderSheet} from './EditOrderSheet';
+import {OrderActions} from './OrderActions';
+import {OrderHeading} from './OrderHeading';
+import {OrderLines} from './OrderLines';
+import {OrderProgress} from './OrderProgress';
+import {OrderRights} from './OrderRights';
+import {useOrder} from './useOrder';
+
+function OrderDetails({order, onRefresh}) {
+  const [openSheetName, setOpenSheetName] = useState(null);
+  const refreshControl = useRefreshControl(onRefresh);
+  const paddingBottom = useSafeAreaInsets().bottom;
+
+  function getSheetProps(sheetName) {
+    return {
+      order,
+      isOpen: openSheetName === sheetName,
+      onClose: () => setOpenSheetName(null),
+    };
+  }
+
+  return (
+    <>
+      <ScrollView
+        refreshControl={refreshControl}
+        contentContainerStyle={{paddingBottom}}>
+        <View style={styles.summary}>
+          <OrderHeading order={order} />
+          <OrderProgress order={order} />
+          {order.status === 'placed' && (
+            <ArrivalPrompt
+              order={order}
+              onArrived={() => setOpenSheetName('delivery')}
+            />
+          )}
+          <OrderLines order={order} />
+        </View>
+        <Divider isThick />
+        {order.rights.length > 0 && (
+          <>
+            <OrderRights order={order} />
+            <Divider isThick />
+          </>
+        )}
+        <OrderActions order={order} onOpenSheet={setOpenSheetName} />
+      </ScrollView>
+      <DeliveryDateSheet {...getSheetProps('delivery')} />
+      <EditOrderSheet {...getSheetProps('edit')} />
+      <CloseOrderSheet {...getSheetProps('close')} />
+    </>
+  );
+}
+
+export function OrderDetailScreen({route}) {
+  const orderQuery = useOrder(route.params.orderId);
+  return (
+    <Screen header={<ScreenHeader title="Order" />}>
+      <QueryBoundary
+        query={orderQuery}
+        skeleton={<CardListSkeleton bodyHeight={88} />}>
+        {order => <OrderDetails order={order} onRefresh={orderQuery.refetch} />}
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {gap: spacing.lg, padding: spacing.gutter, paddingTop: spacing.xs},
+});

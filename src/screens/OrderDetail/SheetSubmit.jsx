@@ -1,0 +1,13 @@
+import {Button} from '../../components/Button';
+import {FieldError} from '../../components/FieldError';
+
+/** A sheet's error and main button. `submission` is the result of useSubmit. */
+export function SheetSubmit({label, submission}) {
+  const {submit, isSubmitting, errorMessage} = submission;
+  return (
+    <>
+      <FieldError message={errorMessage} />
+      <Button label={label} isLoading={isSubmitting} onPress={submit} />
+    </>
+  );
+}

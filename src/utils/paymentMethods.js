@@ -1,0 +1,4 @@
+/** "Visa ending 4242" */
+export function formatPaymentMethod({brand, lastFour}) {
+  return `${brand} ending ${lastFour}`;
+}
