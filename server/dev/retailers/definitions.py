@@ -1,11 +1,13 @@
 """The demo retailers and their delivery terms."""
 
 from dataclasses import dataclass
+from pathlib import Path
 
 from dev.settings import DevelopmentSettings
 from tuppence.catalog.models import CheckoutRoute
 
 SITES_URL = DevelopmentSettings().demo_sites_url
+DATA_DIRECTORY = Path(__file__).parent / "data"
 
 
 @dataclass(frozen=True)

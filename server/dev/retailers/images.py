@@ -8,7 +8,9 @@ from fastapi import APIRouter, Depends, HTTPException, Response
 from fastapi.responses import FileResponse
 from PIL import Image, ImageOps
 
-IMAGE_DIRECTORY = Path(__file__).parent / "data" / "images"
+from dev.retailers.definitions import DATA_DIRECTORY
+
+IMAGE_DIRECTORY = DATA_DIRECTORY / "images"
 IMAGE_PATHS = {path.name: path for path in IMAGE_DIRECTORY.glob("*.webp")}
 CLOSE_UP_BORDER_PIXELS = 150
 CACHE_HEADERS = {"Cache-Control": "public, max-age=86400"}

@@ -4,12 +4,11 @@ import re
 import tomllib
 from dataclasses import dataclass
 from functools import cache
-from pathlib import Path
 from typing import Any
 
-from dev.retailers.definitions import SITES_URL
+from dev.retailers.definitions import DATA_DIRECTORY, SITES_URL
 
-PRODUCT_DIRECTORY = Path(__file__).parent / "data" / "products"
+PRODUCT_DIRECTORY = DATA_DIRECTORY / "products"
 # These fill the center of their image, so a crop of it makes a useful second image.
 KINDS_WITH_CLOSE_UP = {"Armchairs", "Kettles", "Mugs", "Planters", "Table lamps", "Vases"}
 
