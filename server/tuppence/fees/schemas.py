@@ -14,7 +14,7 @@ class PaymentMethodView(ApiModel):
 class PaymentSettingsView(ApiModel):
     payment_method: PaymentMethodView | None
     needs_payment_method: bool
-    # The pending fees that need a new card: the declined ones or, without a card, all of them.
+    # The pending fees that were declined or have no card, minus their refunds.
     overdue_pence: int
 
 

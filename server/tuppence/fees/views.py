@@ -6,10 +6,10 @@ from sqlalchemy.orm import Session
 
 from tuppence.core.money import calculate_percentage
 from tuppence.fees import rules
-from tuppence.fees.charges import sum_amounts
+from tuppence.fees.charges import list_pending_charges, sum_amounts
 from tuppence.fees.models import FeeCharge, FeeStatus
 from tuppence.fees.payer import FeePayer
-from tuppence.fees.payment_methods import get_payment_method, list_pending_fees
+from tuppence.fees.payment_methods import get_payment_method
 from tuppence.fees.schemas import (
     FeeRate,
     FeeRates,
@@ -29,10 +29,8 @@ def build_payment_settings_view(
     return PaymentSettingsView(
         payment_method=PaymentMethodView.model_validate(payment_method) if payment_method else None,
         needs_payment_method=payment_method is None,
-        overdue_pence=sum(
-            charge.amount_pence
-            for charge in list_pending_fees(session, user_id)
-            if charge.is_declined or payment_method is None
+        overdue_pence=_calculate_overdue_pence(
+            list_pending_charges(session, user_id), has_card=payment_method is not None
         ),
     )
 
@@ -54,6 +52,19 @@ def build_fee_rates() -> FeeRates:
         dispute=_build_fee_rate(rules.DISPUTE_FEE_PERCENT, example_base_pence=4000),
         bill=_build_fee_rate(rules.BILL_FEE_PERCENT, example_base_pence=1000),
         cancellation=_build_fee_rate(rules.CANCELLATION_FEE_PERCENT, example_base_pence=1200),
+    )
+
+
+def _calculate_overdue_pence(pending_charges: list[FeeCharge], *, has_card: bool) -> int:
+    overdue_fee_ids = {
+        charge.id
+        for charge in pending_charges
+        if charge.amount_pence > 0 and (charge.is_declined or not has_card)
+    }
+    return sum(
+        charge.amount_pence
+        for charge in pending_charges
+        if (charge.original_charge_id or charge.id) in overdue_fee_ids
     )
 
 
