@@ -32,6 +32,7 @@ export const ProductCard = memo(function ProductCardContent({
   reason,
   ribbon,
   accessory,
+  isDimmed = false,
   style,
 }) {
   const navigation = useNavigation();
@@ -54,7 +55,9 @@ export const ProductCard = memo(function ProductCardContent({
           .filter(Boolean)
           .join(', ')}
         onPress={openProduct}>
-        <ProductImage url={product.imageUrl} style={styles.image}>
+        <ProductImage
+          url={product.imageUrl}
+          style={[styles.image, isDimmed && styles.dimmed]}>
           {ribbon && <Ribbon label={ribbon} />}
           {product.reviewCount > 0 && (
             <RatingPill score={product.reviewScore} />
@@ -87,6 +90,7 @@ export const ProductCard = memo(function ProductCardContent({
 const styles = StyleSheet.create({
   card: {flexGrow: 1, justifyContent: 'space-between', gap: 2},
   image: {marginBottom: spacing.sm},
+  dimmed: {opacity: 0.35},
   rating: {
     position: 'absolute',
     right: spacing.sm,

@@ -522,6 +522,32 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("product_id", "changed_at", name=op.f("pk_price_changes")),
     )
     op.create_table(
+        "price_watches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("start_total_pence", sa.Integer(), nullable=True),
+        sa.Column("lowest_total_pence", sa.Integer(), nullable=True),
+        sa.Column("notified_total_pence", sa.Integer(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["product_id"],
+            ["products.id"],
+            name=op.f("fk_price_watches_product_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_price_watches_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_price_watches")),
+        sa.UniqueConstraint(
+            "user_id", "product_id", name=op.f("uq_price_watches_user_id_product_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_price_watches_product_id"), "price_watches", ["product_id"], unique=False
+    )
+    op.create_table(
         "product_feedback",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("product_id", sa.Uuid(), nullable=False),
@@ -633,6 +659,8 @@ def downgrade() -> None:
     op.drop_table("reviews")
     op.drop_index(op.f("ix_product_feedback_product_id"), table_name="product_feedback")
     op.drop_table("product_feedback")
+    op.drop_index(op.f("ix_price_watches_product_id"), table_name="price_watches")
+    op.drop_table("price_watches")
     op.drop_table("price_changes")
     op.drop_index(op.f("ix_offers_product_id"), table_name="offers")
     op.drop_table("offers")

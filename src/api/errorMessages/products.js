@@ -1,1 +1,3 @@
-export const productErrorMessages = {};
+export const productErrorMessages = {
+  price_watch_limit: 'You can watch up to 100 prices. Remove one to add this.',
+};

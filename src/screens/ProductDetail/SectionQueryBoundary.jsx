@@ -1,0 +1,25 @@
+import {Banner} from '../../components/Banner';
+import {SkeletonGroup} from '../../components/skeleton/SkeletonGroup';
+
+/** Like QueryBoundary, with a one-line error that suits one section of a screen. */
+export function SectionQueryBoundary({
+  query,
+  errorMessage,
+  skeleton,
+  children,
+}) {
+  if (query.currentData) {
+    return children(query.currentData);
+  }
+  return query.error && !query.isFetching ? (
+    <Banner
+      tone="neutral"
+      icon="cloud-alert-outline"
+      message={errorMessage}
+      actionLabel="Retry"
+      onPress={() => query.refetch()}
+    />
+  ) : (
+    <SkeletonGroup>{skeleton}</SkeletonGroup>
+  );
+}
