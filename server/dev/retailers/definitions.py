@@ -1,4 +1,4 @@
-"""The demo retailers and their delivery terms."""
+"""The demo retailers, with the address of their sites and the location of their data."""
 
 from dataclasses import dataclass
 from pathlib import Path

@@ -36,5 +36,5 @@ def get_image(path: ImagePath) -> Response:
 def get_close_up_image(path: ImagePath) -> Response:
     output = BytesIO()
     with Image.open(path) as image:
-        ImageOps.crop(image, CLOSE_UP_BORDER_PIXELS).save(output, "JPEG", quality=92)
-    return Response(output.getvalue(), media_type="image/jpeg", headers=CACHE_HEADERS)
+        ImageOps.crop(image, CLOSE_UP_BORDER_PIXELS).save(output, "WEBP", quality=90)
+    return Response(output.getvalue(), media_type="image/webp", headers=CACHE_HEADERS)
