@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {View} from 'react-native';
 
 import {
   maxLengths,
@@ -13,6 +12,7 @@ import {useToast} from '../../components/Toast';
 import {formatAddress} from '../../utils/addresses';
 import {emailRules, nameRules} from '../../utils/validation';
 import {EditFieldSheet} from './EditFieldSheet';
+import {Section} from './Section';
 
 export function AccountSection({account}) {
   const navigation = useNavigation();
@@ -27,7 +27,7 @@ export function AccountSection({account}) {
   }
 
   return (
-    <View>
+    <Section title="Account">
       <ListRow
         icon="account-outline"
         title="Name"
@@ -78,6 +78,6 @@ export function AccountSection({account}) {
         onSave={sendVerificationLink}
         onClose={() => setEditedField(null)}
       />
-    </View>
+    </Section>
   );
 }

@@ -3,6 +3,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 
 import {useGetAccountQuery} from '../../api';
 import {Button} from '../../components/Button';
+import {ListRow} from '../../components/ListRow';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
@@ -10,8 +11,9 @@ import {SignOutSheet} from '../../components/SignOutSheet';
 import {CardListSkeleton} from '../../components/skeleton/CardListSkeleton';
 import {spacing} from '../../theme';
 import {AccountSection} from './AccountSection';
+import {Section} from './Section';
 
-export function SettingsScreen() {
+export function SettingsScreen({navigation}) {
   const accountQuery = useGetAccountQuery();
   const [isSigningOut, setIsSigningOut] = useState(false);
   return (
@@ -20,6 +22,30 @@ export function SettingsScreen() {
         {account => (
           <ScrollView contentContainerStyle={styles.content}>
             <AccountSection account={account} />
+            <Section title="Shopping">
+              <ListRow
+                icon="bell-outline"
+                title="Price alerts"
+                onPress={() => navigation.navigate('PriceWatches')}
+              />
+            </Section>
+            <Section title="Fees">
+              <ListRow
+                icon="credit-card-outline"
+                title="Payment method"
+                onPress={() => navigation.navigate('PaymentMethod')}
+              />
+              <ListRow
+                icon="receipt-text-outline"
+                title="Fee history"
+                onPress={() => navigation.navigate('FeeHistory')}
+              />
+              <ListRow
+                icon="percent-outline"
+                title="How fees work"
+                onPress={() => navigation.navigate('HowFeesWork')}
+              />
+            </Section>
             <Button
               variant="secondary"
               label="Sign out"
