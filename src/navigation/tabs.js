@@ -1,6 +1,7 @@
 import {BasketScreen} from '../screens/Basket/BasketScreen';
 import {HomeScreen} from '../screens/Home/HomeScreen';
 import {OrdersScreen} from '../screens/Orders/OrdersScreen';
+import {YourStoreScreen} from '../screens/YourStore/YourStoreScreen';
 
 /** An unselected tab shows the `-outline` variant of its icon. */
 export const tabs = [
@@ -10,6 +11,13 @@ export const tabs = [
     icon: 'home-variant',
     path: 'home',
     component: HomeScreen,
+  },
+  {
+    name: 'YourStore',
+    label: 'Your store',
+    icon: 'storefront',
+    path: 'store',
+    component: YourStoreScreen,
   },
   {
     name: 'Basket',

@@ -1,4 +1,40 @@
-from tuppence.runtime import JobHandlers, JobSchedules
+from datetime import timedelta
+from uuid import UUID
 
-HANDLERS: JobHandlers = {}
-SCHEDULES: JobSchedules = {}
+from celery.schedules import crontab
+from sqlalchemy import select
+
+from tuppence.core.clock import get_now
+from tuppence.core.live_updates import announce_change
+from tuppence.core.outbox import enqueue_job
+from tuppence.core.tags import Tag
+from tuppence.runtime import JobHandlers, JobSchedules, Runtime
+from tuppence.store_picks.schedule import REFRESH_HOUR, get_week_start
+from tuppence.store_picks.service import generate_store_picks
+from tuppence.taste.models import TasteProfile
+
+REFRESH_STORE_JOB = "refresh_store"
+# Spacing the jobs keeps sign-in mail and checkouts from queueing behind all of them.
+JOB_INTERVAL = timedelta(milliseconds=200)
+
+
+def enqueue_store_refreshes(runtime: Runtime) -> None:
+    now = get_now()
+    with runtime.open_transaction() as session:
+        statement = select(TasteProfile.user_id).where(TasteProfile.is_ready_for_picks)
+        for index, user_id in enumerate(session.scalars(statement)):
+            enqueue_job(session, REFRESH_STORE_JOB, user_id, due_at=now + index * JOB_INTERVAL)
+
+
+def refresh_store(runtime: Runtime, user_id: UUID) -> None:
+    with runtime.open_transaction() as session:
+        if session.get(TasteProfile, user_id) is None:
+            return
+        generate_store_picks(session, user_id, get_week_start(get_now()))
+        announce_change(session, user_id, Tag.STORE_PICKS)
+
+
+HANDLERS: JobHandlers = {REFRESH_STORE_JOB: refresh_store}
+SCHEDULES: JobSchedules = {
+    enqueue_store_refreshes: crontab(day_of_week="friday", hour=REFRESH_HOUR, minute=0)
+}

@@ -2,8 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import ForeignKey, Index, func
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from tuppence.catalog.models import Product
 from tuppence.core.database import Base, CreatedAt, OwnerId
@@ -35,13 +35,20 @@ class TasteProfile(Base):
     budget_min_pence: Mapped[int] = mapped_column(default=0)
     # None means no upper bound.
     budget_max_pence: Mapped[int | None]
-    test_completed_at: Mapped[datetime | None]
+    test_completed_at: Mapped[datetime | None] = mapped_column()
+    # Incremented by each change, so that picks made for an earlier taste can be replaced.
+    revision: Mapped[int] = mapped_column(default=0)
+    # Choosing styles by hand takes the place of the test.
+    is_ready_for_picks: Mapped[bool] = column_property(
+        test_completed_at.is_not(None) | (func.cardinality(styles) > 0)
+    )
 
 
 class ProductFeedback(Base):
     """A thumb or a "Not for me". It applies to every variant of the product."""
 
     __tablename__ = "product_feedback"
+    __table_args__ = (Index(None, "user_id", "created_at", "product_id"),)
 
     user_id: Mapped[OwnerId] = mapped_column(primary_key=True, index=False)
     product_id: Mapped[UUID] = mapped_column(
@@ -50,3 +57,5 @@ class ProductFeedback(Base):
     feedback: Mapped[Feedback]
     reason: Mapped[DislikeReason | None]
     created_at: Mapped[CreatedAt]
+
+    product: Mapped[Product] = relationship()

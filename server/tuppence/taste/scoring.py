@@ -59,6 +59,11 @@ def is_product_excluded(preferences: Preferences, product: ScorableProduct) -> b
     )
 
 
+def is_over_budget(preferences: Preferences, product: ScorableProduct) -> bool:
+    max_pence = preferences.budget_max_pence
+    return max_pence is not None and (product.best_total_pence or 0) > max_pence
+
+
 def _match_style(preferences: Preferences, product: ScorableProduct) -> tuple[float, str | None]:
     matches = [
         (STYLE_WEIGHT * STYLE_RANK_DECAY ** (index + preferences.styles.index(style)), style)
@@ -85,7 +90,7 @@ def _calculate_price_penalty(preferences: Preferences, product: ScorableProduct)
     rejected_pence = preferences.rejected_pence_by_type.get(product.product_type)
     if rejected_pence is not None and total_pence >= rejected_pence:
         return REJECTED_PRICE_PENALTY
-    if preferences.budget_max_pence is not None and total_pence > preferences.budget_max_pence:
+    if is_over_budget(preferences, product):
         return OVER_BUDGET_PENALTY
     return UNDER_BUDGET_PENALTY if total_pence < preferences.budget_min_pence else 0.0
 

@@ -30,9 +30,11 @@ def update_profile(session: Session, user_id: UUID, fields: TasteProfileInput) -
     """Replace the likes, dislikes and budget. A term in both lists is kept as a dislike."""
     profile = lock_profile(session, user_id)
     _set_terms(profile, fields.likes, fields.dislikes)
+    if fields.styles is not None:
+        profile.styles = [style.value for style in dict.fromkeys(fields.styles)]
     profile.budget_min_pence = fields.budget_min_pence
     profile.budget_max_pence = fields.budget_max_pence
-    announce_change(session, user_id, Tag.TASTE)
+    record_profile_change(session, profile)
     return profile
 
 
@@ -44,8 +46,14 @@ def add_terms(
     new_likes = _normalize_terms(likes)
     kept_dislikes = [term for term in profile.dislikes if term not in new_likes]
     _set_terms(profile, [*profile.likes, *new_likes], [*kept_dislikes, *dislikes])
-    announce_change(session, user_id, Tag.TASTE)
+    record_profile_change(session, profile)
     return profile
+
+
+def record_profile_change(session: Session, profile: TasteProfile) -> None:
+    if session.is_modified(profile):
+        profile.revision += 1
+        announce_change(session, profile.user_id, Tag.TASTE, Tag.STORE_PICKS, Tag.PRODUCTS)
 
 
 def _set_terms(profile: TasteProfile, likes: Iterable[str], dislikes: Iterable[str]) -> None:

@@ -1,0 +1,96 @@
+"""Scores candidates for a batch, and selects a varied set of the best."""
+
+from collections import Counter
+from collections.abc import Iterable, Sequence
+from decimal import Decimal
+from typing import NamedTuple, Protocol
+from uuid import UUID
+
+from tuppence.catalog.ratings import PRIOR_REVIEW_SCORE, calculate_weighted_rating
+from tuppence.taste.features import ScorableProduct
+from tuppence.taste.preferences import Preferences
+from tuppence.taste.scoring import TasteScore, is_over_budget, score_product
+
+BATCH_SIZE = 24
+# Per star above or below an unreviewed product.
+RATING_WEIGHT = 0.15
+MIN_RATING_FOR_REASON = 4.3
+MISSING_IMAGE_PENALTY = 0.5
+# Per selected pick that has the same value.
+SAME_CATEGORY_PENALTY = 0.04
+SAME_TYPE_PENALTY = 0.25
+SAME_STYLE_PENALTY = 0.015
+
+
+class Candidate(ScorableProduct, Protocol):
+    @property
+    def id(self) -> UUID: ...
+    @property
+    def review_score(self) -> Decimal: ...
+    @property
+    def review_count(self) -> int: ...
+    @property
+    def has_image(self) -> bool: ...
+
+
+class ScoredCandidate(NamedTuple):
+    product: Candidate
+    taste: TasteScore
+    value: float
+    category: str
+    product_type: str
+    style: str
+
+
+def fill_batch(
+    batch: Sequence[ScoredCandidate], products: Iterable[Candidate], preferences: Preferences
+) -> list[ScoredCandidate]:
+    """Extend `batch` to BATCH_SIZE, each time with the best item after penalties for sameness."""
+    batch = list(batch)
+    scored = (_score_candidate(preferences, product) for product in products)
+    candidates = {
+        candidate.product.variant_group_id: candidate
+        for candidate in sorted(scored, key=lambda candidate: candidate.value)
+        if not candidate.taste.is_excluded
+    }
+    while candidates and len(batch) < BATCH_SIZE:
+        best = _find_best_addition(batch, candidates.values())
+        batch.append(candidates.pop(best.product.variant_group_id))
+    return batch
+
+
+def describe_pick(preferences: Preferences, candidate: ScoredCandidate) -> str | None:
+    product = candidate.product
+    if is_over_budget(preferences, product):
+        return "Above your usual budget"
+    rating = calculate_weighted_rating(product.review_score, product.review_count)
+    if candidate.taste.reason is None and rating >= MIN_RATING_FOR_REASON:
+        return f"Well rated in {product.review_count:,} reviews"
+    return candidate.taste.reason
+
+
+def _score_candidate(preferences: Preferences, product: Candidate) -> ScoredCandidate:
+    taste = score_product(preferences, product)
+    rating = calculate_weighted_rating(product.review_score, product.review_count)
+    value = taste.value + RATING_WEIGHT * (rating - PRIOR_REVIEW_SCORE)
+    if not product.has_image:
+        value -= MISSING_IMAGE_PENALTY
+    style = next(iter(product.styles), "")
+    return ScoredCandidate(product, taste, value, product.category, product.product_type, style)
+
+
+def _find_best_addition(
+    batch: Sequence[ScoredCandidate], candidates: Iterable[ScoredCandidate]
+) -> ScoredCandidate:
+    category_counts = Counter(pick.category for pick in batch)
+    type_counts = Counter(pick.product_type for pick in batch)
+    style_counts = Counter(pick.style for pick in batch)
+    return max(
+        candidates,
+        key=lambda candidate: (
+            candidate.value
+            - SAME_CATEGORY_PENALTY * category_counts.get(candidate.category, 0)
+            - SAME_TYPE_PENALTY * type_counts.get(candidate.product_type, 0)
+            - SAME_STYLE_PENALTY * style_counts.get(candidate.style, 0)
+        ),
+    )
