@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../theme';
 import {BudgetBandPicker} from './BudgetBandPicker';
-import {TermPicker} from './TermPicker';
+import {excludeTerms, TermPicker} from './TermPicker';
 import {Text} from './Text';
 
 const SUGGESTED_LIKES = ['oak', 'linen', 'stoneware', 'brass', 'green', 'blue'];
@@ -19,11 +19,7 @@ function Section({title, children}) {
   );
 }
 
-function excludeTerms(terms, excludedTerms) {
-  return terms.filter(term => !excludedTerms.includes(term));
-}
-
-/** Edits a taste profile's budget, likes and dislikes. A term is never in both lists. */
+/** Edits a taste profile's budget, likes and dislikes. Adding a term removes it from the other list. */
 export function TasteFields({taste, onChange}) {
   return (
     <>
@@ -38,6 +34,7 @@ export function TasteFields({taste, onChange}) {
           terms={taste.likes}
           suggestions={SUGGESTED_LIKES}
           inputLabel="Add something you like"
+          onDraftChange={likes => onChange({...taste, likes})}
           onChange={likes =>
             onChange({
               ...taste,
@@ -52,6 +49,7 @@ export function TasteFields({taste, onChange}) {
           terms={taste.dislikes}
           suggestions={SUGGESTED_DISLIKES}
           inputLabel="Add something to avoid"
+          onDraftChange={dislikes => onChange({...taste, dislikes})}
           onChange={dislikes =>
             onChange({
               ...taste,

@@ -35,6 +35,7 @@ _DIGRESSION_PATTERN = re.compile(
 _STYLE_CUES_BY_WORD_PAIR = {tuple(cue.split()): cue for cue in STYLE_CUES if " " in cue}
 # Copy that lists these beside a style is naming every style to suit every buyer.
 _STYLE_LIST_TERMS = STYLES | {"modern", "contemporary", "boho", "bohemian", "coastal", "eclectic"}
+_ROOM_TERMS = {"homes", "interior", "interiors", "rooms", "spaces", "settings", "decor", "décor"}
 
 
 @dataclass(frozen=True)
@@ -52,13 +53,8 @@ def derive_traits(
     """`color` and `material` are the feed's fields. They outrank `title`, then `description`."""
     title_signals = _find_signals(title, extract_terms(title))
     description_signals = _find_description_signals(description[:MAX_DESCRIPTION_LENGTH])
-    colors = (
-        _filter_names(extract_terms(color), COLORS)
-        or _filter_names(title_signals, COLORS)
-        or _filter_names(description_signals, COLORS)
-    )
-    stated_materials = _filter_names([*extract_terms(material), *title_signals], MATERIALS)
-    materials = stated_materials or _filter_names(description_signals, MATERIALS)
+    colors = _find_names(COLORS, extract_terms(color), title_signals, description_signals)
+    materials = _find_names(MATERIALS, extract_terms(material), title_signals, description_signals)
     return ProductTraits(
         styles=_rank_styles(title_signals, description_signals),
         colors=add_families(colors, COLOR_FAMILIES),
@@ -66,8 +62,10 @@ def derive_traits(
     )
 
 
-def _filter_names(terms: Iterable[str], names: frozenset[str]) -> list[str]:
-    return [term for term in terms if term in names]
+def _find_names(names: frozenset[str], *sources: Iterable[str]) -> list[str]:
+    """Return the terms in `names` from the first of `sources` that has any."""
+    matches = ([term for term in terms if term in names] for terms in sources)
+    return next(filter(None, matches), [])
 
 
 def _find_signals(text: str, terms: list[str]) -> list[str]:
@@ -87,10 +85,15 @@ def _find_description_signals(description: str) -> tuple[str, ...]:
     for sentence in _SENTENCE_END_PATTERN.split(description.lower()):
         text = _DIGRESSION_PATTERN.split(sentence, maxsplit=1)[0]
         terms = extract_terms(text)
-        if len(_STYLE_LIST_TERMS.intersection(terms)) > MAX_STYLE_COUNT:
+        if _is_style_list(terms):
             terms = [term for term in terms if term not in STYLES]
         signals += _find_signals(text, terms)
     return tuple(signals)
+
+
+def _is_style_list(terms: list[str]) -> bool:
+    style_count = len(_STYLE_LIST_TERMS.intersection(terms))
+    return style_count > (MAX_STYLE_COUNT if _ROOM_TERMS.isdisjoint(terms) else 1)
 
 
 def _rank_styles(title_signals: Iterable[str], description_signals: Iterable[str]) -> list[str]:

@@ -7,11 +7,7 @@ from random import Random
 from typing import NamedTuple
 from uuid import UUID
 
-from tuppence.taste.style_inference import (
-    StyleChoice,
-    calculate_information_gain,
-    calculate_posterior,
-)
+from tuppence.taste.style_inference import StyleChoice, calculate_priorities
 
 MAX_PAIR_COUNT = 12
 
@@ -76,11 +72,10 @@ def choose_pair(
 def _choose_styles(
     style_pairs: Iterable[tuple[str, str]], answers: Sequence[Answer], random: Random
 ) -> tuple[str, str]:
-    posterior = calculate_posterior(list_style_choices(answers))
-    # Rounding leaves a tie to `random` instead of to floating-point error.
+    skipped_styles = [product.style for pair, chosen in answers if not chosen for product in pair]
+    priorities = calculate_priorities(list_style_choices(answers), skipped_styles)
     return max(
-        style_pairs,
-        key=lambda pair: (round(calculate_information_gain(posterior, pair), 6), random.random()),
+        style_pairs, key=lambda pair: (priorities[pair[0]] + priorities[pair[1]], random.random())
     )
 
 

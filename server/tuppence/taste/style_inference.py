@@ -1,18 +1,15 @@
-"""Infers a user's two favourite styles from pairwise choices, by Bayes' rule."""
+"""Infers a user's two preferred styles from pairwise choices, by Bayes' rule."""
 
-from collections import defaultdict
 from collections.abc import Iterable, Sequence
-from itertools import permutations
-from math import log2, prod
+from fractions import Fraction
 from typing import NamedTuple
 
 from tuppence.catalog.trait_vocabulary import STYLES
 
-# How often a user chooses their first style over any other, and their second over the rest.
-CHOICE_PROBABILITIES = (0.85, 0.7)
-
-# A hypothesis is a (first style, second style) tuple.
-Posterior = dict[tuple[str, str], float]
+# How often a user chooses their own style when it is shown. Fractions keep ties exact.
+OWN_STYLE_PROBABILITY = Fraction(85, 100)
+EVEN_PROBABILITY = Fraction(1, 2)
+SKIP_DISCOUNT = Fraction(1, 2)
 
 
 class StyleChoice(NamedTuple):
@@ -20,41 +17,38 @@ class StyleChoice(NamedTuple):
     rejected: str
 
 
-def calculate_posterior(choices: Sequence[StyleChoice]) -> Posterior:
-    likelihoods = {
-        hypothesis: prod(_get_choice_probability(hypothesis, choice) for choice in choices)
-        for hypothesis in permutations(sorted(STYLES), 2)
-    }
+def calculate_priorities(
+    choices: Sequence[StyleChoice], skipped_styles: Iterable[str]
+) -> dict[str, Fraction]:
+    """Return how useful it is to show each style next.
+
+    The likeliest styles come first, except one that is likelier than all the others together:
+    the remaining pairs are better spent on finding the second style.
+    """
+    likelihoods = _calculate_likelihoods(choices)
     total = sum(likelihoods.values())
-    return {hypothesis: likelihood / total for hypothesis, likelihood in likelihoods.items()}
-
-
-def calculate_information_gain(posterior: Posterior, styles: Iterable[str]) -> float:
-    """Return the bits that a choice between the two `styles` is expected to reveal."""
-    choice = StyleChoice(*styles)
-    choice_probability = noise_entropy = 0.0
-    for hypothesis, weight in posterior.items():
-        probability = _get_choice_probability(hypothesis, choice)
-        choice_probability += weight * probability
-        noise_entropy += weight * _calculate_entropy(probability)
-    return _calculate_entropy(choice_probability) - noise_entropy
+    priorities = {
+        style: Fraction(0) if likelihood / total > EVEN_PROBABILITY else likelihood
+        for style, likelihood in likelihoods.items()
+    }
+    for style in skipped_styles:
+        priorities[style] *= SKIP_DISCOUNT
+    return priorities
 
 
 def infer_styles(choices: Sequence[StyleChoice]) -> list[str]:
-    """Return up to two styles, strongest first. A style that was never chosen is left out."""
-    first_probabilities: defaultdict[str, float] = defaultdict(float)
-    for (first_style, _), probability in calculate_posterior(choices).items():
-        first_probabilities[first_style] += probability
+    """Return the two likeliest chosen styles, led by the one preferred in direct comparisons."""
+    likelihoods = _calculate_likelihoods(choices)
     chosen_styles = dict.fromkeys(choice.chosen for choice in choices)
-    return sorted(chosen_styles, key=lambda style: -first_probabilities[style])[:2]
+    styles = sorted(chosen_styles, key=lambda style: -likelihoods[style])[:2]
+    direct_winners = [choice.chosen for choice in choices if choice.rejected in styles]
+    return sorted(styles, key=lambda style: -direct_winners.count(style))
 
 
-def _get_choice_probability(hypothesis: tuple[str, str], choice: StyleChoice) -> float:
-    for style, probability in zip(hypothesis, CHOICE_PROBABILITIES, strict=True):
-        if style in choice:
-            return probability if style == choice.chosen else 1 - probability
-    return 0.5
-
-
-def _calculate_entropy(probability: float) -> float:
-    return -probability * log2(probability) - (1 - probability) * log2(1 - probability)
+def _calculate_likelihoods(choices: Iterable[StyleChoice]) -> dict[str, Fraction]:
+    """Return the relative likelihood of `choices` if each style were the user's own."""
+    likelihoods = dict.fromkeys(STYLES, Fraction(1))
+    for chosen, rejected in choices:
+        likelihoods[chosen] *= OWN_STYLE_PROBABILITY / EVEN_PROBABILITY
+        likelihoods[rejected] *= (1 - OWN_STYLE_PROBABILITY) / EVEN_PROBABILITY
+    return likelihoods

@@ -1,0 +1,60 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+
+import {IconButton} from '../../components/IconButton';
+import {TextField} from '../../components/TextField';
+import {radii, sizes, spacing} from '../../theme';
+
+const BUTTON_SIZE = 38;
+
+/** Opens Chat, which sends the typed text as its first message. */
+export function SearchField() {
+  const navigation = useNavigation();
+  const [text, setText] = useState('');
+
+  function openChat() {
+    const message = text.trim();
+    navigation.navigate('Chat', message ? {message} : {});
+    setText('');
+  }
+
+  return (
+    <TextField
+      label="What are you looking for?"
+      isLabelHidden
+      placeholder="What are you looking for?"
+      icon="magnify"
+      value={text}
+      enterKeyHint="search"
+      onChangeText={setText}
+      onSubmitEditing={openChat}
+      style={styles.field}
+      trailing={
+        <IconButton
+          icon="arrow-right"
+          label="Ask Tuppence"
+          fill="action"
+          size={22}
+          hitSlop={(sizes.touchTarget - BUTTON_SIZE) / 2}
+          onPress={openChat}
+          style={styles.button}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    marginHorizontal: spacing.gutter,
+    marginTop: spacing.xs,
+    marginBottom: spacing.sm,
+  },
+  button: {
+    width: BUTTON_SIZE,
+    height: BUTTON_SIZE,
+    marginRight: -7,
+    borderRadius: radii.control,
+  },
+});
