@@ -390,6 +390,13 @@ def upgrade() -> None:
     op.create_index(op.f("ix_products_gtin"), "products", ["gtin"], unique=False)
     op.create_index(op.f("ix_products_mpn_key"), "products", ["mpn_key"], unique=False)
     op.create_index(
+        "ix_products_primary_style",
+        "products",
+        [sa.literal_column("coalesce(styles[1], '')"), "variant_group_id", "best_total_pence"],
+        unique=False,
+        postgresql_where=sa.text("best_total_pence IS NOT NULL"),
+    )
+    op.create_index(
         "ix_products_search_vector",
         "products",
         ["search_vector"],
@@ -415,6 +422,7 @@ def upgrade() -> None:
         sa.Column("budget_min_pence", sa.Integer(), nullable=False),
         sa.Column("budget_max_pence", sa.Integer(), nullable=True),
         sa.Column("test_completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_taste_profiles_user_id"), ondelete="CASCADE"
         ),
@@ -586,6 +594,12 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_product_feedback_product_id"), "product_feedback", ["product_id"], unique=False
     )
+    op.create_index(
+        op.f("ix_product_feedback_user_id_created_at_product_id"),
+        "product_feedback",
+        ["user_id", "created_at", "product_id"],
+        unique=False,
+    )
     op.create_table(
         "reviews",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -616,6 +630,35 @@ def upgrade() -> None:
         ["product_id", "written_at"],
         unique=False,
     )
+    op.create_table(
+        "store_picks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("is_top_match", sa.Boolean(), nullable=False),
+        sa.Column("total_pence", sa.Integer(), nullable=False),
+        sa.Column("taste_revision", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["product_id"],
+            ["products.id"],
+            name=op.f("fk_store_picks_product_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_store_picks_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_store_picks")),
+        sa.UniqueConstraint(
+            "user_id",
+            "week_start",
+            "position",
+            name=op.f("uq_store_picks_user_id_week_start_position"),
+        ),
+    )
+    op.create_index(op.f("ix_store_picks_product_id"), "store_picks", ["product_id"], unique=False)
     op.create_table(
         "basket_items",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -655,8 +698,13 @@ def downgrade() -> None:
     op.drop_table("offer_failures")
     op.drop_index(op.f("ix_basket_items_user_id"), table_name="basket_items")
     op.drop_table("basket_items")
+    op.drop_index(op.f("ix_store_picks_product_id"), table_name="store_picks")
+    op.drop_table("store_picks")
     op.drop_index(op.f("ix_reviews_product_id_written_at"), table_name="reviews")
     op.drop_table("reviews")
+    op.drop_index(
+        op.f("ix_product_feedback_user_id_created_at_product_id"), table_name="product_feedback"
+    )
     op.drop_index(op.f("ix_product_feedback_product_id"), table_name="product_feedback")
     op.drop_table("product_feedback")
     op.drop_index(op.f("ix_price_watches_product_id"), table_name="price_watches")
@@ -679,6 +727,11 @@ def downgrade() -> None:
         postgresql_where=sa.text("best_total_pence IS NOT NULL"),
     )
     op.drop_index("ix_products_search_vector", table_name="products", postgresql_using="gin")
+    op.drop_index(
+        "ix_products_primary_style",
+        table_name="products",
+        postgresql_where=sa.text("best_total_pence IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_products_mpn_key"), table_name="products")
     op.drop_index(op.f("ix_products_gtin"), table_name="products")
     op.drop_index(

@@ -14,6 +14,7 @@ import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {spacing} from '../../theme';
 import {CategoryTiles} from './CategoryTiles';
 import {FirstSearchPrompt} from './FirstSearchPrompt';
+import {HomeBanners} from './HomeBanners';
 import {SearchChips} from './SearchChips';
 import {SearchField} from './SearchField';
 import {Shortcuts} from './Shortcuts';
@@ -62,6 +63,7 @@ export function HomeScreen({navigation}) {
         contentContainerStyle={styles.content}>
         <View style={styles.prompts}>
           <SearchChips conversations={conversations} />
+          <HomeBanners />
           {conversations?.length === 0 && <FirstSearchPrompt />}
         </View>
         <WeeklyPicks query={storeQuery} />

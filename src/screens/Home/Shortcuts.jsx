@@ -55,8 +55,8 @@ export function Shortcuts() {
         onPress={() => openTab(navigation, 'Orders')}
       />
       <Shortcut
-        title="Watching"
-        subtitle="For price drops"
+        title="Price alerts"
+        subtitle="Catch a drop"
         icon="bell-outline"
         tone="accent"
         onPress={() => navigation.navigate('PriceWatches')}

@@ -47,7 +47,7 @@ export function PairChoice({pair, chosenProductId, isDisabled, onChoose}) {
 
   return (
     <View onLayout={handleLayout} style={styles.area}>
-      <View style={styles.options}>
+      <View role="group" aria-label="Choose one" style={styles.options}>
         {pair.map(product => (
           <Animated.View key={product.id} entering={FadeIn.duration(220)}>
             <ProductOption

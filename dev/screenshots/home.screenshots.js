@@ -1,0 +1,39 @@
+import {expect, openApp, test} from '../../test/support/browser';
+import {createAccount} from '../../test/support/stack';
+import {
+  captureBothSizes,
+  captureScreen,
+  failRequests,
+  stallRequests,
+} from './capture';
+
+test('home for a new account', async ({page}) => {
+  await openApp(page, {session: await createAccount()});
+  await expect(page.getByText('What’s your style?')).toBeVisible();
+  await captureBothSizes(page, 'home-new');
+
+  await page.getByText('Price alerts').scrollIntoViewIfNeeded();
+  await captureBothSizes(page, 'home-new-scrolled');
+});
+
+test('home for a lived-in account', async ({page, context}) => {
+  await openApp(page, {session: await createAccount('lived_in')});
+  await expect(page.getByText('Your Friday picks')).toBeVisible();
+  await captureBothSizes(page, 'home');
+
+  await context.setOffline(true);
+  await captureScreen(page, 'home-offline');
+});
+
+for (const [state, interceptRequests] of [
+  ['loading', stallRequests],
+  ['error', failRequests],
+]) {
+  test(`home ${state}`, async ({page}) => {
+    await interceptRequests(page, '/store');
+    await interceptRequests(page, '/categories');
+    await openApp(page, {session: await createAccount()});
+    await expect(page.getByText('Ask in your own words')).toBeVisible();
+    await captureScreen(page, `home-${state}`);
+  });
+}

@@ -1,0 +1,6 @@
+import {FeeProblemBanner} from '../../components/FeeProblemBanner';
+
+/** What needs the user, most urgent first. Each banner renders nothing unless it applies. */
+export function HomeBanners() {
+  return <FeeProblemBanner />;
+}
