@@ -1,9 +1,13 @@
+from functools import partial
+
 import pytest
 
 from tests.support.catalog import create_retailer
-from tests.support.feeds import GTIN, OTHER_GTIN, build_item
+from tests.support.concurrency import run_concurrently
+from tests.support.feeds import GTIN, OTHER_GTIN, build_item, write_feed
 from tests.support.records import list_records
-from tuppence.catalog.models import Offer, Product
+from tuppence.catalog.importer import import_feed
+from tuppence.catalog.models import Offer, Product, Retailer
 
 MPN = {"brand": "Alder & Co", "mpn": "AL-100"}
 
@@ -180,3 +184,16 @@ def test_second_retailers_variant_joins_existing_group(
     products = list_records(session, Product)
     assert len({product.variant_group_id for product in products}) == 1
     assert sorted(product.variant_label for product in products) == ["M", "S"]
+
+
+def test_simultaneous_imports_create_one_product(session, runtime, tmp_path):
+    path = write_feed(tmp_path, [build_item(gtin=GTIN)])
+    retailer_ids = [create_retailer(session).id for _ in range(2)]
+
+    def run_import(retailer_id):
+        with runtime.open_transaction() as import_session:
+            import_feed(import_session, import_session.get(Retailer, retailer_id), path)
+
+    run_concurrently([partial(run_import, retailer_id) for retailer_id in retailer_ids])
+
+    assert [product.offer_count for product in list_records(session, Product)] == [2]

@@ -26,7 +26,7 @@ DEFAULT_DEPARTMENT = "Other"
 PATH_SEPARATOR_PATTERN = re.compile(r"[>|»]| / ")
 PROMOTIONAL_SEGMENT_PATTERN = re.compile(
     r"\d*|sale|clearance|offers|new(?: in| arrivals)?|best ?sellers|(?:shop |view )?all|other"
-    r"|(?:all )?products|uncategori[sz]ed|default category|simple|variable",
+    r"|(?:all )?products|uncategori[sz]ed|default category|simple|variable|n/a",
     re.IGNORECASE,
 )
 TITLE_QUALIFIER_PATTERN = re.compile(r",| (?:[-–|]|with|for|in) ", re.IGNORECASE)

@@ -7,7 +7,7 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import func, select, update
 
 from tuppence.catalog.importer import import_feed
 from tuppence.catalog.models import FeedImport, Retailer
@@ -52,15 +52,24 @@ def refresh_feed(runtime: Runtime, retailer_id: UUID) -> None:
         try:
             asyncio.run(download_feed(runtime.adapters.http_client, feed_url, path))
         except FetchError as error:
-            report = FeedImport(retailer_id=retailer_id, failure_reason=f"download failed: {error}")
+            failure_reason: str | None = f"download failed: {error}"
             with runtime.open_transaction() as session:
-                session.add(report)
+                session.add(FeedImport(retailer_id=retailer_id, failure_reason=failure_reason))
         else:
-            with runtime.open_transaction() as session:
-                report = import_feed(session, session.get_one(Retailer, retailer_id), path)
+            failure_reason = import_download(runtime, retailer_id, path)
 
-    if report.failure_reason:
-        logger.error("feed of retailer %s was not imported: %s", retailer_id, report.failure_reason)
+    if failure_reason:
+        logger.error("feed of retailer %s was not imported: %s", retailer_id, failure_reason)
+
+
+def import_download(runtime: Runtime, retailer_id: UUID, path: Path) -> str | None:
+    """Return the reason if the feed is refused."""
+    with runtime.open_transaction() as session:
+        # A large import outlasts its job's lease, so a second worker can receive the same job.
+        lock_key = func.hashtext(f"{REFRESH_FEED_JOB} {retailer_id}")
+        if not session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
+            return None
+        return import_feed(session, session.get_one(Retailer, retailer_id), path).failure_reason
 
 
 async def download_feed(http_client: PublicHttpClient, url: str, path: Path) -> None:

@@ -2,10 +2,12 @@
 
 import re
 import unicodedata
+from contextlib import suppress
 from decimal import Decimal
 
 GTIN_LENGTH = 14
 MIN_MPN_LENGTH = 3
+MAX_PACK_COUNT = 1_000_000
 PLACEHOLDER_KEYS = {
     *("", "na", "none", "null", "unknown", "default", "doesnotapply", "notapplicable", "tbc"),
     *("generic", "unbranded", "nobrand"),
@@ -39,8 +41,12 @@ BASE_UNITS = {
     "seater": ("seater", 1),
 }
 NUMBER = r"\d+(?:\.\d+)?"
+UNIT = "|".join(BASE_UNITS)
+NEXT_DIMENSION = rf" ?[x×+] ?{NUMBER}"
+# Captures the numbers and the unit of "350 ml", "50 x 70 cm" and "18x18", but not a lone number.
 MEASUREMENT_PATTERN = re.compile(
-    rf"(?<![\d.])({NUMBER}(?: ?[x×] ?{NUMBER}){{0,2}})[ -]?({'|'.join(BASE_UNITS)})(?!\w)"
+    rf"(?<![\d.])({NUMBER}(?:(?:{NEXT_DIMENSION})+|(?=[ -]?(?:{UNIT})(?!\w))))"
+    rf"(?:[ -]?({UNIT})(?!\w))?"
 )
 NAMED_SIZE_PATTERN = re.compile(
     r"\b(?:(?:small )?(?:single|double)|(?:super )?king|queen|(?:extra |x-)?(?:small|large)"
@@ -60,7 +66,7 @@ SIZE_STOP_WORDS = {"size", "uk", "one", "onesize", "os", "default", "title", "x"
 
 def normalize_gtin(text: str) -> str | None:
     """Return the GTIN padded to 14 digits, or None if `text` is not a valid one."""
-    digits = re.sub(r"[\s'-]|\.0$", "", text)
+    digits = re.sub(r"\.0$|[\s',.-]", "", text)
     # Any length from 8 is allowed, because spreadsheets drop leading zeros.
     if not re.fullmatch(r"[0-9]{8,14}", digits) or len(set(digits[:-1])) == 1:
         return None
@@ -84,8 +90,9 @@ def build_mpn_key(brand: str, mpn: str) -> str | None:
 
 def find_pack_count(multipack: str, title: str) -> int:
     """Return the feed's `multipack` value, or the count in a title such as "Mugs, set of 4"."""
-    if re.fullmatch(r"[0-9]{1,4}", multipack) and int(multipack) > 1:
-        return int(multipack)
+    with suppress(ValueError):
+        if multipack and 1 < float(multipack) <= MAX_PACK_COUNT:
+            return round(float(multipack))
     if match := PACK_COUNT_PATTERN.search(title.lower()):
         return max(int(next(filter(None, match.groups()))), 1)
     return 2 if PAIR_PATTERN.search(title.lower()) else 1
@@ -103,9 +110,9 @@ def find_size_terms(size: str, title: str) -> list[str]:
 def find_measurements(text: str) -> set[str]:
     measurements = set()
     for numbers, unit in MEASUREMENT_PATTERN.findall(text):
-        base_unit, multiplier = BASE_UNITS[unit]
+        base_unit, multiplier = BASE_UNITS.get(unit, ("", 1))
         values = [Decimal(number) * multiplier for number in re.findall(NUMBER, numbers)]
         # "50 x 70 cm" is one size, whereas "6 x 330 ml" is a pack count and a size.
-        dimensions = values if base_unit in ("mm", "inch") else values[-1:]
+        dimensions = values[-1:] if base_unit in ("ml", "g") else values
         measurements.add("x".join(f"{value.normalize():f}" for value in dimensions) + base_unit)
     return measurements

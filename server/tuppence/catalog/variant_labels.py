@@ -11,24 +11,32 @@ DEFAULT_LABEL = "Standard"
 def build_variant_labels(
     titles: Sequence[str], attributes: Sequence[Mapping[str, str]]
 ) -> list[str]:
-    """Return a distinct label per variant, from as few attributes as tell the variants apart."""
-    candidates = [
-        [variant.get(name, "") for variant in attributes] for name in VARIANT_ATTRIBUTE_NAMES
-    ]
+    """Return a distinct label per variant, from the attributes that vary and then the titles."""
     labels = [""] * len(titles)
-    for values in [*candidates, find_title_differences(titles)]:
-        extended = [", ".join(filter(None, parts)) for parts in zip(labels, values, strict=True)]
-        if len(set(extended)) > len(set(labels)):
-            labels = extended
+    for name in VARIANT_ATTRIBUTE_NAMES:
+        values = [variant.get(name, "") for variant in attributes]
+        if len(set(values)) > 1:
+            labels = list(map(extend_label, labels, values))
+    if len(set(labels)) < len(labels):
+        labels = list(map(extend_label, labels, find_title_differences(titles)))
     return number_duplicates([label or DEFAULT_LABEL for label in labels])
+
+
+def extend_label(label: str, value: str) -> str:
+    """Append `value`, unless one of the two already has all of the other's words."""
+    label_words, value_words = (set(split_title(text.lower())) for text in (label, value))
+    if value_words <= label_words:
+        return label
+    return value if label_words <= value_words else f"{label}, {value}"
+
+
+def split_title(title: str) -> list[str]:
+    return [word for token in title.split() if (word := token.strip(TITLE_PUNCTUATION))]
 
 
 def find_title_differences(titles: Sequence[str]) -> list[str]:
     """Return each title without the words that all of them start and end with."""
-    word_lists = [
-        [word for token in title.split() if (word := token.strip(TITLE_PUNCTUATION))]
-        for title in titles
-    ]
+    word_lists = [split_title(title) for title in titles]
     prefix_length = count_common_words(word_lists)
     remainders = [words[prefix_length:] for words in word_lists]
     suffix_length = count_common_words([words[::-1] for words in remainders])

@@ -66,8 +66,8 @@ def read_table(lines: LineReader) -> Iterator[FeedRecord | FeedRowError]:
     # Some exporters omit trailing empty cells. Otherwise a short, unterminated row is truncation.
     omits_trailing_cells = False
     for line_number, cells in read_rows(lines, delimiter):
-        if cells is None:
-            reason = f"quotation marks are unbalanced, up to line {lines.line_number}"
+        if isinstance(cells, csv.Error):
+            reason = f"CSV is malformed up to line {lines.line_number}: {cells}"
             yield FeedRowError(line_number, "", reason)
         elif any(cell.strip() for cell in cells[len(columns) :]):
             reason = f"row has {len(cells)} cells, but the header has {len(columns)}"
@@ -103,14 +103,17 @@ def parse_column(heading: str) -> Column:
     return Column(name, DEFAULT_SUBFIELD_NAMES.get(name, []))
 
 
-def read_rows(lines: LineReader, delimiter: str) -> Iterator[tuple[int, list[str] | None]]:
-    """Yield each row's first line number and its cells, or None for invalid quoting."""
+def read_rows(lines: LineReader, delimiter: str) -> Iterator[tuple[int, list[str] | csv.Error]]:
+    """Yield each row's first line number and its cells, or the error in its quoting."""
     reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
     while not lines.is_exhausted:
         lines.row_lines.clear()
         line_number = lines.line_number + 1
         try:
-            yield line_number, next(reader, [])
+            cells = next(reader, [])
+            if delimiter == "\t" and spans_complete_rows(lines.row_lines, len(cells)):
+                raise csv.Error("quoted cell spans complete rows")
+            yield line_number, cells
         except csv.Error as error:
             if delimiter == "\t":
                 # TSV is often written without quoting, so its quotation marks are literal.
@@ -118,7 +121,12 @@ def read_rows(lines: LineReader, delimiter: str) -> Iterator[tuple[int, list[str
             elif lines.is_exhausted:
                 raise FeedError(f"file is truncated in the quotes at line {line_number}") from error
             else:
-                yield line_number, None
+                yield line_number, error
+
+
+def spans_complete_rows(row_lines: list[str], cell_count: int) -> bool:
+    """Detect a literal quotation mark that an inch mark in a later TSV row appeared to close."""
+    return len(row_lines) > 1 and all(line.count("\t") >= cell_count - 1 for line in row_lines)
 
 
 def build_record(line_number: int, columns: list[Column], cells: list[str]) -> FeedRecord:

@@ -98,5 +98,6 @@ def read_condition(record: FeedRecord, title: str) -> Condition:
 
 
 def read_gtin(record: FeedRecord) -> str | None:
-    candidates = (part for value in record.fields.get("gtin", []) for part in value.split(","))
+    values = record.fields.get("gtin", [])
+    candidates = [*values, *",".join(values).split(",")]
     return next(filter(None, map(normalize_gtin, candidates)), None)

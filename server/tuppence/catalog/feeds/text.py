@@ -7,6 +7,8 @@ MAX_LINE_LENGTH = 200
 MAX_DESCRIPTION_LENGTH = 5000
 MAX_MARKUP_LENGTH = 50_000
 
+# Exporters commonly escape text that the shop's database had already escaped.
+ENTITY_PATTERN = re.compile(r"&(?:amp;)*(#?\w{1,30};)")
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0e-\x1f\x7f-\x9f\u200b\ufeff]")
 HIDDEN_MARKUP_PATTERN = re.compile(
     r"<(script|style)\b.*?(?:</\1>|\Z)|<!--.*?(?:-->|\Z)", re.I | re.S
@@ -28,8 +30,7 @@ def clean_description(text: str) -> str:
 
 
 def strip_markup(text: str) -> str:
-    # Exporters commonly escape text that the shop's database had already escaped.
-    text = html.unescape(html.unescape(text[:MAX_MARKUP_LENGTH]))
+    text = ENTITY_PATTERN.sub(lambda match: html.unescape(f"&{match[1]}"), text[:MAX_MARKUP_LENGTH])
     if "<" in text:
         text = HIDDEN_MARKUP_PATTERN.sub("", text)
         text = LIST_ITEM_PATTERN.sub("\n• ", text)

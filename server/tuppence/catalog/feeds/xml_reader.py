@@ -12,13 +12,18 @@ GROUP_NAMES = {"shipping", "product_detail"}
 
 
 def read_xml_records(stream: BinaryIO) -> Iterator[FeedRecord]:
-    items = etree.iterparse(
-        stream, tag=("{*}item", "{*}entry"), resolve_entities=False, remove_comments=True
-    )
+    return map(read_item, iterate_elements(stream, "item", "entry"))
+
+
+def iterate_elements(stream: BinaryIO, *names: str) -> Iterator[etree._Element]:
+    """Yield each element with one of `names`, in any namespace. It is freed after its turn."""
+    tags = [f"{{*}}{name}" for name in names]
     try:
-        for _, item in items:
-            yield read_item(item)
-            release_element(item)
+        for _, element in etree.iterparse(
+            stream, tag=tags, resolve_entities=False, remove_comments=True
+        ):
+            yield element
+            release_element(element)
     except etree.XMLSyntaxError as error:
         raise FeedError(f"XML is truncated or malformed: {error.msg}") from error
 
