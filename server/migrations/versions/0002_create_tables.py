@@ -145,6 +145,27 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_card_setups_user_id"), "card_setups", ["user_id"], unique=False)
     op.create_table(
+        "checkout_approvals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=False),
+        sa.Column("total_pence", sa.Integer(), nullable=False),
+        sa.Column("fee_percent", sa.Integer(), nullable=False),
+        sa.Column("fee_pence", sa.Integer(), nullable=False),
+        sa.Column("terms", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_checkout_approvals_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_checkout_approvals")),
+        sa.UniqueConstraint(
+            "user_id", "idempotency_key", name=op.f("uq_checkout_approvals_user_id_idempotency_key")
+        ),
+    )
+    op.create_table(
         "conversations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -443,6 +464,95 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
+        "checkouts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("approval_id", sa.Uuid(), nullable=False),
+        sa.Column("retailer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "route",
+            sa.Enum(
+                "product_page",
+                "shopify",
+                "woocommerce",
+                "ucp",
+                name="checkoutroute",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("lines", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("address", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("delivery_pence", sa.Integer(), nullable=False),
+        sa.Column("subtotal_pence", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "preparing",
+                "ready",
+                "failed",
+                "paid",
+                name="checkoutstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("retailer_link", sa.Text(), nullable=True),
+        sa.Column("policy_links", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "failure_reason",
+            sa.Enum(
+                "sold_out",
+                "price_increased",
+                "broken_link",
+                "address_undeliverable",
+                "retailer_error",
+                name="failurereason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("refund_pence", sa.Integer(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("is_removed", sa.Boolean(), nullable=False),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["approval_id"],
+            ["checkout_approvals.id"],
+            name=op.f("fk_checkouts_approval_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_checkouts_order_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["retailer_id"], ["retailers.id"], name=op.f("fk_checkouts_retailer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_checkouts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_checkouts")),
+    )
+    op.create_index(op.f("ix_checkouts_approval_id"), "checkouts", ["approval_id"], unique=False)
+    op.create_index(op.f("ix_checkouts_order_id"), "checkouts", ["order_id"], unique=False)
+    op.create_index(
+        "ix_checkouts_preparing",
+        "checkouts",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'preparing'"),
+    )
+    op.create_index(
+        op.f("ix_checkouts_user_id_finished_at"),
+        "checkouts",
+        ["user_id", "finished_at"],
+        unique=False,
+    )
+    op.create_table(
         "email_links",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -665,6 +775,7 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("offer_id", sa.Uuid(), nullable=False),
         sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("refetch_failed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "quantity BETWEEN 1 AND 10", name=op.f("ck_basket_items_quantity_range")
@@ -676,7 +787,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_basket_items")),
         sa.UniqueConstraint("user_id", "offer_id", name=op.f("uq_basket_items_user_id_offer_id")),
     )
-    op.create_index(op.f("ix_basket_items_user_id"), "basket_items", ["user_id"], unique=False)
     op.create_table(
         "offer_failures",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -690,13 +800,10 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", "offer_id", name=op.f("pk_offer_failures")),
     )
-    op.create_index(op.f("ix_offer_failures_user_id"), "offer_failures", ["user_id"], unique=False)
 
 
 def downgrade() -> None:
-    op.drop_index(op.f("ix_offer_failures_user_id"), table_name="offer_failures")
     op.drop_table("offer_failures")
-    op.drop_index(op.f("ix_basket_items_user_id"), table_name="basket_items")
     op.drop_table("basket_items")
     op.drop_index(op.f("ix_store_picks_product_id"), table_name="store_picks")
     op.drop_table("store_picks")
@@ -717,6 +824,15 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_email_links_user_session_id"), table_name="email_links")
     op.drop_index(op.f("ix_email_links_expires_at"), table_name="email_links")
     op.drop_table("email_links")
+    op.drop_index(op.f("ix_checkouts_user_id_finished_at"), table_name="checkouts")
+    op.drop_index(
+        "ix_checkouts_preparing",
+        table_name="checkouts",
+        postgresql_where=sa.text("status = 'preparing'"),
+    )
+    op.drop_index(op.f("ix_checkouts_order_id"), table_name="checkouts")
+    op.drop_index(op.f("ix_checkouts_approval_id"), table_name="checkouts")
+    op.drop_table("checkouts")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_table("taste_profiles")
@@ -761,6 +877,7 @@ def downgrade() -> None:
     op.drop_table("fee_charges")
     op.drop_index(op.f("ix_conversations_user_id_updated_at_id"), table_name="conversations")
     op.drop_table("conversations")
+    op.drop_table("checkout_approvals")
     op.drop_index(op.f("ix_card_setups_user_id"), table_name="card_setups")
     op.drop_table("card_setups")
     op.drop_index(

@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 from tests.support.basket import (
     add_new_offer,
     apply_moves,
@@ -6,6 +8,7 @@ from tests.support.basket import (
     list_basket_items,
 )
 from tests.support.catalog import create_offer, create_retailer
+from tuppence.core.clock import get_now
 
 
 def build_move(from_offer, to_offer, quantity=1):
@@ -31,10 +34,13 @@ def test_saving_reports_later_arrival(client, session):
     assert get_basket(client)["saving"]["moves"][0]["arrivesLater"] is True
 
 
-def test_saving_ignores_equal_and_out_of_stock_offers(client, session):
+def test_saving_ignores_equal_stale_and_out_of_stock_offers(client, session):
     product = add_new_offer(client, session, price_pence=4000).product
     create_offer(session, product=product, price_pence=4000)
     create_offer(session, product=product, price_pence=100, in_stock=False)
+    create_offer(
+        session, product=product, price_pence=100, fetched_at=get_now() - timedelta(days=2)
+    )
 
     assert get_basket(client)["saving"] is None
 

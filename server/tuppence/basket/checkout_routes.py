@@ -5,8 +5,8 @@ from collections.abc import Iterable
 from enum import StrEnum
 
 from tuppence.catalog.models import CheckoutRoute, Offer, Retailer
+from tuppence.catalog.price_refetch import VARIANT_ID_PATTERN
 
-SHOPIFY_VARIANT_PATTERN = re.compile(r"[?&]variant=([0-9]+)(?:[&#]|$)")
 # WooCommerce's own feed extensions prefix the product id.
 WOOCOMMERCE_ID_PATTERN = re.compile(r"(?:gla_|woocommerce_gpf_)?([1-9][0-9]*)")
 
@@ -28,7 +28,7 @@ PREFILL_BY_ROUTE = {
 def get_retailer_item_id(route: CheckoutRoute, offer: Offer) -> str | None:
     """Return the id by which `route` names the offer, or None if its feed row has none."""
     if route is CheckoutRoute.SHOPIFY:
-        match = SHOPIFY_VARIANT_PATTERN.search(offer.url)
+        match = VARIANT_ID_PATTERN.search(offer.url)
     elif route is CheckoutRoute.WOOCOMMERCE:
         match = WOOCOMMERCE_ID_PATTERN.fullmatch(offer.sku)
     else:

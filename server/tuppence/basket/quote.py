@@ -1,4 +1,4 @@
-"""What a set of basket items costs. An out-of-stock item is listed and costs nothing."""
+"""What a set of basket items costs. An unavailable item is listed and costs nothing."""
 
 from collections import defaultdict
 from collections.abc import Iterable
@@ -56,7 +56,7 @@ def calculate_quote(items: Iterable[BasketItem]) -> Quote:
 
 
 def _calculate_retailer_quote(retailer: Retailer, items: list[BasketItem]) -> RetailerQuote:
-    available_items = [item for item in items if item.offer.in_stock]
+    available_items = [item for item in items if item.is_available]
     offers = [item.offer for item in available_items]
     items_pence = sum(item.line_total_pence for item in available_items)
     delivery_pence = calculate_delivery(

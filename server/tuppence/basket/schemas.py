@@ -56,10 +56,9 @@ class TotalsView(ApiModel):
 
 
 class SavingView(TotalsView):
-    """The cheapest allocation. Its totals and `retailer_names` describe the whole basket."""
+    """The cheapest allocation. Its totals describe the whole basket."""
 
     saving_pence: int
-    retailer_names: list[str]
     moves: list[BasketMoveView]
 
 
@@ -68,6 +67,10 @@ class AlternativeView(ApiModel):
 
     total_pence: int
     retailer_names: list[str]
+    # Of the last parcel.
+    arrival_date: date
+    # True when some of the items have no other offer, and so do not move.
+    is_partial: bool
     moves: list[BasketMoveView]
 
 
@@ -76,12 +79,15 @@ class BasketItemView(ApiModel):
     offer_id: UUID
     product_id: UUID
     title: str
+    brand: str
     variant_label: str
     image_url: str | None
     quantity: int
     price_pence: int
     line_total_pence: int
+    # An item that is in stock is unavailable if its stale price could not be re-fetched.
     is_available: bool
+    in_stock: bool
     has_failed_checkout: bool
     # Only for an item that is unavailable or whose checkout failed.
     alternative: AlternativeView | None

@@ -13,6 +13,7 @@ from tuppence.basket.optimizer import OfferCandidate, find_cheapest_allocation
 from tuppence.basket.quote import Quote, calculate_quote
 from tuppence.basket.service import list_items
 from tuppence.catalog.models import Offer
+from tuppence.catalog.price_refetch import is_offer_stale
 from tuppence.core.clock import get_now
 
 
@@ -20,7 +21,7 @@ from tuppence.core.clock import get_now
 class Basket:
     items: list[BasketItem]
     failed_offer_ids: set[UUID]
-    # In stock, and not in `failed_offer_ids`.
+    # In stock, not stale, and not in `failed_offer_ids`.
     offers_by_product_id: Mapping[UUID, list[Offer]]
 
     def list_other_offers(self, item: BasketItem) -> list[Offer]:
@@ -57,13 +58,14 @@ def load_basket(session: Session, user_id: UUID) -> Basket:
     )
     offers_by_product_id = defaultdict(list)
     for offer in offers:
-        offers_by_product_id[offer.product_id].append(offer)
+        if not is_offer_stale(offer):
+            offers_by_product_id[offer.product_id].append(offer)
     return Basket(items, failed_offer_ids, offers_by_product_id)
 
 
 def find_saving(basket: Basket) -> Suggestion | None:
     """Return the cheapest way to buy the available items, if it costs less than the basket."""
-    items = [item for item in basket.items if item.offer.in_stock]
+    items = [item for item in basket.items if item.is_available]
     quantity_by_product_id: Counter[UUID] = Counter()
     for item in items:
         quantity_by_product_id[item.offer.product_id] += item.quantity

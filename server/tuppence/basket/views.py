@@ -41,10 +41,13 @@ def build_alternative_view(basket: Basket, items: Sequence[BasketItem]) -> Alter
     suggestion = find_alternative(basket, items)
     if suggestion is None:
         return None
+    moves = _build_move_views(suggestion)
     return AlternativeView(
         total_pence=suggestion.quote.total_pence,
         retailer_names=[group.retailer.name for group in suggestion.quote.groups],
-        moves=_build_move_views(suggestion),
+        arrival_date=max(move.to_offer.arrival_date for move in moves),
+        is_partial=len(moves) < len(items),
+        moves=moves,
     )
 
 
@@ -75,18 +78,20 @@ def _build_group_view(basket: Basket, group: RetailerQuote) -> BasketGroupView:
 def _build_item_view(basket: Basket, item: BasketItem) -> BasketItemView:
     offer, product = item.offer, item.offer.product
     has_failed_checkout = offer.id in basket.failed_offer_ids
-    needs_alternative = has_failed_checkout or not offer.in_stock
+    needs_alternative = has_failed_checkout or not item.is_available
     return BasketItemView(
         id=item.id,
         offer_id=offer.id,
         product_id=product.id,
         title=product.title,
+        brand=product.brand,
         variant_label=product.variant_label,
         image_url=next(iter(product.image_urls), None),
         quantity=item.quantity,
         price_pence=offer.price_pence,
         line_total_pence=item.line_total_pence,
-        is_available=offer.in_stock,
+        is_available=item.is_available,
+        in_stock=offer.in_stock,
         has_failed_checkout=has_failed_checkout,
         alternative=build_alternative_view(basket, [item]) if needs_alternative else None,
     )
@@ -107,7 +112,6 @@ def _build_saving_view(basket: Basket, quote: Quote) -> SavingView | None:
         return None
     return SavingView(
         saving_pence=quote.total_pence - suggestion.quote.total_pence,
-        retailer_names=[group.retailer.name for group in suggestion.quote.groups],
         moves=_build_move_views(suggestion),
         **_get_totals(suggestion.quote),
     )

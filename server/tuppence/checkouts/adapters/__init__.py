@@ -1,0 +1,1 @@
+"""One `CheckoutAdapter` for each checkout route."""

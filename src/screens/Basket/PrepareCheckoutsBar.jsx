@@ -1,0 +1,66 @@
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+
+import {ActionBar} from '../../components/ActionBar';
+import {BottomSheet} from '../../components/BottomSheet';
+import {Button} from '../../components/Button';
+import {useIsOffline} from '../../hooks/useIsOffline';
+import {AddressPicker} from './AddressPicker';
+import {ApprovalForm} from './ApprovalForm';
+import {useApproval} from './useApproval';
+import {useDeliveries} from './useDeliveries';
+
+/** The Prepare checkouts button, and the approval sheet that it opens. */
+export function PrepareCheckoutsBar({basket}) {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const isOffline = useIsOffline();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isPickingAddress, setIsPickingAddress] = useState(false);
+  const {deliveries, addresses, selectAddress, resetAddresses} =
+    useDeliveries(basket);
+  const approval = useApproval(basket, deliveries, () => {
+    setIsSheetOpen(false);
+    resetAddresses();
+    navigation.navigate('Checkouts');
+  });
+
+  function openSheet() {
+    approval.startApproval();
+    setIsPickingAddress(false);
+    setIsSheetOpen(true);
+  }
+
+  return (
+    <ActionBar>
+      <Button
+        label="Prepare checkouts"
+        isDisabled={isOffline || deliveries.length === 0}
+        onPress={openSheet}
+      />
+      {/* A sheet covers pushed screens, so it hides while a card or an address is added. */}
+      <BottomSheet
+        isOpen={isSheetOpen && isFocused}
+        title={
+          isPickingAddress ? 'Where should it go?' : 'Approve your checkouts'
+        }
+        onClose={() => setIsSheetOpen(false)}>
+        {isPickingAddress ? (
+          <AddressPicker
+            deliveries={deliveries}
+            addresses={addresses}
+            onSelect={selectAddress}
+            onDone={() => setIsPickingAddress(false)}
+          />
+        ) : (
+          <ApprovalForm
+            basket={basket}
+            deliveries={deliveries}
+            approval={approval}
+            onChangeAddress={() => setIsPickingAddress(true)}
+          />
+        )}
+      </BottomSheet>
+    </ActionBar>
+  );
+}
