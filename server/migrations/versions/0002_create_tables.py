@@ -411,11 +411,21 @@ def upgrade() -> None:
     op.create_index(op.f("ix_products_gtin"), "products", ["gtin"], unique=False)
     op.create_index(op.f("ix_products_mpn_key"), "products", ["mpn_key"], unique=False)
     op.create_index(
+        "ix_products_name_vector", "products", ["name_vector"], unique=False, postgresql_using="gin"
+    )
+    op.create_index(
         "ix_products_primary_style",
         "products",
         [sa.literal_column("coalesce(styles[1], '')"), "variant_group_id", "best_total_pence"],
         unique=False,
         postgresql_where=sa.text("best_total_pence IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_products_search_order",
+        "products",
+        ["review_count", "id"],
+        unique=False,
+        postgresql_include=["name_vector", "best_total_pence", "variant_group_id"],
     )
     op.create_index(
         "ix_products_search_vector",
@@ -844,10 +854,16 @@ def downgrade() -> None:
     )
     op.drop_index("ix_products_search_vector", table_name="products", postgresql_using="gin")
     op.drop_index(
+        "ix_products_search_order",
+        table_name="products",
+        postgresql_include=["name_vector", "best_total_pence", "variant_group_id"],
+    )
+    op.drop_index(
         "ix_products_primary_style",
         table_name="products",
         postgresql_where=sa.text("best_total_pence IS NOT NULL"),
     )
+    op.drop_index("ix_products_name_vector", table_name="products", postgresql_using="gin")
     op.drop_index(op.f("ix_products_mpn_key"), table_name="products")
     op.drop_index(op.f("ix_products_gtin"), table_name="products")
     op.drop_index(

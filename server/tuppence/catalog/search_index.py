@@ -19,7 +19,17 @@ SEARCH_VECTOR_SQL = _build_vector_sql(
     "english", f"{_NAME_SQL} || ' ' || description || ' ' || attributes::text"
 )
 
-SEARCH_INDEXES = [Index("ix_products_search_vector", "search_vector", postgresql_using="gin")]
+SEARCH_INDEXES = [
+    Index("ix_products_search_vector", "search_vector", postgresql_using="gin"),
+    Index("ix_products_name_vector", "name_vector", postgresql_using="gin"),
+    # A search for a common term scans this index in order and stops at its limit.
+    Index(
+        "ix_products_search_order",
+        "review_count",
+        "id",
+        postgresql_include=["name_vector", "best_total_pence", "variant_group_id"],
+    ),
+]
 
 
 class LexemeFrequency(Base):

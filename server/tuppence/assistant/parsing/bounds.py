@@ -1,0 +1,48 @@
+"""Reads whether the words around a number make it an upper or a lower bound."""
+
+import re
+from enum import Enum
+
+_UPPER = r"under(?:neath)?|below|beneath|(?:less|lower|cheaper|smaller|lighter) th[ae]n|sub|<=?|≤"
+_LOWER = (
+    r"over|above|beyond|past|exceed(?:ing|s)?|north of|upwards of|>=?|≥"
+    r"|(?:more|higher|dearer|pricier|expensive|bigger|wider|taller|longer|heavier) th[ae]n"
+)
+# A negation reverses a comparison only across these words, so "not gold under £50" is a maximum.
+_NEGATION = (
+    r"\b(?:no|not|nothing|never|without|nowt|cannot|(?:ca|wo|do|does|must|should|would|is)n'?t)"
+    r"(?: (?:want|wanting|wanna|wish|looking|like|willing|prepared|going|to|it|that|really|be|go"
+    r"|spend|spending|pay|paying|cost|costs|costing|afford|justify|stretch|anything|any|much|too"
+    r"|far|a|penny|more|do|have|got|keen|on|for|one|priced))* "
+)
+_MAXIMUM = r"up ?to|max(?:imum)?(?: of| is)?|at (?:the )?(?:very )?most|within|capped at"
+_MINIMUM = r"at ?least|min(?:imum)?(?: spend| budget| price)?(?: of| is)?|from|starting (?:at|from)"
+
+# Matches the words before a number.
+BOUND_PREFIX = (
+    rf"(?:(?P<negation>{_NEGATION})?(?<![a-z])(?:(?P<upper>{_UPPER})|(?P<lower>{_LOWER}))"
+    rf"|\b(?P<maximum>{_MAXIMUM})|\b(?P<minimum>{_MINIMUM}))[ :.-]*"
+)
+# Matches the words after one. In "£20 max £40", "max" belongs to the next number.
+BOUND_SUFFIX = (
+    r" ?(?:(?P<maximum_suffix>(?:or|and) (?:less|under|below|cheaper)|(?:absolute )?max(?:imum)?"
+    r"|tops|at (?:the )?(?:very )?most|at a push)\b"
+    r"|(?P<minimum_suffix>\+|(?:(?:or|and) (?:more|over|above|up)|upwards|min(?:imum)?|at least"
+    r"|plus(?! (?:deliver|post|p&p|vat|ship)))\b))(?! ?(?:to )?£)"
+)
+
+
+class Bound(Enum):
+    UPPER = "under"
+    LOWER = "over"
+
+
+def read_bound(match: re.Match[str]) -> Bound | None:
+    """`match` comes from a pattern that contains BOUND_PREFIX and BOUND_SUFFIX."""
+    if match["upper"] or match["lower"]:
+        return Bound.UPPER if bool(match["upper"]) != bool(match["negation"]) else Bound.LOWER
+    if match["maximum"]:
+        return Bound.UPPER
+    if match["minimum"] or match["minimum_suffix"]:
+        return Bound.LOWER
+    return Bound.UPPER if match["maximum_suffix"] else None

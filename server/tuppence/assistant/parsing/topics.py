@@ -1,0 +1,86 @@
+"""Recognizes messages that are not a search: small talk, other parts of the app, and taste."""
+
+import re
+from enum import Enum, auto
+from typing import NamedTuple
+
+from tuppence.assistant.parsing.lists import DISLIKE_VERBS, extract_lists
+
+
+class Topic(Enum):
+    CANCELLATION = auto()
+    BILL = auto()
+    ORDER = auto()
+    REFUND = auto()
+    FEES = auto()
+    GREETING = auto()
+    THANKS = auto()
+    AGREEMENT = auto()
+    REFUSAL = auto()
+    RESTART = auto()
+
+
+_SERVICE = r"(?:bills?|broadband|tariff|insurance|contract|subscriptions?|membership|direct debit)"
+_PURCHASE = r"(?:orders?|parcel|package|delivery)"
+_TOPIC_PATTERNS = {
+    Topic.RESTART: (
+        r"^(?:start (?:again|over|afresh)|never ?mind|(?:cancel"
+        r"|forget) (?:it|that)|reset)$"
+    ),
+    Topic.ORDER: (
+        rf"\b(?:my|track|an|the missing) {_PURCHASE}\b|\b(?:arrived|came) (?:broken|damaged|faulty)"
+        r"|\b(?:hasn'?t|never|not|didn'?t) (?:arrived?|turn(?:ed)? up)|\b(?:return"
+        r"|send back) (?:my|an?|the|it)\b"
+    ),
+    Topic.CANCELLATION: (
+        r"(?<!noise[ -])\b(?:cancel|unsubscribe)\b|\b(?:stop|end"
+        rf"|quit)\b.* {_SERVICE}"
+    ),
+    Topic.REFUND: (
+        r"\b(?:refund\w*|money back|overcharged|charged (?:me )?twice"
+        r"|dispute|chargeback)\b"
+    ),
+    Topic.BILL: (
+        rf"\b(?:lower|reduce|cut|cheaper|negotiate|haggle|save|switch|too much)\b.* {_SERVICE}\b"
+        rf"|\b{_SERVICE}\b.* (?:too (?:high|much|expensive)|gone up|went up|going up|rip[ -]?off)"
+    ),
+    Topic.FEES: (
+        r"\b(?:your|the|any|a) fees?\b|\bdo you charge\b|\bis delivery included\b"
+        r"|\bdo(?:es)? (?:\w+ ){1,2}include delivery\b"
+    ),
+    Topic.GREETING: (
+        r"^(?:(?:hi|hiya|hello|hey|good (?:morning|afternoon|evening))(?: there| tuppence)?|help"
+        r"|what (?:can|do) you (?:do|sell|have|stock)|(?:who|what|how) are you|are you (?:an? )?\w+"
+        r"|how does (?:this|it) work)$"
+    ),
+    Topic.THANKS: (
+        r"^(?:(?:ok|thanks|thank you|ta|cheers|great|perfect|lovely|brilliant|bye|goodbye|that'?s"
+        r"|so much|very much|a lot|i love (?:it|them|these))[ ,!]*)+(?<!^ok)$"
+    ),
+    Topic.AGREEMENT: r"^(?:yes|yeah|yep|ok|okay|sure|go on(?: then)?|please do)(?:,? please)?$",
+    Topic.REFUSAL: r"^(?:no|nope|nah)(?:,? (?:thanks|thank you|ta))?$",
+}
+
+_SPEAKER = r"\bi(?:'?m| am)? (?:(?:really|absolutely|just|also|do|quite) )*"
+_DISLIKE_PATTERN = re.compile(rf"{_SPEAKER}(?:{DISLIKE_VERBS})\b|\bnever show me\b")
+_LIKE_PATTERN = re.compile(
+    rf"{_SPEAKER}(?:love|like|adore|into|keen on|a (?:big )?fan of)\b(?! to )"
+)
+
+
+class TasteStatement(NamedTuple):
+    likes: list[str]
+    dislikes: list[str]
+
+
+def find_topic(text: str) -> Topic | None:
+    text = text.strip(" .!?")
+    matches = (topic for topic, pattern in _TOPIC_PATTERNS.items() if re.search(pattern, text))
+    return next(matches, None)
+
+
+def extract_taste_statement(text: str) -> tuple[TasteStatement, str]:
+    """In the returned text "I love" has become "likes", which the parser reads as an interest."""
+    likes, _ = extract_lists(text, _LIKE_PATTERN)
+    dislikes, _ = extract_lists(text, _DISLIKE_PATTERN)
+    return TasteStatement(likes, dislikes), _LIKE_PATTERN.sub("likes", text)

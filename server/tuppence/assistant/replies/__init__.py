@@ -1,0 +1,1 @@
+"""Writes each kind of reply, in the words that the user reads."""

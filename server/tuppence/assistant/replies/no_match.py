@@ -1,0 +1,137 @@
+"""Explains an empty result: we do not stock the product, or a constraint is in the way."""
+
+from collections.abc import Iterator
+from itertools import islice
+from typing import NamedTuple
+
+from sqlalchemy.orm import Session
+
+from tuppence.assistant.constraints import (
+    TASTE_KEY,
+    Constraint,
+    describe_budget,
+    format_pounds,
+    list_constraints,
+    remove_constraint,
+)
+from tuppence.assistant.engine import DialogState, Reply, Suggestion
+from tuppence.assistant.refinement import round_up_to_pound
+from tuppence.assistant.replies.questions import suggest_categories, suggest_interests
+from tuppence.assistant.request import ShoppingRequest
+from tuppence.assistant.selection import select_products
+from tuppence.core.money import format_pence
+from tuppence.search.query import SortOrder
+from tuppence.taste.preferences import Preferences
+
+# Testing a constraint costs one search.
+MAX_TESTED_CONSTRAINT_COUNT = 5
+MAX_OFFER_COUNT = 2
+
+_RELAXABLE_KEYS = ("budget", "requirements", "exclusions", "excluded_brands")
+
+
+class Relaxation(NamedTuple):
+    explanation: str
+    offer: Suggestion
+
+
+_TASTE_RELAXATION = Relaxation(
+    "Everything that matches is something you’ve told me isn’t for you. Shall I show you anyway?",
+    Suggestion(text="Show me anyway", removed_constraint=TASTE_KEY),
+)
+_FILTERS_RELAXATION = Relaxation(
+    "Nothing meets all of those at once, even if I drop one. Shall I show you what I do have?",
+    Suggestion(text="Show me what you have", removed_constraint="filters"),
+)
+
+
+def explain_no_match(session: Session, state: DialogState, preferences: Preferences) -> Reply:
+    request = state.request
+    unfiltered_request = remove_constraint(request, "filters")
+    if not select_products(session, unfiltered_request, Preferences()).products:
+        return _report_not_stocked(session, request)
+    relaxations = list(islice(_find_relaxations(session, request, preferences), MAX_OFFER_COUNT))
+    if not relaxations:
+        is_taste_only = request == unfiltered_request
+        relaxations = [_TASTE_RELAXATION if is_taste_only else _FILTERS_RELAXATION]
+    return Reply(
+        text=relaxations[0].explanation,
+        answers=[relaxation.offer for relaxation in relaxations],
+        state=state.model_copy(update={"pending_offer": relaxations[0].offer}),
+    )
+
+
+def _find_relaxations(
+    session: Session, request: ShoppingRequest, preferences: Preferences
+) -> Iterator[Relaxation]:
+    """Yield an offer for each constraint whose removal alone gives a match."""
+    if select_products(session, remove_constraint(request, TASTE_KEY), preferences).products:
+        yield _TASTE_RELAXATION
+    constraints = [
+        item for item in list_constraints(request) if item.key.startswith(_RELAXABLE_KEYS)
+    ]
+    cheapest_first = request.replace_fields(sort_order=SortOrder.LOWEST_PRICE)
+    for constraint in constraints[:MAX_TESTED_CONSTRAINT_COUNT]:
+        is_budget = constraint.key == "budget"
+        relaxed = remove_constraint(cheapest_first if is_budget else request, constraint.key)
+        products = select_products(session, relaxed, preferences).products
+        if products and is_budget:
+            yield _relax_budget(request, min(ranked.total_pence for ranked in products))
+        elif products:
+            yield _relax_term(constraint)
+
+
+def _relax_budget(request: ShoppingRequest, lowest_pence: int) -> Relaxation:
+    budget = describe_budget(request)
+    if request.budget_max_pence is None or lowest_pence <= request.budget_max_pence:
+        return Relaxation(
+            f"Nothing that matches costs {budget}. Shall I look at any price?",
+            Suggestion(text="Any price", removed_constraint="budget"),
+        )
+    return Relaxation(
+        f"Nothing that matches costs {budget}. The cheapest is {format_pence(lowest_pence)}, "
+        "including delivery and our fee. Shall I stretch the budget?",
+        Suggestion(text=f"Go up to {format_pounds(round_up_to_pound(lowest_pence))}"),
+    )
+
+
+def _relax_term(constraint: Constraint) -> Relaxation:
+    return Relaxation(
+        f"I can match everything except “{constraint.label}”. Shall I drop that?",
+        Suggestion(text=f"Drop “{constraint.label}”", removed_constraint=constraint.key),
+    )
+
+
+def _report_not_stocked(session: Session, request: ShoppingRequest) -> Reply:
+    """A gift keeps its recipient and budget for whatever the user tries next."""
+    description = request.subject or " or ".join(request.topics)
+    text = (
+        f"Sorry, I couldn’t find anything for “{description}” in our shops."
+        if description
+        else "Sorry, our shops have nothing suitable at the moment."
+    )
+    if answers := _suggest_related_types(session, request.subject):
+        text += " Would any of these do?"
+    elif request.is_gift and (answers := suggest_interests(session, request)):
+        text += " What else are they into?"
+    elif answers := suggest_categories(session, request):
+        text += " Try another word, or browse what we do have."
+    remaining_request = remove_constraint(request, "subject").replace_fields(
+        requirements=[], interests=[], is_open_ended=request.is_gift
+    )
+    state = DialogState(request=remaining_request if request.is_gift else ShoppingRequest())
+    return Reply(text=text, answers=answers, state=state, shows_constraints=False)
+
+
+def _suggest_related_types(session: Session, subject: str) -> list[Suggestion]:
+    """Return "Side tables" for "coffee table"."""
+    modifiers, _, head = subject.rpartition(" ")
+    if not modifiers:
+        return []
+    selection = select_products(session, ShoppingRequest(subject=head), Preferences())
+    product_types = {
+        ranked.product.product_type
+        for ranked in selection.products
+        if any(map(ranked.text.has_type, selection.terms))
+    }
+    return [Suggestion(text=product_type) for product_type in sorted(product_types)]

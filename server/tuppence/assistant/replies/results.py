@@ -1,0 +1,89 @@
+"""The reply that presents products."""
+
+from collections import Counter
+
+from tuppence.assistant.constraints import SORT_LABELS, describe_budget
+from tuppence.assistant.engine import DialogState, Recommendation, Reply, Suggestion
+from tuppence.assistant.parsing.follow_ups import ORDINALS
+from tuppence.assistant.query_parser import list_traits
+from tuppence.assistant.reasons import find_best_rated, list_reasons
+from tuppence.assistant.request import ShoppingRequest
+from tuppence.assistant.selection import Selection
+from tuppence.catalog.trait_vocabulary import COLOR_FAMILIES, COLORS
+from tuppence.search.query import SortOrder
+
+_COUNT_WORDS = ["one", "two", "three", "four", "five", "six"]
+
+
+def present_selection(selection: Selection, state: DialogState) -> Reply:
+    request = state.request
+    products = [ranked.product for ranked in selection.products]
+    is_next_page = bool(state.seen_group_ids)
+    recommendations = [
+        Recommendation(product_id=product.id, reason=reason)
+        for product, reason in zip(products, list_reasons(selection, request), strict=True)
+    ]
+    if len(products) > 1 and not (is_next_page or selection.unmet_terms):
+        recommendations[0].ribbon = SORT_LABELS[request.sort_order]
+    sentences = [
+        _describe_unmet_terms(selection),
+        _introduce_products(len(products), request, is_next_page),
+        _describe_best_rated(selection),
+    ]
+    return Reply(
+        text=" ".join(filter(None, sentences)),
+        recommendations=recommendations,
+        refinements=[Suggestion(text=text) for text in _list_refinements(selection, request)],
+        state=DialogState(
+            request=request,
+            shown_product_ids=[product.id for product in products],
+            seen_group_ids=state.seen_group_ids + [item.variant_group_id for item in products],
+        ),
+    )
+
+
+def _introduce_products(product_count: int, request: ShoppingRequest, is_next_page: bool) -> str:
+    is_plural = product_count > 1
+    words = ["Here are" if is_plural else "Here’s", _COUNT_WORDS[product_count - 1]]
+    if is_next_page:
+        words.append("more")
+    budget = describe_budget(request)
+    if request.reference:
+        words.append(f"along the lines of the {request.reference.title}")
+    elif not request.subject:
+        words.append(("gift idea" if request.is_gift else "idea") + ("s" if is_plural else ""))
+    elif not (budget or is_next_page):
+        words.append("worth a look")
+    if not budget:
+        return f"{' '.join(words)}. Prices include delivery and our fee."
+    words.append(f"at {budget}" if budget.startswith("£") else budget)
+    return f"{' '.join(words)}, including delivery and our fee."
+
+
+def _describe_unmet_terms(selection: Selection) -> str | None:
+    if not selection.unmet_terms:
+        return None
+    words = " or ".join(f"“{term.text}”" for term in selection.unmet_terms)
+    return f"I couldn’t match {words}, so these are the closest."
+
+
+def _describe_best_rated(selection: Selection) -> str | None:
+    best_rated = find_best_rated(selection.products)
+    if best_rated is None or selection.unmet_terms:
+        return None
+    return f"The {ORDINALS[selection.products.index(best_rated)]} has the strongest reviews."
+
+
+def _list_refinements(selection: Selection, request: ShoppingRequest) -> list[str]:
+    refinements = [] if request.sort_order is SortOrder.LOWEST_PRICE else ["Cheaper"]
+    if selection.has_more:
+        refinements.append("Show me more")
+    refinements.append("More like the first")
+    if len(selection.products) > 1 and not list_traits(request.requirements, COLORS):
+        color_counts = Counter(
+            COLOR_FAMILIES.get(color, color)
+            for ranked in selection.products
+            for color in ranked.product.colors[:1]
+        )
+        refinements += [f"In {color}" for color, _ in color_counts.most_common(1)]
+    return refinements

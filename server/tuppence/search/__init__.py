@@ -1,0 +1,1 @@
+"""Finds products by text and scores their relevance."""

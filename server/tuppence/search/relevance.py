@@ -1,0 +1,86 @@
+"""Scores how well each candidate's text answers a query."""
+
+from collections import Counter
+from dataclasses import dataclass
+from itertools import pairwise
+
+from tuppence.catalog.models import Product
+from tuppence.search.matching import ProductText
+from tuppence.search.terms import Term, TermRole, find_head
+from tuppence.search.words import stem_text
+
+SIGNAL_WEIGHTS = {
+    "text_coverage": 0.35,
+    "name_coverage": 0.15,
+    "title_coverage": 0.1,
+    "type_coverage": 0.05,
+    "phrase_coverage": 0.05,
+    "is_named_by_head": 0.1,
+    "has_head_type": 0.1,
+}
+TYPE_SHARE_WEIGHT = 0.1
+TYPE_SAMPLE_SIZE = 20
+HINT_WEIGHT = 0.6
+
+
+@dataclass(frozen=True)
+class Match:
+    text: ProductText
+    # From 0 to 1.
+    relevance: float
+
+    @property
+    def product(self) -> Product:
+        return self.text.product
+
+
+def score_candidates(
+    candidates: list[ProductText], inverse_frequencies: dict[Term, float]
+) -> list[Match]:
+    """The query's product type is inferred from the types of the best candidates."""
+    term_weights = _normalize_term_weights(inverse_frequencies)
+    matches = [Match(text, _score_text(text, term_weights)) for text in candidates]
+    matches.sort(key=lambda match: (-match.relevance, -match.product.review_count))
+    sample = matches[:TYPE_SAMPLE_SIZE]
+    type_counts = Counter(match.product.product_type for match in sample)
+    # Without a head, or with alternatives for it, the query has no single type.
+    head = find_head(list(term_weights))
+    weight = TYPE_SHARE_WEIGHT / len(sample) if sample and head and not head.has_alternatives else 0
+    return [
+        Match(match.text, match.relevance + weight * type_counts[match.product.product_type])
+        for match in matches
+    ]
+
+
+def _normalize_term_weights(inverse_frequencies: dict[Term, float]) -> dict[Term, float]:
+    weights = {
+        term: value * (HINT_WEIGHT if term.role is TermRole.HINT else 1)
+        for term, value in inverse_frequencies.items()
+    }
+    total = sum(weights.values()) or 1
+    return {term: weight / total for term, weight in weights.items()}
+
+
+def _score_text(text: ProductText, term_weights: dict[Term, float]) -> float:
+    signals = _measure_signals(text, term_weights)
+    return sum(SIGNAL_WEIGHTS[name] * value for name, value in signals.items())
+
+
+def _measure_signals(text: ProductText, term_weights: dict[Term, float]) -> dict[str, float]:
+    head = find_head(list(term_weights))
+    found = [(term, weight) for term, weight in term_weights.items() if text.has_anywhere(term)]
+    phrases = [stem_text(f"{left.text} {right.text}") for left, right in pairwise(term_weights)]
+    name = text.title + text.product_type
+    return {
+        "text_coverage": sum(weight for _, weight in found),
+        "name_coverage": sum(
+            weight for term, weight in found if term.traits & text.traits or text.has_in_name(term)
+        ),
+        "title_coverage": sum(weight for term, weight in found if term.pattern.search(text.title)),
+        "type_coverage": sum(
+            weight for term, weight in found if term.pattern.search(text.product_type + text.labels)
+        ),
+        "phrase_coverage": sum(phrase in name for phrase in phrases) / max(len(phrases), 1),
+        "is_named_by_head": head is not None and text.is_named_by(head),
+        "has_head_type": head is not None and text.has_type(head),
+    }

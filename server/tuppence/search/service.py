@@ -1,0 +1,67 @@
+from collections.abc import Callable
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from tuppence.catalog.models import Product
+from tuppence.search.matching import ProductText
+from tuppence.search.query import SearchQuery
+from tuppence.search.relevance import Match, score_candidates
+from tuppence.search.retrieval import TIER_SIZE, Tier, fetch_candidates, plan_tiers
+from tuppence.search.statistics import calculate_inverse_frequency, estimate_term_frequencies
+from tuppence.search.terms import Term, TermRole, build_subject_terms, build_term, split_phrases
+
+# Retrieval stops once it has this many distinct items.
+TARGET_GROUP_COUNT = 40
+MAX_PAGES_PER_TIER = 3
+
+
+@dataclass(frozen=True)
+class SearchResult:
+    terms: list[Term]
+    # Unordered. Each is within the price bounds and breaks no exclusion, but may match partly.
+    matches: list[Match]
+
+
+def search_products(
+    session: Session, query: SearchQuery, is_excluded: Callable[[Product], bool]
+) -> SearchResult:
+    terms = [
+        *(build_term(text, TermRole.REQUIREMENT) for text in query.requirements),
+        *build_subject_terms(query.subject),
+        *(build_term(text, TermRole.HINT) for hint in query.hints for text in split_phrases(hint)),
+    ]
+    exclusions = [build_term(text, TermRole.EXCLUSION) for text in query.exclusions]
+
+    def is_allowed(text: ProductText) -> bool:
+        return not (is_excluded(text.product) or any(map(text.violates_exclusion, exclusions)))
+
+    frequencies = estimate_term_frequencies(session, terms)
+    indexed_terms = sorted(filter(frequencies.get, terms), key=lambda term: frequencies[term])
+    candidates = _collect_candidates(session, query, plan_tiers(indexed_terms), is_allowed)
+    weights = {term: calculate_inverse_frequency(frequencies[term]) for term in terms}
+    return SearchResult(terms, score_candidates(candidates, weights))
+
+
+def _collect_candidates(
+    session: Session,
+    query: SearchQuery,
+    tiers: list[Tier],
+    is_allowed: Callable[[ProductText], bool],
+) -> list[ProductText]:
+    """A tier is read again when variants or excluded products have filled its page."""
+    candidates: dict[UUID, ProductText] = {}
+    for tier in tiers:
+        excluded_group_ids = set(query.excluded_group_ids)
+        for _ in range(MAX_PAGES_PER_TIER):
+            products = fetch_candidates(session, query, tier, excluded_group_ids)
+            texts = (ProductText(product) for product in products if product.id not in candidates)
+            candidates |= {text.product.id: text for text in texts if is_allowed(text)}
+            group_ids = {text.product.variant_group_id for text in candidates.values()}
+            if len(group_ids) >= TARGET_GROUP_COUNT:
+                return list(candidates.values())
+            if len(products) < TIER_SIZE:
+                break
+            excluded_group_ids.update(product.variant_group_id for product in products)
+    return list(candidates.values())
