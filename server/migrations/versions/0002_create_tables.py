@@ -402,7 +402,7 @@ def upgrade() -> None:
         "products",
         [
             "category",
-            sa.literal_column("((review_score * review_count + 35) / (review_count + 10))"),
+            sa.literal_column("((review_score * review_count + 80.0) / (review_count + 20))"),
             "id",
         ],
         unique=False,

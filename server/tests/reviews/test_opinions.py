@@ -6,7 +6,7 @@ from tuppence.reviews.opinions import ReviewText, extract_opinions, find_part_na
 
 def get_polarities(content, rating=3, **fields):
     review = ReviewText(rating, content, **fields)
-    opinions = extract_opinions(review, find_part_names([review], "Kettles"))
+    opinions = extract_opinions(review, find_part_names([review] * 2, "Kettles"))
     return {opinion.aspect: opinion.polarity for opinion in opinions}
 
 
@@ -36,8 +36,9 @@ def test_extract_opinions_finds_praise_despite_low_rating(content, aspect):
         ("Not too sturdy.", "Build quality"),
         ("I wish it were quieter.", "Noise"),
         ("The cable is on the short side.", "Cable"),
+        ("It could use a sturdier frame.", "Build quality"),
         ("Far too heavy.", "Weight"),
-        ("Smaller than it seemed.", "Size"),
+        ("Smaller than it looks.", "Size"),
         ("Not worth the money.", "Value"),
         ("It isn't easy to clean.", "Cleaning"),
         ("The wooden handle gets too hot.", "Handle"),
@@ -81,3 +82,13 @@ def test_extract_opinions_reads_pros_and_cons():
 
 def test_extract_opinions_ignores_delivery_and_product_name():
     assert get_polarities("The delivery was awful. The kettle is great.") == {}
+
+
+def test_find_part_names_ignores_function_word_before_verb():
+    review = ReviewText(3, "The lid you get is thin. The spout can get hot.")
+
+    assert find_part_names([review] * 2, "Kettles") == {}
+
+
+def test_find_part_names_ignores_subject_of_single_review():
+    assert find_part_names([ReviewText(3, "The cat is a fan. The cat is asleep.")], "Rugs") == {}

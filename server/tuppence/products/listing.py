@@ -6,9 +6,13 @@ from sqlalchemy import ColumnElement, Index, and_, exists, literal_column, text,
 from sqlalchemy.orm import aliased
 
 from tuppence.catalog.models import Product
+from tuppence.catalog.ratings import PRIOR_REVIEW_COUNT, PRIOR_REVIEW_SCORE
 
-# A Bayesian average with a prior of ten 3.5-star reviews, so 4.7 from 400 beats 5.0 from 2.
-_WEIGHTED_RATING_SQL = "((review_score * review_count + 35) / (review_count + 10))"
+# `calculate_weighted_rating` as SQL. It has no bound parameter, so that its index can serve it.
+_WEIGHTED_RATING_SQL = (
+    f"((review_score * review_count + {PRIOR_REVIEW_SCORE * PRIOR_REVIEW_COUNT})"
+    f" / (review_count + {PRIOR_REVIEW_COUNT}))"
+)
 WEIGHTED_RATING: ColumnElement[Decimal] = literal_column(_WEIGHTED_RATING_SQL)
 
 IS_IN_STOCK = Product.best_total_pence.is_not(None)

@@ -31,7 +31,8 @@ def get_product_detail(session: Session, product_id: UUID) -> ProductDetail:
         description=product.description,
         condition=product.condition,
         attributes=[
-            AttributeView(name=name, value=str(value)) for name, value in product.attributes.items()
+            AttributeView(name=name, value=str(value))
+            for name, value in sorted(product.attributes.items())
         ],
         variants=build_variant_views(_list_variants(session, product)),
         offers=compare_offers(_list_offers(session, product), product.condition, today),

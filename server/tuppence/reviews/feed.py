@@ -1,6 +1,5 @@
 """Streams a Google product reviews feed (schema 2.3)."""
 
-import html
 import re
 from collections.abc import Iterator
 from dataclasses import dataclass
@@ -10,7 +9,12 @@ from pathlib import Path
 
 from lxml import etree
 
-_HTML_TAG_PATTERN = re.compile(r"</?[a-zA-Z][^<>]*>")
+from tuppence.catalog.feeds.text import clean_description, clean_line
+from tuppence.catalog.feeds.xml_reader import read_text, release_element
+from tuppence.catalog.identity import normalize_gtin
+
+MAX_REVIEW_ID_LENGTH = 200
+
 _NUMBER_PATTERN = re.compile(r"\d{1,4}(?:[.,]\d+)?")
 _TRUE_VALUES = {"true", "1"}
 
@@ -49,7 +53,7 @@ class RejectedReview:
 
 def read_publisher_name(path: Path) -> str:
     publisher = next(_iterate_elements(path, "publisher"), None)
-    name = "" if publisher is None else _get_text(publisher, "name")
+    name = "" if publisher is None else clean_line(_get_text(publisher, "name"))
     if not name:
         raise ReviewFeedError(f"{path.name} is not a product reviews feed: no <publisher> <name>")
     return name
@@ -72,9 +76,7 @@ def _iterate_elements(path: Path, tag: str) -> Iterator[etree._Element]:
         with path.open("rb") as file:
             for _, element in etree.iterparse(file, tag=f"{{*}}{tag}", resolve_entities=False):
                 yield element
-                element.clear()
-                if (parent := element.getparent()) is not None:
-                    del parent[: parent.index(element)]
+                release_element(element)
     except etree.XMLSyntaxError as error:
         raise ReviewFeedError(f"{path.name} is not well-formed XML: {error.msg}") from error
 
@@ -82,16 +84,18 @@ def _iterate_elements(path: Path, tag: str) -> Iterator[etree._Element]:
 def _parse_review(element: etree._Element, line_number: int, external_id: str) -> FeedReview:
     if not external_id:
         raise ValueError("review_id is missing")
+    if len(external_id) > MAX_REVIEW_ID_LENGTH:
+        raise ValueError(f"review_id is longer than {MAX_REVIEW_ID_LENGTH} characters")
     return FeedReview(
         line_number=line_number,
         external_id=external_id,
         author_name=_parse_author_name(element),
         written_at=_parse_timestamp(_get_text(element, "review_timestamp")),
         rating=_parse_rating(element),
-        title=_strip_markup(_get_text(element, "title")),
-        content=_strip_markup(_get_text(element, "content")),
-        pros=[_strip_markup(text) for text in _list_texts(element, "pro")],
-        cons=[_strip_markup(text) for text in _list_texts(element, "con")],
+        title=clean_line(_get_text(element, "title")),
+        content=clean_description(_get_text(element, "content")),
+        pros=[clean_line(text) for text in _list_texts(element, "pro")],
+        cons=[clean_line(text) for text in _list_texts(element, "con")],
         products=[_parse_product(product) for product in element.iter("{*}product")],
     )
 
@@ -100,7 +104,7 @@ def _parse_author_name(review: etree._Element) -> str:
     name = review.find("{*}reviewer/{*}name")
     if name is None or name.get("is_anonymous", "").lower() in _TRUE_VALUES:
         return ""
-    return _strip_markup(name.text or "")
+    return clean_line(name.text or "")
 
 
 def _parse_timestamp(text: str) -> datetime:
@@ -132,20 +136,15 @@ def _parse_number(field_name: str, text: str) -> Decimal:
 
 def _parse_product(product: etree._Element) -> ProductReference:
     return ProductReference(
-        gtins=[re.sub(r"[\s-]", "", gtin).zfill(14) for gtin in _list_texts(product, "gtin")],
+        gtins=[gtin for text in _list_texts(product, "gtin") if (gtin := normalize_gtin(text))],
         skus=_list_texts(product, "sku"),
         url=_get_text(product, "product_url"),
     )
 
 
 def _list_texts(parent: etree._Element, tag: str) -> list[str]:
-    texts = ("".join(element.itertext()).strip() for element in parent.iter(f"{{*}}{tag}"))
-    return [text for text in texts if text]
+    return [text for element in parent.iter(f"{{*}}{tag}") if (text := read_text(element))]
 
 
 def _get_text(parent: etree._Element, tag: str) -> str:
     return next(iter(_list_texts(parent, tag)), "")
-
-
-def _strip_markup(text: str) -> str:
-    return " ".join(html.unescape(_HTML_TAG_PATTERN.sub(" ", text)).split())

@@ -34,7 +34,9 @@ _TERMS_BY_PHRASE = {
 _FIRST_WORDS = {phrase[0] for phrase in _TERMS_BY_PHRASE}
 _MAX_PHRASE_LENGTH = max(len(phrase) for phrase in _TERMS_BY_PHRASE)
 
-IGNORED_SUBJECTS = frozenset(split_words(_LEXICON["ignored_subjects"]))
+IGNORED_SUBJECTS = split_words(_LEXICON["ignored_subjects"]) + split_words(
+    _LEXICON["function_words"]
+)
 
 
 def find_terms(words: tuple[str, ...]) -> Iterator[tuple[int, Term]]:

@@ -1,6 +1,7 @@
 """Extracts what reviews say about each aspect of a product."""
 
 import re
+from collections import Counter
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 
@@ -16,8 +17,9 @@ from tuppence.reviews.sentiment import analyze_clause, get_sign
 
 MIDDLE_RATING = 3
 MAX_SENTENCE_COUNT = 20
+MIN_PART_REVIEW_COUNT = 2
 
-_SENTENCE_END_PATTERN = re.compile(r"(?<=[.!?])\s+")
+_SENTENCE_END_PATTERN = re.compile(r"(?<=[.!?])\s+|\n")
 _CONTRAST_PATTERN = re.compile(r"\b(?:but|though|although|however|whereas|except)\b", re.I)
 _CLAUSE_END_PATTERN = re.compile(r"[,;:] |[()—]| [-–] |\band (?=(?:the|it|its|they|i)\b)", re.I)
 _SUBJECT_PATTERN = re.compile(
@@ -49,17 +51,23 @@ def find_part_names(reviews: Iterable[ReviewText], product_name: str) -> dict[st
     excluded_stems = {
         word.removesuffix("s") for word in (*IGNORED_SUBJECTS, *split_words(product_name))
     }
+    review_counts = Counter(
+        word
+        for review in reviews
+        for word in sorted(set(_SUBJECT_PATTERN.findall(review.content.lower())))
+        if word.removesuffix("s") not in excluded_stems and not any(find_terms(("the", word)))
+    )
     names_by_word: dict[str, str] = {}
-    for review in reviews:
-        for word in _SUBJECT_PATTERN.findall(review.content.lower()):
+    for word, review_count in review_counts.most_common():
+        if review_count >= MIN_PART_REVIEW_COUNT:
             stem = word.removesuffix("s")
-            if stem not in excluded_stems and not any(find_terms(("the", word))):
-                names_by_word[f"{stem}s"] = names_by_word.setdefault(stem, word.capitalize())
+            names_by_word[f"{stem}s"] = names_by_word.setdefault(stem, word.capitalize())
     return names_by_word
 
 
 def extract_opinions(review: ReviewText, part_names: dict[str, str]) -> list[Opinion]:
     """Return one opinion per aspect. An explicit opinion takes precedence, then a complaint."""
+    # Truncation makes a rating neutral unless it is a whole star from the middle.
     rating_polarity = get_sign(int(review.rating - MIDDLE_RATING))
     passages = [
         (review.content, rating_polarity),

@@ -19,9 +19,9 @@ _IDIOM_PATTERN = re.compile(
 )
 # These make a clause a complaint even if it holds praise: "I wish it were sturdier".
 _COMPLAINT_PATTERN = re.compile(
-    r"\b(?:too (?!and\b)\w+|wish (?:it|the|they|there)|(?:could|should) (?:be|have been|do with)"
-    r"|would have (?:liked|preferred)|(?<!than )(?<!as )(?<!what )i expected|shame|downside|niggle"
-    r"|gripe|drawback|unfortunately|sadly)\b"
+    r"\b(?:too (?!and\b)\w+|wish (?:it|the|they|there)|would have (?:liked|preferred)"
+    r"|(?:could|should) (?:be|feel|have been|do with|use a)|(?<!than )(?<!as )(?<!what )i expected"
+    r"|shame|downside|niggle|gripe|drawback|unfortunately|sadly)\b"
 )
 # These make a clause a complaint only if it holds no other judgement: "a bit small".
 _HEDGE_PATTERN = re.compile(

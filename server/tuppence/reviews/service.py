@@ -31,10 +31,11 @@ def get_review_summary(session: Session, product: Product) -> ReviewSummary:
         ReviewText(float(review.rating), review.content, review.title, review.pros, review.cons)
         for review in reviews
     ]
+    product_name = f"{product.brand} {product.title} {product.product_type}"
     return ReviewSummary(
         distribution=_count_stars(session, product),
         has_enough_reviews=len(reviews) >= MIN_REVIEW_COUNT,
-        **vars(summarize_reviews(texts, product.product_type or product.title)),
+        **vars(summarize_reviews(texts, product_name)),
     )
 
 

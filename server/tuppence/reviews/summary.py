@@ -89,5 +89,5 @@ def _select_quote(opinions: list[Opinion]) -> str:
             fmean(word_counts[word] for word in split_words(opinion.quote)),
         ),
     )
-    quote = best.quote.strip(" ,;:-–—")
+    quote = best.quote.strip(" ,;:-–—•")
     return quote[0].upper() + quote[1:] + ("" if quote[-1] in ".!?" else ".")
