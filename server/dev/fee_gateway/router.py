@@ -83,6 +83,14 @@ async def create_refund(
     return {"status": PaymentStatus.PAID}
 
 
+@router.delete("/customers/{customer_id}", dependencies=AUTHENTICATION)
+async def delete_customer(customer_id: UUID) -> dict[str, str]:
+    for setup in setups_by_id.values():
+        if setup.customer_id == customer_id:
+            setup.card = None
+    return {}
+
+
 @router.get("/cards/{setup_id}")
 async def get_card_page(setup_id: UUID, request: Request) -> HTMLResponse:
     context = {"cards": CARDS_BY_NUMBER.values(), "is_expired": setup_id not in setups_by_id}

@@ -39,6 +39,12 @@ def test_closure_leaves_nothing_that_identifies_the_user(runtime, session, user)
     assert [(row.user_id, row.description) for row in rows] == [(None, ""), (None, "")]
 
 
+def test_closure_deletes_the_customer_at_the_gateway(runtime, user, fee_payer):
+    close_fee_account(runtime, user.id)
+
+    assert fee_payer.deleted_customer_ids == [user.id]
+
+
 def test_closure_changes_nothing_while_the_gateway_is_unreachable(
     runtime, session, user, fee_payer
 ):

@@ -54,6 +54,16 @@ def test_card_is_available_only_after_the_page_is_submitted(fee_payer, gateway_c
     assert fee_payer.fetch_card(setup_id) == tokenize_card(MASTERCARD, USER_ID)
 
 
+def test_deleting_a_customer_deletes_their_card(fee_payer, gateway_client):
+    setup_id = uuid4()
+    url = fee_payer.create_card_page(USER_ID, setup_id=setup_id, return_url=RETURN_URL)
+    gateway_client.post(url, data={"number": VISA.number})
+
+    fee_payer.delete_customer(USER_ID)
+
+    assert fee_payer.fetch_card(setup_id) is None
+
+
 def test_declined_key_can_be_retried_with_another_card(fee_payer):
     key = uuid4()
 

@@ -16,6 +16,7 @@ class FakeFeePayer:
         # The money that moved, by idempotency key. A refund is negative.
         self.amounts_by_key = {}
         self.attempt_count = 0
+        self.deleted_customer_ids = []
         self.is_unreachable = False
         # A payment takes effect, but its response is lost.
         self.is_timing_out = False
@@ -42,6 +43,10 @@ class FakeFeePayer:
     def refund(self, charge_id, amount_pence, *, idempotency_key):
         assert charge_id in self.amounts_by_key, f"charge {charge_id} is not paid"
         return self._record_payment(idempotency_key, -amount_pence, self.is_declining_refunds)
+
+    def delete_customer(self, user_id):
+        self._require_reachable()
+        self.deleted_customer_ids.append(user_id)
 
     def _record_payment(self, idempotency_key, amount_pence, is_declined):
         self._require_reachable()

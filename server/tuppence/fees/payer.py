@@ -48,6 +48,9 @@ class FeePayer(Protocol):
     def refund(self, charge_id: UUID, amount_pence: int, *, idempotency_key: UUID) -> PaymentStatus:
         """Return a positive `amount_pence` to the card that paid `charge_id`."""
 
+    def delete_customer(self, user_id: UUID) -> None:
+        """Delete the user's cards at the gateway. Their charges can still be refunded."""
+
 
 class _CardPageResponse(ApiModel):
     url: HttpUrl
@@ -83,6 +86,9 @@ class HttpFeePayer:
     def refund(self, charge_id: UUID, amount_pence: int, *, idempotency_key: UUID) -> PaymentStatus:
         body = {"chargeKey": str(charge_id), "amountPence": amount_pence}
         return self._send_payment("/refunds", body, idempotency_key)
+
+    def delete_customer(self, user_id: UUID) -> None:
+        self._send_request(self._client.build_request("DELETE", f"/customers/{user_id}"), ApiModel)
 
     def _send_payment(self, path: str, body: object, idempotency_key: UUID) -> PaymentStatus:
         headers = {"Idempotency-Key": str(idempotency_key)}

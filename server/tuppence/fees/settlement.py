@@ -55,6 +55,7 @@ def close_fee_account(runtime: Runtime, user_id: UUID) -> None:
             pending_charges = list_pending_charges(session, user_id)
         for charge in pending_charges:
             _attempt_payment(runtime, fee_payer, charge)
+        fee_payer.delete_customer(user_id)
 
     unpaid_fee_ids = select(FeeCharge.id).filter_by(
         user_id=user_id, status=FeeStatus.PENDING, original_charge_id=None

@@ -4,6 +4,7 @@ import {getErrorMessage, useConfirmCardSetupMutation} from '../../api';
 import {ActionBar} from '../../components/ActionBar';
 import {Banner} from '../../components/Banner';
 import {InAppBrowser} from '../../components/InAppBrowser';
+import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
 import {useDevice} from '../../device/DeviceContext';
 import {useIsForeground} from '../../hooks/useIsForeground';
@@ -53,10 +54,9 @@ export function CardPage({setup, onClose}) {
           onPress={confirmSetup}
         />
       ) : (
-        <Banner
-          icon="shield-check-outline"
-          message="This is our payment provider’s page. We never see your full card number."
-        />
+        <Text variant="caption" color="textMuted" align="center">
+          Tuppence never sees your full card number.
+        </Text>
       )}
     </ActionBar>
   );

@@ -8,10 +8,10 @@ import {IconButton} from '../../components/IconButton';
 import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
-import {CardListSkeleton} from '../../components/skeleton/CardListSkeleton';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {spacing} from '../../theme';
 import {FeeChargeRow} from './FeeChargeRow';
+import {FeeHistorySkeleton} from './FeeHistorySkeleton';
 import {FeeTotals} from './FeeTotals';
 
 function renderCharge({item}) {
@@ -48,7 +48,7 @@ export function FeeHistoryScreen({navigation}) {
         renderItem={renderCharge}
         refreshControl={refreshControl}
         contentContainerStyle={styles.list}
-        skeleton={<CardListSkeleton cardCount={5} />}
+        skeleton={<FeeHistorySkeleton />}
         ListHeaderComponent={
           <View style={styles.summary}>
             <FeeProblemBanner />
@@ -60,7 +60,7 @@ export function FeeHistoryScreen({navigation}) {
             icon="receipt-text-outline"
             sideIcons={['shopping-outline', 'piggy-bank-outline']}
             title="No fees yet"
-            message="Every fee and refund will be listed here. You always see a fee before you approve it.">
+            message="Every fee you approve is listed here, along with any refunds.">
             <Button label="See how fees work" onPress={openHowFeesWork} />
           </EmptyState>
         }

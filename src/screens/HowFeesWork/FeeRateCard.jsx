@@ -11,25 +11,25 @@ const DESCRIPTIONS_BY_FEE_KIND = {
   shopping: {
     icon: 'shopping-outline',
     title: 'Shopping',
-    subtitle: 'Of your basket with delivery, when we prepare the checkouts',
+    subtitle: 'On items and delivery, when we prepare your checkouts',
     formatExample: amount => `A ${amount} basket`,
   },
   dispute: {
     icon: 'cash-refund',
     title: 'Refunds and disputes',
-    subtitle: 'Of the money we get back for you',
+    subtitle: 'On the money we get back',
     formatExample: amount => `${amount} refunded`,
   },
   bill: {
     icon: 'trending-down',
     title: 'Lowering a bill',
-    subtitle: 'Of one month’s saving, once',
+    subtitle: 'Once, on one month’s saving',
     formatExample: amount => `${amount} a month off`,
   },
   cancellation: {
     icon: 'calendar-remove-outline',
     title: 'Cancelling a subscription',
-    subtitle: 'Of one month’s cost, once',
+    subtitle: 'Once, on one month’s cost',
     formatExample: amount => `${amount} a month stopped`,
   },
 };

@@ -16,7 +16,7 @@ const FEE_KINDS = ['shopping', 'dispute', 'bill', 'cancellation'];
 const TERMS = [
   {
     icon: 'shield-check-outline',
-    title: 'No saving, no fee',
+    title: 'No success, no fee',
     subtitle:
       'Refunds, bills and cancellations cost nothing unless they succeed. A replacement or a voucher is free too.',
   },

@@ -45,7 +45,7 @@ export function ArrivalPrompt({order, onArrived}) {
       <Headline
         variant="subheading"
         title="Has it arrived?"
-        subtitle="Tell us, and we’ll count down your time to send it back."
+        subtitle="Tell us, and we’ll track your return dates."
       />
       <ButtonRow>
         <Button

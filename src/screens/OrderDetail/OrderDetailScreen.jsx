@@ -6,7 +6,6 @@ import {Divider} from '../../components/Divider';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
-import {CardListSkeleton} from '../../components/skeleton/CardListSkeleton';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {spacing} from '../../theme';
 import {ArrivalPrompt} from './ArrivalPrompt';
@@ -18,6 +17,7 @@ import {OrderHeading} from './OrderHeading';
 import {OrderLines} from './OrderLines';
 import {OrderProgress} from './OrderProgress';
 import {OrderRights} from './OrderRights';
+import {OrderSkeleton} from './OrderSkeleton';
 import {useOrder} from './useOrder';
 
 function OrderDetails({order, onRefresh}) {
@@ -69,9 +69,7 @@ export function OrderDetailScreen({route}) {
   const orderQuery = useOrder(route.params.orderId);
   return (
     <Screen header={<ScreenHeader title="Order" />}>
-      <QueryBoundary
-        query={orderQuery}
-        skeleton={<CardListSkeleton bodyHeight={88} />}>
+      <QueryBoundary query={orderQuery} skeleton={<OrderSkeleton />}>
         {order => <OrderDetails order={order} onRefresh={orderQuery.refetch} />}
       </QueryBoundary>
     </Screen>
@@ -79,5 +77,5 @@ export function OrderDetailScreen({route}) {
 }
 
 const styles = StyleSheet.create({
-  summary: {gap: spacing.lg, padding: spacing.gutter, paddingTop: spacing.xs},
+  summary: {gap: spacing.lg, padding: spacing.gutter, paddingTop: spacing.md},
 });

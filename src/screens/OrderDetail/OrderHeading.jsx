@@ -37,7 +37,7 @@ export function OrderHeading({order}) {
     <View style={styles.heading}>
       <RetailerAvatar name={order.retailer.name} size={48} />
       <View style={styles.text}>
-        <Text role="heading" variant="heading">
+        <Text role="heading" variant="heading" numberOfLines={2}>
           {order.retailer.name}
         </Text>
         {order.orderNumber && <OrderNumber orderNumber={order.orderNumber} />}

@@ -34,7 +34,7 @@ export const WORDING_BY_RIGHT_KIND = {
   short_term_rejection: {
     title: 'Full refund if it’s faulty',
     explanation:
-      'If it’s faulty, unfit for its purpose or not as described, you have 30 days after delivery to reject it. The shop must refund you within 14 days of agreeing.',
+      'If it’s faulty, unfit for its purpose or not as described, you can reject an item for 30 days after that item arrives. The shop must refund you within 14 days of agreeing.',
     countdown: {
       formatRunning: date => `Reject it by ${date}`,
       formatEnded: date => `The last day was ${date}`,

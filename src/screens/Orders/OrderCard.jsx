@@ -57,7 +57,8 @@ export function OrderCard({order}) {
         <View style={styles.text}>
           <Text weight="medium" numberOfLines={2}>
             {firstLine.title}
-            {otherLines.length > 0 && ` and ${otherLines.length} more`}
+            {otherLines.length > 0 &&
+              ` and\u00a0${otherLines.length}\u00a0more`}
           </Text>
           {isArrivalCheckDue(order) ? (
             <Text variant="label" color="primary">

@@ -93,7 +93,6 @@ function CardDetails({paymentMethod, isDeclined}) {
           isDisabled={isOffline}
           onPress={() => navigation.navigate('AddCard')}
         />
-        <RemoveCardButton isDisabled={isOffline} />
       </ActionBar>
     </>
   );
@@ -102,7 +101,13 @@ function CardDetails({paymentMethod, isDeclined}) {
 export function PaymentMethodScreen() {
   const settingsQuery = useGetPaymentSettingsQuery();
   return (
-    <Screen header={<ScreenHeader title="Payment method" />}>
+    <Screen
+      header={
+        <ScreenHeader
+          title="Payment method"
+          action={settingsQuery.data?.paymentMethod && <RemoveCardButton />}
+        />
+      }>
       <QueryBoundary query={settingsQuery} skeleton={<PaymentMethodSkeleton />}>
         {({paymentMethod, needsPaymentMethod, overduePence}) =>
           paymentMethod ? (

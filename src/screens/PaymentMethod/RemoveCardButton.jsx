@@ -1,10 +1,12 @@
 import {useState} from 'react';
 
 import {useDeletePaymentMethodMutation} from '../../api';
-import {Button} from '../../components/Button';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {IconButton} from '../../components/IconButton';
+import {useIsOffline} from '../../hooks/useIsOffline';
 
-export function RemoveCardButton({isDisabled}) {
+export function RemoveCardButton() {
+  const isOffline = useIsOffline();
   const [isConfirming, setIsConfirming] = useState(false);
   const [deletePaymentMethod, {error, isLoading, reset}] =
     useDeletePaymentMethodMutation();
@@ -23,10 +25,10 @@ export function RemoveCardButton({isDisabled}) {
 
   return (
     <>
-      <Button
-        variant="link"
+      <IconButton
+        icon="trash-can-outline"
         label="Remove card"
-        isDisabled={isDisabled}
+        isDisabled={isOffline}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet

@@ -18,5 +18,5 @@ label + label { border-top: 1px solid #dcdbe8; }
 label:has(:checked) { background: #efedff; }
 label b { display: block; font-weight: 600; }
 input { flex: none; width: 20px; height: 20px; accent-color: #4338a8; }
-button { min-height: 48px; border: 0; border-radius: 10px; background: #4338a8; color: #fff; font: inherit; font-weight: 600; cursor: pointer; }
+button { position: sticky; bottom: 12px; min-height: 48px; border: 0; border-radius: 10px; background: #4338a8; color: #fff; font: inherit; font-weight: 600; cursor: pointer; }
 .footnote { font-size: 12px; text-align: center; }
