@@ -8,6 +8,7 @@ from dev.seed.catalog import seed_catalog
 from dev.seed.conversations import seed_conversations
 from dev.seed.orders import seed_orders
 from dev.seed.payment_method import seed_payment_method
+from dev.seed.price_watches import seed_price_watches
 from dev.seed.shopping import seed_shopping
 from dev.seed.taste import seed_taste
 from tuppence.runtime import Runtime
@@ -27,5 +28,6 @@ def seed_account_history(session: Session, user: User) -> None:
     seed_payment_method(session, user)
     seed_taste(session, user)
     seed_conversations(session, user)
+    seed_price_watches(session, user)
     seed_orders(session, user)
     seed_shopping(session, user)
