@@ -11,6 +11,7 @@ function getServerEnvironment({ports, urls}) {
   return {
     PUBLIC_URL: urls.api,
     APP_LAUNCH_URL: urls.preview,
+    CONSOLE_URL: urls.console,
     DEMO_SITES_URL: urls.sites,
     FEE_GATEWAY_URL: `${urls.sites}/fee-gateway`,
     SMTP_URL: `smtp://127.0.0.1:${ports.smtp}`,

@@ -12,6 +12,11 @@ class DevelopmentSettings(Settings):
     public_url: BaseUrl = "http://localhost:8000"
     smtp_url: str = "smtp://127.0.0.1:1025"
     mail_from: str = "Tuppence <hello@tuppence.example>"
+    reply_address: str = "cases@tuppence.example"
+    imap_url: str = "imap://127.0.0.1:1143"
+    mail_authserv_id: str = "mx.tuppence.example"
+    console_url: BaseUrl | None = "http://localhost:5174"
+    fca_authorised: bool = True
     cors_origins: list[str] = Field(default_factory=lambda: ["*"])
     app_launch_url: BaseUrl | None = "http://localhost:5173"
 

@@ -40,6 +40,10 @@ def settings(database_url):
         public_url="https://api.tuppence.example",
         smtp_url="smtp://127.0.0.1:1025",
         mail_from="Tuppence <hello@tuppence.example>",
+        reply_address="cases@tuppence.example",
+        imap_url="imap://127.0.0.1:1143",
+        mail_authserv_id="mx.tuppence.example",
+        console_url="https://console.tuppence.example",
         app_launch_url="https://open.tuppence.example/app",
     )
 

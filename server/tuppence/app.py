@@ -7,25 +7,35 @@ from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
 from tuppence.adapters import Adapters
+from tuppence.alerts.router import router as alerts_router
 from tuppence.assistant.router import router as assistant_router
 from tuppence.auth.app_links import router as app_links_router
 from tuppence.auth.router import router as auth_router
+from tuppence.banking.router import router as banking_router
 from tuppence.basket.router import router as basket_router
+from tuppence.bills.router import router as bills_router
 from tuppence.checkouts.router import router as checkouts_router
+from tuppence.console.router import router as console_router
 from tuppence.core.body_limit import BodyLimitMiddleware
 from tuppence.core.database import POOL_SIZE
 from tuppence.core.error_responses import add_error_handlers
 from tuppence.core.schemas import ErrorBody
+from tuppence.deals.router import router as deals_router
 from tuppence.fees.router import router as fees_router
 from tuppence.live.router import router as live_router
+from tuppence.notifications.router import router as notifications_router
 from tuppence.orders.router import router as orders_router
 from tuppence.price_watches.router import router as price_watches_router
+from tuppence.privacy.router import router as privacy_router
 from tuppence.products.router import router as products_router
+from tuppence.providers.router import router as providers_router
 from tuppence.runtime import Runtime
 from tuppence.settings import Settings
 from tuppence.store_picks.router import router as store_picks_router
 from tuppence.system.router import router as system_router
+from tuppence.tasks.router import router as tasks_router
 from tuppence.taste.router import router as taste_router
+from tuppence.uploads.router import router as uploads_router
 from tuppence.users.router import router as users_router
 
 ROUTERS = [
@@ -43,6 +53,16 @@ ROUTERS = [
     fees_router,
     checkouts_router,
     orders_router,
+    notifications_router,
+    uploads_router,
+    providers_router,
+    deals_router,
+    bills_router,
+    tasks_router,
+    banking_router,
+    alerts_router,
+    privacy_router,
+    console_router,
 ]
 
 

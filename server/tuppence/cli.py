@@ -4,14 +4,18 @@ import click
 
 from tuppence.adapters import create_adapters
 from tuppence.catalog import commands as catalog_commands
+from tuppence.console import commands as console_commands
 from tuppence.core.logging_config import configure_logging
 from tuppence.core.migrations import migrate_database
+from tuppence.providers.directory import sync_provider_directory
 from tuppence.reviews import commands as review_commands
 from tuppence.runtime import Runtime
 from tuppence.settings import load_settings
 
 
-@click.group(commands=[*catalog_commands.COMMANDS, *review_commands.COMMANDS])
+@click.group(
+    commands=[*catalog_commands.COMMANDS, *review_commands.COMMANDS, *console_commands.COMMANDS]
+)
 @click.pass_context
 def cli(context: click.Context) -> None:
     """Administer a Tuppence server."""
@@ -24,5 +28,7 @@ def cli(context: click.Context) -> None:
 @cli.command("migrate")
 @click.pass_obj
 def run_migrations(runtime: Runtime) -> None:
-    """Upgrade the database to the latest schema."""
+    """Upgrade the database to the latest schema, and load the provider directory."""
     migrate_database(runtime.settings.database_url)
+    with runtime.open_transaction() as session:
+        sync_provider_directory(session)

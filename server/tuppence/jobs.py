@@ -7,14 +7,21 @@ from uuid import UUID
 from celery import Celery
 
 from tuppence.auth import jobs as auth_jobs
+from tuppence.banking import jobs as banking_jobs
+from tuppence.bills import jobs as bills_jobs
 from tuppence.catalog import jobs as catalog_jobs
 from tuppence.checkouts import jobs as checkouts_jobs
 from tuppence.core import outbox
 from tuppence.core.job_queue import RUN_JOB_TASK_NAME, create_celery_app
+from tuppence.deals import jobs as deals_jobs
 from tuppence.fees import jobs as fees_jobs
+from tuppence.notifications import jobs as notifications_jobs
 from tuppence.price_watches import jobs as price_watches_jobs
+from tuppence.privacy import jobs as privacy_jobs
 from tuppence.runtime import JobHandlers, JobSchedules, Runtime
 from tuppence.store_picks import jobs as store_picks_jobs
+from tuppence.tasks import jobs as tasks_jobs
+from tuppence.uploads import jobs as uploads_jobs
 
 logger = logging.getLogger(__name__)
 
@@ -33,6 +40,13 @@ HANDLERS: JobHandlers = {
     **checkouts_jobs.HANDLERS,
     **price_watches_jobs.HANDLERS,
     **store_picks_jobs.HANDLERS,
+    **notifications_jobs.HANDLERS,
+    **uploads_jobs.HANDLERS,
+    **deals_jobs.HANDLERS,
+    **bills_jobs.HANDLERS,
+    **tasks_jobs.HANDLERS,
+    **banking_jobs.HANDLERS,
+    **privacy_jobs.HANDLERS,
 }
 
 SCHEDULES: JobSchedules = {
@@ -43,6 +57,13 @@ SCHEDULES: JobSchedules = {
     **checkouts_jobs.SCHEDULES,
     **price_watches_jobs.SCHEDULES,
     **store_picks_jobs.SCHEDULES,
+    **notifications_jobs.SCHEDULES,
+    **uploads_jobs.SCHEDULES,
+    **deals_jobs.SCHEDULES,
+    **bills_jobs.SCHEDULES,
+    **tasks_jobs.SCHEDULES,
+    **banking_jobs.SCHEDULES,
+    **privacy_jobs.SCHEDULES,
 }
 
 

@@ -2,7 +2,7 @@
 
 from typing import Annotated
 
-from pydantic import AfterValidator, Field, SecretStr, ValidationError
+from pydantic import AfterValidator, Field, FilePath, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 
@@ -18,9 +18,15 @@ class Settings(BaseSettings):
     public_url: BaseUrl
     smtp_url: str = Field(pattern=r"^smtps?://")
     mail_from: str
+    # Providers reply to plus addresses of `reply_address`, whose mailbox `imap_url` reads.
+    reply_address: str = Field(pattern=r"^[^@+\s]+@[^@\s]+$")
+    imap_url: str = Field(pattern=r"^imaps?://")
+    # The name that the receiving mail server gives itself in Authentication-Results.
+    mail_authserv_id: str
 
     cors_origins: list[str] = Field(default_factory=list)
     app_launch_url: BaseUrl | None = None
+    console_url: BaseUrl | None = None
     ios_app_id: str | None = None
     android_certificate_fingerprints: list[str] = Field(default_factory=list)
 
@@ -28,6 +34,8 @@ class Settings(BaseSettings):
     sms_gateway_key: SecretStr = SecretStr("")
     fee_gateway_url: BaseUrl | None = None
     fee_gateway_key: SecretStr = SecretStr("")
+    open_banking_config_path: FilePath | None = None
+    fca_authorised: bool = False
 
     @property
     def redis_namespace(self) -> str:

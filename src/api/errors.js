@@ -1,8 +1,12 @@
 import {accountErrorMessages} from './errorMessages/account';
+import {alertErrorMessages} from './errorMessages/alerts';
+import {bankingErrorMessages} from './errorMessages/banking';
+import {billErrorMessages} from './errorMessages/bills';
 import {feeErrorMessages} from './errorMessages/fees';
 import {orderErrorMessages} from './errorMessages/orders';
 import {productErrorMessages} from './errorMessages/products';
 import {shoppingErrorMessages} from './errorMessages/shopping';
+import {taskErrorMessages} from './errorMessages/tasks';
 
 const FALLBACK_MESSAGE = 'Something went wrong on our side. Please try again.';
 
@@ -19,6 +23,10 @@ const MESSAGES_BY_CODE = {
   ...orderErrorMessages,
   ...productErrorMessages,
   ...shoppingErrorMessages,
+  ...taskErrorMessages,
+  ...billErrorMessages,
+  ...bankingErrorMessages,
+  ...alertErrorMessages,
 };
 
 /** Returns the API's error code, or RTK Query's status where there was no answer. */

@@ -4,7 +4,7 @@ from collections.abc import Callable
 
 from sqlalchemy.orm import Session
 
-from dev.scenarios import orders, shopping, taste
+from dev.scenarios import alerts, banking, orders, shopping, tasks, taste
 from dev.seed import seed_account_history
 from dev.seed.payment_method import seed_payment_method
 from dev.seed.taste import seed_taste
@@ -16,5 +16,8 @@ SCENARIOS: dict[str, Callable[[Session, User], None]] = {
     "taste_test_completed": seed_taste,
     **orders.SCENARIOS,
     **shopping.SCENARIOS,
+    **tasks.SCENARIOS,
+    **banking.SCENARIOS,
+    **alerts.SCENARIOS,
     **taste.SCENARIOS,
 }

@@ -3,6 +3,7 @@ from dataclasses import replace
 from dev.fake_sms import FakeSmsSender
 from tests.support.fees import FakeFeePayer
 from tests.support.http import create_fake_http_client
+from tests.support.mail import FakeRetailerContact
 from tuppence.adapters import Adapters
 from tuppence.assistant.catalog_engine import CatalogAssistantEngine
 
@@ -33,8 +34,10 @@ def create_test_adapters():
         mailer=mailer,
         http_client=create_fake_http_client({}),
         assistant_engine=CatalogAssistantEngine(),
+        retailer_contact=FakeRetailerContact(),
         sms_sender=FakeSmsSender(mailer),
         fee_payer=FakeFeePayer(),
+        bank_provider=None,
     )
 
 

@@ -27,6 +27,11 @@ def announce_change(session: Session, user_id: UUID, *tags: Tag) -> None:
     get_announced_changes(session)[str(user_id)].update(tags)
 
 
+def announce_operator_change(session: Session, *tags: Tag) -> None:
+    """Invalidate `tags` in every open console once `session` has committed."""
+    get_announced_changes(session)[OPERATORS_AUDIENCE].update(tags)
+
+
 def get_announced_changes(session: Session) -> defaultdict[str, set[Tag]]:
     tags_by_audience: defaultdict[str, set[Tag]] = session.info.setdefault(
         "announced_changes", defaultdict(set)

@@ -27,4 +27,5 @@ async def get_capabilities(runtime: AppRuntime) -> Capabilities:
     return Capabilities(
         phone_sign_in=adapters.sms_sender is not None,
         fee_payments=adapters.fee_payer is not None,
+        bank_connections=adapters.bank_provider is not None,
     )

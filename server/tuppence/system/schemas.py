@@ -10,3 +10,4 @@ class Health(ApiModel):
 class Capabilities(ApiModel):
     phone_sign_in: bool
     fee_payments: bool
+    bank_connections: bool

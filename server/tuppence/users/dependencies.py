@@ -6,9 +6,9 @@ from uuid import UUID
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from tuppence.core.errors import UnauthorizedError
+from tuppence.core.errors import ForbiddenError, UnauthorizedError
 from tuppence.dependencies import AppRuntime, DatabaseSession
-from tuppence.users.models import User, UserSession
+from tuppence.users.models import Role, User, UserSession
 from tuppence.users.sessions import authenticate_session
 
 _bearer_scheme = HTTPBearer(auto_error=False)
@@ -37,6 +37,15 @@ async def get_current_user(user_session: CurrentUserSession) -> User:
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]
+
+
+async def get_current_operator(user: CurrentUser) -> User:
+    if user.role is not Role.OPERATOR:
+        raise ForbiddenError("operator_required", f"role must be operator, got {user.role}")
+    return user
+
+
+CurrentOperator = Annotated[User, Depends(get_current_operator)]
 
 
 def get_current_user_id(runtime: AppRuntime, token: BearerToken) -> UUID:

@@ -8,11 +8,16 @@ import {SignInLinkScreen} from '../../screens/SignInLink/SignInLinkScreen';
 import {WelcomeScreen} from '../../screens/Welcome/WelcomeScreen';
 import {TabNavigator} from '../TabNavigator';
 import {accountRoutes} from './account';
+import {alertRoutes} from './alerts';
 import {assistantRoutes} from './assistant';
+import {bankingRoutes} from './banking';
+import {billRoutes} from './bills';
+import {dealRoutes} from './deals';
 import {feeRoutes} from './fees';
 import {orderRoutes} from './orders';
 import {productRoutes} from './products';
 import {shoppingRoutes} from './shopping';
+import {taskRoutes} from './tasks';
 import {tasteRoutes} from './taste';
 
 const signInLinkRoute = {
@@ -52,5 +57,10 @@ export const routesByStage = {
     ...feeRoutes,
     ...orderRoutes,
     ...shoppingRoutes,
+    ...taskRoutes,
+    ...billRoutes,
+    ...dealRoutes,
+    ...bankingRoutes,
+    ...alertRoutes,
   ],
 };

@@ -1,0 +1,1 @@
+"""A demo bank that follows the UK Open Banking standard."""

@@ -1,0 +1,1 @@
+"""Invented providers that answer letters within seconds."""

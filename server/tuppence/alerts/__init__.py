@@ -1,0 +1,1 @@
+"""Alerts and subscriptions, derived from flagged transactions."""

@@ -1,0 +1,1 @@
+"""Read-only bank data, imported statements and the flags on them."""

@@ -1,0 +1,1 @@
+"""Reads the provider, cost and contract from a bill."""

@@ -1,0 +1,1 @@
+"""Providers' current deals, and how they compare with a bill."""

@@ -1,0 +1,1 @@
+"""Mail to and from providers: transport, verification and parsing."""

@@ -1,0 +1,1 @@
+"""What Tuppence tells a user, on their phone and by email."""

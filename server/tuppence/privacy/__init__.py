@@ -1,0 +1,1 @@
+"""Exports and deletes everything about a user."""

@@ -1,0 +1,4 @@
+from tuppence.runtime import JobHandlers, JobSchedules
+
+HANDLERS: JobHandlers = {}
+SCHEDULES: JobSchedules = {}

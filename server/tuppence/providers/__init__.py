@@ -1,0 +1,1 @@
+"""The companies that tasks write to, and where tasks are available."""

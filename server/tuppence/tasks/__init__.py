@@ -1,0 +1,1 @@
+"""Refunds, cancellations and lower bills, from draft to outcome."""

@@ -1,0 +1,11 @@
+from uuid import UUID
+
+from tuppence.core.schemas import ApiModel
+
+
+class UploadView(ApiModel):
+    id: UUID
+    file_name: str
+    content_type: str
+    size_bytes: int
+    page_count: int
