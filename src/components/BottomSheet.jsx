@@ -12,6 +12,7 @@ import {useHardwareBack} from '../hooks/useHardwareBack';
 import {colors, radii, spacing} from '../theme';
 import {Headline} from './Headline';
 import {IconButton} from './IconButton';
+import {useToast} from './Toast';
 
 const ANIMATION = {duration: 300};
 
@@ -38,6 +39,7 @@ function Handle() {
 export function BottomSheet({isOpen, onClose, title, children}) {
   const sheetRef = useRef(null);
   const isPresentedRef = useRef(false);
+  const showToast = useToast();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(state => state.height);
   const paddingBottom = spacing.lg + Math.max(insets.bottom, keyboardHeight);
@@ -46,12 +48,14 @@ export function BottomSheet({isOpen, onClose, title, children}) {
 
   useEffect(() => {
     if (isOpen) {
+      // An earlier toast would cover the sheet's buttons.
+      showToast(null);
       sheetRef.current.present();
     } else if (isPresentedRef.current) {
       sheetRef.current.dismiss();
     }
     isPresentedRef.current = isOpen;
-  }, [isOpen]);
+  }, [isOpen, showToast]);
 
   /** Reports a dismissal that the user started; the owner knows of the others. */
   function handleDismiss() {

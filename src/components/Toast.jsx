@@ -9,12 +9,12 @@ import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 const DURATION_MS = 5000;
-/** Clears the tab bar or an action bar. */
-const BOTTOM_OFFSET = 84;
+/** Clears the tab bar and an action bar above it. */
+const BOTTOM_OFFSET = 136;
 
 const ToastContext = createContext(null);
 
-/** Returns `showToast({message, actionLabel, onAction})`. A new toast replaces the last. */
+/** Returns `showToast({message, actionLabel, onAction})`. A new toast, or null, replaces the last. */
 export function useToast() {
   return useContext(ToastContext);
 }

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../../theme';
 import {Card} from '../Card';
+import {RowSkeleton} from './RowSkeleton';
 import {Skeleton} from './Skeleton';
 
 /** Cards that each have a tile, two lines and, with `bodyHeight`, a block below them. */
@@ -10,13 +11,7 @@ export function CardListSkeleton({cardCount = 3, bodyHeight = 0}) {
     <View style={styles.list}>
       {Array.from({length: cardCount}, (_, index) => (
         <Card key={index}>
-          <View style={styles.header}>
-            <Skeleton width={40} isSquare />
-            <View style={styles.lines}>
-              <Skeleton width="55%" />
-              <Skeleton width="35%" height={10} />
-            </View>
-          </View>
+          <RowSkeleton />
           {bodyHeight > 0 && <Skeleton height={bodyHeight} />}
         </Card>
       ))}
@@ -26,6 +21,4 @@ export function CardListSkeleton({cardCount = 3, bodyHeight = 0}) {
 
 const styles = StyleSheet.create({
   list: {gap: spacing.md, padding: spacing.gutter},
-  header: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  lines: {flex: 1, gap: spacing.sm},
 });
