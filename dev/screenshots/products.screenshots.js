@@ -71,6 +71,22 @@ test('product detail', async ({page, context}) => {
   await captureScreen(page, 'product-offline');
 });
 
+test('product seeded by its card', async ({page}) => {
+  await openApp(page, {
+    session: await createAccount(),
+    path: 'categories/Lighting',
+  });
+  await stallRequests(page, '/products/');
+  await page.getByRole('button', {name: /^Linden oak table lamp/}).click();
+  await captureScreen(page, 'product-seeded-loading');
+
+  await page.getByRole('button', {name: 'Back'}).click();
+  await failRequests(page, '/products/');
+  await page.getByRole('button', {name: /^Arc floor lamp/}).click();
+  await page.getByRole('button', {name: 'Retry'}).waitFor();
+  await captureScreen(page, 'product-seeded-error');
+});
+
 test('product edge cases', async ({page}) => {
   const session = await createAccount();
   const planter = await findProduct(session, 'Home', 'Grove terracotta');
@@ -83,6 +99,12 @@ test('product edge cases', async ({page}) => {
   await page.getByText('Price history').waitFor();
   await captureScreen(page, 'product-variants');
 
+  await page.getByRole('button', {name: 'Not for me'}).click();
+  await captureScreen(page, 'product-dislike');
+  await page.getByRole('button', {name: 'Hide this product'}).click();
+  await expect(page.getByText('Not for you?')).toBeHidden();
+  await captureScreen(page, 'product-disliked');
+
   await overrideProduct(page, soldOut.id, () => ({
     totalPence: null,
     offers: [],
@@ -90,7 +112,10 @@ test('product edge cases', async ({page}) => {
   }));
   await openLink(page, `products/${soldOut.id}`);
   await page.getByText('Sold out everywhere').waitFor();
+  await page.getByRole('button', {name: 'Tell me when it’s back'}).click();
+  await page.getByText('See alerts').waitFor();
   await captureScreen(page, 'product-sold-out');
+  await page.getByText('See alerts').waitFor({state: 'hidden'});
 
   await overrideProduct(page, longTitled.id, ({offers}) => ({
     title:

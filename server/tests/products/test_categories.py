@@ -65,6 +65,12 @@ def test_list_products_shows_cheapest_variant_in_stock(client, session):
     assert [card["totalPence"] for card in list_all_cards(client)] == [2000]
 
 
+def test_list_products_omits_only_own_dislikes(client, other_client, session):
+    client.put(f"/products/{create_kitchen_product(session).id}/dislike", json={"reason": None})
+
+    assert (len(list_all_cards(client)), len(list_all_cards(other_client))) == (0, 1)
+
+
 def test_list_products_weighs_rating_by_review_count(client, session):
     for score, count in [(0, 0), (5, 2), (4.7, 400)]:
         create_kitchen_product(session, review_score=score, review_count=count)

@@ -4,7 +4,8 @@ from decimal import Decimal
 import pytest
 
 from tests.support.reviews import GTIN, build_review_xml, write_review_feed
-from tuppence.reviews.feed import ReviewFeedError, parse_review_feed, read_publisher_name
+from tuppence.catalog.feeds import FeedError
+from tuppence.reviews.feed import parse_review_feed, read_publisher_name
 
 
 def parse_review(directory, **fields):
@@ -89,5 +90,5 @@ def test_read_publisher_name_rejects_product_feed(tmp_path):
     path = tmp_path / "products.xml"
     path.write_text("<rss><channel><item/></channel></rss>")
 
-    with pytest.raises(ReviewFeedError, match="not a product reviews feed"):
+    with pytest.raises(FeedError, match="not a product reviews feed"):
         read_publisher_name(path)

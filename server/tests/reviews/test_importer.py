@@ -138,5 +138,5 @@ def test_import_command_changes_nothing_for_truncated_file(runtime, session, pro
 
     result = CliRunner().invoke(cli, ["import-reviews", str(path)], obj=runtime)
 
-    assert "not well-formed XML" in result.output
+    assert "XML is truncated or malformed" in result.output
     assert list_records(session, Review) == []

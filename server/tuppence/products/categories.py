@@ -13,6 +13,7 @@ from tuppence.core.errors import InvalidInputError
 from tuppence.core.pagination import MAX_PAGE_SIZE, PageRequest, RecordPage
 from tuppence.products.listing import IS_IN_STOCK, IS_LISTED, WEIGHTED_RATING
 from tuppence.products.schemas import CategoryView, ProductSort
+from tuppence.taste.feedback import select_disliked_variant_groups
 
 # Counting stops here, so that its cost does not grow with the catalogue.
 MAX_PRODUCT_COUNT = 200
@@ -70,7 +71,7 @@ def _select_category_names() -> CTE:
 
 
 def list_category_products(
-    session: Session, category: str, sort: ProductSort, page: PageRequest
+    session: Session, user_id: UUID, category: str, sort: ProductSort, page: PageRequest
 ) -> RecordPage[Product]:
     sort_column = WEIGHTED_RATING if sort is ProductSort.TOP_RATED else Product.best_total_pence
     is_ascending = sort is ProductSort.PRICE_ASCENDING
@@ -78,6 +79,7 @@ def list_category_products(
     statement = (
         select(Product, sort_column)
         .where(Product.category == category, IS_LISTED)
+        .where(Product.variant_group_id.not_in(select_disliked_variant_groups(user_id)))
         .order_by(*(column.asc() if is_ascending else column.desc() for column in key_columns))
         .limit(page.limit + 1)
     )

@@ -12,7 +12,7 @@ from tuppence.products import categories, service, similar
 from tuppence.products.schemas import CategoryView, ProductDetail, ProductPage, ProductSort
 from tuppence.reviews import service as review_service
 from tuppence.reviews.schemas import ReviewPage, ReviewSummary
-from tuppence.users.dependencies import get_current_user
+from tuppence.users.dependencies import CurrentUser, get_current_user
 
 router = APIRouter(tags=[Tag.PRODUCTS], dependencies=[Depends(get_current_user)])
 
@@ -25,11 +25,12 @@ def list_categories(session: DatabaseSession) -> list[CategoryView]:
 @router.get("/products")
 def list_products(
     session: DatabaseSession,
+    user: CurrentUser,
     page: PageQuery,
     category: Annotated[str, Query(max_length=750, pattern=r"^[^\x00]+$")],
     sort: ProductSort = ProductSort.TOP_RATED,
 ) -> ProductPage:
-    products = categories.list_category_products(session, category, sort, page)
+    products = categories.list_category_products(session, user.id, category, sort, page)
     return ProductPage(
         items=[build_product_card(product) for product in products.items],
         next_cursor=products.next_cursor,
@@ -42,9 +43,14 @@ def get_product(product_id: UUID, session: DatabaseSession) -> ProductDetail:
 
 
 @router.get("/products/{product_id}/similar")
-def list_similar_products(product_id: UUID, session: DatabaseSession) -> list[ProductCard]:
+def list_similar_products(
+    product_id: UUID, session: DatabaseSession, user: CurrentUser
+) -> list[ProductCard]:
     product = service.get_product(session, product_id)
-    return [build_product_card(other) for other in similar.list_similar_products(session, product)]
+    return [
+        build_product_card(other)
+        for other in similar.list_similar_products(session, user.id, product)
+    ]
 
 
 @router.get("/products/{product_id}/review-summary")

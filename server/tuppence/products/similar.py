@@ -7,6 +7,8 @@ from sqlalchemy.orm import Session
 
 from tuppence.catalog.models import Product
 from tuppence.products.listing import IS_LISTED
+from tuppence.taste.preferences import load_preferences
+from tuppence.taste.scoring import is_product_excluded
 
 SIMILAR_PRODUCT_COUNT = 8
 CANDIDATES_PER_SCAN = 20
@@ -16,7 +18,7 @@ TITLE_WEIGHT = 3
 STYLE_WEIGHT = 2
 
 
-def list_similar_products(session: Session, product: Product) -> list[Product]:
+def list_similar_products(session: Session, user_id: UUID, product: Product) -> list[Product]:
     """Rank the products of the same type or category that are nearest in price."""
     scans = [
         scan
@@ -29,7 +31,12 @@ def list_similar_products(session: Session, product: Product) -> list[Product]:
     ]
     if not scans:
         return []
-    candidates = session.scalars(select(Product).where(Product.id.in_(union(*scans))))
+    preferences = load_preferences(session, user_id)
+    candidates = [
+        other
+        for other in session.scalars(select(Product).where(Product.id.in_(union(*scans))))
+        if not is_product_excluded(preferences, other)
+    ]
     ranked = sorted(candidates, key=lambda other: (-calculate_similarity(product, other), other.id))
     return ranked[:SIMILAR_PRODUCT_COUNT]
 

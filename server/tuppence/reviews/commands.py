@@ -2,7 +2,7 @@ from pathlib import Path
 
 import click
 
-from tuppence.reviews.feed import ReviewFeedError
+from tuppence.catalog.feeds import FeedError
 from tuppence.reviews.importer import import_reviews
 from tuppence.runtime import Runtime
 
@@ -15,7 +15,7 @@ def run_review_import(runtime: Runtime, path: Path) -> None:
     try:
         with runtime.open_transaction() as session:
             report = import_reviews(session, path)
-    except ReviewFeedError as error:
+    except FeedError as error:
         raise click.ClickException(f"{error}. Nothing was changed.") from error
 
     for rejected in report.errors:

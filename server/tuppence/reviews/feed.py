@@ -9,18 +9,15 @@ from pathlib import Path
 
 from lxml import etree
 
+from tuppence.catalog.feeds import FeedError
 from tuppence.catalog.feeds.text import clean_description, clean_line
-from tuppence.catalog.feeds.xml_reader import read_text, release_element
+from tuppence.catalog.feeds.xml_reader import iterate_elements, read_text
 from tuppence.catalog.identity import normalize_gtin
 
 MAX_REVIEW_ID_LENGTH = 200
 
 _NUMBER_PATTERN = re.compile(r"\d{1,4}(?:[.,]\d+)?")
 _TRUE_VALUES = {"true", "1"}
-
-
-class ReviewFeedError(Exception):
-    """The file as a whole cannot be imported."""
 
 
 @dataclass(frozen=True)
@@ -55,7 +52,7 @@ def read_publisher_name(path: Path) -> str:
     publisher = next(_iterate_elements(path, "publisher"), None)
     name = "" if publisher is None else clean_line(_get_text(publisher, "name"))
     if not name:
-        raise ReviewFeedError(f"{path.name} is not a product reviews feed: no <publisher> <name>")
+        raise FeedError(f"{path.name} is not a product reviews feed: no <publisher> <name>")
     return name
 
 
@@ -72,13 +69,8 @@ def parse_review_feed(path: Path) -> Iterator[FeedReview | RejectedReview]:
 
 
 def _iterate_elements(path: Path, tag: str) -> Iterator[etree._Element]:
-    try:
-        with path.open("rb") as file:
-            for _, element in etree.iterparse(file, tag=f"{{*}}{tag}", resolve_entities=False):
-                yield element
-                release_element(element)
-    except etree.XMLSyntaxError as error:
-        raise ReviewFeedError(f"{path.name} is not well-formed XML: {error.msg}") from error
+    with path.open("rb") as stream:
+        yield from iterate_elements(stream, tag)
 
 
 def _parse_review(element: etree._Element, line_number: int, external_id: str) -> FeedReview:

@@ -34,7 +34,7 @@ def import_reviews(session: Session, path: Path) -> ReviewImportReport:
     """Replace the publisher's reviews with the feed's, and update the products' ratings.
 
     The format has no deletion record: a publisher withdraws a review by omitting it. A feed with
-    no importable review changes nothing. Raises ReviewFeedError if the file is unreadable.
+    no importable review changes nothing. Raises FeedError if the file is unreadable.
     """
     publisher = read_publisher_name(path)
     report = ReviewImportReport()

@@ -1,6 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
+import {useDispatch} from 'react-redux';
 
-import {getErrorMessage, useAddBasketItemMutation} from '../../api';
+import {
+  api,
+  getErrorCode,
+  getErrorMessage,
+  useAddBasketItemMutation,
+} from '../../api';
 import {Button} from '../../components/Button';
 import {useToast} from '../../components/Toast';
 import {useDevice} from '../../device/DeviceContext';
@@ -10,6 +16,7 @@ import {formatPence} from '../../utils/money';
 
 /** Shows the card's price, disabled, until `offer` has loaded. */
 export function AddToBasketButton({product, offer, style}) {
+  const dispatch = useDispatch();
   const navigation = useNavigation();
   const showToast = useToast();
   const isOffline = useIsOffline();
@@ -20,6 +27,9 @@ export function AddToBasketButton({product, offer, style}) {
     const {error} = await addBasketItem({
       basketItemInput: {offerId: offer.id, quantity: 1},
     });
+    if (getErrorCode(error) === 'offer_unavailable') {
+      dispatch(api.util.invalidateTags(['Products']));
+    }
     if (error) {
       showToast({message: getErrorMessage(error)});
       return;

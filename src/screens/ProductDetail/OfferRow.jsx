@@ -26,7 +26,9 @@ export function OfferRow({offer, isSelected, onPress}) {
       <View style={styles.details}>
         <View style={styles.header}>
           <View style={styles.retailer}>
-            <Text variant="label">{offer.retailer.name}</Text>
+            <Text variant="label" style={styles.name}>
+              {offer.retailer.name}
+            </Text>
             {offer.isBestPrice && <Badge tone="success" label="Best price" />}
             {offer.isFastest && !offer.isBestPrice && (
               <Badge tone="blue" label="Fastest" />
@@ -64,6 +66,7 @@ const styles = StyleSheet.create({
   },
   details: {flex: 1, gap: 1},
   header: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm},
+  name: {flexShrink: 1},
   retailer: {
     flex: 1,
     flexDirection: 'row',

@@ -8,11 +8,10 @@ import Animated, {
 import {useGetProductQuery} from '../../api';
 import {ErrorState} from '../../components/ErrorState';
 import {OfflineNotice} from '../../components/OfflineNotice';
-import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {CardListSkeleton} from '../../components/skeleton/CardListSkeleton';
-import {colors} from '../../theme';
+import {colors, spacing} from '../../theme';
 import {AboutSection} from './AboutSection';
 import {ImagePager} from './ImagePager';
 import {OfferList} from './OfferList';
@@ -22,6 +21,7 @@ import {ProductDetailSkeleton} from './ProductDetailSkeleton';
 import {ProductHeader} from './ProductHeader';
 import {ProductOverview} from './ProductOverview';
 import {ReviewSection} from './ReviewSection';
+import {SectionQueryBoundary} from './SectionQueryBoundary';
 import {SimilarProducts} from './SimilarProducts';
 import {VariantPicker} from './VariantPicker';
 
@@ -88,7 +88,11 @@ export function ProductDetailScreen({navigation, route}) {
               selectedProductId={productId}
               onSelect={selectVariant}
             />
-            <QueryBoundary query={query} skeleton={<CardListSkeleton />}>
+            <SectionQueryBoundary
+              query={query}
+              errorMessage="The shops and prices didn’t load."
+              errorStyle={styles.error}
+              skeleton={<CardListSkeleton />}>
               {detail => (
                 <>
                   <OfferList
@@ -102,7 +106,7 @@ export function ProductDetailScreen({navigation, route}) {
                   <SimilarProducts productId={productId} />
                 </>
               )}
-            </QueryBoundary>
+            </SectionQueryBoundary>
           </Animated.ScrollView>
           <OfflineNotice message="You’re offline. Prices may have changed." />
           <ProductActions product={product} offer={selectedOffer} />
@@ -116,4 +120,5 @@ export function ProductDetailScreen({navigation, route}) {
 
 const styles = StyleSheet.create({
   screen: {flex: 1, backgroundColor: colors.background},
+  error: {margin: spacing.gutter},
 });

@@ -109,6 +109,30 @@ it('reports a failed addition', async () => {
   expect(await screen.findByText(/Something went wrong/)).toBeVisible();
 });
 
+it('selects the next offer when the chosen one has sold out', async () => {
+  const {api, user} = await renderProduct({
+    routes: {'POST /basket/items': respondWithError(409, 'offer_unavailable')},
+  });
+  const addButton = await findAddButton();
+  api.routes['GET /products/product-1'] = buildProductDetail({
+    offers: [SECOND_OFFER, buildOffer({inStock: false})],
+  });
+
+  await user.press(addButton);
+
+  expect(
+    await screen.findByRole('radio', {name: /Harbour Home/}),
+  ).toBeChecked();
+});
+
+it('asks for a reason after Not for me', async () => {
+  const {user} = await renderProduct();
+
+  await user.press(await screen.findByRole('button', {name: 'Not for me'}));
+
+  expect(await screen.findByText('Tell us why, if you like')).toBeVisible();
+});
+
 it('disables Add to basket when offline', async () => {
   const {device} = await renderProduct();
   await findAddButton();

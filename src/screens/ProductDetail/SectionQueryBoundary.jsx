@@ -5,6 +5,7 @@ import {SkeletonGroup} from '../../components/skeleton/SkeletonGroup';
 export function SectionQueryBoundary({
   query,
   errorMessage,
+  errorStyle,
   skeleton,
   children,
 }) {
@@ -18,6 +19,7 @@ export function SectionQueryBoundary({
       message={errorMessage}
       actionLabel="Retry"
       onPress={() => query.refetch()}
+      style={errorStyle}
     />
   ) : (
     <SkeletonGroup>{skeleton}</SkeletonGroup>
