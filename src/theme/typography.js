@@ -13,6 +13,7 @@ function createTextStyle(fontFamily, fontSize, lineHeight, letterSpacing = 0) {
 export const typography = {
   display: createTextStyle(fonts.bold, 32, 36, -1),
   title: createTextStyle(fonts.bold, 26, 32, -0.7),
+  titleSmall: createTextStyle(fonts.bold, 22, 28, -0.5),
   heading: createTextStyle(fonts.bold, 19, 24, -0.4),
   subheading: createTextStyle(fonts.semiBold, 16, 22, -0.2),
   bodyLarge: createTextStyle(fonts.regular, 16, 23),
