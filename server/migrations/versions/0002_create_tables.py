@@ -10,6 +10,48 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "deals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("identity_key", sa.Text(), nullable=False),
+        sa.Column("provider_name", sa.Text(), nullable=False),
+        sa.Column("plan_name", sa.Text(), nullable=False),
+        sa.Column(
+            "sector",
+            sa.Enum(
+                "broadband",
+                "mobile",
+                "tv",
+                "energy",
+                "water",
+                "insurance",
+                "banking",
+                "streaming",
+                "gym",
+                "subscription",
+                "retail",
+                name="sector",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("monthly_pence", sa.Integer(), nullable=False),
+        sa.Column("term_months", sa.Integer(), nullable=False),
+        sa.Column("setup_pence", sa.Integer(), nullable=False),
+        sa.Column("annual_rise_pence", sa.Integer(), nullable=False),
+        sa.Column("speed_mbps", sa.Integer(), nullable=True),
+        sa.Column("data_gb", sa.Integer(), nullable=True),
+        sa.Column("url", sa.Text(), nullable=True),
+        sa.Column("expiry_date", sa.Date(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deals")),
+        sa.UniqueConstraint("identity_key", name=op.f("uq_deals_identity_key")),
+    )
+    op.create_index(op.f("ix_deals_created_at_id"), "deals", ["created_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_deals_sector_monthly_pence"), "deals", ["sector", "monthly_pence"], unique=False
+    )
+    op.create_table(
         "lexeme_frequencies",
         sa.Column("lexeme", sa.Text(), nullable=False),
         sa.Column("frequency", sa.Double(), nullable=False),
@@ -445,6 +487,68 @@ def upgrade() -> None:
         op.f("ix_products_variant_group_id"), "products", ["variant_group_id"], unique=False
     )
     op.create_table(
+        "providers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("slug", sa.Text(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("aliases", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "sector",
+            sa.Enum(
+                "broadband",
+                "mobile",
+                "tv",
+                "energy",
+                "water",
+                "insurance",
+                "banking",
+                "streaming",
+                "gym",
+                "subscription",
+                "retail",
+                name="sector",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_uk", sa.Boolean(), nullable=False),
+        sa.Column(
+            "dispute_scheme",
+            sa.Enum(
+                "communications_ombudsman",
+                "cisas",
+                "energy_ombudsman",
+                "financial_ombudsman",
+                "ccw",
+                name="disputescheme",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("retailer_id", sa.Uuid(), nullable=True),
+        sa.Column("suggested_by_id", sa.Uuid(), nullable=True),
+        sa.Column("contact_email", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("reply_domains", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["retailer_id"], ["retailers.id"], name=op.f("fk_providers_retailer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["suggested_by_id"],
+            ["users.id"],
+            name=op.f("fk_providers_suggested_by_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_providers")),
+        sa.UniqueConstraint("retailer_id", name=op.f("uq_providers_retailer_id")),
+        sa.UniqueConstraint("slug", name=op.f("uq_providers_slug")),
+    )
+    op.create_index(
+        op.f("ix_providers_suggested_by_id"), "providers", ["suggested_by_id"], unique=False
+    )
+    op.create_table(
         "taste_profiles",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("styles", postgresql.ARRAY(sa.Text()), nullable=False),
@@ -561,6 +665,42 @@ def upgrade() -> None:
         "checkouts",
         ["user_id", "finished_at"],
         unique=False,
+    )
+    op.create_table(
+        "contract_reminders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("provider_id", sa.Uuid(), nullable=False),
+        sa.Column("contract_end_date", sa.Date(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["provider_id"],
+            ["providers.id"],
+            name=op.f("fk_contract_reminders_provider_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_contract_reminders_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_contract_reminders")),
+        sa.UniqueConstraint(
+            "user_id",
+            "provider_id",
+            "contract_end_date",
+            name=op.f("uq_contract_reminders_user_id_provider_id_contract_end_date"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_contract_reminders_contract_end_date"),
+        "contract_reminders",
+        ["contract_end_date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_contract_reminders_user_id"), "contract_reminders", ["user_id"], unique=False
     )
     op.create_table(
         "email_links",
@@ -834,6 +974,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_email_links_user_session_id"), table_name="email_links")
     op.drop_index(op.f("ix_email_links_expires_at"), table_name="email_links")
     op.drop_table("email_links")
+    op.drop_index(op.f("ix_contract_reminders_user_id"), table_name="contract_reminders")
+    op.drop_index(op.f("ix_contract_reminders_contract_end_date"), table_name="contract_reminders")
+    op.drop_table("contract_reminders")
     op.drop_index(op.f("ix_checkouts_user_id_finished_at"), table_name="checkouts")
     op.drop_index(
         "ix_checkouts_preparing",
@@ -846,6 +989,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_table("taste_profiles")
+    op.drop_index(op.f("ix_providers_suggested_by_id"), table_name="providers")
+    op.drop_table("providers")
     op.drop_index(op.f("ix_products_variant_group_id"), table_name="products")
     op.drop_index(
         "ix_products_type_price",
@@ -912,3 +1057,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_outbox_jobs_due_at"), table_name="outbox_jobs")
     op.drop_table("outbox_jobs")
     op.drop_table("lexeme_frequencies")
+    op.drop_index(op.f("ix_deals_sector_monthly_pence"), table_name="deals")
+    op.drop_index(op.f("ix_deals_created_at_id"), table_name="deals")
+    op.drop_table("deals")

@@ -1,3 +1,5 @@
 from fastapi import APIRouter
 
+from tuppence.deals import models  # noqa: F401
+
 router = APIRouter()

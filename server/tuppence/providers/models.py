@@ -30,9 +30,13 @@ class DisputeScheme(StrEnum):
 
 
 class Provider(Base):
+    """One company in one sector. Sky TV, Sky Broadband and Sky Mobile are three records."""
+
     __tablename__ = "providers"
 
     id: Mapped[PrimaryKey]
+    # A stable key, by which the shipped directory finds its records.
+    slug: Mapped[str | None] = mapped_column(unique=True)
     name: Mapped[str]
     aliases: Mapped[list[str]] = mapped_column(default=list)
     sector: Mapped[Sector]
@@ -47,3 +51,11 @@ class Provider(Base):
     contact_email: Mapped[str | None]
     phone: Mapped[str | None]
     reply_domains: Mapped[list[str]] = mapped_column(default=list)
+
+    @property
+    def is_pending_review(self) -> bool:
+        return self.suggested_by_id is not None
+
+    @property
+    def has_contact_address(self) -> bool:
+        return self.contact_email is not None
