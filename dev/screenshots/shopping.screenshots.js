@@ -1,5 +1,6 @@
 import {expect, openApp, openLink, test} from '../../test/support/browser';
 import {callApi, createAccount} from '../../test/support/stack';
+import {urls} from '../scripts/addresses';
 import {
   captureBothSizes,
   captureScreen,
@@ -33,6 +34,11 @@ async function openBasket(page, ...scenarios) {
   });
   await openApp(page, {session, path: 'basket'});
   await expect(page.getByText('Prepare checkouts')).toBeVisible();
+}
+
+async function approveBasket(page) {
+  await pressButton(page, 'Prepare checkouts');
+  await pressButton(page, /^Approve and pay/);
 }
 
 test('basket and saving', async ({page, context}) => {
@@ -82,8 +88,7 @@ test('basket edge cases', async ({page}) => {
   await openBasket(page, 'saved_card', 'edge_case_basket', 'stale_offer');
   await captureBothSizes(page, 'basket-edge-cases');
 
-  await pressButton(page, 'Prepare checkouts');
-  await pressButton(page, /^Approve and pay/);
+  await approveBasket(page);
   await expect(page.getByText(/^Your total is now/)).toBeVisible();
   await captureBothSizes(page, 'approval-price-changed');
 
@@ -99,8 +104,7 @@ test('checkout list', async ({page, context}) => {
     'two_retailer_basket',
     'sold_out_at_checkout',
   );
-  await pressButton(page, 'Prepare checkouts');
-  await pressButton(page, /^Approve and pay/);
+  await approveBasket(page);
 
   await pressButton(getCard(page, 'Northlight'), 'Open');
   await pressButton(page, 'Copy Sam Taylor');
@@ -135,8 +139,7 @@ test('checkout list', async ({page, context}) => {
 
 test('product page checkout', async ({page}) => {
   await openBasket(page, 'saved_card', 'every_route_basket');
-  await pressButton(page, 'Prepare checkouts');
-  await pressButton(page, /^Approve and pay/);
+  await approveBasket(page);
   await expect(page.getByText('Ready', {exact: true})).toHaveCount(4);
   await getCard(page, 'Marlowe & Finch').scrollIntoViewIfNeeded();
   await captureScreen(page, 'checkouts-product-pages');
@@ -144,6 +147,22 @@ test('product page checkout', async ({page}) => {
   await pressButton(getCard(page, 'Marlowe & Finch'), 'Open');
   await expect(page.getByText('Next item')).toBeVisible();
   await captureBothSizes(page, 'retailer-product-page');
+});
+
+test('preparing checkouts', async ({page}) => {
+  await page.route(`${urls.api}/checkouts*`, async route => {
+    const response = await route.fetch();
+    const body = await response.text();
+    await route.fulfill({
+      response,
+      body: body.replaceAll('"ready"', '"preparing"'),
+    });
+  });
+  await openBasket(page, 'saved_card', 'two_retailer_basket');
+  await approveBasket(page);
+  await expect(page.getByText('Two left to pay')).toBeVisible();
+  await captureScreen(page, 'checkouts-preparing');
+  await page.unrouteAll({behavior: 'ignoreErrors'});
 });
 
 for (const [state, interceptRequests] of [

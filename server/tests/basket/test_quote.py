@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.basket import add_new_offer, get_basket
+from tests.support.basket import add_new_offer, get_basket, list_basket_items
 from tests.support.catalog import create_offer, create_retailer
 from tests.support.records import record_queries
 from tuppence.catalog.models import CheckoutRoute
@@ -45,6 +45,13 @@ def test_delivery_is_free_from_threshold(
 
     assert group["deliveryPence"] == expected_delivery_pence
     assert group["freeDelivery"] == expected_free_delivery
+
+
+def test_only_item_with_its_own_delivery_has_full_price(client, session):
+    add_new_offer(client, session, price_pence=4000, delivery_pence=400)
+    add_new_offer(client, session, retailer=add_new_offer(client, session).retailer)
+
+    assert [item["fullPricePence"] for item in list_basket_items(client)] == [4620, None, None]
 
 
 def test_out_of_stock_item_is_listed_and_costs_nothing(client, session):

@@ -59,6 +59,7 @@ class SavingView(TotalsView):
     """The cheapest allocation. Its totals describe the whole basket."""
 
     saving_pence: int
+    parcel_count: int
     moves: list[BasketMoveView]
 
 
@@ -85,6 +86,8 @@ class BasketItemView(ApiModel):
     quantity: int
     price_pence: int
     line_total_pence: int
+    # With delivery and the fee, as on its product card. None if it shares its delivery.
+    full_price_pence: int | None
     # An item that is in stock is unavailable if its stale price could not be re-fetched.
     is_available: bool
     in_stock: bool

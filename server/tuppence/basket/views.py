@@ -64,7 +64,7 @@ def _get_totals(quote: Quote) -> dict[str, int]:
 def _build_group_view(basket: Basket, group: RetailerQuote) -> BasketGroupView:
     return BasketGroupView(
         retailer=RetailerView.model_validate(group.retailer),
-        items=[_build_item_view(basket, item) for item in group.items],
+        items=[_build_item_view(basket, group, item) for item in group.items],
         is_available=bool(group.available_items),
         items_pence=group.items_pence,
         delivery_pence=group.delivery_pence,
@@ -75,10 +75,11 @@ def _build_group_view(basket: Basket, group: RetailerQuote) -> BasketGroupView:
     )
 
 
-def _build_item_view(basket: Basket, item: BasketItem) -> BasketItemView:
+def _build_item_view(basket: Basket, group: RetailerQuote, item: BasketItem) -> BasketItemView:
     offer, product = item.offer, item.offer.product
     has_failed_checkout = offer.id in basket.failed_offer_ids
     needs_alternative = has_failed_checkout or not item.is_available
+    is_sole_item = group.available_items == [item]
     return BasketItemView(
         id=item.id,
         offer_id=offer.id,
@@ -90,6 +91,7 @@ def _build_item_view(basket: Basket, item: BasketItem) -> BasketItemView:
         quantity=item.quantity,
         price_pence=offer.price_pence,
         line_total_pence=item.line_total_pence,
+        full_price_pence=calculate_quote([item]).total_pence if is_sole_item else None,
         is_available=item.is_available,
         in_stock=offer.in_stock,
         has_failed_checkout=has_failed_checkout,
@@ -112,6 +114,7 @@ def _build_saving_view(basket: Basket, quote: Quote) -> SavingView | None:
         return None
     return SavingView(
         saving_pence=quote.total_pence - suggestion.quote.total_pence,
+        parcel_count=len(suggestion.quote.groups),
         moves=_build_move_views(suggestion),
         **_get_totals(suggestion.quote),
     )

@@ -9,7 +9,7 @@ import {PaymentMethodRow} from '../../components/PaymentMethodRow';
 import {Text} from '../../components/Text';
 import {useIsOffline} from '../../hooks/useIsOffline';
 import {usePaymentMethod} from '../../hooks/usePaymentMethod';
-import {radii} from '../../theme';
+import {radii, spacing} from '../../theme';
 import {formatPence} from '../../utils/money';
 import {ApprovalSummary} from './ApprovalSummary';
 import {DeliveryAddressRows} from './DeliveryAddressRows';
@@ -27,18 +27,15 @@ export function ApprovalForm({basket, deliveries, approval, onChangeAddress}) {
       <Banner
         tone="warning"
         icon="alert-circle-outline"
-        title="Nothing in your basket is available now"
-        message="You haven’t been charged. Close this to see other shops."
+        title="Nothing left to check out"
+        message="What’s in your basket isn’t available right now. Close this to see other shops."
       />
     );
   }
   return (
     <>
-      {previousBasket && (
-        <PriceChangeNotice previousBasket={previousBasket} basket={basket} />
-      )}
       <ApprovalSummary basket={basket} />
-      <View>
+      <View style={styles.selections}>
         <DeliveryAddressRows
           deliveries={deliveries}
           onPress={onChangeAddress}
@@ -46,6 +43,10 @@ export function ApprovalForm({basket, deliveries, approval, onChangeAddress}) {
         <PaymentMethodRow feePence={basket.feePence} onPress={openAddCard} />
       </View>
       <Banner icon="shield-check-outline" message={basket.terms.refundPolicy} />
+      {/* Beside the button, since the top of a tall sheet can be scrolled out of view. */}
+      {previousBasket && (
+        <PriceChangeNotice previousBasket={previousBasket} basket={basket} />
+      )}
       <OfflineNotice
         message="You’re offline. Reconnect to approve."
         style={styles.offlineNotice}
@@ -69,5 +70,6 @@ export function ApprovalForm({basket, deliveries, approval, onChangeAddress}) {
 }
 
 const styles = StyleSheet.create({
+  selections: {gap: spacing.xs, marginVertical: -spacing.xs},
   offlineNotice: {borderRadius: radii.control},
 });

@@ -12,18 +12,41 @@ import {LineProblem} from './LineProblem';
 import {QuantityStepper} from './QuantityStepper';
 import {useBasketItem} from './useBasketItem';
 
-export const LINE_IMAGE_SIZE = 84;
+export const LINE_IMAGE_SIZE = 82;
 
-function describeItem({variantLabel, quantity, pricePence}) {
-  const unitPrice = quantity > 1 && `${formatPence(pricePence)} each`;
-  return [variantLabel, unitPrice].filter(Boolean).join(' · ');
+function describeItem(item, hasDeliveryCharge) {
+  const {brand, variantLabel, quantity, pricePence, fullPricePence} = item;
+  const charges = hasDeliveryCharge ? 'delivery and our fee' : 'our fee';
+  const details = [
+    variantLabel,
+    quantity > 1 && `${formatPence(pricePence)} each`,
+    fullPricePence && `${formatPence(fullPricePence)} with ${charges}`,
+  ];
+  return details.filter(Boolean).join(' · ') || brand;
 }
 
-export function BasketLine({item, maxQuantity}) {
+function LineSummary({item, hasDeliveryCharge}) {
+  return (
+    <View accessible>
+      <View style={styles.row}>
+        <Text variant="label" numberOfLines={2} style={styles.title}>
+          {item.title}
+        </Text>
+        {item.isAvailable && (
+          <Text variant="label">{formatPence(item.lineTotalPence)}</Text>
+        )}
+      </View>
+      <Text variant="caption" color="textMuted">
+        {describeItem(item, hasDeliveryCharge)}
+      </Text>
+    </View>
+  );
+}
+
+export function BasketLine({item, hasDeliveryCharge, maxQuantity}) {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const {quantity, changeQuantity, removeItem} = useBasketItem(item);
-  const description = describeItem(item) || item.brand;
   return (
     <View style={styles.line}>
       <View style={styles.row}>
@@ -39,21 +62,7 @@ export function BasketLine({item, maxQuantity}) {
           />
         </Touchable>
         <View style={styles.details}>
-          <View style={styles.row}>
-            <View style={styles.text}>
-              <Text variant="label" numberOfLines={2}>
-                {item.title}
-              </Text>
-              {Boolean(description) && (
-                <Text variant="caption" color="textMuted">
-                  {description}
-                </Text>
-              )}
-            </View>
-            {item.isAvailable && (
-              <Text variant="label">{formatPence(item.lineTotalPence)}</Text>
-            )}
-          </View>
+          <LineSummary item={item} hasDeliveryCharge={hasDeliveryCharge} />
           <View style={styles.control}>
             {item.isAvailable ? (
               <QuantityStepper
@@ -91,7 +100,7 @@ const styles = StyleSheet.create({
   },
   row: {flexDirection: 'row', gap: spacing.md},
   details: {flex: 1, justifyContent: 'space-between', gap: spacing.xs},
-  text: {flex: 1, gap: 2},
+  title: {flex: 1},
   control: {alignItems: 'flex-start'},
   unavailable: {opacity: 0.5},
 });

@@ -34,8 +34,12 @@ export function BasketList({basket, onRefresh}) {
       renderSectionHeader={({section}) => (
         <RetailerHeader group={section.group} />
       )}
-      renderItem={({item}) => (
-        <BasketLine item={item} maxQuantity={basket.maxQuantity} />
+      renderItem={({item, section}) => (
+        <BasketLine
+          item={item}
+          hasDeliveryCharge={section.group.deliveryPence > 0}
+          maxQuantity={basket.maxQuantity}
+        />
       )}
       renderSectionFooter={({section}) => (
         <RetailerFooter group={section.group} />
@@ -49,5 +53,5 @@ export function BasketList({basket, onRefresh}) {
 
 const styles = StyleSheet.create({
   banner: {marginHorizontal: spacing.gutter, marginTop: spacing.sm},
-  totals: {padding: spacing.gutter},
+  totals: {paddingHorizontal: spacing.gutter, paddingVertical: spacing.md},
 });

@@ -12,7 +12,7 @@ export function BasketScreen() {
   return (
     <Screen
       header={<TabHeader title="Basket" />}
-      offlineMessage="You’re offline. Reconnect to make changes or check out.">
+      offlineMessage="You’re offline. Reconnect to check out.">
       <QueryBoundary query={query} skeleton={<BasketSkeleton />}>
         {basket =>
           basket.groups.length === 0 ? (

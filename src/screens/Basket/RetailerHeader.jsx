@@ -9,7 +9,11 @@ export function RetailerHeader({group}) {
   return (
     <View style={styles.header}>
       <RetailerAvatar name={group.retailer.name} size={28} />
-      <Text role="heading" variant="subheading" style={styles.name}>
+      <Text
+        role="heading"
+        variant="subheading"
+        numberOfLines={2}
+        style={styles.name}>
         {group.retailer.name}
       </Text>
       {group.isAvailable && (
@@ -25,7 +29,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.lg,
+    paddingTop: spacing.md,
   },
   name: {flex: 1},
 });

@@ -12,14 +12,12 @@ import {formatPence} from '../../utils/money';
 import {formatCount} from '../../utils/text';
 import {SavingSheet} from './SavingSheet';
 
-/** "Linden oak table lamp from Harbour Home", "3 items from 2 shops" */
-function describeMoves(moves) {
+/** "it all from Harbour Home", "3 items from 2 other shops" */
+function describeMoves({moves, parcelCount}) {
   const names = [...new Set(moves.map(move => move.toOffer.retailerName))];
   const items =
-    moves.length === 1 ? moves[0].title : formatCount(moves.length, 'item');
-  const retailers =
-    names.length === 1 ? names[0] : formatCount(names.length, 'shop');
-  return `${items} from ${retailers}`;
+    parcelCount === 1 ? 'it all' : formatCount(moves.length, 'item');
+  return `${items} from ${names.length === 1 ? names[0] : `${names.length} other shops`}`;
 }
 
 function reverseMove({fromOfferId, toOfferId, quantity}) {
@@ -50,7 +48,7 @@ export function SavingBanner({basket, style}) {
     applyMoves(saving.moves);
   }
 
-  if (!saving && appliedSaving?.totalPence === basket.totalPence) {
+  if (appliedSaving?.totalPence === basket.totalPence) {
     const undoSaving = () => applyMoves(appliedSaving.moves.map(reverseMove));
     return (
       <SavingRow
@@ -62,7 +60,7 @@ export function SavingBanner({basket, style}) {
             You’ve saved {formatPence(appliedSaving.savingPence)}
           </Text>
           <Text variant="caption" color="textMuted">
-            You’re getting {describeMoves(appliedSaving.moves)}.
+            Getting {describeMoves(appliedSaving)}.
           </Text>
         </View>
       </SavingRow>
@@ -82,7 +80,7 @@ export function SavingBanner({basket, style}) {
             Save {formatPence(saving.savingPence)} on the same things
           </Text>
           <Text variant="caption" color="textMuted">
-            Get {describeMoves(saving.moves)}
+            Get {describeMoves(saving)}
             {saving.moves.some(move => move.arrivesLater) && ', arriving later'}
             .{' '}
             <Text variant="caption" weight="semiBold" color="primary">

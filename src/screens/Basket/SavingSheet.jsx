@@ -12,10 +12,11 @@ import {formatPence} from '../../utils/money';
 import {BasketTotals} from './BasketTotals';
 
 function describeArrival({fromOffer, toOffer, arrivesLater}) {
+  const oldDate = formatWeekdayDate(fromOffer.arrivalDate);
   const newDate = formatWeekdayDate(toOffer.arrivalDate);
-  return arrivesLater
-    ? `Arrives later: ${newDate}, not ${formatWeekdayDate(fromOffer.arrivalDate)}`
-    : `No later: usually by ${newDate}`;
+  return newDate === oldDate
+    ? `Still usually by ${newDate}`
+    : `Arrives ${arrivesLater ? 'later' : 'sooner'}: ${newDate}, not ${oldDate}`;
 }
 
 function MoveCard({move}) {

@@ -33,7 +33,9 @@ export function CheckoutCard({checkout, ...actions}) {
       <View accessible style={styles.header}>
         <RetailerAvatar name={retailer.name} />
         <View style={styles.title}>
-          <Text variant="subheading">{retailer.name}</Text>
+          <Text variant="subheading" numberOfLines={2}>
+            {retailer.name}
+          </Text>
           <Text variant="caption" color="textMuted">
             {formatCount(itemCount, 'item')} ·{' '}
             {formatPence(paidPence ?? subtotalPence)}

@@ -39,7 +39,7 @@ export function PrefillChecklist({checkout: {prefill, address}}) {
       ) : (
         <ChecklistRow
           icon="content-copy"
-          text={`Address ready to copy: ${address.postcode}`}
+          text={`Address to copy: ${address.postcode}`}
         />
       )}
     </View>
