@@ -8,9 +8,9 @@ from typing import Any
 
 from lxml import etree
 
-from tuppence.catalog.feeds.prices import parse_price_pence
 from tuppence.catalog.feeds.values import normalize_term, parse_availability
 from tuppence.catalog.identity import normalize_gtin
+from tuppence.core.prices import parse_price_pence
 
 Node = dict[str, Any]
 

@@ -3,11 +3,14 @@
 import re
 import unicodedata
 from collections import defaultdict
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable
 from functools import lru_cache
-from typing import Generic, Protocol, TypeVar
+from typing import Generic, TypeVar
 
 from rapidfuzz.distance import OSA
+
+from tuppence.providers.directory import DirectoryEntry
+from tuppence.providers.models import Provider
 
 # Words around a company's name that do not make it another company's.
 _DESCRIPTOR_WORDS = frozenset(
@@ -20,17 +23,9 @@ _DESCRIPTOR_WORDS = frozenset(
 )
 CHARACTERS_PER_TYPO = 4
 MAX_TYPO_COUNT = 2
+MAX_NAME_WORD_COUNT = 8
 
-
-class NamedProvider(Protocol):
-    @property
-    def name(self) -> str: ...
-
-    @property
-    def aliases(self) -> Sequence[str]: ...
-
-
-ProviderT = TypeVar("ProviderT", bound=NamedProvider)
+ProviderT = TypeVar("ProviderT", bound=Provider | DirectoryEntry)
 
 
 @lru_cache(maxsize=4096)
@@ -67,9 +62,6 @@ class ProviderMatcher(Generic[ProviderT]):
         return providers[0] if len(providers) == 1 else None
 
 
-MAX_NAME_WORD_COUNT = 8
-
-
 def _list_candidate_keys(text: str) -> list[str]:
     """Return the key of each run of words that contains every significant word of `text`."""
     words = split_words(text)
@@ -100,7 +92,9 @@ def rank_providers(providers: Iterable[ProviderT], query: str) -> list[ProviderT
     return [provider for score, provider in scored if score[0] <= max_typo_count]
 
 
-def _score_provider(provider: NamedProvider, query_key: str) -> tuple[int, bool, bool, bool]:
+def _score_provider(
+    provider: Provider | DirectoryEntry, query_key: str
+) -> tuple[int, bool, bool, bool]:
     """Return (typo count, is an alias, starts mid-name, is partial). Lower is better."""
     scores = []
     for name in (provider.name, *provider.aliases):

@@ -1,8 +1,8 @@
 """Converts an Awin row to Google Merchant's field names, so that one set of rules applies."""
 
-from tuppence.catalog.feeds.prices import find_currency
 from tuppence.catalog.feeds.rows import FeedRecord
 from tuppence.catalog.feeds.values import parse_availability
+from tuppence.core.prices import find_currency
 
 # Each Google field's Awin columns, in order of preference.
 AWIN_COLUMNS_BY_FIELD = {

@@ -3,9 +3,9 @@
 import re
 from datetime import date, datetime, time
 
-from tuppence.catalog.feeds.prices import parse_price_pence
 from tuppence.catalog.feeds.rows import FeedRecord
 from tuppence.core.clock import UK_TIME_ZONE
+from tuppence.core.prices import parse_price_pence
 
 # A rate without a country applies to the feed's target country.
 UK_COUNTRY_NAMES = {"", "GB", "GBR", "UK", "UNITED KINGDOM"}

@@ -5,14 +5,17 @@ import re
 from collections.abc import Iterator
 from dataclasses import dataclass
 from io import TextIOWrapper
-from itertools import islice
-from typing import BinaryIO, Self, TextIO
+from typing import BinaryIO
 
 from tuppence.catalog.feeds.rows import FeedError, FeedRecord, FeedRowError, normalize_field_name
+from tuppence.core.delimited import (
+    MAX_HEADER_LINE_NUMBER,
+    LineReader,
+    TableError,
+    find_header,
+    read_rows,
+)
 
-DELIMITERS = "\t,;|~"
-MAX_HEADER_LINE_NUMBER = 20
-MAX_LINE_LENGTH = 1_000_000
 TITLE_COLUMNS = {"title", "product_name"}
 PRICE_COLUMNS = {"price", "search_price"}
 DEFAULT_SUBFIELD_NAMES = {
@@ -29,36 +32,14 @@ class Column:
     subfield_names: list[str]
 
 
-class LineReader:
-    """Iterates over lines, and keeps those of the current row for error recovery."""
-
-    def __init__(self, stream: TextIO) -> None:
-        self._stream = stream
-        self.line_number = 0
-        self.row_lines: list[str] = []
-        self.is_exhausted = False
-
-    def __iter__(self) -> Self:
-        return self
-
-    def __next__(self) -> str:
-        line = self._stream.readline(MAX_LINE_LENGTH + 1)
-        if not line:
-            self.is_exhausted = True
-            raise StopIteration
-        self.line_number += 1
-        if len(line) > MAX_LINE_LENGTH:
-            raise FeedError(f"line {self.line_number} exceeds {MAX_LINE_LENGTH} characters")
-        self.row_lines.append(line)
-        return line
-
-
 def read_delimited_records(stream: BinaryIO) -> Iterator[FeedRecord | FeedRowError]:
     try:
         with TextIOWrapper(stream, encoding="utf-8-sig") as text_stream:
             yield from read_table(LineReader(text_stream))
     except UnicodeDecodeError as error:
         raise FeedError("file is neither XML nor UTF-8 text; save it as UTF-8") from error
+    except TableError as error:
+        raise FeedError(str(error)) from error
 
 
 def read_table(lines: LineReader) -> Iterator[FeedRecord | FeedRowError]:
@@ -81,52 +62,28 @@ def read_table(lines: LineReader) -> Iterator[FeedRecord | FeedRowError]:
 
 
 def read_header(lines: LineReader) -> tuple[str, list[Column]]:
-    """Return the delimiter and columns of the first line that names a title and a price."""
-    for line in islice(lines, MAX_HEADER_LINE_NUMBER):
-        for delimiter in DELIMITERS:
-            columns = [parse_column(heading) for heading in line.split(delimiter)]
-            names = {column.name for column in columns}
-            if names & TITLE_COLUMNS and names & PRICE_COLUMNS:
-                return delimiter, columns
-    raise FeedError(
-        f"no header in the first {MAX_HEADER_LINE_NUMBER} lines: expected the columns"
-        " title and price (Google Merchant), or product_name and search_price (Awin)"
-    )
+    header = find_header(lines, names_title_and_price)
+    if header is None:
+        raise FeedError(
+            f"no header in the first {MAX_HEADER_LINE_NUMBER} lines: expected the columns"
+            " title and price (Google Merchant), or product_name and search_price (Awin)"
+        )
+    delimiter, headings = header
+    return delimiter, [parse_column(heading) for heading in headings]
+
+
+def names_title_and_price(headings: list[str]) -> bool:
+    names = {parse_column(heading).name for heading in headings}
+    return bool(names & TITLE_COLUMNS and names & PRICE_COLUMNS)
 
 
 def parse_column(heading: str) -> Column:
     """A heading can name its sub-fields, as in "shipping(country:price)"."""
-    label, _, subfields = heading.strip(' "\n').partition("(")
+    label, _, subfields = heading.partition("(")
     name = normalize_field_name(label)
     if name in DEFAULT_SUBFIELD_NAMES and subfields:
         return Column(name, [normalize_field_name(part) for part in subfields.split(":")])
     return Column(name, DEFAULT_SUBFIELD_NAMES.get(name, []))
-
-
-def read_rows(lines: LineReader, delimiter: str) -> Iterator[tuple[int, list[str] | csv.Error]]:
-    """Yield each row's first line number and its cells, or the error in its quoting."""
-    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
-    while not lines.is_exhausted:
-        lines.row_lines.clear()
-        line_number = lines.line_number + 1
-        try:
-            cells = next(reader, [])
-            if delimiter == "\t" and spans_complete_rows(lines.row_lines, len(cells)):
-                raise csv.Error("quoted cell spans complete rows")
-            yield line_number, cells
-        except csv.Error as error:
-            if delimiter == "\t":
-                # TSV is often written without quoting, so its quotation marks are literal.
-                yield from enumerate((line.split("\t") for line in lines.row_lines), line_number)
-            elif lines.is_exhausted:
-                raise FeedError(f"file is truncated in the quotes at line {line_number}") from error
-            else:
-                yield line_number, error
-
-
-def spans_complete_rows(row_lines: list[str], cell_count: int) -> bool:
-    """Detect a literal quotation mark that an inch mark in a later TSV row appeared to close."""
-    return len(row_lines) > 1 and all(line.count("\t") >= cell_count - 1 for line in row_lines)
 
 
 def build_record(line_number: int, columns: list[Column], cells: list[str]) -> FeedRecord:

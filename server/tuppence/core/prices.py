@@ -1,4 +1,4 @@
-"""Parses the prices in feeds and product pages."""
+"""Parses amounts of money as files and web pages write them."""
 
 import re
 from decimal import ROUND_HALF_UP, Decimal
