@@ -123,6 +123,10 @@ test('product edge cases', async ({page}) => {
     imageUrl: null,
     imageUrls: [],
     condition: 'refurbished',
+    variants: [
+      {label: 'Extra large, with saucer and stand', product: longTitled},
+      {label: 'Extra large, planter only', product: planter},
+    ],
     reviewCount: 0,
     offers: offers.map((offer, index) => ({
       ...offer,
@@ -140,6 +144,9 @@ test('product edge cases', async ({page}) => {
   await openLink(page, `products/${longTitled.id}`);
   await page.getByText('Refurbished').waitFor();
   await captureBothSizes(page, 'product-hard-content');
+
+  await page.getByRole('button', {name: /^Extra large/}).click();
+  await captureScreen(page, 'product-variant-sheet');
 });
 
 test('product screens: empty', async ({page}) => {

@@ -13,7 +13,6 @@ import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ProductGridSkeleton} from '../../components/skeleton/ProductGridSkeleton';
 import {Text} from '../../components/Text';
-import {openTab} from '../../navigation/openTab';
 import {spacing} from '../../theme';
 
 const LABELS_BY_SORT = {
@@ -75,7 +74,7 @@ export function CategoryScreen({navigation, route}) {
             message="Tell us what you’re after and we’ll look in every shop.">
             <Button
               label="Ask for ideas"
-              onPress={() => openTab(navigation, 'Home')}
+              onPress={() => navigation.navigate('Chat')}
             />
           </EmptyState>
         }

@@ -15,7 +15,7 @@ import {openTab} from '../../navigation/openTab';
 import {formatPence} from '../../utils/money';
 
 /** Shows the card's price, disabled, until `offer` has loaded. */
-export function AddToBasketButton({product, offer, style}) {
+export function AddToBasketButton({product, offer, ...buttonProps}) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const showToast = useToast();
@@ -48,7 +48,7 @@ export function AddToBasketButton({product, offer, style}) {
       isLoading={isLoading}
       isDisabled={!offer || isOffline}
       onPress={addOffer}
-      style={style}
+      {...buttonProps}
     />
   );
 }

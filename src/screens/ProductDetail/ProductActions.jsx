@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import {ActionBar} from '../../components/ActionBar';
 import {Button} from '../../components/Button';
@@ -10,9 +10,13 @@ import {spacing} from '../../theme';
 import {AddToBasketButton} from './AddToBasketButton';
 import {PriceWatchButton} from './PriceWatchButtons';
 
+/** On a narrower phone, full-size labels would wrap. */
+const MIN_FULL_SIZE_WIDTH = 375;
+
 export function ProductActions({product, offer}) {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
+  const isCompact = useWindowDimensions().width < MIN_FULL_SIZE_WIDTH;
   const [isDisliking, setIsDisliking] = useState(false);
 
   if (product.totalPence === null) {
@@ -27,11 +31,17 @@ export function ProductActions({product, offer}) {
       <Button
         variant="secondary"
         label="Not for me"
+        isCompact={isCompact}
         isDisabled={isOffline}
         onPress={() => setIsDisliking(true)}
         style={styles.dislike}
       />
-      <AddToBasketButton product={product} offer={offer} style={styles.add} />
+      <AddToBasketButton
+        product={product}
+        offer={offer}
+        isCompact={isCompact}
+        style={styles.add}
+      />
       <DislikeProductSheet
         product={product}
         isOpen={isDisliking}

@@ -82,7 +82,7 @@ export function ProductDetailScreen({navigation, route}) {
               product={product}
               reason={isOpenedFromCard && reason}
             />
-            {/* `data` outlives a change of variant, so the chips stay while it loads. */}
+            {/* `data` outlives a change of variant, so the picker stays while it loads. */}
             <VariantPicker
               variants={query.data?.variants ?? []}
               selectedProductId={productId}

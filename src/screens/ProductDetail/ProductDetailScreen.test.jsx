@@ -182,6 +182,25 @@ it('shows the offers of the selected variant', async () => {
   ).toBeChecked();
 });
 
+it('selects from many variants in a sheet', async () => {
+  const variants = [1, 2, 3, 4, 5, 6, 7].map(number => ({
+    label: `${number} seater`,
+    product: buildProductCard({
+      id: `product-${number}`,
+      totalPence: number * 10000,
+    }),
+  }));
+  const {user} = await renderProduct({
+    fields: {variants},
+    routes: {'GET /products/product-7': neverRespond},
+  });
+
+  await user.press(await screen.findByRole('button', {name: '1 seater'}));
+  await user.press(await screen.findByRole('radio', {name: /7 seater/}));
+
+  expect(await findAddButton()).toHaveTextContent(/£700.00/);
+});
+
 it('offers a restock alert instead of Add to basket when sold out', async () => {
   await renderProduct({
     fields: {totalPence: null, offers: [buildOffer({inStock: false})]},

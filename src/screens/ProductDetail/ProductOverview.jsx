@@ -35,7 +35,7 @@ export function ProductOverview({product, reason}) {
           {product.brand}
         </Text>
       )}
-      <Text role="heading" variant="heading" style={styles.title}>
+      <Text role="heading" variant="titleSmall" style={styles.title}>
         {product.title}
       </Text>
       <View style={styles.row}>
@@ -51,7 +51,7 @@ export function ProductOverview({product, reason}) {
 
 const styles = StyleSheet.create({
   overview: {paddingHorizontal: spacing.gutter, paddingTop: spacing.lg},
-  title: {marginBottom: spacing.xs, fontSize: 22, lineHeight: 28},
+  title: {marginBottom: spacing.xs},
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

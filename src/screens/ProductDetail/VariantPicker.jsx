@@ -1,21 +1,78 @@
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {BottomSheet} from '../../components/BottomSheet';
+import {Button} from '../../components/Button';
 import {Chip} from '../../components/Chip';
 import {ChipGroup} from '../../components/ChipGroup';
 import {Headline} from '../../components/Headline';
+import {OptionCard} from '../../components/OptionCard';
 import {spacing} from '../../theme';
 import {formatPence} from '../../utils/money';
 
-/** More chips than this would push the offers off the screen if they wrapped. */
-const MAX_WRAPPED_COUNT = 6;
+/** Past these limits, chips would push the offers off the screen or truncate their prices. */
+const MAX_CHIP_COUNT = 6;
+const MAX_CHIP_LABEL_LENGTH = 20;
 
-function formatLabel({label, product}, hasPriceRange) {
-  if (product.totalPence === null) {
-    return `${label} · Sold out`;
+function formatTotal({totalPence}) {
+  return totalPence === null ? 'Sold out' : formatPence(totalPence);
+}
+
+function VariantChips({variants, selectedVariant, onSelect}) {
+  const hasSameTotal = variants.every(
+    ({product}) => product.totalPence === selectedVariant.product.totalPence,
+  );
+  return (
+    <ChipGroup role="radiogroup" aria-label="Options">
+      {variants.map(({label, product}) => (
+        <Chip
+          key={product.id}
+          role="radio"
+          label={hasSameTotal ? label : `${label} · ${formatTotal(product)}`}
+          isSelected={product === selectedVariant.product}
+          onPress={() => onSelect(product)}
+        />
+      ))}
+    </ChipGroup>
+  );
+}
+
+function VariantMenu({variants, selectedVariant, onSelect}) {
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectProduct(product) {
+    setIsOpen(false);
+    onSelect(product);
   }
-  return hasPriceRange
-    ? `${label} · ${formatPence(product.totalPence)}`
-    : label;
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        isCompact
+        label={selectedVariant.label}
+        trailingIcon="chevron-down"
+        onPress={() => setIsOpen(true)}
+        style={styles.menuButton}
+      />
+      <BottomSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title="Choose an option">
+        <View role="radiogroup" aria-label="Options" style={styles.options}>
+          {variants.map(({label, product}) => (
+            <OptionCard
+              key={product.id}
+              title={label}
+              subtitle={formatTotal(product)}
+              isSelected={product === selectedVariant.product}
+              onPress={() => selectProduct(product)}
+            />
+          ))}
+        </View>
+      </BottomSheet>
+    </>
+  );
 }
 
 export function VariantPicker({variants, selectedProductId, onSelect}) {
@@ -25,38 +82,32 @@ export function VariantPicker({variants, selectedProductId, onSelect}) {
   if (!selectedVariant) {
     return null;
   }
-  const totals = variants.map(variant => variant.product.totalPence);
-  const hasPriceRange = new Set(totals.filter(Boolean)).size > 1;
-  const isScrollable = variants.length > MAX_WRAPPED_COUNT;
+  const canUseChips =
+    variants.length <= MAX_CHIP_COUNT &&
+    variants.every(({label}) => label.length <= MAX_CHIP_LABEL_LENGTH);
+  const Control = canUseChips ? VariantChips : VariantMenu;
 
   return (
     <View style={styles.picker}>
       <Headline
         variant="subheading"
-        title={`Option: ${selectedVariant.label}`}
-        style={styles.inset}
+        title={`Choose from ${variants.length} options`}
       />
-      <View style={!isScrollable && styles.inset}>
-        <ChipGroup
-          role="radiogroup"
-          aria-label="Options"
-          isScrollable={isScrollable}>
-          {variants.map(variant => (
-            <Chip
-              key={variant.product.id}
-              role="radio"
-              label={formatLabel(variant, hasPriceRange)}
-              isSelected={variant === selectedVariant}
-              onPress={() => onSelect(variant.product)}
-            />
-          ))}
-        </ChipGroup>
-      </View>
+      <Control
+        variants={variants}
+        selectedVariant={selectedVariant}
+        onSelect={onSelect}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  picker: {gap: spacing.sm, paddingTop: spacing.lg},
-  inset: {paddingHorizontal: spacing.gutter},
+  picker: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.lg,
+  },
+  menuButton: {justifyContent: 'space-between'},
+  options: {gap: spacing.sm},
 });
