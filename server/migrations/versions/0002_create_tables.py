@@ -303,6 +303,36 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "task_update",
+                "task_decision",
+                "task_outcome",
+                "price_drop",
+                "reminder",
+                "bank_alert",
+                "account_action",
+                name="notificationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("path", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(op.f("ix_notifications_user_id"), "notifications", ["user_id"], unique=False)
+    op.create_table(
         "orders",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -563,6 +593,23 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_taste_profiles")),
     )
+    op.create_table(
+        "uploads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("page_count", sa.Integer(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.Column("is_attached", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_uploads_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_uploads")),
+    )
+    op.create_index(op.f("ix_uploads_user_id"), "uploads", ["user_id"], unique=False)
     op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -920,6 +967,157 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_store_picks_product_id"), "store_picks", ["product_id"], unique=False)
     op.create_table(
+        "tasks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column("reply_token", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "bill", "cancellation", "dispute", name="tasktype", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "awaiting_approval",
+                "in_progress",
+                "needs_decision",
+                "succeeded",
+                "failed",
+                "cancelled",
+                name="taskstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("provider_id", sa.Uuid(), nullable=True),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("account_number", sa.Text(), nullable=True),
+        sa.Column("plan_name", sa.Text(), nullable=True),
+        sa.Column("speed_mbps", sa.Integer(), nullable=True),
+        sa.Column("data_gb", sa.Integer(), nullable=True),
+        sa.Column("cost_pence", sa.Integer(), nullable=True),
+        sa.Column(
+            "cost_period",
+            sa.Enum("monthly", "yearly", name="costperiod", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("monthly_cost_pence", sa.Integer(), nullable=True),
+        sa.Column("contract_end_date", sa.Date(), nullable=True),
+        sa.Column(
+            "dispute_reason",
+            sa.Enum(
+                "missing_delivery",
+                "damaged_item",
+                "faulty_item",
+                "not_as_described",
+                "wrong_charge",
+                "duplicate_charge",
+                "charged_after_cancellation",
+                "energy_back_billing",
+                "mid_contract_rise",
+                name="disputereason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "remedy",
+            sa.Enum("refund", "replacement", name="remedy", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("claimed_pence", sa.Integer(), nullable=True),
+        sa.Column("incident_date", sa.Date(), nullable=True),
+        sa.Column("cancellation_date", sa.Date(), nullable=True),
+        sa.Column("merchant_key", sa.Text(), nullable=True),
+        sa.Column("alert_id", sa.Uuid(), nullable=True),
+        sa.Column("terms", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("terms_version", sa.Integer(), nullable=False),
+        sa.Column("authorised_scope", sa.Text(), nullable=False),
+        sa.Column("approved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("follow_up_count", sa.Integer(), nullable=False),
+        sa.Column("follow_up_date", sa.Date(), nullable=True),
+        sa.Column("escalation_date", sa.Date(), nullable=True),
+        sa.Column(
+            "queue_reason",
+            sa.Enum(
+                "no_contact_address",
+                "unchecked_provider",
+                "bounced",
+                "unverified_sender",
+                "unclear_reply",
+                "outcome_mismatch",
+                "refused",
+                "phone_call_needed",
+                "no_reply",
+                "offer_rejected",
+                "offer_expired",
+                "customer_responded",
+                "escalation_approved",
+                "outcome_contested",
+                name="queuereason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("queued_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("snooze_ends_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("outcome_pence", sa.Integer(), nullable=True),
+        sa.Column("fee_pence", sa.Integer(), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"], ["users.id"], name=op.f("fk_tasks_assignee_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_tasks_order_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["provider_id"], ["providers.id"], name=op.f("fk_tasks_provider_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_tasks_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
+        sa.UniqueConstraint("reference", name=op.f("uq_tasks_reference")),
+        sa.UniqueConstraint("reply_token", name=op.f("uq_tasks_reply_token")),
+    )
+    op.create_index(op.f("ix_tasks_assignee_id"), "tasks", ["assignee_id"], unique=False)
+    op.create_index(op.f("ix_tasks_order_id"), "tasks", ["order_id"], unique=False)
+    op.create_index(op.f("ix_tasks_provider_id"), "tasks", ["provider_id"], unique=False)
+    op.create_index(
+        op.f("ix_tasks_queued_at_id"),
+        "tasks",
+        ["queued_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("queued_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_tasks_status_updated_at_id"), "tasks", ["status", "updated_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_tasks_user_id_type_updated_at_id"),
+        "tasks",
+        ["user_id", "type", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_tasks_user_id_updated_at_id"),
+        "tasks",
+        ["user_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "basket_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -950,11 +1148,238 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", "offer_id", name=op.f("pk_offer_failures")),
     )
+    op.create_table(
+        "task_attachments",
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column("upload_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["tasks.id"], name=op.f("fk_task_attachments_task_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["upload_id"],
+            ["uploads.id"],
+            name=op.f("fk_task_attachments_upload_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("task_id", "upload_id", name=op.f("pk_task_attachments")),
+    )
+    op.create_index(
+        op.f("ix_task_attachments_upload_id"), "task_attachments", ["upload_id"], unique=False
+    )
+    op.create_table(
+        "task_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "message_sent",
+                "reply",
+                "offer",
+                "decision_request",
+                "note",
+                "outcome",
+                "call",
+                "user_action",
+                name="eventkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "decision",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "rejected",
+                "superseded",
+                "expired",
+                name="decision",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "decision_kind",
+            sa.Enum(
+                "offer",
+                "escalation",
+                "operator_request",
+                "operator_question",
+                "provider_question",
+                "account_holder",
+                name="decisionkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("own_letter", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("is_internal", sa.Boolean(), nullable=False),
+        sa.Column("operator_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["operator_id"],
+            ["users.id"],
+            name=op.f("fk_task_events_operator_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["tasks.id"], name=op.f("fk_task_events_task_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_task_events")),
+    )
+    op.create_index(
+        op.f("ix_task_events_operator_id"), "task_events", ["operator_id"], unique=False
+    )
+    op.create_index(op.f("ix_task_events_task_id"), "task_events", ["task_id"], unique=False)
+    op.create_table(
+        "task_outcomes",
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "lower_price",
+                "refund",
+                "voucher",
+                "replacement",
+                "cancellation",
+                name="outcomekind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount_pence", sa.Integer(), nullable=False),
+        sa.Column("term_months", sa.Integer(), nullable=True),
+        sa.Column("setup_pence", sa.Integer(), nullable=False),
+        sa.Column("annual_rise_pence", sa.Integer(), nullable=False),
+        sa.Column("exit_fee_pence", sa.Integer(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column("final_payment_pence", sa.Integer(), nullable=True),
+        sa.Column("confirmed_date", sa.Date(), nullable=False),
+        sa.Column("is_contested", sa.Boolean(), nullable=False),
+        sa.Column("is_fee_refunded", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["tasks.id"], name=op.f("fk_task_outcomes_task_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("task_id", name=op.f("pk_task_outcomes")),
+    )
+    op.create_table(
+        "task_emails",
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "held",
+                "queued",
+                "sending",
+                "sent",
+                "discarded",
+                "received",
+                name="emailstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "letter_kind",
+            sa.Enum(
+                "claim",
+                "cancellation",
+                "negotiation",
+                "follow_up",
+                "acceptance",
+                "counter_request",
+                "answer",
+                "escalation",
+                "withdrawal",
+                "operator",
+                name="letterkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("message_id", sa.Text(), nullable=True),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("upload_ids", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_verified", sa.Boolean(), nullable=True),
+        sa.Column("amount_pence", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["event_id"],
+            ["task_events.id"],
+            name=op.f("fk_task_emails_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("event_id", name=op.f("pk_task_emails")),
+    )
+    op.create_index(op.f("ix_task_emails_message_id"), "task_emails", ["message_id"], unique=False)
+    op.create_table(
+        "task_offers",
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "lower_price",
+                "refund",
+                "voucher",
+                "replacement",
+                "exit_fee",
+                name="offerkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount_pence", sa.Integer(), nullable=False),
+        sa.Column("term_months", sa.Integer(), nullable=True),
+        sa.Column("setup_pence", sa.Integer(), nullable=False),
+        sa.Column("annual_rise_pence", sa.Integer(), nullable=False),
+        sa.Column("expires_date", sa.Date(), nullable=True),
+        sa.Column("switching_saving_pence", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["event_id"],
+            ["task_events.id"],
+            name=op.f("fk_task_offers_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("event_id", name=op.f("pk_task_offers")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("task_offers")
+    op.drop_index(op.f("ix_task_emails_message_id"), table_name="task_emails")
+    op.drop_table("task_emails")
+    op.drop_table("task_outcomes")
+    op.drop_index(op.f("ix_task_events_task_id"), table_name="task_events")
+    op.drop_index(op.f("ix_task_events_operator_id"), table_name="task_events")
+    op.drop_table("task_events")
+    op.drop_index(op.f("ix_task_attachments_upload_id"), table_name="task_attachments")
+    op.drop_table("task_attachments")
     op.drop_table("offer_failures")
     op.drop_table("basket_items")
+    op.drop_index(op.f("ix_tasks_user_id_updated_at_id"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_user_id_type_updated_at_id"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_status_updated_at_id"), table_name="tasks")
+    op.drop_index(
+        op.f("ix_tasks_queued_at_id"),
+        table_name="tasks",
+        postgresql_where=sa.text("queued_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_tasks_provider_id"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_order_id"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_assignee_id"), table_name="tasks")
+    op.drop_table("tasks")
     op.drop_index(op.f("ix_store_picks_product_id"), table_name="store_picks")
     op.drop_table("store_picks")
     op.drop_index(op.f("ix_reviews_product_id_written_at"), table_name="reviews")
@@ -988,6 +1413,8 @@ def downgrade() -> None:
     op.drop_table("checkouts")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_index(op.f("ix_uploads_user_id"), table_name="uploads")
+    op.drop_table("uploads")
     op.drop_table("taste_profiles")
     op.drop_index(op.f("ix_providers_suggested_by_id"), table_name="providers")
     op.drop_table("providers")
@@ -1026,6 +1453,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_orders_user_id_status_placed_at_id"), table_name="orders")
     op.drop_index(op.f("ix_orders_user_id_placed_at_id"), table_name="orders")
     op.drop_table("orders")
+    op.drop_index(op.f("ix_notifications_user_id"), table_name="notifications")
+    op.drop_table("notifications")
     op.drop_index(op.f("ix_feed_imports_retailer_id_created_at"), table_name="feed_imports")
     op.drop_table("feed_imports")
     op.drop_index(

@@ -1,3 +1,111 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
 
-router = APIRouter()
+from fastapi import APIRouter, Depends, Query
+from fastapi.responses import JSONResponse
+
+from tuppence.core.error_responses import create_error_response
+from tuppence.core.ownership import get_owned_record
+from tuppence.core.pagination import PageQuery
+from tuppence.core.tags import Tag
+from tuppence.dependencies import AppRuntime, DatabaseSession
+from tuppence.tasks import approval, drafts, listing
+from tuppence.tasks.decisions.responses import respond_to_request
+from tuppence.tasks.enums import TaskStatus, TaskType
+from tuppence.tasks.models import Task
+from tuppence.tasks.outcomes import closing
+from tuppence.tasks.outcomes.contests import contest_outcome
+from tuppence.tasks.savings import build_savings_view
+from tuppence.tasks.schemas.inputs import ContestInput, DecisionInput, TaskApprovalInput, TaskInput
+from tuppence.tasks.schemas.outputs import SavingsView, TaskPage, TaskView
+from tuppence.tasks.status import lock_owned_task
+from tuppence.tasks.views.tasks import build_task_view
+from tuppence.users.dependencies import CurrentUser
+
+router = APIRouter(tags=[Tag.TASKS])
+
+
+def lock_task(task_id: UUID, session: DatabaseSession, user: CurrentUser) -> Task:
+    return lock_owned_task(session, user.id, task_id)
+
+
+LockedTask = Annotated[Task, Depends(lock_task)]
+
+
+@router.get("/savings")
+def get_savings(session: DatabaseSession, user: CurrentUser) -> SavingsView:
+    return build_savings_view(session, user.id)
+
+
+@router.get("/tasks")
+def list_tasks(
+    page: PageQuery,
+    session: DatabaseSession,
+    user: CurrentUser,
+    task_type: Annotated[TaskType | None, Query(alias="type")] = None,
+    status: TaskStatus | None = None,
+    order_id: Annotated[UUID | None, Query(alias="orderId")] = None,
+) -> TaskPage:
+    tasks = listing.list_tasks(
+        session, user.id, page, task_type=task_type, status=status, order_id=order_id
+    )
+    return TaskPage(
+        items=[build_task_view(task) for task in tasks.items], next_cursor=tasks.next_cursor
+    )
+
+
+@router.get("/tasks/{task_id}")
+def get_task(task_id: UUID, session: DatabaseSession, user: CurrentUser) -> TaskView:
+    return build_task_view(get_owned_record(session, Task, task_id, user.id))
+
+
+@router.put("/tasks/{task_id}", tags=[Tag.ORDERS, Tag.ALERTS])
+def save_task(
+    task_id: UUID, body: TaskInput, runtime: AppRuntime, session: DatabaseSession, user: CurrentUser
+) -> TaskView:
+    is_fca_authorised = runtime.settings.fca_authorised
+    task = drafts.save_task(session, user.id, task_id, body, is_fca_authorised=is_fca_authorised)
+    return build_task_view(task)
+
+
+@router.delete("/tasks/{task_id}", status_code=204, tags=[Tag.ORDERS, Tag.ALERTS])
+def delete_task(task: LockedTask, session: DatabaseSession) -> None:
+    drafts.delete_task(session, task)
+
+
+@router.post("/tasks/{task_id}/approve", response_model=TaskView)
+def approve_task(
+    body: TaskApprovalInput, task: LockedTask, runtime: AppRuntime, session: DatabaseSession
+) -> TaskView | JSONResponse:
+    conflict = approval.approve_task(
+        session,
+        task,
+        body.terms_version,
+        fee_payer=runtime.adapters.fee_payer,
+        is_fca_authorised=runtime.settings.fca_authorised,
+    )
+    return create_error_response(conflict) if conflict else build_task_view(task)
+
+
+@router.post("/tasks/{task_id}/decisions/{event_id}", response_model=TaskView)
+def decide_task(
+    event_id: UUID,
+    body: DecisionInput,
+    task: LockedTask,
+    runtime: AppRuntime,
+    session: DatabaseSession,
+) -> TaskView | JSONResponse:
+    conflict = respond_to_request(session, task, event_id, body, runtime.adapters.fee_payer)
+    return create_error_response(conflict) if conflict else build_task_view(task)
+
+
+@router.post("/tasks/{task_id}/cancel", tags=[Tag.ORDERS, Tag.ALERTS])
+def cancel_task(task: LockedTask, session: DatabaseSession) -> TaskView:
+    closing.cancel_task(session, task)
+    return build_task_view(task)
+
+
+@router.post("/tasks/{task_id}/contest")
+def contest_task(body: ContestInput, task: LockedTask, session: DatabaseSession) -> TaskView:
+    contest_outcome(session, task, body.description)
+    return build_task_view(task)

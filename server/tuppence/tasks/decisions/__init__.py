@@ -1,0 +1,1 @@
+"""Requests that go back to the user, and what each response sets off."""

@@ -1,0 +1,93 @@
+"""What happens as time passes: follow-ups, expired offers and ombudsman dates."""
+
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import select, union
+from sqlalchemy.orm import Session
+
+from tuppence.core.clock import get_today, get_uk_date
+from tuppence.core.outbox import enqueue_job
+from tuppence.core.working_days import add_working_days
+from tuppence.runtime import Runtime
+from tuppence.tasks.decisions.requests import expire_offer, has_offer_expired, request_escalation
+from tuppence.tasks.enums import Decision, EventKind, LetterKind, QueueReason, TaskStatus
+from tuppence.tasks.letters.composition import compose_letter
+from tuppence.tasks.letters.dispatch import queue_letter
+from tuppence.tasks.models import Task, TaskEvent, TaskOffer
+from tuppence.tasks.operator_queue import queue_task
+from tuppence.tasks.status import lock_task
+from tuppence.tasks.timeline import add_event
+from tuppence.tasks.wording import format_date
+
+FOLLOW_UP_WORKING_DAYS = 5
+MAX_FOLLOW_UP_COUNT = 2
+ADVANCE_TASK_JOB = "advance_task"
+
+
+def schedule_follow_up(task: Task) -> None:
+    task.follow_up_date = add_working_days(get_today(), FOLLOW_UP_WORKING_DAYS)
+
+
+def reset_follow_ups(task: Task) -> None:
+    task.follow_up_count = 0
+    task.follow_up_date = None
+
+
+def enqueue_due_tasks(runtime: Runtime) -> None:
+    today = get_today()
+    is_follow_up_due = (Task.follow_up_date <= today) & Task.queued_at.is_(None)
+    waiting_tasks = select(Task.id).where(
+        Task.status == TaskStatus.IN_PROGRESS, is_follow_up_due | (Task.escalation_date <= today)
+    )
+    expired_tasks = (
+        select(Task.id)
+        .join(Task.events)
+        .join(TaskEvent.offer)
+        .where(Task.status == TaskStatus.NEEDS_DECISION, TaskEvent.decision == Decision.PENDING)
+        .where(TaskOffer.expires_date < today)
+    )
+    with runtime.open_transaction() as session:
+        for task_id in session.scalars(union(waiting_tasks, expired_tasks)).all():
+            enqueue_job(session, ADVANCE_TASK_JOB, task_id)
+
+
+def advance_task(runtime: Runtime, task_id: UUID) -> None:
+    """Take the step that is due, if one still is."""
+    with runtime.open_transaction() as session:
+        if session.get(Task, task_id) is None:
+            return  # The account was deleted.
+        task = lock_task(session, task_id)
+        if has_offer_expired(task):
+            expire_offer(session, task)
+        elif task.status is not TaskStatus.IN_PROGRESS:
+            return
+        elif _is_due(task.escalation_date):
+            request_escalation(session, task)
+        elif _is_due(task.follow_up_date) and task.queued_at is None:
+            send_follow_up(session, task)
+
+
+def send_follow_up(session: Session, task: Task) -> None:
+    """Chase the provider or, after the last follow-up, queue the task for an operator."""
+    task.follow_up_date = None
+    if task.follow_up_count >= MAX_FOLLOW_UP_COUNT:
+        body = "One of our team will try another way to reach them."
+        add_event(session, task, EventKind.NOTE, "Still no reply", body)
+        queue_task(session, task, QueueReason.NO_REPLY)
+        return
+
+    task.follow_up_count += 1
+    previous_at = max(event.at for event in task.events if event.kind is EventKind.MESSAGE_SENT)
+    letter = compose_letter(
+        session,
+        task,
+        LetterKind.FOLLOW_UP,
+        previous_date=format_date(get_uk_date(previous_at)),
+        is_final=task.follow_up_count == MAX_FOLLOW_UP_COUNT,
+    )
+    queue_letter(session, task, LetterKind.FOLLOW_UP, letter)
+
+
+def _is_due(due_date: date | None) -> bool:
+    return due_date is not None and due_date <= get_today()

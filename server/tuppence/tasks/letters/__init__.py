@@ -1,0 +1,1 @@
+"""The letters that a task sends: their wording, queueing and delivery."""

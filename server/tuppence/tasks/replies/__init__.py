@@ -1,0 +1,1 @@
+"""Providers' replies, from the raw message to their effect on a task."""

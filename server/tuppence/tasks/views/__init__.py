@@ -1,0 +1,1 @@
+"""Builds response bodies from records."""
