@@ -14,6 +14,12 @@ test('home for a new account', async ({page}) => {
 
   await page.getByText('Price alerts').scrollIntoViewIfNeeded();
   await captureBothSizes(page, 'home-new-scrolled');
+
+  await page.getByRole('button', {name: /playful mug/}).click();
+  await expect(
+    page.getByRole('button', {name: /mug, £/}).first(),
+  ).toBeVisible();
+  await captureScreen(page, 'home-example-search');
 });
 
 test('home for a lived-in account', async ({page, context}) => {

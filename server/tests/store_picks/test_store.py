@@ -54,6 +54,18 @@ def test_batch_has_24_picks_in_the_users_styles_across_categories(client, sessio
     assert set(Counter(product["category"] for product in products).values()) == {4}
 
 
+def test_picks_rotate_through_their_true_reasons(client, session):
+    create_products(session, 3, styles=["scandi"], colors=["sage"], materials=["oak"])
+
+    save_taste(client, likes=["sage", "oak", "linen"])
+
+    assert [pick["reason"] for pick in list_picks(client)] == [
+        "Because you like sage",
+        "Because you like oak",
+        "Suits your Scandi style",
+    ]
+
+
 def test_no_pick_repeats_within_four_weeks(client, session, time_machine):
     time_machine.move_to(WEDNESDAY)
     create_styled_catalog(session, type_count=20)

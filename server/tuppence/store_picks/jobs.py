@@ -15,7 +15,7 @@ from tuppence.taste.models import TasteProfile
 
 REFRESH_STORE_JOB = "refresh_store"
 # Spacing the jobs keeps sign-in mail and checkouts from queueing behind all of them.
-JOB_INTERVAL = timedelta(milliseconds=200)
+JOB_INTERVAL = timedelta(milliseconds=300)
 
 
 def enqueue_store_refreshes(runtime: Runtime) -> None:

@@ -19,7 +19,9 @@ MISSING_IMAGE_PENALTY = 0.5
 # Per selected pick that has the same value.
 SAME_CATEGORY_PENALTY = 0.04
 SAME_TYPE_PENALTY = 0.25
-SAME_STYLE_PENALTY = 0.015
+# Per neighbor in the same style, which interleaves the user's styles.
+SAME_STYLE_PENALTY = 0.09
+NEIGHBOR_COUNT = 3
 
 
 class Candidate(ScorableProduct, Protocol):
@@ -37,6 +39,7 @@ class ScoredCandidate(NamedTuple):
     product: Candidate
     taste: TasteScore
     value: float
+    # Copied from `product`, because a database row's attributes are slow to read in a loop.
     category: str
     product_type: str
     style: str
@@ -59,14 +62,23 @@ def fill_batch(
     return batch
 
 
-def describe_pick(preferences: Preferences, candidate: ScoredCandidate) -> str | None:
+def choose_reasons(batch: Iterable[ScoredCandidate], preferences: Preferences) -> list[str | None]:
+    """Give each pick its least used true reason, so that neighboring cards read differently."""
+    reasons: list[str | None] = []
+    for candidate in batch:
+        true_reasons = _list_reasons(candidate, preferences)
+        reasons.append(min(true_reasons, key=reasons.count, default=None))
+    return reasons
+
+
+def _list_reasons(candidate: ScoredCandidate, preferences: Preferences) -> Sequence[str]:
     product = candidate.product
     if is_over_budget(preferences, product):
-        return "Above your usual budget"
+        return ["Above your usual budget"]
     rating = calculate_weighted_rating(product.review_score, product.review_count)
     if candidate.taste.reason is None and rating >= MIN_RATING_FOR_REASON:
-        return f"Well rated in {product.review_count:,} reviews"
-    return candidate.taste.reason
+        return [f"Well rated in {product.review_count:,} reviews"]
+    return candidate.taste.single_reasons
 
 
 def _score_candidate(preferences: Preferences, product: Candidate) -> ScoredCandidate:
@@ -84,7 +96,7 @@ def _find_best_addition(
 ) -> ScoredCandidate:
     category_counts = Counter(pick.category for pick in batch)
     type_counts = Counter(pick.product_type for pick in batch)
-    style_counts = Counter(pick.style for pick in batch)
+    style_counts = Counter(pick.style for pick in batch[-NEIGHBOR_COUNT:])
     return max(
         candidates,
         key=lambda candidate: (

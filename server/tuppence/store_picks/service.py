@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session, joinedload
 from tuppence.catalog.models import Product
 from tuppence.store_picks.candidates import sample_candidates
 from tuppence.store_picks.models import StorePick
-from tuppence.store_picks.selection import BATCH_SIZE, ScoredCandidate, describe_pick, fill_batch
+from tuppence.store_picks.selection import BATCH_SIZE, ScoredCandidate, choose_reasons, fill_batch
 from tuppence.taste.feedback import select_disliked_variant_groups
 from tuppence.taste.models import TasteProfile
 from tuppence.taste.preferences import Preferences, load_preferences
@@ -43,13 +43,14 @@ def generate_store_picks(session: Session, user_id: UUID, week_start: date) -> N
     )
     preferences = load_preferences(session, user_id)
     batch = _select_batch(session, user_id, preferences, Random(f"{user_id} {week_start}"))
+    reasons = choose_reasons(batch, preferences)
     session.add_all(
         StorePick(
             user_id=user_id,
             product_id=candidate.product.id,
             week_start=week_start,
             position=position,
-            reason=describe_pick(preferences, candidate),
+            reason=reasons[position],
             is_top_match=position == 0 and candidate.taste.reason is not None,
             total_pence=candidate.product.best_total_pence,
             taste_revision=profile.revision,

@@ -62,10 +62,8 @@ def choose_pair(
         return None
 
     styles = _choose_styles(types_by_styles, answers, random)
-    type_counts = Counter(product.product_type for answer in answers for product in answer.pair)
-    product_type = min(
-        types_by_styles[styles], key=lambda name: (type_counts[name], random.random())
-    )
+    size_by_type = {name: sum(map(len, groups[name].values())) for name in types_by_styles[styles]}
+    product_type = _choose_type(size_by_type, answers, random)
     return [random.choice(groups[product_type][style]) for style in random.sample(styles, 2)]
 
 
@@ -76,6 +74,14 @@ def _choose_styles(
     priorities = calculate_priorities(list_style_choices(answers), skipped_styles)
     return max(
         style_pairs, key=lambda pair: (priorities[pair[0]] + priorities[pair[1]], random.random())
+    )
+
+
+def _choose_type(size_by_type: dict[str, int], answers: Sequence[Answer], random: Random) -> str:
+    """Prefer a type that has not been shown, then a common one, which most people can judge."""
+    shown_counts = Counter(product.product_type for answer in answers for product in answer.pair)
+    return min(
+        size_by_type, key=lambda name: (shown_counts[name], -size_by_type[name], random.random())
     )
 
 

@@ -29,6 +29,8 @@ OVER_BUDGET_PENALTY = 0.2
 UNDER_BUDGET_PENALTY = 0.05
 REJECTED_PRICE_PENALTY = 0.3
 
+_PROPER_NAMES = {Style.SCANDI.value: "Scandi"}
+
 
 @dataclass(frozen=True)
 class TasteScore:
@@ -38,6 +40,8 @@ class TasteScore:
     reason: str | None
     # The user disliked this item, or it matches one of their dislikes.
     is_excluded: bool
+    # Every true reason, strongest first, each naming one signal.
+    single_reasons: tuple[str, ...] = ()
 
 
 def score_product(preferences: Preferences, product: ScorableProduct) -> TasteScore:
@@ -49,8 +53,14 @@ def score_product(preferences: Preferences, product: ScorableProduct) -> TasteSc
     learned_value = _calculate_learned_value(preferences, product)
     value = style_value + LIKE_WEIGHT * len(likes) + learned_value
     value -= _calculate_price_penalty(preferences, product)
-    reason = _describe_match(product, likes, style, learned_value)
-    return TasteScore(max(-1.0, min(1.0, value)), reason, is_excluded=False)
+    other_reasons = _list_other_reasons(style, learned_value)
+    reason = _describe_likes(likes, product) if likes else next(iter(other_reasons), None)
+    return TasteScore(
+        value=max(-1.0, min(1.0, value)),
+        reason=reason,
+        is_excluded=False,
+        single_reasons=(*(_describe_likes([like], product) for like in likes), *other_reasons),
+    )
 
 
 def is_product_excluded(preferences: Preferences, product: ScorableProduct) -> bool:
@@ -95,14 +105,15 @@ def _calculate_price_penalty(preferences: Preferences, product: ScorableProduct)
     return UNDER_BUDGET_PENALTY if total_pence < preferences.budget_min_pence else 0.0
 
 
-def _describe_match(
-    product: ScorableProduct, likes: list[str], style: str | None, learned_value: float
-) -> str | None:
-    proper_names = {Style.SCANDI.value: "Scandi", product.brand.lower(): product.brand}
-    if likes:
-        return f"Because you like {' and '.join(proper_names.get(term, term) for term in likes)}"
+def _describe_likes(likes: list[str], product: ScorableProduct) -> str:
+    proper_names = _PROPER_NAMES | {product.brand.lower(): product.brand}
+    return f"Because you like {' and '.join(proper_names.get(term, term) for term in likes)}"
+
+
+def _list_other_reasons(style: str | None, learned_value: float) -> list[str]:
+    reasons = []
     if style is not None:
-        return f"Suits your {proper_names.get(style, style)} style"
+        reasons.append(f"Suits your {_PROPER_NAMES.get(style, style)} style")
     if learned_value >= MIN_LEARNED_VALUE_FOR_REASON:
-        return "Similar to things you liked"
-    return None
+        reasons.append("Similar to things you liked")
+    return reasons

@@ -24,6 +24,8 @@ from tuppence.taste.service import lock_profile, record_profile_change
 from tuppence.taste.style_inference import infer_styles
 
 SAMPLE_SIZE_PER_STYLE = 200
+# Fewer answers say less than choosing styles by hand.
+MIN_PAIR_COUNT = 3
 
 _PAIR_COLUMNS = (
     Product.id,
@@ -39,8 +41,11 @@ _IS_PAIRABLE = (Product.product_type != "") & (Product.image_urls != [])
 def start_test(session: Session) -> TasteTestStartView:
     random = Random()
     products = _sample_pair_products(session, random)
+    pair_count = count_pairs(products)
+    if pair_count < MIN_PAIR_COUNT:
+        return TasteTestStartView(pair_count=0, pair=None)
     return TasteTestStartView.model_validate(
-        {"pair_count": count_pairs(products), "pair": choose_pair(products, [], random)}
+        {"pair_count": pair_count, "pair": choose_pair(products, [], random)}
     )
 
 

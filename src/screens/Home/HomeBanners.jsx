@@ -1,6 +1,12 @@
 import {FeeProblemBanner} from '../../components/FeeProblemBanner';
+import {UnpaidCheckoutsBanner} from '../../components/UnpaidCheckoutsBanner';
 
 /** What needs the user, most urgent first. Each banner renders nothing unless it applies. */
 export function HomeBanners() {
-  return <FeeProblemBanner />;
+  return (
+    <>
+      <FeeProblemBanner />
+      <UnpaidCheckoutsBanner />
+    </>
+  );
 }

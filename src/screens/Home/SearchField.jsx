@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 
+import {maxLengths} from '../../api';
 import {IconButton} from '../../components/IconButton';
 import {TextField} from '../../components/TextField';
 import {radii, sizes, spacing} from '../../theme';
@@ -26,6 +27,7 @@ export function SearchField() {
       placeholder="What are you looking for?"
       icon="magnify"
       value={text}
+      maxLength={maxLengths.MessageInput.text}
       enterKeyHint="search"
       onChangeText={setText}
       onSubmitEditing={openChat}

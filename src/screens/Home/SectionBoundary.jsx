@@ -10,7 +10,6 @@ export function SectionBoundary({query, errorTitle, ...props}) {
   if (query.currentData === undefined && query.error) {
     return (
       <Banner
-        tone="neutral"
         icon="cloud-alert-outline"
         title={errorTitle}
         message={getErrorMessage(query.error)}

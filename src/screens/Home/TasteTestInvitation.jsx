@@ -33,7 +33,11 @@ export function TasteTestInvitation() {
 }
 
 const styles = StyleSheet.create({
-  invitation: {gap: spacing.md, paddingHorizontal: spacing.gutter},
+  invitation: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
+  },
   pictures: {flexDirection: 'row', gap: spacing.sm},
   frame: {
     flex: 1,

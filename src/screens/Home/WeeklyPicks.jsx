@@ -79,6 +79,6 @@ export function WeeklyPicks({query}) {
 }
 
 const styles = StyleSheet.create({
-  section: {gap: spacing.md, paddingVertical: spacing.lg},
+  section: {gap: spacing.sm, paddingVertical: spacing.md},
   headline: {marginHorizontal: spacing.gutter},
 });

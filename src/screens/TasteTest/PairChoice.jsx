@@ -10,24 +10,29 @@ import {colors, radii, sizes, spacing} from '../../theme';
 const GAP = spacing.md;
 
 function ProductOption({product, size, isChosen, ...props}) {
+  const [hasImageFailed, setHasImageFailed] = useState(false);
   return (
     <Touchable
       aria-label={product.title}
       style={[styles.option, {width: size, height: size}]}
       {...props}>
-      {/* Covered by the picture, so it shows only where that is missing. */}
-      <Text
-        color="textMuted"
-        align="center"
-        numberOfLines={3}
-        style={styles.title}>
-        {product.title}
-      </Text>
-      <Image
-        aria-hidden
-        source={{uri: product.imageUrl}}
-        style={StyleSheet.absoluteFill}
-      />
+      {hasImageFailed ? (
+        <Text
+          color="textMuted"
+          align="center"
+          numberOfLines={3}
+          style={styles.title}>
+          {product.title}
+        </Text>
+      ) : (
+        <Image
+          aria-hidden
+          source={{uri: product.imageUrl}}
+          resizeMode="contain"
+          onError={() => setHasImageFailed(true)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       {isChosen && (
         <View style={styles.chosenFrame}>
           <IconTile icon="check" tone="solid" size={32} isRound />

@@ -42,7 +42,7 @@ export function TasteTestScreen({navigation}) {
         {() => (
           <EmptyState
             icon="palette-outline"
-            title="Nothing to compare yet"
+            title="Not enough to compare yet"
             message="Our shops don’t yet stock enough styles for the test. Choose yours by hand instead.">
             <Button
               label="Choose your styles"

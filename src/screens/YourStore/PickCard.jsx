@@ -30,7 +30,7 @@ function ThumbButton({icon, label, isSelected, onPress}) {
   );
 }
 
-export const PickCard = memo(function PickCardContent({pick, onGiveReason}) {
+export const PickCard = memo(function PickCardContent({pick, onDislike}) {
   const [feedback, saveFeedback] = usePickFeedback(pick);
   const {haptics} = useDevice();
   const showToast = useToast();
@@ -42,11 +42,7 @@ export const PickCard = memo(function PickCardContent({pick, onGiveReason}) {
     haptics.playLightImpact();
     saveFeedback(newFeedback);
     if (newFeedback === 'dislike') {
-      showToast({
-        message: 'We won’t suggest that again.',
-        actionLabel: 'Say why',
-        onAction: () => onGiveReason(product),
-      });
+      onDislike(pick);
     } else if (isDisliked) {
       showToast({message: 'Undone. We may suggest it again.'});
     }

@@ -1,35 +1,68 @@
-import {useScrollToTop} from '@react-navigation/native';
+import {useFocusEffect, useScrollToTop} from '@react-navigation/native';
 import {useCallback, useRef, useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 
 import {DislikeProductSheet} from '../../components/DislikeProductSheet';
+import {EmptyState} from '../../components/EmptyState';
+import {useToast} from '../../components/Toast';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {spacing} from '../../theme';
 import {PickCard} from './PickCard';
 import {StoreSummary} from './StoreSummary';
 
+/** Returns the categories of `picks`, the most frequent first. */
 function listCategories(picks) {
-  return [...new Set(picks.map(pick => pick.product.category))].filter(Boolean);
+  const names = picks.map(pick => pick.product.category).filter(Boolean);
+  const countPicks = name => names.filter(other => other === name).length;
+  return [...new Set(names)].sort((a, b) => countPicks(b) - countPicks(a));
+}
+
+/** A thumbed-down pick keeps its cell until the user leaves, so that the thumb can be undone. */
+function useRecentDislikes() {
+  const showToast = useToast();
+  const [pickIds, setPickIds] = useState([]);
+  const [sheet, setSheet] = useState(null);
+
+  useFocusEffect(useCallback(() => setPickIds([]), []));
+
+  const handleDislike = useCallback(
+    ({id, product}) => {
+      setPickIds(previousIds => [...previousIds, id]);
+      showToast({
+        message: 'We won’t suggest that again.',
+        actionLabel: 'Say why',
+        onAction: () => setSheet({product, isOpen: true}),
+      });
+    },
+    [showToast],
+  );
+
+  const sheetProps = sheet && {
+    ...sheet,
+    onClose: () => setSheet({...sheet, isOpen: false}),
+    onDisliked: () => setPickIds([]),
+  };
+  return {pickIds, handleDislike, sheetProps};
 }
 
 export function PickGrid({store, onRefresh}) {
   const listRef = useRef(null);
   const [selectedCategory, setSelectedCategory] = useState(null);
-  const [sheet, setSheet] = useState({product: null, isOpen: false});
+  const recentDislikes = useRecentDislikes();
   const refreshControl = useRefreshControl(onRefresh);
-  const openSheet = useCallback(
-    product => setSheet({product, isOpen: true}),
-    [],
-  );
 
   useScrollToTop(listRef);
 
-  const categories = listCategories(store.picks);
+  const visiblePicks = store.picks.filter(
+    pick =>
+      pick.feedback !== 'dislike' || recentDislikes.pickIds.includes(pick.id),
+  );
+  const categories = listCategories(visiblePicks);
   // A new batch may lack the selected category.
   const category = categories.includes(selectedCategory)
     ? selectedCategory
     : null;
-  const picks = store.picks.filter(
+  const picks = visiblePicks.filter(
     pick => category === null || pick.product.category === category,
   );
 
@@ -52,17 +85,21 @@ export function PickGrid({store, onRefresh}) {
             onSelectCategory={setSelectedCategory}
           />
         }
+        ListEmptyComponent={
+          <EmptyState
+            icon="storefront-outline"
+            title="None of those, then"
+            message="Edit your taste for new picks now, or come back on Friday."
+          />
+        }
         renderItem={({item}) => (
           <View style={styles.cell}>
-            <PickCard pick={item} onGiveReason={openSheet} />
+            <PickCard pick={item} onDislike={recentDislikes.handleDislike} />
           </View>
         )}
       />
-      {sheet.product && (
-        <DislikeProductSheet
-          {...sheet}
-          onClose={() => setSheet({...sheet, isOpen: false})}
-        />
+      {recentDislikes.sheetProps && (
+        <DislikeProductSheet {...recentDislikes.sheetProps} />
       )}
     </>
   );

@@ -55,6 +55,6 @@ export function StoreSummary({
 }
 
 const styles = StyleSheet.create({
-  summary: {gap: spacing.sm, paddingBottom: spacing.md},
+  summary: {gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.sm},
   line: {paddingHorizontal: spacing.gutter},
 });

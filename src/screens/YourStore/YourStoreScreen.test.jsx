@@ -38,6 +38,28 @@ it('filters the picks by category', async () => {
   expect(screen.queryByText('Vase 1')).toBeNull();
 });
 
+it('hides a pick that was disliked earlier', async () => {
+  const picks = [buildPick(1), buildPick(2, {feedback: 'dislike'})];
+
+  await renderStore({'GET /store': buildStore({picks})});
+
+  expect(screen.queryByText('Vase 2')).toBeNull();
+});
+
+it('keeps a pick in its cell after a thumb down is saved', async () => {
+  const {api, user} = await renderStore({
+    'PUT /products/product-1/dislike': null,
+  });
+  api.routes['GET /store'] = buildStore({
+    picks: [buildPick(1, {feedback: 'dislike'}), buildPick(3)],
+  });
+
+  await user.press(getThumb('Dislike Vase 1'));
+  await screen.findByText('Vase 3');
+
+  expect(getThumb('Dislike Vase 1')).toBeChecked();
+});
+
 it('shows a thumb before the server responds', async () => {
   const {user} = await renderStore({
     'PUT /products/product-1/like': neverRespond,

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {mockApi, respondWithError} from '../../../test/support/fakeApi';
 import {
@@ -6,12 +6,13 @@ import {
   buildTasteProfile,
 } from '../../../test/support/fixtures/taste';
 import {renderApp} from '../../../test/support/renderApp';
+import {baseApi} from '../../api/baseApi';
 
 async function renderYourTaste(routes) {
   const api = mockApi({'GET /taste-profile': buildTasteProfile(), ...routes});
-  const {user} = await renderApp({path: 'taste'});
+  const {store, user} = await renderApp({path: 'taste'});
   await screen.findByText('Your styles');
-  return {api, user};
+  return {api, store, user};
 }
 
 it('saves the edited styles, terms and budget', async () => {
@@ -47,6 +48,21 @@ it('saves a term that is typed but not yet added', async () => {
     likes: ['oak'],
     dislikes: ['oak veneer'],
   });
+});
+
+it('shows styles that change meanwhile and keeps other edits', async () => {
+  const {api, store, user} = await renderYourTaste();
+  await user.press(screen.getByRole('checkbox', {name: 'Pink'}));
+  await user.press(screen.getByRole('checkbox', {name: 'Oak'}));
+  api.routes['GET /taste-profile'] = buildTasteProfile({styles: ['rustic']});
+
+  await act(async () => store.dispatch(baseApi.util.invalidateTags(['Taste'])));
+
+  expect(
+    await screen.findByRole('checkbox', {name: 'Rustic, 1st'}),
+  ).toBeChecked();
+  expect(screen.getByRole('checkbox', {name: 'Pink'})).toBeChecked();
+  expect(screen.getByRole('checkbox', {name: 'Oak'})).not.toBeChecked();
 });
 
 it('refuses a fourth style', async () => {
