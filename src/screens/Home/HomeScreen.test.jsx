@@ -35,6 +35,19 @@ it('opens Chat with the typed message', async () => {
   expect(openedRoutes).toEqual([{name: 'Chat', params: {message: 'oak lamp'}}]);
 });
 
+it('refuses a message over the length limit', async () => {
+  const {user, openedRoutes} = await renderHome();
+
+  await user.paste(
+    screen.getByLabelText('What are you looking for?'),
+    'a'.repeat(2001),
+  );
+  await user.press(screen.getByRole('button', {name: 'Ask Tuppence'}));
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/2,000 characters/);
+  expect(openedRoutes).toEqual([]);
+});
+
 it('shows the prompt before the first search', async () => {
   await renderHome();
 

@@ -6,16 +6,22 @@ import {maxLengths} from '../../api';
 import {IconButton} from '../../components/IconButton';
 import {TextField} from '../../components/TextField';
 import {radii, sizes, spacing} from '../../theme';
+import {formatCount} from '../../utils/text';
 
+const MAX_LENGTH = maxLengths.MessageInput.text;
 const BUTTON_SIZE = 38;
 
 /** Opens Chat, which sends the typed text as its first message. */
 export function SearchField() {
   const navigation = useNavigation();
   const [text, setText] = useState('');
+  const message = text.trim();
+  const isTooLong = message.length > MAX_LENGTH;
 
   function openChat() {
-    const message = text.trim();
+    if (isTooLong) {
+      return;
+    }
     navigation.navigate('Chat', message ? {message} : {});
     setText('');
   }
@@ -27,7 +33,10 @@ export function SearchField() {
       placeholder="What are you looking for?"
       icon="magnify"
       value={text}
-      maxLength={maxLengths.MessageInput.text}
+      error={
+        isTooLong &&
+        `Please keep it to ${formatCount(MAX_LENGTH, 'character')}.`
+      }
       enterKeyHint="search"
       onChangeText={setText}
       onSubmitEditing={openChat}
