@@ -72,7 +72,7 @@ def _build_problem(
 
 
 def _list_starts(problem: Problem) -> list[list[Choice]]:
-    """Return each line's first offer, and its cheapest: before, with and after delivery rules."""
+    """Return the allocation of first offers, and of the cheapest offers by three measures."""
     lines = problem.choices_by_line
     return [
         [line[0] for line in lines],

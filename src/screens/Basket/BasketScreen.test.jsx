@@ -13,6 +13,7 @@ import {
   buildCheckoutPage,
   buildSaving,
 } from '../../../test/support/fixtures/shopping';
+import {renderApp} from '../../../test/support/renderApp';
 import {renderScreen} from '../../../test/support/renderScreen';
 import {BasketScreen} from './BasketScreen';
 
@@ -37,6 +38,17 @@ it('keeps unpaid checkouts reachable from an empty basket', async () => {
   await user.press(await findButton(/1 checkout left to pay/));
 
   expect(await screen.findByText('Opened Checkouts')).toBeVisible();
+});
+
+it('opens Your store from an empty basket', async () => {
+  mockApi({'GET /basket': buildBasket({groups: []})});
+  const {user} = await renderApp({path: 'basket'});
+
+  await user.press(await findButton('Browse your store'));
+
+  expect(
+    await screen.findByRole('heading', {name: 'Your store'}),
+  ).toBeVisible();
 });
 
 it('shows a new quantity before the server responds', async () => {

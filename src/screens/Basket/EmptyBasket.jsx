@@ -23,7 +23,7 @@ export function EmptyBasket() {
         <Button
           variant="link"
           label="Browse your store"
-          onPress={() => openTab(navigation, 'Store')}
+          onPress={() => openTab(navigation, 'YourStore')}
         />
       </EmptyState>
     </>

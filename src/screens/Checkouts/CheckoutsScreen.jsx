@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
+import {FeeProblemBanner} from '../../components/FeeProblemBanner';
 import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
@@ -58,7 +59,10 @@ export function CheckoutsScreen({navigation}) {
           </EmptyState>
         }
         ListHeaderComponent={
-          <CheckoutProgress counts={query.currentData?.pages[0]} />
+          <>
+            <CheckoutProgress counts={query.currentData?.pages[0]} />
+            <FeeProblemBanner style={styles.banner} />
+          </>
         }
         renderItem={({item: checkout}) => (
           <CheckoutCard
@@ -82,4 +86,7 @@ export function CheckoutsScreen({navigation}) {
   );
 }
 
-const styles = StyleSheet.create({list: {paddingTop: spacing.sm}});
+const styles = StyleSheet.create({
+  list: {paddingTop: spacing.sm},
+  banner: {marginTop: spacing.md},
+});

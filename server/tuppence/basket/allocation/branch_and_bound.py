@@ -7,7 +7,7 @@ from tuppence.basket.allocation.problem import Choice, Cost, Parcels, Problem
 
 MAX_EXHAUSTIVE_ALLOCATION_COUNT = 4**8
 # A count, not a timeout, so that the same basket always gets the same answer.
-MAX_NODE_COUNT = 8_000
+MAX_NODE_COUNT = 2_000
 
 
 def search_allocations(problem: Problem, incumbent: list[Choice]) -> list[Choice]:
