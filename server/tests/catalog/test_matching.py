@@ -197,3 +197,33 @@ def test_simultaneous_imports_create_one_product(session, runtime, tmp_path):
     run_concurrently([partial(run_import, retailer_id) for retailer_id in retailer_ids])
 
     assert [product.offer_count for product in list_records(session, Product)] == [2]
+
+
+def test_group_id_survives_new_source_retailer(session, retailer, other_retailer, import_items):
+    import_items(retailer, build_item(gtin=GTIN))
+    expected_group_id = get_product(session, "LAMP-1").variant_group_id
+    import_items(retailer, build_item(id="RUG"))
+
+    import_items(other_retailer, build_item(id="B", gtin=GTIN))
+
+    assert get_product(session, "B").variant_group_id == expected_group_id
+
+
+def test_feed_can_split_a_group(session, retailer, import_items):
+    import_items(retailer, *(build_item(id=sku, item_group_id="B") for sku in "AB"))
+
+    import_items(retailer, *(build_item(id=sku, item_group_id=sku) for sku in "AB"))
+
+    assert len({product.variant_group_id for product in list_records(session, Product)}) == 2
+
+
+def test_new_variant_takes_review_score_of_sibling(session, retailer, import_items):
+    small, medium = (build_item(id=size, size=size) for size in "SM")
+    import_items(retailer, small)
+    sibling = get_product(session, "S")
+    sibling.review_score, sibling.review_count = 4, 12
+
+    import_items(retailer, small, medium)
+
+    product = get_product(session, "M")
+    assert (product.review_score, product.review_count) == (4, 12)

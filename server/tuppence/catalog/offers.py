@@ -3,10 +3,11 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, case, func, literal, select, tuple_, update
+from sqlalchemy import Select, case, func, literal, select, tuple_, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from tuppence.catalog.locks import lock_rows
 from tuppence.catalog.models import Offer, PriceChange, Product, Retailer
 from tuppence.core.clock import get_now
 from tuppence.fees.rules import SHOPPING_FEE_PERCENT
@@ -16,14 +17,6 @@ OFFER_SUBTOTAL_PENCE = Offer.price_pence + case(
     (Offer.price_pence >= Retailer.free_delivery_threshold_pence, 0), else_=Offer.delivery_pence
 )
 OFFER_TOTAL_PENCE = OFFER_SUBTOTAL_PENCE + (OFFER_SUBTOTAL_PENCE * SHOPPING_FEE_PERCENT + 50) // 100
-
-
-def lock_rows(
-    session: Session, model: type[Offer | Product], condition: ColumnElement[bool]
-) -> None:
-    """Lock in id order, and offers before products, so that concurrent writers cannot deadlock."""
-    rows = select(model.id).where(condition).order_by(model.id).with_for_update(key_share=True)
-    session.execute(select(func.count()).select_from(rows.subquery()))
 
 
 def refresh_product_summaries(

@@ -14,8 +14,9 @@ from sqlalchemy.orm import Session
 
 from tuppence.catalog.feeds.values import parse_condition
 from tuppence.catalog.json_ld import PageOffer, parse_page_offers
+from tuppence.catalog.locks import lock_rows
 from tuppence.catalog.models import Condition, Offer
-from tuppence.catalog.offers import lock_rows, refresh_product_summaries
+from tuppence.catalog.offers import refresh_product_summaries
 from tuppence.core.clock import get_now
 from tuppence.core.http_client import FetchError, PublicHttpClient
 

@@ -7,8 +7,9 @@ from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from tuppence.catalog.feeds.values import parse_http_url
+from tuppence.catalog.locks import lock_catalog, lock_rows
 from tuppence.catalog.models import CheckoutRoute, FeedImport, Offer, Retailer
-from tuppence.catalog.offers import lock_rows, refresh_product_summaries
+from tuppence.catalog.offers import refresh_product_summaries
 from tuppence.core.errors import ConflictError, NotFoundError
 from tuppence.core.money import MAX_AMOUNT_PENCE
 
@@ -52,6 +53,7 @@ def create_retailer(session: Session, **fields: object) -> Retailer:
 
 def update_retailer(session: Session, retailer: Retailer, **changes: object) -> None:
     """Apply `changes`, which are fields of RetailerFields, and reprice what they affect."""
+    lock_catalog(session)
     current = {name: getattr(retailer, name) for name in RetailerFields.model_fields}
     fields = RetailerFields.model_validate(current | changes)
     changed_names = {name for name, value in fields if value != current[name]}

@@ -3,12 +3,13 @@
 from collections.abc import Callable, Iterable, Iterator
 from pathlib import Path
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tuppence.catalog.feeds import FeedError, FeedRow, FeedRowError, parse_feed
 from tuppence.catalog.importer import staging, upserts
 from tuppence.catalog.importer.matching import match_products
+from tuppence.catalog.locks import lock_catalog
 from tuppence.catalog.models import FeedImport, Retailer
 from tuppence.catalog.search_index import refresh_search_index
 
@@ -118,8 +119,7 @@ def check_shrinkage(session: Session, retailer: Retailer, valid_count: int) -> N
 
 def apply_staged_rows(session: Session, retailer: Retailer, row_count: int) -> FeedImport:
     staging.stage_variant_labels(session)
-    # One import writes at a time. Two could otherwise each create the same product.
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtext("feed_import"))))
+    lock_catalog(session)
     match_products(session, retailer.id)
     counts = upserts.write_catalog(session, retailer.id)
     refresh_search_index(session)

@@ -102,11 +102,13 @@ def build_product_values(row: FeedRow) -> dict[str, object]:
     }
 
 
-def build_group_key(row: FeedRow) -> str | None:
+def build_group_key(row: FeedRow) -> str:
     """Without an `item_group_id`, the sizes or colors of one title on one page are variants."""
     if row.item_group_id:
-        return row.item_group_id
-    return f"{row.url.partition('?')[0]} {row.title}" if row.size or row.color else None
+        return f"group {row.item_group_id}"
+    if row.size or row.color:
+        return f"page {row.url.partition('?')[0]} {row.title}"
+    return f"sku {row.sku}"
 
 
 def remove_duplicate_rows(session: Session) -> Iterator[FeedRowError]:

@@ -6,8 +6,9 @@ from uuid import UUID
 from sqlalchemy import Uuid, column, select, table, text
 from sqlalchemy.orm import Session
 
+from tuppence.catalog.locks import lock_rows
 from tuppence.catalog.models import Offer
-from tuppence.catalog.offers import lock_rows, refresh_product_summaries
+from tuppence.catalog.offers import refresh_product_summaries
 from tuppence.core.clock import get_now
 
 CONTENT_COLUMNS = [
@@ -18,17 +19,21 @@ NEW_PRODUCT_COLUMNS = ", ".join([*CONTENT_COLUMNS, "gtin", "mpn_key", "size_term
 OFFER_COLUMNS = ["price_pence", "delivery_pence", "uses_standard_delivery", "in_stock", "url"]
 
 VARIANT_GROUP_ID = """coalesce(
-    feed_groups.variant_group_id,
-    md5(:retailer_id || coalesce('group ' || staged.group_key, 'sku ' || staged.sku))::uuid
+    feed_groups.variant_group_id, md5(concat(:retailer_id, :now, staged.group_key))::uuid
 )"""
 
-# Variants join the group in which another retailer's feed put one of their siblings.
+# Reviews refer to a group, so its id must outlive changes to the feeds. Each existing group goes to
+# the feed's group that has most of its products, and a feed's group keeps its most reviewed one.
 STAGE_GROUPS_SQL = """
     INSERT INTO feed_groups
-    SELECT DISTINCT ON (group_key) group_key, variant_group_id
-    FROM feed_rows JOIN feed_matches USING (row_id) JOIN products ON products.id = product_id
-    WHERE group_key IS NOT NULL AND source_retailer_id IS DISTINCT FROM :retailer_id
-    ORDER BY group_key, variant_group_id
+    SELECT DISTINCT ON (group_key) group_key, variant_group_id FROM (
+        SELECT DISTINCT ON (variant_group_id)
+            variant_group_id, group_key, max(review_count) AS review_count
+        FROM feed_rows JOIN feed_matches USING (row_id) JOIN products ON products.id = product_id
+        GROUP BY variant_group_id, group_key
+        ORDER BY variant_group_id, count(*) DESC, group_key
+    ) AS assignments
+    ORDER BY group_key, review_count DESC, variant_group_id
 """
 STAGE_AFFECTED_PRODUCTS_SQL = """
     INSERT INTO feed_affected_products
@@ -73,6 +78,12 @@ CLEAR_SOURCE_RETAILER_SQL = """
     FROM feed_affected_products AS affected
     WHERE id = affected.product_id AND source_retailer_id = :retailer_id
         AND NOT EXISTS (SELECT FROM feed_matches WHERE product_id = affected.product_id)
+"""
+COPY_SIBLING_REVIEWS_SQL = """
+    UPDATE products SET review_score = sibling.review_score, review_count = sibling.review_count
+    FROM feed_matches JOIN products AS sibling ON sibling.id = feed_matches.product_id
+    WHERE products.variant_group_id = sibling.variant_group_id
+        AND products.review_count = 0 AND sibling.review_count > 0
 """
 
 # What any retailer's feed can add to a product.
@@ -128,6 +139,7 @@ def write_catalog(session: Session, retailer_id: UUID) -> WriteCounts:
     execute_sql(CLEAR_SOURCE_RETAILER_SQL)
     execute_sql(build_product_update(SOURCE_VALUES, IS_SOURCE_RETAILER))
     execute_sql(build_product_update(SUPPLEMENTARY_VALUES, f"NOT {IS_SOURCE_RETAILER}"))
+    execute_sql(COPY_SIBLING_REVIEWS_SQL)
     return WriteCounts(new_product_count, delisted_count)
 
 
