@@ -25,8 +25,12 @@ MAX_FOLLOW_UP_COUNT = 2
 ADVANCE_TASK_JOB = "advance_task"
 
 
+def calculate_follow_up_date(sent_date: date) -> date:
+    return add_working_days(sent_date, FOLLOW_UP_WORKING_DAYS)
+
+
 def schedule_follow_up(task: Task) -> None:
-    task.follow_up_date = add_working_days(get_today(), FOLLOW_UP_WORKING_DAYS)
+    task.follow_up_date = calculate_follow_up_date(get_today())
 
 
 def reset_follow_ups(task: Task) -> None:

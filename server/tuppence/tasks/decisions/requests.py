@@ -67,6 +67,12 @@ def present_offer(
     return event
 
 
+def request_answer(session: Session, task: Task) -> TaskEvent:
+    title = f"{task.provider_name} asked a question"
+    body = "Tell us the answer and we’ll pass it on."
+    return request_decision(session, task, DecisionKind.PROVIDER_QUESTION, title, body)
+
+
 def request_own_letter(session: Session, task: Task, letter: Letter) -> TaskEvent:
     title = f"{task.provider_name} will only speak to you"
     body = "We’ve written the email for you. Send it from your own address, then let us know."

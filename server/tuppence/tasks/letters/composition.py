@@ -51,8 +51,12 @@ PROBLEM_STATEMENTS = {
 def compose_letter(session: Session, task: Task, kind: LetterKind, **context: object) -> Letter:
     defaults = {"copy_address": None, "account_details": _list_account_details(session, task)}
     body = render_template(f"tasks/letters/templates/{kind}.txt", task=task, **defaults | context)
-    prefix = "" if kind is OPENING_LETTER_KINDS[task.type] else "Re: "
-    return Letter(subject=f"{prefix}{SUBJECTS[task.type]} [{task.reference}]", body=body)
+    is_reply = kind is not OPENING_LETTER_KINDS[task.type]
+    return Letter(subject=build_subject(task, is_reply=is_reply), body=body)
+
+
+def build_subject(task: Task, *, is_reply: bool) -> str:
+    return f"{'Re: ' if is_reply else ''}{SUBJECTS[task.type]} [{task.reference}]"
 
 
 def compose_opening_letter(

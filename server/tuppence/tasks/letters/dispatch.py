@@ -51,6 +51,7 @@ def queue_letter(
     hold_reason = get_hold_reason(task.require_provider())
     event = add_event(session, task, EventKind.MESSAGE_SENT, *EVENT_TEXTS[kind], operator=operator)
     event.email = TaskEmail(
+        event_id=event.id,
         status=EmailStatus.HELD if hold_reason else EmailStatus.QUEUED,
         letter_kind=kind,
         subject=letter.subject,
