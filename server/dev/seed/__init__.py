@@ -14,6 +14,7 @@ from dev.seed.payment_method import seed_payment_method
 from dev.seed.price_watches import seed_price_watches
 from dev.seed.providers import seed_providers
 from dev.seed.shopping import seed_shopping
+from dev.seed.task_queue import seed_operator_queue
 from dev.seed.tasks import seed_tasks
 from dev.seed.taste import seed_taste
 from tuppence.providers.directory import sync_provider_directory
@@ -32,6 +33,7 @@ def seed_once(runtime: Runtime) -> None:
         seed_deals(session)
         seed_operator(session)
         seed_account_history(session, create_account(session, DEMO_EMAIL))
+        seed_operator_queue(session)
 
 
 def seed_account_history(session: Session, user: User) -> None:
