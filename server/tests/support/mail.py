@@ -1,3 +1,23 @@
+from dev.providers.replies import build_reply_message
+from dev.settings import DevelopmentSettings
+
+AUTHSERV_ID = DevelopmentSettings().mail_authserv_id
+
+
+def build_reply(letter, text, *, sender=None, is_authenticated=True, message_id=None):
+    """Return a raw reply that quotes `letter`. `sender` defaults to the letter's recipient."""
+    reply = build_reply_message(
+        letter,
+        text,
+        sender=sender or letter["To"],
+        authserv_id=AUTHSERV_ID,
+        dmarc_result="pass" if is_authenticated else "fail",
+    )
+    if message_id is not None:
+        reply.replace_header("Message-ID", message_id)
+    return reply.as_bytes()
+
+
 class FakeRetailerContact:
     def __init__(self):
         self.sent_messages = []
