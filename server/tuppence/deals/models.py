@@ -1,4 +1,4 @@
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
@@ -7,6 +7,8 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from tuppence.core.database import Base, CreatedAt, OwnerId, PrimaryKey
 from tuppence.deals.pricing import PriceTerms
 from tuppence.providers.models import Provider, Sector
+
+REMINDER_NOTICE = timedelta(days=40)
 
 
 class Deal(Base):
@@ -48,3 +50,11 @@ class ContractReminder(Base):
     sent_at: Mapped[datetime | None]
 
     provider: Mapped[Provider] = relationship(lazy="joined", innerjoin=True)
+
+    @property
+    def reminder_date(self) -> date:
+        return self.contract_end_date - REMINDER_NOTICE
+
+    @property
+    def is_sent(self) -> bool:
+        return self.sent_at is not None

@@ -13,7 +13,7 @@ MBPS_PER_GBPS = 1000
 # In other sectors the price depends on the household, so a list price compares with nothing.
 COMPARABLE_SECTORS = (Sector.BROADBAND, Sector.MOBILE, Sector.TV, Sector.STREAMING, Sector.GYM)
 
-_NUMBER = r"(?<![\d.,£])(\d{1,4}(?:\.\d+)?)"
+_NUMBER = r"(?<![\d.,£])(\d,\d{3}|\d{1,4}(?:\.\d+)?)"
 _MEGABIT_PATTERN = re.compile(rf"{_NUMBER}\s*(?:mbps|mbit|mb|meg)\b", re.IGNORECASE)
 _GIGABIT_PATTERN = re.compile(rf"{_NUMBER}\s*(?:gbps|gbit|gb|gig)\b", re.IGNORECASE)
 # "Full Fibre 150" and "M250" name their speed. "Fibre 2" and "Fibre 24 months" do not.
@@ -42,14 +42,19 @@ class CurrentPlan:
 
 
 def parse_speed_mbps(text: str) -> int | None:
-    if match := _MEGABIT_PATTERN.search(text) or _SPEED_TIER_PATTERN.search(text):
-        return ceil(Decimal(match[1]))
-    if match := _GIGABIT_PATTERN.search(text):
-        return ceil(Decimal(match[1]) * MBPS_PER_GBPS)
-    return None
+    return (
+        _find_quantity(_MEGABIT_PATTERN, text)
+        or _find_quantity(_GIGABIT_PATTERN, text, MBPS_PER_GBPS)
+        or _find_quantity(_SPEED_TIER_PATTERN, text)
+    )
 
 
 def parse_data_gb(text: str) -> int | None:
-    if match := _GIGABYTE_PATTERN.search(text):
-        return ceil(Decimal(match[1]))
-    return UNLIMITED_DATA_GB if _UNLIMITED_PATTERN.search(text) else None
+    if _UNLIMITED_PATTERN.search(text):
+        return UNLIMITED_DATA_GB
+    return _find_quantity(_GIGABYTE_PATTERN, text)
+
+
+def _find_quantity(pattern: re.Pattern[str], text: str, multiplier: int = 1) -> int | None:
+    match = pattern.search(text)
+    return ceil(Decimal(match[1].replace(",", "")) * multiplier) if match else None

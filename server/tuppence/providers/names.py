@@ -18,12 +18,15 @@ _DESCRIPTOR_WORDS = frozenset(
     and at bacs bill billing card co com contactless d dd ddr debit direct gb gbp gbr group inc
     limited london ltd mandate membership monthly no on online order payment payments paypal plc
     pos pp purchase recurring ref reference services so standing subscription the to uk vis visa
-    www
+    www jan feb mar apr may jun jul aug sep oct nov dec
     """.split()  # noqa: SIM905
 )
+_COMPANY_SUFFIX_PATTERN = re.compile(r"(?:[\s.]+(?:ltd|limited|plc|co|com|uk))+\W*$", re.IGNORECASE)
 CHARACTERS_PER_TYPO = 4
 MAX_TYPO_COUNT = 2
 MAX_NAME_WORD_COUNT = 8
+# More than in any name, such as "Beer52" and "100Green".
+MIN_REFERENCE_DIGIT_COUNT = 4
 
 ProviderT = TypeVar("ProviderT", bound=Provider | DirectoryEntry)
 
@@ -54,6 +57,9 @@ class ProviderMatcher(Generic[ProviderT]):
             for key in {normalize_name(name) for name in (provider.name, *provider.aliases)}:
                 self._providers_by_key[key].append(provider)
 
+    def list_exact_matches(self, name: str) -> list[ProviderT]:
+        return self._providers_by_key.get(normalize_name(name), [])
+
     def match_text(self, text: str) -> ProviderT | None:
         keys = [key for key in _list_candidate_keys(text) if key in self._providers_by_key]
         if not keys:
@@ -76,13 +82,15 @@ def _list_candidate_keys(text: str) -> list[str]:
 
 
 def _is_significant(word: str) -> bool:
-    is_reference = word.isdecimal() or sum(map(str.isdecimal, word)) > 1
+    is_reference = word.isdecimal() or sum(map(str.isdecimal, word)) >= MIN_REFERENCE_DIGIT_COUNT
     return not is_reference and word not in _DESCRIPTOR_WORDS
 
 
 def rank_providers(providers: Iterable[ProviderT], query: str) -> list[ProviderT]:
     """Return the providers with a name or alias that `query` could begin, best first."""
-    query_key = normalize_name(query)
+    query_key = normalize_name(_COMPANY_SUFFIX_PATTERN.sub("", query))
+    if not query_key:
+        return []
     max_typo_count = min(len(query_key) // CHARACTERS_PER_TYPO, MAX_TYPO_COUNT)
     scored = [(_score_provider(provider, query_key), provider) for provider in providers]
     scored.sort(key=lambda pair: (pair[0], pair[1].name.casefold()))

@@ -5,15 +5,49 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from tuppence.catalog.models import Retailer
-from tuppence.core.errors import NotFoundError
+from tuppence.core.errors import ConflictError, InvalidInputError, NotFoundError
+from tuppence.core.live_updates import announce_operator_change
+from tuppence.core.tags import Tag
+from tuppence.providers.eligibility import REGULATED_SECTORS
 from tuppence.providers.models import Provider, Sector
-from tuppence.providers.names import ProviderMatcher
+from tuppence.providers.names import ProviderMatcher, normalize_name, rank_providers
+from tuppence.users.service import lock_user
+
+MAX_SEARCH_RESULT_COUNT = 6
+MAX_PENDING_SUGGESTION_COUNT = 50
 
 
 def get_visible_provider(session: Session, user_id: UUID, provider_id: UUID) -> Provider:
     provider = session.scalar(_select_visible(user_id).where(Provider.id == provider_id))
     if provider is None:
         raise NotFoundError("Provider", provider_id)
+    return provider
+
+
+def search_providers(session: Session, user_id: UUID, query: str) -> list[Provider]:
+    providers = session.scalars(_select_visible(user_id))
+    return rank_providers(providers, query)[:MAX_SEARCH_RESULT_COUNT]
+
+
+def suggest_provider(session: Session, user_id: UUID, name: str, sector: Sector) -> Provider:
+    """Add a provider for an operator to check, unless `name` is one that the user can see."""
+    if not normalize_name(name):
+        raise InvalidInputError("invalid_request", "name must contain a letter or a digit")
+
+    lock_user(session, user_id)
+    providers = list(session.scalars(_select_visible(user_id)))
+    for provider in ProviderMatcher(providers).list_exact_matches(name):
+        # Choosing another sector must not lift a restriction on a known company.
+        if provider.sector is sector or not provider.is_uk or provider.sector in REGULATED_SECTORS:
+            return provider
+
+    if sum(provider.is_pending_review for provider in providers) >= MAX_PENDING_SUGGESTION_COUNT:
+        detail = f"a user can have {MAX_PENDING_SUGGESTION_COUNT} providers pending review"
+        raise ConflictError("provider_limit", detail)
+    provider = Provider(name=name, sector=sector, suggested_by_id=user_id)
+    session.add(provider)
+    session.flush()
+    announce_operator_change(session, Tag.PROVIDERS)
     return provider
 
 
