@@ -11,6 +11,7 @@ from sqlalchemy import Uuid, any_, delete, func, literal, select, tuple_, update
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.orm import Session
 
+from tuppence.catalog.locks import lock_catalog
 from tuppence.catalog.models import Product
 from tuppence.reviews.feed import FeedReview, RejectedReview, parse_review_feed, read_publisher_name
 from tuppence.reviews.matching import ProductMatcher
@@ -37,6 +38,7 @@ def import_reviews(session: Session, path: Path) -> ReviewImportReport:
     no importable review changes nothing. Raises FeedError if the file is unreadable.
     """
     publisher = read_publisher_name(path)
+    lock_catalog(session)
     report = ReviewImportReport()
     product_ids_by_review: dict[UUID, UUID] = {}
     reviews = _iterate_valid_reviews(path, report)
