@@ -609,6 +609,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_uploads")),
     )
+    op.create_index(
+        op.f("ix_uploads_created_at"),
+        "uploads",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_attached"),
+    )
     op.create_index(op.f("ix_uploads_user_id"), "uploads", ["user_id"], unique=False)
     op.create_table(
         "user_sessions",
@@ -1414,6 +1421,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_index(op.f("ix_uploads_user_id"), table_name="uploads")
+    op.drop_index(
+        op.f("ix_uploads_created_at"),
+        table_name="uploads",
+        postgresql_where=sa.text("NOT is_attached"),
+    )
     op.drop_table("uploads")
     op.drop_table("taste_profiles")
     op.drop_index(op.f("ix_providers_suggested_by_id"), table_name="providers")

@@ -1,3 +1,4 @@
+from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tuppence.core.database import Base, CreatedAt, OwnerId, PrimaryKey
@@ -5,6 +6,7 @@ from tuppence.core.database import Base, CreatedAt, OwnerId, PrimaryKey
 
 class Upload(Base):
     __tablename__ = "uploads"
+    __table_args__ = (Index(None, "created_at", postgresql_where=text("NOT is_attached")),)
 
     id: Mapped[PrimaryKey]
     user_id: Mapped[OwnerId]

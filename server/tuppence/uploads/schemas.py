@@ -9,3 +9,9 @@ class UploadView(ApiModel):
     content_type: str
     size_bytes: int
     page_count: int
+
+
+class UploadPreview(ApiModel):
+    upload: UploadView
+    # Signed, short-lived and relative to the API's address.
+    page_urls: list[str]
