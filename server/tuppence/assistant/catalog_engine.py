@@ -13,7 +13,7 @@ from tuppence.assistant.engine import AssistantTimeoutError, DialogState, Prompt
 from tuppence.assistant.interpretation import find_category, parse_with_spelling, resolve_bare_words
 from tuppence.assistant.parsing.follow_ups import Action, FollowUp, extract_follow_up
 from tuppence.assistant.parsing.topics import Topic, extract_taste_statement, find_topic
-from tuppence.assistant.query_parser import ShoppingQuery
+from tuppence.assistant.query_parser import ShoppingQuery, normalize_message
 from tuppence.assistant.refinement import apply_follow_up, apply_relaxation, find_card
 from tuppence.assistant.replies import topics
 from tuppence.assistant.replies.no_match import explain_no_match
@@ -23,7 +23,6 @@ from tuppence.assistant.request import ShoppingRequest
 from tuppence.assistant.selection import select_products
 from tuppence.catalog.models import Product
 from tuppence.search.query import SortOrder
-from tuppence.search.words import normalize_text
 from tuppence.taste.preferences import Preferences
 
 STATEMENT_TIMEOUT_MS = 4000
@@ -71,7 +70,8 @@ class _Turn:
     preferences: Preferences
 
     def answer_prompt(self, prompt: Prompt) -> Reply:
-        text = " ".join(normalize_text(prompt.text).replace("\n", " , ").split())
+        # The app repeats new recipient notes in the text, so that the history shows them.
+        text = normalize_message(prompt.text.removesuffix(prompt.recipient_notes))
         topic = find_topic(text)
         if topic is Topic.AGREEMENT and self.state.pending_offer:
             return self.answer_prompt(prompt.model_copy(update=dict(self.state.pending_offer)))
@@ -89,7 +89,7 @@ class _Turn:
         query, corrections = parse_with_spelling(self.session, text)
         request = self._update_request(query, text, prompt, wants_inspiration)
 
-        notes = [f"I took “{typo}” to mean “{word}”." for typo, word in corrections.items()]
+        notes = topics.acknowledge_corrections(corrections)
         if any(statement):
             notes.append(topics.acknowledge_taste(statement))
         if any(statement) and request.is_vague:
@@ -131,35 +131,41 @@ class _Turn:
             return self._show_next_page()
         refined_request = apply_follow_up(request, follow_up, card, shown_products)
         if follow_up.action in _PRICE_FALLBACKS:
-            return self._change_price(request, refined_request, *_PRICE_FALLBACKS[follow_up.action])
+            return self._change_price(request, refined_request, follow_up.action)
         return self._search(refined_request)
 
     def _search(self, request: ShoppingRequest) -> Reply:
-        if request.is_vague:
-            return ask_question(self.session, request)
-        state = DialogState(request=request, shown_product_ids=self.state.shown_product_ids)
+        if request.is_vague and (question := ask_question(self.session, request)):
+            return question
+        state = self._start_results(request)
         return self._recommend(state) or explain_no_match(self.session, state, self.preferences)
 
     def _show_next_page(self) -> Reply:
         text = "That’s everything I have for that. Remove a filter, or ask for something else."
-        return self._recommend(self.state) or Reply(text=text, state=self.state)
+        return self._recommend_equally_close(self.state) or Reply(text=text, state=self.state)
 
     def _change_price(
-        self,
-        request: ShoppingRequest,
-        refined_request: ShoppingRequest,
-        fallback_order: SortOrder,
-        fallback_text: str,
+        self, request: ShoppingRequest, refined_request: ShoppingRequest, action: Action
     ) -> Reply:
-        if reply := self._recommend(DialogState(request=refined_request)):
+        if reply := self._recommend_equally_close(self._start_results(refined_request)):
             return reply
-        reply = self._search(request.replace_fields(sort_order=fallback_order))
-        return reply.model_copy(update={"text": fallback_text}) if reply.recommendations else reply
+        sort_order, text = _PRICE_FALLBACKS[action]
+        reply = self._search(request.replace_fields(sort_order=sort_order))
+        return reply.model_copy(update={"text": text}) if reply.recommendations else reply
+
+    def _start_results(self, request: ShoppingRequest) -> DialogState:
+        return DialogState(request=request, shown_product_ids=self.state.shown_product_ids)
 
     def _recommend(self, state: DialogState) -> Reply | None:
         seen_group_ids = frozenset(state.seen_group_ids)
         selection = select_products(self.session, state.request, self.preferences, seen_group_ids)
         return present_selection(selection, state) if selection.products else None
+
+    def _recommend_equally_close(self, state: DialogState) -> Reply | None:
+        """Asking for more, or for cheaper, must not cost a feature that the last cards had."""
+        reply = self._recommend(state)
+        is_close = reply and reply.state.unmet_term_count <= self.state.unmet_term_count
+        return reply if is_close else None
 
     def _load_shown_products(self) -> list[Product]:
         product_ids = self.state.shown_product_ids

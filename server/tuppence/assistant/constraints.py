@@ -30,6 +30,8 @@ _LABEL_PREFIXES = {
     "excluded_brands": "not ",
     "interests": "likes ",
 }
+_UNNAMED_RECIPIENTS = ("bloke", "guy", "man", "woman", "lady", "boy", "girl", "couple")
+_FAMILY_NAMES = ("mum", "dad", "nan", "gran", "granny", "grandma", "grandad", "grandpa")
 TASTE_KEY = "taste"
 
 
@@ -39,13 +41,15 @@ class Constraint(NamedTuple):
 
 
 def list_constraints(request: ShoppingRequest) -> list[Constraint]:
+    is_purpose = not request.is_gift and request.topics == request.interests
+    prefixes = _LABEL_PREFIXES | ({"interests": ""} if is_purpose else {})
     labels_by_key = {
         "subject": request.subject,
         "reference": request.reference and f"like {request.reference.title}",
         "budget": describe_budget(request),
         **{
             f"{field}:{item}": prefix + item
-            for field, prefix in _LABEL_PREFIXES.items()
+            for field, prefix in prefixes.items()
             for item in getattr(request, field)
         },
         "sort": request.sort_order is not SortOrder.BEST_MATCH and SORT_LABELS[request.sort_order],
@@ -82,7 +86,10 @@ def describe_budget(request: ShoppingRequest) -> str | None:
 def describe_gift(request: ShoppingRequest) -> str | None:
     if not request.is_gift:
         return None
-    return f"Gift for {request.recipient}" if request.recipient else "Gift"
+    if request.recipient is None or request.recipient in _UNNAMED_RECIPIENTS:
+        return "Gift"
+    is_name = request.recipient in _FAMILY_NAMES
+    return f"Gift for {request.recipient.title() if is_name else request.recipient}"
 
 
 def format_pounds(amount_pence: int) -> str:

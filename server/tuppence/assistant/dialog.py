@@ -20,8 +20,10 @@ MAX_SUBJECT_WORD_COUNT = 12
 _SWAP_PATTERN = re.compile(r"\b(?:instead|same budget)\b")
 _PROPOSAL_PATTERN = re.compile(r"\b(?:(?:what|how) about|maybe|perhaps|s?he|her|him)\b|^or\b")
 _NEW_REQUEST_PATTERN = re.compile(
-    r"(?<!s a )(?<!not a )\b(?:gifts?|presents?)\b|\b(?:something|ideas?|anything) for\b"
+    r"(?<!s a )(?<!not a )\b(?:gifts?|presents?)\b|\b(?:something|ideas?|anything)(?: \w+)? for\b"
 )
+_SIZE_WORD_PATTERN = re.compile(r"small|medium|large|big|single|double|king|queen")
+_MAGNITUDE_PATTERN = re.compile(r"\b(?:under|over|up to|at least|to)\b|[\d. ]")
 _INSPIRATION_PATTERN = re.compile(r"\b(?:inspir\w+|surprise me|just (?:looking|browsing))\b")
 
 
@@ -39,20 +41,26 @@ def start_browsing(previous: ShoppingRequest, subject: str) -> ShoppingRequest:
 def select_base_request(
     previous: ShoppingRequest, query: ShoppingQuery, text: str
 ) -> ShoppingRequest:
-    """Return what the message keeps of `previous`: all of it, its budget and gift, or nothing."""
+    """Return what the message keeps of `previous`: all, all but the product, or nothing."""
     has_new_recipient = query.recipient not in (None, "him", "her", previous.recipient)
     if query.is_gift and previous.recipient and has_new_recipient:
         return ShoppingRequest()
     if not query.subject:
-        is_new = _NEW_REQUEST_PATTERN.search(text) and (query.is_gift or query.hints)
+        is_new = _NEW_REQUEST_PATTERN.search(text) and (
+            query.is_gift or any(map(list_interest_products, query.hints))
+        )
         return ShoppingRequest() if is_new and (previous.subject or previous.topics) else previous
     if _get_head_word(query.subject) == _get_head_word(previous.subject):
-        return previous
+        return _clear_product(previous)
     if not previous.subject and (previous.is_gift or not previous.topics):
         return previous
     if _SWAP_PATTERN.search(text) or (previous.is_gift and _PROPOSAL_PATTERN.search(text)):
-        return remove_constraint(previous, "subject").replace_fields(requirements=[])
+        return _clear_product(previous)
     return ShoppingRequest()
+
+
+def _clear_product(request: ShoppingRequest) -> ShoppingRequest:
+    return remove_constraint(request, "subject").replace_fields(requirements=[])
 
 
 def merge_query(request: ShoppingRequest, query: ShoppingQuery) -> ShoppingRequest:
@@ -63,12 +71,13 @@ def merge_query(request: ShoppingRequest, query: ShoppingQuery) -> ShoppingReque
         Budget(query.budget_min_pence, query.budget_max_pence),
     )
     subject, interests, hints = _assign_roles(request, query)
+    kept_requirements = [text for text in request.requirements if text not in query.excluded_terms]
     kept_exclusions = [
         term for term in request.exclusions if term not in (*query.requirements, query.subject)
     ]
     return request.replace_fields(
         subject=" ".join(subject.split()[-MAX_SUBJECT_WORD_COUNT:]),
-        requirements=_merge_requirements(request.requirements, query),
+        requirements=merge_requirements(kept_requirements, query.requirements),
         hints=_limit_terms([*request.hints, *hints]),
         interests=_limit_terms([*request.interests, *interests]),
         exclusions=list(dict.fromkeys([*kept_exclusions, *query.excluded_terms])),
@@ -127,11 +136,11 @@ def _assign_roles(
 ) -> tuple[str, list[str], list[str]]:
     """Return the subject, interests and hints. "Cooking" names an interest, not a product."""
     items = _split_list(query.subject)
-    is_interest = not is_product_noun(query.subject) and (
-        all(map(list_interest_products, items)) or (request.is_gift and not request.subject)
-    )
+    is_listed = all(map(list_interest_products, items))
+    is_about_recipient = query.interests or (request.is_gift and not request.subject)
+    is_interest = not is_product_noun(query.subject) and (is_listed or is_about_recipient)
     subject = request.subject if is_interest else query.subject
-    interests = [*query.interests, *(items if is_interest else [])]
+    interests = query.interests or (items if is_interest else [])
     if subject:
         return subject, interests, query.hints
     # In "something for the garden", the context is all that there is to go on.
@@ -140,22 +149,19 @@ def _assign_roles(
     return subject, interests + topics, []
 
 
-def _merge_requirements(requirements: list[str], query: ShoppingQuery) -> list[str]:
+def merge_requirements(previous: list[str], added: list[str]) -> list[str]:
     """A new color replaces the previous color, and likewise a material, style or size."""
-    new_kinds = set(map(_classify_requirement, query.requirements))
-    kept_requirements = [
-        text
-        for text in requirements
-        if _classify_requirement(text) not in new_kinds and text not in query.excluded_terms
-    ]
-    return _limit_terms([*kept_requirements, *query.requirements])
+    added_kinds = set(map(_classify_requirement, added))
+    kept = [text for text in previous if _classify_requirement(text) not in added_kinds]
+    return _limit_terms([*kept, *added])
 
 
 def _classify_requirement(text: str) -> str:
+    """The kind of a quantity is its unit, and that of a feature is the feature itself."""
     for kind, vocabulary in (("color", COLORS), ("material", MATERIALS), ("style", STYLES)):
         if list_traits([text], vocabulary):
             return kind
-    return re.sub(r"[\d. ]|\b(?:under|over|to)\b|^(?:small|big|larg)\w*", "", text)
+    return "size" if _SIZE_WORD_PATTERN.match(text) else _MAGNITUDE_PATTERN.sub("", text)
 
 
 def _split_list(text: str) -> list[str]:

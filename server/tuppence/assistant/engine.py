@@ -53,6 +53,8 @@ class DialogState(BaseModel):
     shown_product_ids: list[UUID] = []
     # What "show me more" leaves out.
     seen_group_ids: list[UUID] = []
+    # How many requested words the latest cards did not satisfy.
+    unmet_term_count: int = 0
     # What "yes" accepts.
     pending_offer: Suggestion | None = None
 

@@ -11,7 +11,7 @@ from tuppence.assistant.parsing.sizes import extract_age, extract_sizes
 from tuppence.assistant.parsing.subjects import analyze_wording
 from tuppence.assistant.parsing.tokens import is_content, split_tokens
 from tuppence.catalog.trait_vocabulary import COLORS, MATERIALS
-from tuppence.search.lexicon import get_trait_name
+from tuppence.search.lexicon import get_trait_name, is_product_noun
 from tuppence.search.query import SortOrder
 from tuppence.search.terms import ALTERNATIVE_SEPARATOR
 from tuppence.search.words import normalize_text
@@ -77,7 +77,7 @@ class ShoppingQuery:
 
 def parse_shopping_query(text: str) -> ShoppingQuery:
     """Each step removes what it reads, so that a size is never taken for a price."""
-    text = " ".join(normalize_text(text).replace("\n", " , ").split())
+    text = normalize_message(text)
     text = _SHADE_PATTERN.sub("", _ASIDE_PATTERN.sub(",", normalize_amounts(text)))
     age, text = extract_age(text)
     sizes, text = extract_sizes(text)
@@ -87,7 +87,8 @@ def parse_shopping_query(text: str) -> ShoppingQuery:
     exclusions, text = extract_exclusions(text)
     interests, text = extract_interests(text)
     wording = analyze_wording(text)
-    phrases = [*filter(is_content, split_tokens(text)), *interests]
+    counted_nouns = filter(is_product_noun, " ".join(sizes).split())
+    phrases = [*filter(is_content, split_tokens(text)), *interests, *counted_nouns]
     return ShoppingQuery(
         search_terms=list(dict.fromkeys(" ".join(phrases).split())),
         excluded_terms=list(dict.fromkeys(exclusions)),
@@ -105,6 +106,11 @@ def parse_shopping_query(text: str) -> ShoppingQuery:
         occasion=gift.occasion,
         sort_order=sort_order,
     )
+
+
+def normalize_message(text: str) -> str:
+    """Return `text` on one line, where a line break has become a comma."""
+    return " ".join(normalize_text(text).replace("\n", " , ").split())
 
 
 def list_traits(requirements: list[str], vocabulary: frozenset[str]) -> list[str]:

@@ -12,9 +12,9 @@ from tuppence.taste.preferences import Preferences
 from tuppence.taste.scoring import score_product
 
 # Relevance has a weight of 1.
-TASTE_WEIGHT = 0.25
-RATING_WEIGHT = 0.08
-PRICE_WEIGHT = 0.02
+TASTE_WEIGHT = 0.15
+RATING_WEIGHT = 0.04
+PRICE_WEIGHT = 0.01
 REPEATED_TYPE_PENALTY = 0.2
 
 

@@ -76,12 +76,12 @@ def _generate_value_reasons(
     product = ranked.product
     reviews = f"{product.review_count:,} {'review' if product.review_count == 1 else 'reviews'}"
     if ranked is find_best_rated(products):
-        yield f"Best reviewed here: {product.review_score:.1f} from {product.review_count:,}"
+        yield f"Top rated here, {reviews}"
     other_prices = [other.total_pence for other in products if other is not ranked]
     if other_prices and ranked.total_pence < min(other_prices):
         yield "Lowest price here"
     if ranked.weighted_rating > PRIOR_REVIEW_SCORE:
-        yield f"Rated {product.review_score:.1f} in {reviews}"
+        yield f"Rated {product.review_score:.1f} from {reviews}"
     if request.budget_max_pence and request.budget_max_pence > ranked.total_pence:
         yield f"{format_pounds(request.budget_max_pence - ranked.total_pence)} under budget"
     if request.subject:

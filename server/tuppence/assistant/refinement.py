@@ -1,12 +1,13 @@
 """Applies a follow-up, such as "cheaper" or "not that brand", to the request."""
 
-from tuppence.assistant.dialog import set_budget_maximum
+from tuppence.assistant.dialog import merge_requirements, set_budget_maximum
 from tuppence.assistant.parsing.follow_ups import Action, FollowUp
 from tuppence.assistant.query_parser import list_traits
 from tuppence.assistant.request import ReferenceProduct, ShoppingRequest
 from tuppence.catalog.models import Product
 from tuppence.catalog.trait_vocabulary import COLORS
 from tuppence.search.matching import ProductText
+from tuppence.search.measurements import read_main_size
 from tuppence.search.query import SortOrder
 from tuppence.search.terms import TermRole, build_term, split_phrases
 from tuppence.search.words import split_words
@@ -35,6 +36,10 @@ def apply_follow_up(
         case Action.MORE_EXPENSIVE if prices:
             min_pence = round_up_to_pound(max(prices) + 1)
             return request.replace_fields(budget_min_pence=min_pence, budget_max_pence=None)
+        case Action.LARGER:
+            return _compare_size(request, card, bound="over", fallback_adjective="large")
+        case Action.SMALLER:
+            return _compare_size(request, card, bound="under", fallback_adjective="small")
         case Action.EXCLUDE_BRAND if card.brand:
             return request.replace_fields(excluded_brands=[*request.excluded_brands, card.brand])
         case Action.EXCLUDE_BRAND | Action.EXCLUDE_PRODUCT:
@@ -66,6 +71,14 @@ def _round_down_to_pound(amount_pence: int) -> int:
 def _clear_colors(request: ShoppingRequest) -> ShoppingRequest:
     requirements = [text for text in request.requirements if not list_traits([text], COLORS)]
     return request.replace_fields(requirements=requirements)
+
+
+def _compare_size(
+    request: ShoppingRequest, product: Product, bound: str, fallback_adjective: str
+) -> ShoppingRequest:
+    size = read_main_size(product.attributes)
+    requirement = f"{bound} {size}" if size else fallback_adjective
+    return request.replace_fields(requirements=merge_requirements(request.requirements, [requirement]))
 
 
 def _request_similar(request: ShoppingRequest, product: Product) -> ShoppingRequest:

@@ -7,7 +7,7 @@ from pydantic import BaseModel, ConfigDict
 
 from tuppence.search.lexicon import is_descriptive, list_interest_products
 from tuppence.search.query import SearchQuery, SortOrder
-from tuppence.search.terms import ALTERNATIVE_SEPARATOR
+from tuppence.search.terms import ALTERNATIVE_SEPARATOR, split_phrases
 
 MAX_TODDLER_AGE = 3
 MAX_CHILD_AGE = 12
@@ -68,13 +68,13 @@ class ShoppingRequest(BaseModel):
 
 def build_search_query(request: ShoppingRequest) -> SearchQuery:
     """Without a subject, the query names the kinds of product that suit the interests."""
-    topics = [] if request.subject else request.topics
     return SearchQuery(
         subject=request.subject or ALTERNATIVE_SEPARATOR.join(_list_ideas(request)),
         requirements=request.requirements,
         hints=[
             *request.hints,
-            *(interest for interest in request.interests if interest not in topics),
+            *request.interests,
+            *_list_modifiers(request.subject),
             *(request.reference.traits if request.reference else []),
         ],
         exclusions=request.exclusions,
@@ -86,8 +86,14 @@ def build_search_query(request: ShoppingRequest) -> SearchQuery:
 
 
 def list_topic_products(topic: str) -> list[str]:
-    """An unlisted topic, such as "dinosaurs", is searched for as it is."""
-    return list_interest_products(topic) or list_interest_products(topic.split()[-1]) or [topic]
+    """A product can also be named after the topic itself, such as "dinosaurs"."""
+    return [topic, *(list_interest_products(topic) or list_interest_products(topic.split()[-1]))]
+
+
+def _list_modifiers(subject: str) -> list[str]:
+    """In "garden table and chairs", "garden" probably describes the chairs too."""
+    first_alternative, separator, _ = subject.partition(ALTERNATIVE_SEPARATOR)
+    return split_phrases(first_alternative)[:-1] if separator else []
 
 
 def _list_ideas(request: ShoppingRequest) -> list[str]:

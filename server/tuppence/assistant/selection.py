@@ -15,7 +15,7 @@ from tuppence.search.query import SortOrder
 from tuppence.search.relevance import Match
 from tuppence.search.service import SearchResult, search_products
 from tuppence.search.terms import Term, TermRole, find_head
-from tuppence.search.words import singularize_text, split_words
+from tuppence.search.words import singularize_text, split_words, stem_text
 from tuppence.taste.preferences import Preferences
 from tuppence.taste.scoring import is_product_excluded
 
@@ -37,8 +37,7 @@ def select_products(
     preferences: Preferences,
     seen_group_ids: frozenset[UUID] = frozenset(),
 ) -> Selection:
-    if request.is_gift or request.ignores_taste:
-        preferences = Preferences()
+    preferences = _narrow_preferences(preferences, request)
     result = search_catalog(session, request, preferences, seen_group_ids)
     matches, unmet_terms = _keep_closest(_keep_eligible(result, request), result.terms)
     products = rank_matches(matches, preferences, request.sort_order)
@@ -68,6 +67,17 @@ def search_catalog(
         return product.brand in request.excluded_brands or is_product_excluded(preferences, product)
 
     return search_products(session, query, is_excluded)
+
+
+def _narrow_preferences(preferences: Preferences, request: ShoppingRequest) -> Preferences:
+    """What the user asks for now outranks their profile, and a gift ignores the profile."""
+    if request.is_gift or request.ignores_taste:
+        return Preferences()
+    if request.reference:
+        preferences = replace(preferences, styles=[], likes=[])
+    requested_text = stem_text(" ".join([request.subject, *request.requirements]))
+    dislikes = [term for term in preferences.dislikes if stem_text(term) not in requested_text]
+    return replace(preferences, dislikes=dislikes)
 
 
 def _keep_eligible(result: SearchResult, request: ShoppingRequest) -> list[Match]:
@@ -125,14 +135,17 @@ def _mix_in_companions(
 ) -> list[RankedProduct]:
     """When few products of its type resemble the reference, add others from its category."""
     reference = request.reference
-    if reference is None or not (reference.traits and reference.category):
+    if reference is None or not reference.traits:
         return products
     similar_products = [ranked for ranked in products if ranked.text.traits & set(reference.traits)]
-    if len(similar_products) >= MAX_RECOMMENDATION_COUNT:
-        return similar_products
+    similar_products.sort(key=lambda ranked: -len(ranked.text.traits & set(reference.traits)))
+    # A requirement such as a size is about one type of product.
+    can_widen = reference.category and not request.requirements
+    if not can_widen or len(similar_products) >= MAX_RECOMMENDATION_COUNT:
+        return similar_products or products
     category_request = request.replace_fields(
         subject=" ".join(split_words(reference.category)),
-        requirements=[*request.requirements, reference.traits[0]],
+        requirements=reference.traits[:1],
         hints=reference.traits[1:],
         reference=None,
     )

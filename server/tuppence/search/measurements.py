@@ -4,6 +4,7 @@ import math
 import re
 from collections.abc import Iterable
 from dataclasses import dataclass
+from typing import Any
 
 from tuppence.search.words import normalize_text
 
@@ -44,10 +45,18 @@ _AXIS_PATTERNS = {
 }
 AXIS_PATTERN = "|".join(_AXIS_PATTERNS)
 
+_MAIN_SIZE_SUFFIXES = {
+    "capacity": "",
+    "height": " tall",
+    "diameter": " wide",
+    "width": " wide",
+    "size": "",
+}
+
 _NUMBER = r"\d+(?:\.\d+)?"
 _QUANTITY_PATTERN = re.compile(rf"({_NUMBER})[ -]?({UNIT_PATTERN})\b")
 _SIZE_PATTERN = re.compile(
-    rf"(?:(?P<bound>under|over) |(?P<lower>{_NUMBER}) to )?(?P<number>{_NUMBER})"
+    rf"(?:(?P<bound>under|up to|over|at least) |(?P<lower>{_NUMBER}) to )?(?P<number>{_NUMBER})"
     rf" (?P<unit>{UNIT_PATTERN})(?: (?P<axis>{AXIS_PATTERN}))?"
 )
 
@@ -70,10 +79,24 @@ def parse_size_range(text: str) -> SizeRange | None:
     if match["lower"]:
         minimum, maximum = float(match["lower"]) * factor, value
     elif match["bound"]:
-        minimum, maximum = (0, value) if match["bound"] == "under" else (value, math.inf)
+        minimum, maximum = {
+            "under": (0, math.nextafter(value, 0)),
+            "up to": (0, value),
+            "over": (math.nextafter(value, math.inf), math.inf),
+            "at least": (value, math.inf),
+        }[match["bound"]]
     else:
         minimum, maximum = value * (1 - SIZE_TOLERANCE), value * (1 + SIZE_TOLERANCE)
     return SizeRange(base_unit, minimum, maximum, _AXIS_PATTERNS.get(match["axis"], ""))
+
+
+def read_main_size(attributes: dict[str, Any]) -> str | None:
+    """Return the size by which a product is bigger than another: "350 ml" or "28 cm tall"."""
+    for label, suffix in _MAIN_SIZE_SUFFIXES.items():
+        for name, value in attributes.items():
+            if label in name.lower() and (match := _QUANTITY_PATTERN.search(str(value).lower())):
+                return f"{match[1]} {match[2]}{suffix}"
+    return None
 
 
 def find_size_statement(size: SizeRange, statements: Iterable[str]) -> str | None:

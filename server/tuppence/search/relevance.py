@@ -10,13 +10,19 @@ from tuppence.search.terms import Term, TermRole, find_head
 from tuppence.search.words import stem_text
 
 SIGNAL_WEIGHTS = {
-    "text_coverage": 0.35,
-    "name_coverage": 0.15,
-    "title_coverage": 0.1,
-    "type_coverage": 0.05,
-    "phrase_coverage": 0.05,
-    "is_named_by_head": 0.1,
-    "has_head_type": 0.1,
+    # The share of the terms that occur anywhere, and that share weighted by their rarity.
+    "term_share": 0.28,
+    "text_coverage": 0.06,
+    # Rarity-weighted shares, by field. A verbatim match is not through a synonym.
+    "title_coverage": 0.13,
+    "verbatim_coverage": 0.16,
+    "label_coverage": 0.03,
+    # Favors a title that says little besides the query.
+    "title_density": 0.05,
+    # The share of adjacent terms that are also adjacent in the name.
+    "phrase_share": 0.1,
+    "is_named_by_head": 0.05,
+    "has_head_type": 0.04,
 }
 TYPE_SHARE_WEIGHT = 0.1
 TYPE_SAMPLE_SIZE = 20
@@ -70,17 +76,16 @@ def _measure_signals(text: ProductText, term_weights: dict[Term, float]) -> dict
     head = find_head(list(term_weights))
     found = [(term, weight) for term, weight in term_weights.items() if text.has_anywhere(term)]
     phrases = [stem_text(f"{left.text} {right.text}") for left, right in pairwise(term_weights)]
-    name = text.title + text.product_type
+    name, labels = text.title + text.product_type, text.product_type + text.labels
+    verbatim_coverage = sum(weight for term, weight in found if stem_text(term.text) in text.title)
     return {
+        "term_share": len(found) / max(len(term_weights), 1),
         "text_coverage": sum(weight for _, weight in found),
-        "name_coverage": sum(
-            weight for term, weight in found if term.traits & text.traits or text.has_in_name(term)
-        ),
         "title_coverage": sum(weight for term, weight in found if term.pattern.search(text.title)),
-        "type_coverage": sum(
-            weight for term, weight in found if term.pattern.search(text.product_type + text.labels)
-        ),
-        "phrase_coverage": sum(phrase in name for phrase in phrases) / max(len(phrases), 1),
+        "verbatim_coverage": verbatim_coverage,
+        "label_coverage": sum(weight for term, weight in found if term.pattern.search(labels)),
+        "title_density": verbatim_coverage * min(len(term_weights) / text.title.count(" "), 1),
+        "phrase_share": sum(phrase in name for phrase in phrases) / max(len(phrases), 1),
         "is_named_by_head": head is not None and text.is_named_by(head),
         "has_head_type": head is not None and text.has_type(head),
     }

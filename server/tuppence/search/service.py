@@ -13,7 +13,7 @@ from tuppence.search.statistics import calculate_inverse_frequency, estimate_ter
 from tuppence.search.terms import Term, TermRole, build_subject_terms, build_term, split_phrases
 
 # Retrieval stops once it has this many distinct items.
-TARGET_GROUP_COUNT = 40
+TARGET_GROUP_COUNT = 50
 MAX_PAGES_PER_TIER = 3
 
 

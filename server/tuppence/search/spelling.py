@@ -46,7 +46,7 @@ def apply_corrections(phrase: str, corrections: dict[str, str]) -> str:
 
 def _find_nearest_word(session: Session, word: str) -> str | None:
     """Among equally near words with the same initial, the most common one wins."""
-    max_distance = 2 if len(singularize_word(word)) >= MIN_LENGTH_FOR_TWO_EDITS else 1
+    max_distance = 2 if len(word) >= MIN_LENGTH_FOR_TWO_EDITS else 1
     catalog_words = session.scalars(
         select(SpellingWord.word)
         .filter_by(initial=word[0])

@@ -11,7 +11,7 @@ from tuppence.catalog.trait_vocabulary import (
     COLOR_FAMILIES,
     MATERIAL_FAMILIES,
 )
-from tuppence.search.lexicon import STOP_WORDS, get_trait_name, group_phrases, list_synonyms
+from tuppence.search.lexicon import STOP_WORDS, get_trait_name, group_phrases, is_product_noun, list_synonyms
 from tuppence.search.measurements import SizeRange, parse_size_range
 from tuppence.search.words import singularize_text, split_words, stem_text
 
@@ -19,6 +19,7 @@ ALTERNATIVE_SEPARATOR = " or "
 # "Chess set" is about chess.
 COLLECTIVE_NOUNS = frozenset({"set", "pair", "pack", "collection", "bundle"})
 
+_NOUN_SUFFIX_PATTERN = re.compile(r".{3,}(?:er|[^su]s)")
 # Lets "dishwasher safe" match "dishwasher and microwave safe".
 _WORD_GAP = r" (?:(?:\S+ )?(?:and|or) \S+ )?"
 _NOT_NEGATED = r"(?<! no)(?<! not)(?<! non)(?<! without)"
@@ -73,15 +74,18 @@ def build_subject_terms(subject: str) -> list[Term]:
     if ALTERNATIVE_SEPARATOR in subject:
         return [build_term(subject, TermRole.HEAD)]
     phrases = split_phrases(subject)
-    nouns = [
-        phrase
-        for phrase in phrases
-        if phrase[0].isalpha() and singularize_text(phrase) not in COLLECTIVE_NOUNS
-    ]
+    head = max(reversed(phrases), key=_rate_as_head, default=None)
     return [
-        build_term(phrase, TermRole.HEAD if phrase == (nouns or phrases)[-1] else TermRole.MODIFIER)
+        build_term(phrase, TermRole.HEAD if phrase == head else TermRole.MODIFIER)
         for phrase in dict.fromkeys(phrases)
     ]
+
+
+def _rate_as_head(phrase: str) -> int:
+    """The head of "kettle descaler" is its last word, but that of "sofa chesterfield" is not."""
+    if singularize_text(phrase) in COLLECTIVE_NOUNS or not phrase[0].isalpha():
+        return 0
+    return 2 if is_product_noun(phrase) or _NOUN_SUFFIX_PATTERN.fullmatch(phrase) else 1
 
 
 def split_phrases(text: str) -> list[str]:

@@ -6,7 +6,7 @@ from functools import lru_cache
 
 from Stemmer import Stemmer
 
-_WORD_PATTERN = re.compile(r"\d+(?:\.\d+)?|[a-z]+")
+_WORD_PATTERN = re.compile(r"\d+0s\b|\d+(?:\.\d+)?|[a-z]+")
 _ACCENT_PATTERN = re.compile(r"[\u0300-\u036f]")
 _PLURAL_PATTERN = re.compile(r"(?:(?<=ch|sh|ss)es|(?<=x)es|(?<=..[^su])s)$")
 _ASCII_PUNCTUATION = str.maketrans("’‘“”–—×", "''\"\"--x")

@@ -83,7 +83,7 @@ export function ChatScreen({navigation, route}) {
   return (
     <Screen
       header={<ScreenHeader title="Ask Tuppence" hasDivider action={action} />}
-      offlineMessage="You’re offline. Messages will go when you’re back.">
+      offlineMessage="You’re offline. We’ll send messages later.">
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}

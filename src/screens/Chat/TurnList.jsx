@@ -1,40 +1,15 @@
-import {useRef} from 'react';
 import {ActivityIndicator, FlatList, StyleSheet, View} from 'react-native';
 
 import {colors, spacing} from '../../theme';
 import {AssistantMessage} from './AssistantMessage';
 import {DeliveryStatus} from './DeliveryStatus';
+import {useNewestTurnAnchor} from './useNewestTurnAnchor';
 import {UserMessage} from './UserMessage';
 
 /** The conversation, inverted so that older turns load above it without moving it. */
 export function TurnList({conversation}) {
   const {query, turns, sendMessage, retryTurn, discardTurn} = conversation;
-  const listRef = useRef(null);
-  const heightsRef = useRef({list: 0, newestTurn: 0});
-
-  /** Six cards are taller than the screen, so the newest turn is shown from its top. */
-  function scrollToNewestTurn() {
-    const {list, newestTurn} = heightsRef.current;
-    listRef.current?.scrollToOffset({
-      offset: Math.max(newestTurn - list, 0),
-      animated: false,
-    });
-  }
-
-  function handleListLayout({nativeEvent}) {
-    const isFirstLayout = heightsRef.current.list === 0;
-    heightsRef.current.list = nativeEvent.layout.height;
-    if (isFirstLayout) {
-      scrollToNewestTurn();
-    }
-  }
-
-  function handleTurnLayout({nativeEvent}, index) {
-    if (index === 0) {
-      heightsRef.current.newestTurn = nativeEvent.layout.height;
-      scrollToNewestTurn();
-    }
-  }
+  const {listProps, handleTurnLayout} = useNewestTurnAnchor();
 
   function loadOlderTurns() {
     if (query.hasNextPage && !query.isFetching) {
@@ -46,7 +21,7 @@ export function TurnList({conversation}) {
     return (
       <View
         style={styles.turn}
-        onLayout={event => handleTurnLayout(event, index)}>
+        onLayout={event => index === 0 && handleTurnLayout(event, turn)}>
         <UserMessage text={turn.text} />
         {turn.answer ? (
           <AssistantMessage
@@ -68,7 +43,7 @@ export function TurnList({conversation}) {
 
   return (
     <FlatList
-      ref={listRef}
+      {...listProps}
       inverted
       data={turns}
       keyExtractor={turn => turn.id}
@@ -77,7 +52,6 @@ export function TurnList({conversation}) {
       windowSize={7}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      onLayout={handleListLayout}
       onEndReached={loadOlderTurns}
       ListFooterComponent={
         query.isFetchingNextPage ? (

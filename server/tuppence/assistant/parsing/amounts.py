@@ -29,7 +29,10 @@ _WEIGHED_PRODUCT = r" (?:dumbbell|kettlebell|weight|loaf|hammer|bowling|bag of|l
 _IDIOMS = [
     (r"(?<=\d),(?=\d{3}\b)", ""),
     (r"\bfourty\b", "forty"),
+    # Both ends of "two to three hundred" and "£1-2k" take the multiplier.
+    (rf"\b({_ONES}|\d)( to | or |-)((?:{_ONES}|\d)( hundred| thousand| grand|k))\b", r"\1\4\2\3"),
     (r"\b(?:a )?couple (?:of )?(?=hundred|thousand|grand\b|quid|pounds|tenners)", "two "),
+    (rf"\b(one|two|three|four) ({_TENS})\b", r"\1 hundred \2"),
     (r"\bhalf a grand\b", "£500"),
     (r"\b(?:a grand and a half|one and a half grand)\b", "£1500"),
     (r"\b(?:a|one) grand\b(?! (?:piano|total|child|son|daughter))", "£1000"),
@@ -52,7 +55,7 @@ _CURRENCY_FORMS = [
 ]
 _THOUSANDS_PATTERN = re.compile(
     rf"£({NUMBER}) ?k\b|£?\b({NUMBER}) grand\b"
-    rf"|(?:(?<=under )|(?<=up to )|(?<=than )|(?<=budget )|(?<=max ))({NUMBER})k\b"
+    rf"|(?:(?<=k-)|(?<=k to )|(?<=under )|(?<=up to )|(?<=than )|(?<=budget )|(?<=max ))({NUMBER})k\b"
     rf"|\b({NUMBER})k(?= (?:max|tops|budget))"
 )
 _PENCE_PATTERN = re.compile(r"(?<![£\d.])(\d{1,2}) ?(?:p|pence)\b")

@@ -1,9 +1,9 @@
 """Reads whether the words around a number make it an upper or a lower bound."""
 
 import re
-from enum import Enum
+from enum import Enum, auto
 
-_UPPER = r"under(?:neath)?|below|beneath|(?:less|lower|cheaper|smaller|lighter) th[ae]n|sub|<=?|≤"
+_UPPER = r"under(?:neath)?|below|beneath|(?:less|lower|cheaper|smaller|shorter|lighter) th[ae]n|sub|<=?|≤"
 _LOWER = (
     r"over|above|beyond|past|exceed(?:ing|s)?|north of|upwards of|>=?|≥"
     r"|(?:more|higher|dearer|pricier|expensive|bigger|wider|taller|longer|heavier) th[ae]n"
@@ -13,7 +13,7 @@ _NEGATION = (
     r"\b(?:no|not|nothing|never|without|nowt|cannot|(?:ca|wo|do|does|must|should|would|is)n'?t)"
     r"(?: (?:want|wanting|wanna|wish|looking|like|willing|prepared|going|to|it|that|really|be|go"
     r"|spend|spending|pay|paying|cost|costs|costing|afford|justify|stretch|anything|any|much|too"
-    r"|far|a|penny|more|do|have|got|keen|on|for|one|priced))* "
+    r"|far|a|penny|rather|ideally|able|prefer|wanted|hoping|more|do|have|got|keen|on|for|one|priced))* "
 )
 _MAXIMUM = r"up ?to|max(?:imum)?(?: of| is)?|at (?:the )?(?:very )?most|within|capped at"
 _MINIMUM = r"at ?least|min(?:imum)?(?: spend| budget| price)?(?: of| is)?|from|starting (?:at|from)"
@@ -27,14 +27,16 @@ BOUND_PREFIX = (
 BOUND_SUFFIX = (
     r" ?(?:(?P<maximum_suffix>(?:or|and) (?:less|under|below|cheaper)|(?:absolute )?max(?:imum)?"
     r"|tops|at (?:the )?(?:very )?most|at a push)\b"
-    r"|(?P<minimum_suffix>\+|(?:(?:or|and) (?:more|over|above|up)|upwards|min(?:imum)?|at least"
-    r"|plus(?! (?:deliver|post|p&p|vat|ship)))\b))(?! ?(?:to )?£)"
+    r"|(?P<minimum_suffix>\+|(?:(?:or|and) (?:more|over|above|up)|upwards|min(?:imum)?"
+    r"|at (?:the very )?least"
+    r"|plus(?! (?:deliver|post|p&p|vat|ship)))\b))"
+    r"(?! ?£[\d.]++(?! (?:max|min|tops)))"
 )
 
 
 class Bound(Enum):
-    UPPER = "under"
-    LOWER = "over"
+    UPPER = auto()
+    LOWER = auto()
 
 
 def read_bound(match: re.Match[str]) -> Bound | None:

@@ -7,15 +7,17 @@ from typing import NamedTuple
 from tuppence.assistant.parsing.amounts import NUMBER
 from tuppence.assistant.parsing.bounds import BOUND_PREFIX, BOUND_SUFFIX, Bound, read_bound
 from tuppence.core.money import MAX_AMOUNT_PENCE, calculate_percentage
+from tuppence.search.lexicon import STOP_WORDS
 
 # "Around £50" is £40 to £60.
 APPROXIMATION_PERCENT = 20
+MIN_UNMARKED_POUNDS = 10
 
 _END = r"(?![\da-z%]|\.\d)"
 _AMOUNT_PATTERN = re.compile(
     rf"(?:{BOUND_PREFIX})?(?P<about>(?:(?:a?round|about|roughly|approx\w*\.?|circa|~) ?)+)?"
     rf"(?P<between>between )?(?P<sign>£)?(?<![\da-z])(?<!\d\.)(?P<first>{NUMBER})"
-    rf"(?: ?(?:-|to|(?(between)(?:and|&)|or)) ?(?P<second_sign>£)?(?P<second>{NUMBER}))?"
+    rf"(?: ?(?:-|to|up to|(?(between)(?:and|&)|or)) ?(?P<second_sign>£)?(?P<second>{NUMBER}))?"
     rf"(?P<ish>[ -]?(?:ish|odd|or so|or thereabouts|give or take|mark))?{_END}(?:{BOUND_SUFFIX})?"
 )
 _BUDGET_BEFORE_PATTERN = re.compile(
@@ -25,7 +27,7 @@ _BUDGET_BEFORE_PATTERN = re.compile(
 _BUDGET_AFTER_PATTERN = re.compile(
     r" ?(?:budget|limit|to (?:spend|spare|play with)|is (?:my|the|our) (?:budget|limit|max))"
 )
-_FUNDS_BEFORE_PATTERN = re.compile(r"\b(?:got|have|saved|collected|raised)(?: only)? $")
+_FUNDS_BEFORE_PATTERN = re.compile(r"\b(?:got|have|saved|collected|raised|whip\w*)(?: only)? $")
 # The price of something else: "my last one cost £90", "£10 off".
 _OTHER_PRICE_BEFORE_PATTERN = re.compile(
     r"(?:\b(?:paid|spent|wasted|(?<!budget )was|were|rrp|quoted|charged|cost (?:me|us))"
@@ -33,7 +35,12 @@ _OTHER_PRICE_BEFORE_PATTERN = re.compile(
     r"(?: (?:me|us|like|nearly|only|just))* $"
 )
 _OTHER_PRICE_AFTER_PATTERN = re.compile(r" (?:off\b|(?:is|was) (?:\w+ ){0,2}too )")
+_REJECTED_MINIMUM_PATTERN = re.compile(
+    rf"(?:over|above|more than) (£?{NUMBER}) (?:is|would be) (?:too \w+|out)\b"
+)
 _MODEL_NAME_BEFORE_PATTERN = re.compile(r"\b(?:air|pro) $")
+_CAPACITY_BEFORE_PATTERN = re.compile(r"\b(?:seat|sleep|serve|hold|fit|feed|size|rated)(?:s|ing)? $")
+_NEXT_WORD_PATTERN = re.compile(r"(?<=\d) ([a-z]+)")
 
 
 class Budget(NamedTuple):
@@ -44,7 +51,7 @@ class Budget(NamedTuple):
 def extract_budget(text: str) -> tuple[Budget, str]:
     """A later amount overrides an earlier one, as in "under £100, no, under £75"."""
     budget = Budget()
-    remainder = text
+    remainder = text = _REJECTED_MINIMUM_PATTERN.sub(r"under \1", text)
     for match in filter(_is_money, _AMOUNT_PATTERN.finditer(text)):
         start, end = match.span()
         remainder = remainder[:start] + ",".ljust(end - start) + remainder[end:]
@@ -71,8 +78,20 @@ def _is_money(match: re.Match[str]) -> bool:
         return False
     if match["minimum"] == "from" and not match["second"]:
         return False
+    if _is_count(match):
+        return False
     has_cue = read_bound(match) or match["second"] or match["about"] or match["ish"]
     return bool(has_cue) and match["minimum_suffix"] not in ("+", "plus")
+
+
+def _is_count(match: re.Match[str]) -> bool:
+    """True for "sleeps up to 4" and "at least 20 pens", but not for "under 50 headphones"."""
+    if _CAPACITY_BEFORE_PATTERN.search(match.string, 0, match.start()):
+        return True
+    next_word = _NEXT_WORD_PATTERN.match(match.string, match.end())
+    if next_word is None or next_word[1] in STOP_WORDS:
+        return False
+    return read_bound(match) is Bound.LOWER or Decimal(match["first"]) < MIN_UNMARKED_POUNDS
 
 
 def _is_called_budget(match: re.Match[str]) -> bool:

@@ -10,6 +10,8 @@ ORDINALS = ["first", "second", "third", "fourth", "fifth", "sixth"]
 class Action(Enum):
     CHEAPER = auto()
     MORE_EXPENSIVE = auto()
+    LARGER = auto()
+    SMALLER = auto()
     EXCLUDE_BRAND = auto()
     EXCLUDE_COLOR = auto()
     EXCLUDE_PRODUCT = auto()
@@ -26,22 +28,28 @@ _REFERENCE_PATTERN = re.compile(
     r"(?! (?:time|day|week|year|birthday|anniversary|floor|minute|of|aid)\b)(?: one)?"
     r"|(?:\bnumber |\bno\. ?|#)(?P<number>[1-6])\b"
     r"|\bthe (?!cheap|best|old|same|other)(?P<description>[a-z]+(?: [a-z]+)?) one\b"
-    r"|\b(?:that|this) one\b|(?<=more like )(?:that|this|it)\b|(?<=^is )it\b|(?<=^does )it\b"
+    r"|\b(?:that|this) one\b|(?<=more like )(?:that|this|it)\b"
+    r"|(?:(?<=^is )|(?<=^does )|(?<=ll take )|(?<=^buy )|(?<=^add ))(?:it|that|this)\b"
 )
 # Replaces the reference, so that the patterns below need not repeat its forms.
 _CARD = "<card>"
 _REJECTION = r"(?:not|no|don'?t (?:like|want)|hate|not keen on|anything but|except)"
+_TOO = r"(?<!not )(?<!nothing )(?<!anything )too"
+# "Cheaper than £30" is a budget, whereas "cheaper than that" is a follow-up.
+_NO_LIMIT = r"(?! than (?!<|th[aeio]\w{,2}\b))"
 _ACTION_PATTERNS = {
     Action.CHEAPER: (
         r"\b(?<!or )(?<!no )(?:cheaper|less (?:expensive|pricey|money)|more affordable|lower price"
-        r"|(?<!not )(?<!nothing )too (?:expensive|pricey|dear|much$)|(?:bit"
+        rf"|{_TOO} (?:expensive|pricey|dear|much$)|(?:bit"
         r"|little) (?:steep|pricey))"
-        r"\b(?! than (?!<|th))"
+        rf"\b{_NO_LIMIT}"
     ),
     Action.MORE_EXPENSIVE: (
         r"\b(?<!no )(?:more (?:expensive|premium|upmarket)|dearer|pricier|posher|fancier|higher end"
-        r"|better quality)\b(?! than (?!<|th))"
+        rf"|better quality)\b{_NO_LIMIT}"
     ),
+    Action.LARGER: rf"\b(?:bigger|larger|taller|{_TOO} (?:small|short|little|tiny))\b{_NO_LIMIT}",
+    Action.SMALLER: rf"\b(?:smaller|shorter|{_TOO} (?:big|large|tall|bulky))\b{_NO_LIMIT}",
     Action.EXCLUDE_BRAND: (
         rf"\b(?:{_REJECTION} (?:from )?(?:that|this|{_CARD}'?s)|different|another|other)"
         r" (?:brand|make|maker)s?\b"

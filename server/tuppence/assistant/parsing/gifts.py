@@ -20,7 +20,7 @@ _OTHER_PEOPLE = (
     r"|bridesmaids?|best man|hosts?|hostess|couple(?! of)|newlyweds|childminder|midwife|postman"
 )
 _PERSON_PATTERN = re.compile(
-    r"(?:(?P<cue>\b(?:for|get|getting|buy|buying|give|treat|surprise|spoil|thank) )?"
+    r"(?:(?P<cue>\b(?:for|get|getting|buy|buying|give|treat|surprise|spoil|thank|cheer up|send) )?"
     r"(?P<owner>\b(?:my|our|me|an?|the|his|her) +(?:(?!for |and |with )[a-z']+ +){0,2}?)?)"
     rf"\b(?P<person>{_OTHER_PEOPLE}|(?P<dependant>{_DEPENDANTS}))(?P<possessive>'?s)?\b"
 )
@@ -37,7 +37,7 @@ _GIFT_OCCASIONS = {
     "christening": r"christening|baptism",
     "housewarming": r"house[ -]?warming",
     "anniversary": r"(?:\d+(?:st|nd|rd|th) )?(?:(?:golden|silver|ruby) )?(?:wedding )?anniversary",
-    "birthday": r"(?:\d+(?:st|nd|rd|th) )?(?:birthday|b'?day)|(?<=s )\d+(?:st|nd|rd|th)",
+    "birthday": r"(?:\d+(?:st|nd|rd|th) |first )?(?:birthday|b'?day)|(?<=s )\d+(?:st|nd|rd|th)",
 }
 # These call for a gift only when the request also mentions a person.
 _OTHER_OCCASIONS = {
@@ -49,15 +49,15 @@ _OTHER_OCCASIONS = {
     "leaving": r"leaving(?: do)?|new job",
     "new baby": r"new baby|(?:had|having|expecting) a baby",
     "new home": r"new (?:home|house|flat)|mov(?:ed|ing) house",
-    "thank you": r"(?:^|(?<=a )|(?<=say ))thank[ -]?(?:you|s)(?= (?:for|to|gift|present))",
-    "get well": r"get well|in hospital",
+    "thank you": r"(?:(?<=a )|(?<=say ))thank[ -]?(?:you|s)|thank[ -]?you(?= (?:for|gift|pre))",
+    "get well": r"get well|(?:in|out of) hospital",
     "easter": r"easter",
     "eid": r"eid",
     "diwali": r"diwali",
     "hanukkah": r"c?hanukk?ah",
 }
 _OCCASION_PATTERNS = {
-    name: re.compile(rf"\b(?:{pattern})\b(?= +(?P<next_word>[a-z]+)|)")
+    name: re.compile(rf"\b(?:{pattern})(?:'s)?\b(?= +(?P<next_word>[a-z]+)|)")
     for name, pattern in (_GIFT_OCCASIONS | _OTHER_OCCASIONS).items()
 }
 _GIFT = r"(?:gifts?|(?<!at )presents?|pre[sz]{2}ies?|stocking fillers?)"
@@ -69,6 +69,7 @@ _NOT_GIFT_PATTERN = re.compile(
     r"|(?:for|treat|treating|to|buy|buying|get|getting) (?:myself|ourselves)"
     r"|(?:it'?s|is|just) for me\b(?! (?:mum|mam|dad|nan))|my (?:own )?birthday|birthday money)"
 )
+_DRESSY_OCCASIONS = ("wedding", "christening", "graduation", "engagement", "baby shower")
 _OUTFIT_PATTERN = re.compile(r"\b(?:dress|suit|outfit|shoes|heels|hat|fascinator|tie|to wear)\b")
 _FONDNESS_PATTERN = re.compile(
     r"\b(?:loves?|likes|into|obsessed|mad (?:about|on)|keen on|adores)\b"
@@ -90,14 +91,14 @@ def extract_gift_context(text: str, has_age: bool) -> tuple[GiftContext, str]:
     person = addressee or next(iter(people), None)
     recipient = person["person"] if person else pronoun and pronoun[1]
 
-    has_gift_cue = (
-        _GIFT_PATTERN.search(text)
-        or occasion in _GIFT_OCCASIONS
+    is_outfit = occasion in _DRESSY_OCCASIONS and _OUTFIT_PATTERN.search(text)
+    is_implied = not is_outfit and (
+        occasion in _GIFT_OCCASIONS
         or (addressee and not addressee["dependant"])
         or (pronoun and not (person and person["dependant"]))
-        or ((person or has_age) and _FONDNESS_PATTERN.search(text))
-        or ((person or has_age) and occasion and not _OUTFIT_PATTERN.search(text))
+        or ((person or has_age) and (occasion or _FONDNESS_PATTERN.search(text)))
     )
+    has_gift_cue = is_implied or _GIFT_PATTERN.search(text)
     is_gift = False if _NOT_GIFT_PATTERN.search(text) else bool(has_gift_cue) or None
     for match in reversed(people):
         if is_gift or not match["dependant"]:

@@ -1,7 +1,7 @@
 """Extracts the lists that follow a cue: what is ruled out, and what someone is fond of."""
 
 import re
-from itertools import takewhile
+from itertools import dropwhile, takewhile
 
 from tuppence.assistant.parsing.tokens import is_content, join_tokens, split_tokens
 from tuppence.search.lexicon import get_trait_name, is_adjective
@@ -13,26 +13,28 @@ DISLIKE_VERBS = (
     r"|a (?:big |huge )?fan of)"
 )
 _EXCLUSION_CUE_PATTERN = re.compile(
-    rf"\b(?:{DISLIKE_VERBS}|(?:do|does|would)(?:n'?t| not) (?:want|need|show|drink|eat|fancy)"
+    rf"\b(?:{DISLIKE_VERBS}|(?:do|does|would)(?:n'?t| not) (?:want|need|have|contain|use|show|drink|eat|fancy)"
     r"|(?:any(?:thing| \w+)?|every\w+) (?:but|bar)|except(?: for)?|apart from|(?:other|rather) than"
-    r"|instead of|avoid(?:ing)?|exclud(?:e|ing)|without|minus|skip|(?:steer clear|free|none) of"
+    r"|instead of|avoid(?:ing)?|exclud(?:e|ing)|without|w/o|minus|skip|(?:steer clear|free|none) of"
     r"|free from|(?:stay|keep) away from|already (?:has|have|got|owns)(?: got)?"
     r"|(?:has|have|got) (?:enough|too many|loads of|plenty of)"
     r"|(?:must|should|can|ca)(?:n'?t| ?not) (?:be|have|contain|wear|eat)|(?:is|are)n'?t"
-    r"|nothing|nowt|neither|never|not|no)\b(?!-)"
-    r"(?! (?:drill|iron|show|frost|touch|spill|pull|tie|sew|room|space|time|object|longer)\b)"
+    r"|nothing|nowt|neither|never|not|no|too|less)\b(?!-)"
+    r"(?! (?:drill|iron|show|frost|touch|spill|pull|tie|sew|room|space|time|object|longer|work\w*)\b)"
 )
 _INTEREST_CUE_PATTERN = re.compile(
-    r"\b(?:loves|likes|adores|enjoys|collects|(?:they|who|both) (?:love|like|enjoy)"
+    r"\b(?:loves|luvs|likes|adores|enjoys|collects|(?<=he )plays"
+    r"|(?:they|who|both) (?:love|like|enjoy)"
     r"|(?:is|are|s|re|hes|shes|really|very|well|mostly) into|^into|interested in"
     r"|(?:keen|big|mad) on|(?:mad|crazy|passionate) (?:about|for)|fan of|obsessed with|fond of)\b"
 )
 _ENTHUSIAST_PATTERN = re.compile(
     r"\b([a-z]+)[ -](?:lovers?|enthusiast|addict|fanatic|nut|buff|nerd|geek|snob|mad|obsessed"
-    r"|drinker)\b(?! (?:about|on|with|for))|\b(?:keen|avid) (?!on\b)([a-z]+)"
+    r"|drinker|person)\b(?! (?:about|on|with|for))|\b(?:keen|avid) (?!on\b)([a-z]+)"
 )
 _FREE_OF_PATTERN = re.compile(
-    r"\b(?!(?:hands|frost|wire|cord|tangle|crease|hassle|smoke)\b)([a-z]+)[ -]free\b"
+    r"\b(?!(?:hands|frost|wire|cord|tangle|crease|hassle|smoke)\b)([a-z]+)"
+    r"[ -](?:free|allergy|intoleran\w+)\b"
     r"(?![ -](?:deliver|ship|post|return|stand|of\b|from\b))"
 )
 _NON_TRAIT_PATTERN = re.compile(r"\bnon[ -]?([a-z]+)\b")
@@ -40,9 +42,9 @@ _NON_TRAIT_PATTERN = re.compile(r"\bnon[ -]?([a-z]+)\b")
 # Words that can stand between a cue and its first item: "nothing that is made of plastic".
 _LEADING_WORDS_PATTERN = re.compile(
     r"a|an|the|any|anything|something|one|ones|it|them|me|to|be|too|very|overly|so|that|thats|is"
-    r"|made|of|from|out|in|with|more|another|really|his|her|their|all|things|looks|good"
+    r"|have|get|made|of|from|out|in|with|for|more|another|really|his|her|their|all|things|looks|good"
 )
-_CONJUNCTIONS = frozenset({"or", "nor", "and"})
+_MAX_LOOKAHEAD_LENGTH = 20
 _MAX_ITEM_LENGTH = 2
 
 
@@ -76,16 +78,24 @@ def extract_lists(text: str, cue_pattern: re.Pattern[str]) -> tuple[list[str], s
 
 def _read_list(tokens: list[str]) -> tuple[list[str], list[str]]:
     """Return the items at the start of `tokens`, and the tokens after them."""
-    while tokens and _LEADING_WORDS_PATTERN.fullmatch(tokens[0]):
-        tokens = tokens[1:]
     items: list[str] = []
+    tokens = _skip_leading_words(tokens)
     while item := _read_item(tokens):
         items.append(" ".join(item))
         tokens = tokens[len(item) :]
         if not _continues_list(items[-1], tokens):
             break
-        tokens = tokens[1:]
+        tokens = _skip_separator(tokens)
     return items, tokens
+
+
+def _skip_leading_words(tokens: list[str]) -> list[str]:
+    return list(dropwhile(_LEADING_WORDS_PATTERN.fullmatch, tokens))
+
+
+def _skip_separator(tokens: list[str]) -> list[str]:
+    """An article after "and" starts a new clause, so only these few words are skipped."""
+    return list(dropwhile({"anything", "all", "things", "too"}.__contains__, tokens[1:]))
 
 
 def _read_item(tokens: list[str]) -> list[str]:
@@ -95,14 +105,15 @@ def _read_item(tokens: list[str]) -> list[str]:
 
 
 def _continues_list(previous_item: str, tokens: list[str]) -> bool:
-    """ "No pink, red or grey" is one list. "No pink, dishwasher safe" ends at the comma."""
-    item = _read_item(tokens[1:])
+    """A comma continues "no pink, red or grey", but ends "no pink, dishwasher safe"."""
+    next_tokens = _skip_separator(tokens)
+    item = _read_item(next_tokens)
     if not item:
         return False
-    separator, following_tokens = tokens[0], tokens[1 + len(item) :]
-    if separator == ",":
+    if tokens[0] == ",":
         is_same_kind = bool(get_trait_name(previous_item)) == bool(get_trait_name(item[0]))
-        return is_same_kind and _continues_list(previous_item, following_tokens)
-    if separator == "and":
-        return is_adjective(previous_item) or not is_adjective(item[-1])
-    return separator in _CONJUNCTIONS
+        lookahead = next_tokens[len(item) : _MAX_LOOKAHEAD_LENGTH]
+        return is_same_kind and _continues_list(previous_item, lookahead)
+    if tokens[0] == "and":
+        return is_adjective(previous_item) or "anything" in tokens[:2] or not is_adjective(item[-1])
+    return tokens[0] in ("or", "nor")

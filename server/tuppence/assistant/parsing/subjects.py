@@ -21,6 +21,7 @@ _CONTEXT_CUE_PATTERN = re.compile(
 _FEATURE_CUE_PATTERN = re.compile(
     r"(?<!go )(?<!goes )(?<!and )\b(?:with|by|that has|must have|(?:must|to|should) be)(?: an?)?$"
 )
+_PURPOSE_CUE_PATTERN = re.compile(r"thing\b|\b(?:one|ideas?|with|(?:for|in|on) (?:my|our|the))\b")
 _CONJUNCTION_PATTERN = re.compile(r"(?:and|or)(?: maybe)?(?: an?| some)?")
 
 
@@ -37,7 +38,7 @@ class Chunk(NamedTuple):
         is_material = self.prefix.endswith(("in", "of", "from", "something")) or (
             not modifiers and not self.prefix.endswith(("a", "an"))
         )
-        is_noun = not is_descriptive(last) or (
+        is_noun = not (is_descriptive(last) or (last.isdigit() and not modifiers)) or (
             is_product_noun(last) and " " not in last and not is_material
         )
         return [token for token in modifiers if not is_descriptive(token)] + [last] * is_noun
@@ -94,8 +95,9 @@ def _find_subject_chunks(chunks: list[Chunk]) -> list[Chunk]:
         if chunk.nouns and not _is_context(chunk) and not _is_added_feature(chunk, chunks)
     ]
     if not candidates:
-        # "My kettle has broken" asks for a kettle.
-        return [item for item in chunks if item.names_product and item.prefix in ("my", "our")][:1]
+        # "My kettle has broken" and "£40 for a kettle" both ask for a kettle.
+        named_chunks = (chunk for chunk in chunks if chunk.names_product)
+        return [chunk for chunk in named_chunks if not _PURPOSE_CUE_PATTERN.search(chunk.prefix)][:1]
     subject = max(candidates, key=lambda chunk: chunk.names_product + _is_requested(chunk))
     alternatives = [subject]
     for chunk in chunks[chunks.index(subject) + 1 :]:
@@ -106,7 +108,7 @@ def _find_subject_chunks(chunks: list[Chunk]) -> list[Chunk]:
 
 
 def _add_requirements(wording: Wording, chunk: Chunk, excluded_tokens: list[str]) -> None:
-    tokens = [token for token in chunk.tokens if is_content(token) and token not in excluded_tokens]
+    tokens = [token for token in chunk.tokens if is_content(token) and token not in excluded_tokens and not token.isdigit()]
     if tokens and chunk.prefix == "or" and wording.requirements:
         wording.requirements[-1] += ALTERNATIVE_SEPARATOR + tokens.pop(0)
     wording.requirements += tokens

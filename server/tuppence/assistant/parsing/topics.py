@@ -17,6 +17,7 @@ class Topic(Enum):
     THANKS = auto()
     AGREEMENT = auto()
     REFUSAL = auto()
+    COMPLAINT = auto()
     RESTART = auto()
 
 
@@ -58,6 +59,10 @@ _TOPIC_PATTERNS = {
         r"|so much|very much|a lot|i love (?:it|them|these))[ ,!]*)+(?<!^ok)$"
     ),
     Topic.AGREEMENT: r"^(?:yes|yeah|yep|ok|okay|sure|go on(?: then)?|please do)(?:,? please)?$",
+    Topic.COMPLAINT: (
+        r"^(?:you'?re|you are|this is|that'?s|these are) (?:\w+ )?(?:useless|rubbish|wrong|awful)$"
+        r"|\bnot what i (?:asked for|meant|wanted)$"
+    ),
     Topic.REFUSAL: r"^(?:no|nope|nah)(?:,? (?:thanks|thank you|ta))?$",
 }
 

@@ -16,7 +16,7 @@ from tuppence.assistant.constraints import (
 )
 from tuppence.assistant.engine import DialogState, Reply, Suggestion
 from tuppence.assistant.refinement import round_up_to_pound
-from tuppence.assistant.replies.questions import suggest_categories, suggest_interests
+from tuppence.assistant.replies.questions import suggest_categories, suggest_interests, suggest_related_types
 from tuppence.assistant.request import ShoppingRequest
 from tuppence.assistant.selection import select_products
 from tuppence.core.money import format_pence
@@ -48,6 +48,8 @@ _FILTERS_RELAXATION = Relaxation(
 def explain_no_match(session: Session, state: DialogState, preferences: Preferences) -> Reply:
     request = state.request
     unfiltered_request = remove_constraint(request, "filters")
+    if not (request.subject or request.topics):
+        unfiltered_request = unfiltered_request.replace_fields(requirements=request.requirements[:1])
     if not select_products(session, unfiltered_request, Preferences()).products:
         return _report_not_stocked(session, request)
     relaxations = list(islice(_find_relaxations(session, request, preferences), MAX_OFFER_COUNT))
@@ -71,7 +73,9 @@ def _find_relaxations(
         item for item in list_constraints(request) if item.key.startswith(_RELAXABLE_KEYS)
     ]
     cheapest_first = request.replace_fields(sort_order=SortOrder.LOWEST_PRICE)
-    for constraint in constraints[:MAX_TESTED_CONSTRAINT_COUNT]:
+    # The budget comes first. After it, the latest requirement is the likeliest cause.
+    constraints.sort(key=lambda item: item.key == "budget")
+    for constraint in constraints[::-1][:MAX_TESTED_CONSTRAINT_COUNT]:
         is_budget = constraint.key == "budget"
         relaxed = remove_constraint(cheapest_first if is_budget else request, constraint.key)
         products = select_products(session, relaxed, preferences).products
@@ -85,11 +89,11 @@ def _relax_budget(request: ShoppingRequest, lowest_pence: int) -> Relaxation:
     budget = describe_budget(request)
     if request.budget_max_pence is None or lowest_pence <= request.budget_max_pence:
         return Relaxation(
-            f"Nothing that matches costs {budget}. Shall I look at any price?",
+            f"I can’t find that for {budget}. Shall I look at any price?",
             Suggestion(text="Any price", removed_constraint="budget"),
         )
     return Relaxation(
-        f"Nothing that matches costs {budget}. The cheapest is {format_pence(lowest_pence)}, "
+        f"I can’t find that for {budget}. The cheapest match is {format_pence(lowest_pence)}, "
         "including delivery and our fee. Shall I stretch the budget?",
         Suggestion(text=f"Go up to {format_pounds(round_up_to_pound(lowest_pence))}"),
     )
@@ -104,13 +108,13 @@ def _relax_term(constraint: Constraint) -> Relaxation:
 
 def _report_not_stocked(session: Session, request: ShoppingRequest) -> Reply:
     """A gift keeps its recipient and budget for whatever the user tries next."""
-    description = request.subject or " or ".join(request.topics)
+    description = request.subject or " or ".join(request.topics or request.requirements[:1])
     text = (
         f"Sorry, I couldn’t find anything for “{description}” in our shops."
         if description
         else "Sorry, our shops have nothing suitable at the moment."
     )
-    if answers := _suggest_related_types(session, request.subject):
+    if answers := suggest_related_types(session, request):
         text += " Would any of these do?"
     elif request.is_gift and (answers := suggest_interests(session, request)):
         text += " What else are they into?"
@@ -121,17 +125,3 @@ def _report_not_stocked(session: Session, request: ShoppingRequest) -> Reply:
     )
     state = DialogState(request=remaining_request if request.is_gift else ShoppingRequest())
     return Reply(text=text, answers=answers, state=state, shows_constraints=False)
-
-
-def _suggest_related_types(session: Session, subject: str) -> list[Suggestion]:
-    """Return "Side tables" for "coffee table"."""
-    modifiers, _, head = subject.rpartition(" ")
-    if not modifiers:
-        return []
-    selection = select_products(session, ShoppingRequest(subject=head), Preferences())
-    product_types = {
-        ranked.product.product_type
-        for ranked in selection.products
-        if any(map(ranked.text.has_type, selection.terms))
-    }
-    return [Suggestion(text=product_type) for product_type in sorted(product_types)]

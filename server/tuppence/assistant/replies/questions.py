@@ -16,7 +16,8 @@ MAX_TYPE_COUNT = 300
 _GIFT_INTERESTS = ["Cooking", "Music", "Gardening", "Pampering", "Travel", "Fitness", "Reading"]
 
 
-def ask_question(session: Session, request: ShoppingRequest) -> Reply:
+def ask_question(session: Session, request: ShoppingRequest) -> Reply | None:
+    """Return None when nothing within budget could be offered as an answer."""
     if request.is_gift:
         text = "Lovely. What are they into? Pick one, or tell me a little about them."
         answers = [*suggest_interests(session, request), Suggestion(text="I’m not sure")]
@@ -24,7 +25,7 @@ def ask_question(session: Session, request: ShoppingRequest) -> Reply:
         text = "Happy to help. What sort of thing are you after?"
         answers = [*suggest_categories(session, request), Suggestion(text="Inspire me")]
     state = DialogState(request=request.replace_fields(is_open_ended=True))
-    return Reply(text=text, answers=answers, state=state)
+    return Reply(text=text, answers=answers, state=state) if len(answers) > 1 else None
 
 
 def suggest_categories(session: Session, request: ShoppingRequest) -> list[Suggestion]:
@@ -44,6 +45,15 @@ def suggest_interests(session: Session, request: ShoppingRequest) -> list[Sugges
         )
     ]
     return [Suggestion(text=interest) for interest in interests[:MAX_ANSWER_COUNT]]
+
+
+def suggest_related_types(session: Session, request: ShoppingRequest) -> list[Suggestion]:
+    """Return "Side tables" for "coffee table" or, failing such a type, "Desk lamps" for "desk"."""
+    head = singularize_text(request.subject).rpartition(" ")[2]
+    product_types = _list_stocked(session, ProductTypeSummary.product_type, request)
+    related = [name for name in product_types if head in singularize_text(name).split()]
+    same_kind = [name for name in related if singularize_text(name).endswith(head)]
+    return [Suggestion(text=name) for name in (same_kind or related)[:MAX_ANSWER_COUNT]]
 
 
 def _list_stocked(

@@ -27,7 +27,7 @@ def present_selection(selection: Selection, state: DialogState) -> Reply:
         recommendations[0].ribbon = SORT_LABELS[request.sort_order]
     sentences = [
         _describe_unmet_terms(selection),
-        _introduce_products(len(products), request, is_next_page),
+        _introduce_products(selection, state),
         _describe_best_rated(selection),
     ]
     return Reply(
@@ -36,42 +36,53 @@ def present_selection(selection: Selection, state: DialogState) -> Reply:
         refinements=[Suggestion(text=text) for text in _list_refinements(selection, request)],
         state=DialogState(
             request=request,
+            unmet_term_count=len(selection.unmet_terms),
             shown_product_ids=[product.id for product in products],
             seen_group_ids=state.seen_group_ids + [item.variant_group_id for item in products],
         ),
     )
 
 
-def _introduce_products(product_count: int, request: ShoppingRequest, is_next_page: bool) -> str:
-    is_plural = product_count > 1
-    words = ["Here are" if is_plural else "Here’s", _COUNT_WORDS[product_count - 1]]
-    if is_next_page:
-        words.append("more")
-    budget = describe_budget(request)
+def _introduce_products(selection: Selection, state: DialogState) -> str:
+    """What a price includes is said with the first cards, and whenever there is a budget."""
+    count = len(selection.products)
+    budget = describe_budget(state.request)
+    words = [
+        "Here are" if count > 1 else "Here’s",
+        _COUNT_WORDS[count - 1],
+        "more" if state.seen_group_ids else _name_products(selection, state.request),
+        f"at {budget}" if budget and budget.startswith("£") else budget,
+    ]
+    sentence = " ".join(filter(None, words))
+    if budget:
+        return f"{sentence}, including delivery and our fee."
+    return f"{sentence}." if state.shown_product_ids else f"{sentence}, priced with delivery and our fee."
+
+
+def _name_products(selection: Selection, request: ShoppingRequest) -> str:
+    is_plural = len(selection.products) > 1
     if request.reference:
-        words.append(f"along the lines of the {request.reference.title}")
-    elif not request.subject:
-        words.append(("gift idea" if request.is_gift else "idea") + ("s" if is_plural else ""))
-    elif not (budget or is_next_page):
-        words.append("worth a look")
-    if not budget:
-        return f"{' '.join(words)}. Prices include delivery and our fee."
-    words.append(f"at {budget}" if budget.startswith("£") else budget)
-    return f"{' '.join(words)}, including delivery and our fee."
+        return f"like the {request.reference.title}"
+    if selection.unmet_terms:
+        return "near matches" if is_plural else "near match"
+    if not request.subject:
+        return ("gift idea" if request.is_gift else "idea") + ("s" if is_plural else "")
+    product_type, *other_types = {ranked.product.product_type for ranked in selection.products}
+    if is_plural and product_type.endswith("s") and not other_types:
+        return product_type.lower()
+    return "matches" if is_plural else "match"
 
 
 def _describe_unmet_terms(selection: Selection) -> str | None:
-    if not selection.unmet_terms:
-        return None
     words = " or ".join(f"“{term.text}”" for term in selection.unmet_terms)
-    return f"I couldn’t match {words}, so these are the closest."
+    return f"I couldn’t find one that also says {words}." if words else None
 
 
 def _describe_best_rated(selection: Selection) -> str | None:
     best_rated = find_best_rated(selection.products)
     if best_rated is None or selection.unmet_terms:
         return None
-    return f"The {ORDINALS[selection.products.index(best_rated)]} has the strongest reviews."
+    return f"The {ORDINALS[selection.products.index(best_rated)]} has the best reviews."
 
 
 def _list_refinements(selection: Selection, request: ShoppingRequest) -> list[str]:

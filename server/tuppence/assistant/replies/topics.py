@@ -41,6 +41,7 @@ _SMALL_TALK = {
     Topic.THANKS: "You’re welcome. Just say if there’s anything else.",
     Topic.AGREEMENT: "Lovely. Tell me what you’d like to see.",
     Topic.REFUSAL: "No problem. Tell me what you’d like instead.",
+    Topic.COMPLAINT: "Sorry, I’ve missed the mark. Try naming the thing, like “blue mug under £20”.",
     Topic.RESTART: "Clean slate. What are you looking for?",
 }
 _SENTENCE_END_PATTERN = re.compile(r"(?<=[.!?])\s+")
@@ -57,6 +58,14 @@ def answer_topic(topic: Topic, state: DialogState) -> Reply:
 def build_plain_reply(text: str, state: DialogState) -> Reply:
     answers = _STARTERS if state.request.is_vague else []
     return Reply(text=text, answers=answers, state=state, shows_constraints=False)
+
+
+def acknowledge_corrections(corrections: dict[str, str]) -> list[str]:
+    return [
+        f"I took “{typo}” to mean “{word}”."
+        for typo, word in corrections.items()
+        if typo.replace(" ", "") != word.replace(" ", "")
+    ]
 
 
 def acknowledge_taste(statement: TasteStatement) -> str:

@@ -1,0 +1,50 @@
+from uuid import uuid4
+
+from tests.support.search import stock_products
+from tuppence.search.query import SearchQuery
+from tuppence.search.retrieval import TIER_SIZE
+from tuppence.search.service import search_products
+
+
+def search_titles(session, **fields):
+    matches = search_products(session, SearchQuery(**fields), lambda _: False).matches
+    return [match.product.title for match in sorted(matches, key=lambda match: -match.relevance)]
+
+
+def list_popular_lamps(**fields):
+    return [
+        (f"Lamp {n}", "Lamps", 5000, {"review_count": n} | fields) for n in range(1, TIER_SIZE + 11)
+    ]
+
+
+def test_candidates_are_capped_at_the_most_reviewed(session):
+    stock_products(session, *list_popular_lamps())
+
+    titles = search_titles(session, subject="lamp")
+
+    assert set(titles) == {f"Lamp {n}" for n in range(11, TIER_SIZE + 11)}
+
+
+def test_product_that_meets_a_requirement_is_not_lost_to_the_cap(session):
+    dimmable_lamp = ("Quiet lamp", "Lamps", 5000, {"description": "Dimmable."})
+    stock_products(session, *list_popular_lamps(), dimmable_lamp)
+
+    assert search_titles(session, subject="lamp", requirements=["dimmable"])[0] == "Quiet lamp"
+
+
+def test_variants_of_one_item_do_not_crowd_out_other_items(session):
+    stock_products(session, *list_popular_lamps(variant_group_id=uuid4()), ("Other lamp", "Lamps"))
+
+    assert "Other lamp" in search_titles(session, subject="lamp")
+
+
+def test_product_without_stock_is_not_found(session):
+    stock_products(session, ("Oak lamp", "Lamps", None))
+
+    assert search_titles(session, subject="lamp") == []
+
+
+def test_phrase_in_the_title_outranks_the_same_words_apart(session):
+    stock_products(session, ("Table for coffee lovers",), ("Low oak coffee table",))
+
+    assert search_titles(session, subject="coffee table")[0] == "Low oak coffee table"
