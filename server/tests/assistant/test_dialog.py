@@ -6,7 +6,7 @@ pytestmark = pytest.mark.usefixtures("catalog")
 
 
 def stock_vases(session):
-    """The dearer a vase, the better its reviews, so the two cheapest are not among the first six."""
+    """The dearer a vase, the better its reviews, so the two cheapest come last."""
     rows = [
         (f"Vase {n}", "Vases", 2000 + n * 100, {"review_score": 4 + n / 10, "review_count": 500})
         for n in range(8)
@@ -128,6 +128,14 @@ def test_question_about_a_card_is_answered_from_its_listing(chat):
     assert "“It is not dishwasher safe.”" in reply["text"]
 
 
+def test_comparison_gives_the_price_of_both_cards(chat):
+    chat.send_message("cheapest mug")
+
+    text = chat.send_message("compare the first and third")["text"]
+
+    assert text == "Navy enamel mug is £12.00. Pink china mug is £24.00."
+
+
 def test_stated_dislike_updates_the_profile_and_says_so(chat, client):
     chat.send_message("mug")
 
@@ -165,6 +173,7 @@ def test_vague_request_is_questioned_only_once(chat):
         ("my broadband bill has gone up", "savings"),
         ("I was charged twice", "savings"),
         ("where is my parcel?", "orders"),
+        ("I want to place an order for a mug", None),
         ("noise cancelling headphones", None),
     ],
 )
@@ -174,7 +183,16 @@ def test_request_for_another_service_links_to_it(chat, text, destination):
 
 @pytest.mark.parametrize(
     "text",
-    ["🎉", "'); & | ! :* \\", "mug " * 500, "no a, " * 330, "9" * 2000, "or or mug or", "£0", "杯子"],
+    [
+        "🎉",
+        "'); & | ! :* \\",
+        "mug " * 500,
+        "no a, " * 330,
+        "9" * 2000,
+        "or or mug or",
+        "£0",
+        "杯子",
+    ],
 )
 def test_unusual_text_gets_a_reply(chat, text):
     assert chat.send_message(text)["text"]

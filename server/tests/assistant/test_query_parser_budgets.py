@@ -125,7 +125,7 @@ def test_budget_range_is_read(text, expected):
         "table that seats at least 6",
         "tent that sleeps up to 4",
         "headphones with over 30 hours of battery",
-        "monitor at least 27\"",
+        'monitor at least 27"',
         "tv between 40 and 50 inches",
         "10 pound dumbbell",
         "iphone 15 pro max case",

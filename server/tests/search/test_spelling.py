@@ -14,10 +14,13 @@ from tuppence.search.spelling import find_corrections
         ("desklamp", {"desklamp": "desk lamp"}),
         ("boots", {}),
         ("lamps", {}),
+        ("silt", {}),
         ("zebra", {}),
     ],
 )
 def test_only_unknown_words_near_a_known_one_are_corrected(session, phrase, expected):
-    stock_products(session, ("Desk lamp",), ("Headphones",), ("Teapot",), ("Books",))
+    stock_products(
+        session, ("Desk lamp",), ("Headphones",), ("Teapot",), ("Books",), ("Salt mill",)
+    )
 
     assert find_corrections(session, [phrase]) == expected

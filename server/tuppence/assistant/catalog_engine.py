@@ -14,8 +14,8 @@ from tuppence.assistant.interpretation import find_category, parse_with_spelling
 from tuppence.assistant.parsing.follow_ups import Action, FollowUp, extract_follow_up
 from tuppence.assistant.parsing.topics import Topic, extract_taste_statement, find_topic
 from tuppence.assistant.query_parser import ShoppingQuery, normalize_message
-from tuppence.assistant.refinement import apply_follow_up, apply_relaxation, find_card
-from tuppence.assistant.replies import topics
+from tuppence.assistant.refinement import apply_follow_up, apply_general_follow_up, find_card
+from tuppence.assistant.replies import cards, topics
 from tuppence.assistant.replies.no_match import explain_no_match
 from tuppence.assistant.replies.questions import ask_question
 from tuppence.assistant.replies.results import present_selection
@@ -116,17 +116,18 @@ class _Turn:
         return dialog.set_budget_maximum(request, min(limits)) if limits else request
 
     def _answer_follow_up(self, request: ShoppingRequest, follow_up: FollowUp, text: str) -> Reply:
-        request = apply_relaxation(request, follow_up.action)
         shown_products = self._load_shown_products() if follow_up.action else []
         has_new_subject = follow_up.card is None and request.subject != self.state.request.subject
         if not shown_products or has_new_subject:
-            return self._search(request)
+            return self._search(apply_general_follow_up(request, follow_up.action))
         card = find_card(follow_up, shown_products)
         if card is None:
             question = "Which one do you mean? Try “the first” or “the last one”."
             return topics.build_plain_reply(question, self.state)
         if follow_up.action is Action.DESCRIBE:
-            return topics.describe_product(card, text, self.state)
+            return cards.describe_product(card, text, self.state)
+        if follow_up.action is Action.COMPARE:
+            return cards.compare_products(card, shown_products, text, self.state)
         if follow_up.action is Action.NEXT_PAGE and request == self.state.request:
             return self._show_next_page()
         refined_request = apply_follow_up(request, follow_up, card, shown_products)

@@ -34,7 +34,7 @@ def extract_inspiration(text: str) -> tuple[bool, str]:
 
 def start_browsing(previous: ShoppingRequest, subject: str) -> ShoppingRequest:
     """As the answer to a question, browsing keeps the budget and gift. Otherwise it is new."""
-    request = ShoppingRequest() if previous.subject else previous
+    request = ShoppingRequest() if previous.is_specific else previous
     return request.replace_fields(subject=subject, is_open_ended=True)
 
 
@@ -49,10 +49,12 @@ def select_base_request(
         is_new = _NEW_REQUEST_PATTERN.search(text) and (
             query.is_gift or any(map(list_interest_products, query.hints))
         )
-        return ShoppingRequest() if is_new and (previous.subject or previous.topics) else previous
+        return ShoppingRequest() if is_new and previous.is_specific else previous
     if _get_head_word(query.subject) == _get_head_word(previous.subject):
         return _clear_product(previous)
-    if not previous.subject and (previous.is_gift or not previous.topics):
+    if not previous.subject and (
+        previous.is_gift or not (previous.topics or previous.requirements)
+    ):
         return previous
     if _SWAP_PATTERN.search(text) or (previous.is_gift and _PROPOSAL_PATTERN.search(text)):
         return _clear_product(previous)

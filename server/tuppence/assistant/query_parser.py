@@ -32,6 +32,16 @@ _SORT_PATTERNS = {
         r"|\bmost popular\b|\bwhich (?:one )?is (?:the )?best\b"
     ),
 }
+_HOBBIES_BY_PERSON = {
+    "baker": "baking",
+    "cook": "cooking",
+    "cyclist": "cycling",
+    "gardener": "gardening",
+    "golfer": "golf",
+    "reader": "reading",
+    "runner": "running",
+    "walker": "walking",
+}
 _SHADE_PATTERN = re.compile(
     rf"\b(?:dark|pale|bright|deep|hot|forest|(?:(?<=^)|(?<=a )|(?<=in ))light)"
     rf" (?=(?:{'|'.join(sorted(COLORS))})\b)"
@@ -99,7 +109,7 @@ def parse_shopping_query(text: str) -> ShoppingQuery:
         subject=wording.subject,
         requirements=list(dict.fromkeys([*sizes, *wording.requirements])),
         hints=wording.hints,
-        interests=interests,
+        interests=[_HOBBIES_BY_PERSON.get(interest, interest) for interest in interests],
         sizes=sizes,
         recipient=gift.recipient,
         recipient_age=age,

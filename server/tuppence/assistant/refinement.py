@@ -50,14 +50,19 @@ def apply_follow_up(
             return _clear_colors(request).replace_fields(exclusions=[*request.exclusions, *colors])
         case Action.SIMILAR:
             return _request_similar(request, card)
+    return apply_general_follow_up(request, follow_up.action)
+
+
+def apply_general_follow_up(request: ShoppingRequest, action: Action | None) -> ShoppingRequest:
+    """Apply a follow-up that has no card to refer to, such as "a cheaper kettle"."""
+    match action:
+        case Action.CHEAPER:
+            return request.replace_fields(sort_order=SortOrder.LOWEST_PRICE)
+        case Action.CLEAR_BUDGET:
+            return request.replace_fields(budget_min_pence=None, budget_max_pence=None)
+        case Action.CLEAR_COLOR:
+            return _clear_colors(request)
     return request
-
-
-def apply_relaxation(request: ShoppingRequest, action: Action | None) -> ShoppingRequest:
-    """Apply "any price" or "any colour", neither of which refers to a card."""
-    if action is Action.CLEAR_BUDGET:
-        return request.replace_fields(budget_min_pence=None, budget_max_pence=None)
-    return _clear_colors(request) if action is Action.CLEAR_COLOR else request
 
 
 def round_up_to_pound(amount_pence: int) -> int:
@@ -78,7 +83,9 @@ def _compare_size(
 ) -> ShoppingRequest:
     size = read_main_size(product.attributes)
     requirement = f"{bound} {size}" if size else fallback_adjective
-    return request.replace_fields(requirements=merge_requirements(request.requirements, [requirement]))
+    return request.replace_fields(
+        requirements=merge_requirements(request.requirements, [requirement])
+    )
 
 
 def _request_similar(request: ShoppingRequest, product: Product) -> ShoppingRequest:

@@ -54,9 +54,12 @@ class ShoppingRequest(BaseModel):
         return [interest for interest in self.interests if not is_descriptive(interest)]
 
     @property
+    def is_specific(self) -> bool:
+        return bool(self.subject or self.requirements or self.interests or self.implied_topic)
+
+    @property
     def is_vague(self) -> bool:
-        is_specific = self.subject or self.requirements or self.interests or self.implied_topic
-        return not (is_specific or self.is_open_ended)
+        return not (self.is_specific or self.is_open_ended)
 
     @property
     def implied_topic(self) -> str | None:

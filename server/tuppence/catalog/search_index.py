@@ -7,6 +7,8 @@ from tuppence.core.database import Base
 
 # Truncated, because a B-tree entry holds the name's vector and is limited to about 2,700 bytes.
 _NAME_SQL = "left(product_type || ' ' || category || ' ' || brand || ' ' || title, 500)"
+# A generated column cannot call array_to_string, which is not immutable.
+_TRAITS_SQL = "left(array_to_tsvector(styles || colors || materials)::text, 300)"
 
 
 def _build_vector_sql(configuration: str, text_sql: str) -> str:
@@ -14,9 +16,9 @@ def _build_vector_sql(configuration: str, text_sql: str) -> str:
     return f"strip(to_tsvector('{configuration}', translate({text_sql}, 'éèÉÈ/-', 'eeee  ')))"
 
 
-NAME_VECTOR_SQL = _build_vector_sql("english", _NAME_SQL)
+NAME_VECTOR_SQL = _build_vector_sql("english", f"{_NAME_SQL} || ' ' || {_TRAITS_SQL}")
 SEARCH_VECTOR_SQL = _build_vector_sql(
-    "english", f"{_NAME_SQL} || ' ' || description || ' ' || attributes::text"
+    "english", f"{_NAME_SQL} || ' ' || {_TRAITS_SQL} || ' ' || description || ' ' || attributes::text"
 )
 
 SEARCH_INDEXES = [

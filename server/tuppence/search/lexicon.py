@@ -11,7 +11,7 @@ from tuppence.search.words import singularize_text
 MAX_PHRASE_WORD_COUNT = 3
 
 # With the word before it, each of these forms an adjective: "dishwasher safe".
-_ADJECTIVE_HEADS = "safe|proof|resistant|friendly|cancell?ing|powered|operated|mounted|free"
+_ADJECTIVE_HEADS = "safe|proof|resistant|friendly|cancell?ing|powered|operated|mounted|shaped?|free"
 _COMPOUND_ADJECTIVE_PATTERN = re.compile(rf"[a-z]+ (?:{_ADJECTIVE_HEADS})|(?:non|no|anti) [a-z]+")
 _ADJECTIVE_SUFFIX_PATTERN = re.compile(r"[a-z ]{3,}(?:less|[ai]ble|proof|ful|ous|[^e]ed|ical|ish)")
 

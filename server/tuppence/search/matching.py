@@ -5,7 +5,7 @@ from functools import cached_property
 
 from tuppence.catalog.models import Product
 from tuppence.catalog.trait_terms import extract_terms, list_families
-from tuppence.catalog.trait_vocabulary import MATERIALS
+from tuppence.catalog.trait_vocabulary import AMBIGUOUS_NAMES, MATERIALS
 from tuppence.search.lexicon import PRODUCT_NOUNS, is_product_noun
 from tuppence.search.measurements import find_size_statement
 from tuppence.search.terms import Term
@@ -13,6 +13,7 @@ from tuppence.search.words import singularize_text, stem_text
 
 # What follows these words in a title is an accessory or a use, not the product.
 _TITLE_TAIL_PATTERN = re.compile(r" (?:with|without|for|including) .*", re.IGNORECASE)
+_VARIANT_OPTION_PATTERN = re.compile(r"\d|\b(?:shaped?|single|double|king)\b")
 _LIST_SEPARATOR_PATTERN = re.compile(r"[,&/(]| - ")
 
 
@@ -57,9 +58,10 @@ class ProductText:
 
     def satisfies_term(self, term: Term) -> bool:
         """A description also mentions the colors of a room and the sizes of other variants."""
-        if term.traits:
+        # "Rose" and "lavender" are as often a scent as a color.
+        if term.traits - AMBIGUOUS_NAMES:
             return bool(term.traits & self.traits) or self.has_in_name(term)
-        if self.product.variant_label and term.text[0].isdigit():
+        if self.product.variant_label and _VARIANT_OPTION_PATTERN.search(term.text):
             return self.has_in_name(term) or self.find_size(term) is not None
         return self.has_anywhere(term)
 

@@ -8,7 +8,7 @@ from collections.abc import Iterable, Iterator
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, all_, func, literal, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, Uuid, all_, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
@@ -17,6 +17,7 @@ from tuppence.search.query import SearchQuery, SortOrder
 from tuppence.search.terms import Term, TermRole
 
 TIER_SIZE = 60
+MAX_PROBED_PRODUCT_COUNT = 600
 MAX_RELAXED_TERM_COUNT = 3
 
 _PRICE_ORDERINGS = {
@@ -66,16 +67,34 @@ def fetch_candidates(
     ]
     if query.max_total_pence is not None:
         conditions.append(Product.best_total_pence <= query.max_total_pence)
-    for vector, terms in zip((Product.name_vector, Product.search_vector), tier, strict=True):
-        if terms:
-            conditions.append(
-                vector.bool_op("@@")(func.to_tsquery("english", _format_tsquery(terms)))
-            )
-
+    if tier.name_terms:
+        conditions.append(_match_terms(Product.name_vector, tier.name_terms))
     ordering = _PRICE_ORDERINGS.get(query.sort_order, Product.review_count.desc())
     candidate_ids = select(Product.id).where(*conditions).order_by(ordering, Product.id.desc())
-    statement = select(Product).where(Product.id.in_(candidate_ids.limit(TIER_SIZE)))
+    if not tier.text_terms:
+        return _load_products(session, candidate_ids)
+
+    # A common feature fills the tier from the first few name matches. A rare one has few rows.
+    products = _load_products(session, _filter_leading_ids(candidate_ids, tier.text_terms))
+    if len(products) == TIER_SIZE:
+        return products
+    text_condition = _match_terms(Product.search_vector, tier.text_terms)
+    return _load_products(session, candidate_ids.where(text_condition))
+
+
+def _filter_leading_ids(product_ids: Select[UUID], text_terms: Iterable[Term]) -> Select[UUID]:
+    leading = product_ids.limit(MAX_PROBED_PRODUCT_COUNT).subquery()
+    vector = select(Product.search_vector).where(Product.id == leading.c.id).correlate(leading)
+    return select(leading.c.id).where(_match_terms(vector.scalar_subquery(), text_terms))
+
+
+def _load_products(session: Session, product_ids: Select[UUID]) -> list[Product]:
+    statement = select(Product).where(Product.id.in_(product_ids.limit(TIER_SIZE)))
     return list(session.scalars(statement))
+
+
+def _match_terms(vector: SQLColumnExpression[str], terms: Iterable[Term]) -> ColumnElement[bool]:
+    return vector.bool_op("@@")(func.to_tsquery("english", _format_tsquery(terms)))
 
 
 def _format_tsquery(terms: Iterable[Term]) -> str:

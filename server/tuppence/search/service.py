@@ -38,6 +38,8 @@ def search_products(
         return not (is_excluded(text.product) or any(map(text.violates_exclusion, exclusions)))
 
     frequencies = estimate_term_frequencies(session, terms)
+    if query.subject and not any(frequencies.values()):
+        return SearchResult(terms, [])
     indexed_terms = sorted(filter(frequencies.get, terms), key=lambda term: frequencies[term])
     candidates = _collect_candidates(session, query, plan_tiers(indexed_terms), is_allowed)
     weights = {term: calculate_inverse_frequency(frequencies[term]) for term in terms}

@@ -15,6 +15,8 @@ from tuppence.search.statistics import fetch_word_frequencies
 from tuppence.search.words import singularize_word, split_words
 
 MIN_WORD_LENGTH = 4
+# A short word is one edit from many unrelated ones, so it is corrected only to a common word.
+MAX_SHORT_WORD_LENGTH = 5
 MIN_LENGTH_FOR_TWO_EDITS = 8
 MAX_CANDIDATE_COUNT = 5000
 
@@ -55,6 +57,8 @@ def _find_nearest_word(session: Session, word: str) -> str | None:
         .limit(MAX_CANDIDATE_COUNT)
     )
     candidates = [*catalog_words, *sorted(name for name in TRAIT_NAMES if name[0] == word[0])]
+    if len(word) <= MAX_SHORT_WORD_LENGTH:
+        candidates = list(filter(is_known_word, candidates))
     nearest = process.extractOne(
         word, candidates, scorer=OSA.distance, processor=singularize_word, score_cutoff=max_distance
     )

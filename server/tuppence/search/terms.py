@@ -11,7 +11,13 @@ from tuppence.catalog.trait_vocabulary import (
     COLOR_FAMILIES,
     MATERIAL_FAMILIES,
 )
-from tuppence.search.lexicon import STOP_WORDS, get_trait_name, group_phrases, is_product_noun, list_synonyms
+from tuppence.search.lexicon import (
+    STOP_WORDS,
+    get_trait_name,
+    group_phrases,
+    is_product_noun,
+    list_synonyms,
+)
 from tuppence.search.measurements import SizeRange, parse_size_range
 from tuppence.search.words import singularize_text, split_words, stem_text
 

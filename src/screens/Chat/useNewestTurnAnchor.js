@@ -6,12 +6,20 @@ import {useRef} from 'react';
  */
 export function useNewestTurnAnchor() {
   const listRef = useRef(null);
-  const layoutRef = useRef({listHeight: 0, turnHeight: 0, turnKey: null, isAnchored: true});
+  const layoutRef = useRef({
+    listHeight: 0,
+    turnHeight: 0,
+    turnKey: null,
+    isAnchored: true,
+  });
 
   function scrollToAnchor() {
     const {listHeight, turnHeight, isAnchored} = layoutRef.current;
     if (isAnchored) {
-      listRef.current?.scrollToOffset({offset: Math.max(turnHeight - listHeight, 0), animated: false});
+      listRef.current?.scrollToOffset({
+        offset: Math.max(turnHeight - listHeight, 0),
+        animated: false,
+      });
     }
   }
 

@@ -55,7 +55,8 @@ _CURRENCY_FORMS = [
 ]
 _THOUSANDS_PATTERN = re.compile(
     rf"£({NUMBER}) ?k\b|£?\b({NUMBER}) grand\b"
-    rf"|(?:(?<=k-)|(?<=k to )|(?<=under )|(?<=up to )|(?<=than )|(?<=budget )|(?<=max ))({NUMBER})k\b"
+    r"|(?:(?<=k-)|(?<=k to )|(?<=under )|(?<=up to )|(?<=than )|(?<=budget )"
+    rf"|(?<=max ))({NUMBER})k\b"
     rf"|\b({NUMBER})k(?= (?:max|tops|budget))"
 )
 _PENCE_PATTERN = re.compile(r"(?<![£\d.])(\d{1,2}) ?(?:p|pence)\b")

@@ -3,7 +3,10 @@
 import re
 from enum import Enum, auto
 
-_UPPER = r"under(?:neath)?|below|beneath|(?:less|lower|cheaper|smaller|shorter|lighter) th[ae]n|sub|<=?|≤"
+_UPPER = (
+    r"under(?:neath)?|below|beneath|sub|<=?|≤"
+    r"|(?:less|lower|cheaper|smaller|shorter|lighter) th[ae]n"
+)
 _LOWER = (
     r"over|above|beyond|past|exceed(?:ing|s)?|north of|upwards of|>=?|≥"
     r"|(?:more|higher|dearer|pricier|expensive|bigger|wider|taller|longer|heavier) th[ae]n"
@@ -13,7 +16,8 @@ _NEGATION = (
     r"\b(?:no|not|nothing|never|without|nowt|cannot|(?:ca|wo|do|does|must|should|would|is)n'?t)"
     r"(?: (?:want|wanting|wanna|wish|looking|like|willing|prepared|going|to|it|that|really|be|go"
     r"|spend|spending|pay|paying|cost|costs|costing|afford|justify|stretch|anything|any|much|too"
-    r"|far|a|penny|rather|ideally|able|prefer|wanted|hoping|more|do|have|got|keen|on|for|one|priced))* "
+    r"|far|a|penny|rather|ideally|able|prefer|wanted|hoping|more|do|have|got|keen|on"
+    r"|for|one|priced))* "
 )
 _MAXIMUM = r"up ?to|max(?:imum)?(?: of| is)?|at (?:the )?(?:very )?most|within|capped at"
 _MINIMUM = r"at ?least|min(?:imum)?(?: spend| budget| price)?(?: of| is)?|from|starting (?:at|from)"

@@ -39,7 +39,9 @@ _REJECTED_MINIMUM_PATTERN = re.compile(
     rf"(?:over|above|more than) (£?{NUMBER}) (?:is|would be) (?:too \w+|out)\b"
 )
 _MODEL_NAME_BEFORE_PATTERN = re.compile(r"\b(?:air|pro) $")
-_CAPACITY_BEFORE_PATTERN = re.compile(r"\b(?:seat|sleep|serve|hold|fit|feed|size|rated)(?:s|ing)? $")
+_CAPACITY_BEFORE_PATTERN = re.compile(
+    r"\b(?:seat|sleep|serve|hold|fit|feed|size|rated)(?:s|ing)? $"
+)
 _NEXT_WORD_PATTERN = re.compile(r"(?<=\d) ([a-z]+)")
 
 

@@ -8,6 +8,7 @@ ORDINALS = ["first", "second", "third", "fourth", "fifth", "sixth"]
 
 
 class Action(Enum):
+    COMPARE = auto()
     CHEAPER = auto()
     MORE_EXPENSIVE = auto()
     LARGER = auto()
@@ -38,6 +39,7 @@ _TOO = r"(?<!not )(?<!nothing )(?<!anything )too"
 # "Cheaper than £30" is a budget, whereas "cheaper than that" is a follow-up.
 _NO_LIMIT = r"(?! than (?!<|th[aeio]\w{,2}\b))"
 _ACTION_PATTERNS = {
+    Action.COMPARE: r"\b(?:compare|difference)\b",
     Action.CHEAPER: (
         r"\b(?<!or )(?<!no )(?:cheaper|less (?:expensive|pricey|money)|more affordable|lower price"
         rf"|{_TOO} (?:expensive|pricey|dear|much$)|(?:bit"
@@ -48,8 +50,14 @@ _ACTION_PATTERNS = {
         r"\b(?<!no )(?:more (?:expensive|premium|upmarket)|dearer|pricier|posher|fancier|higher end"
         rf"|better quality)\b{_NO_LIMIT}"
     ),
-    Action.LARGER: rf"\b(?:bigger|larger|taller|{_TOO} (?:small|short|little|tiny))\b{_NO_LIMIT}",
-    Action.SMALLER: rf"\b(?:smaller|shorter|{_TOO} (?:big|large|tall|bulky))\b{_NO_LIMIT}",
+    Action.LARGER: (
+        rf"\b(?:bigger|larger|taller|an? (?:big|large|tall) one|{_TOO} (?:small|short|little"
+        rf"|tiny))\b{_NO_LIMIT}"
+    ),
+    Action.SMALLER: (
+        rf"\b(?:smaller|shorter|a small one|{_TOO} (?:big|large|tall"
+        rf"|bulky))\b{_NO_LIMIT}"
+    ),
     Action.EXCLUDE_BRAND: (
         rf"\b(?:{_REJECTION} (?:from )?(?:that|this|{_CARD}'?s)|different|another|other)"
         r" (?:brand|make|maker)s?\b"

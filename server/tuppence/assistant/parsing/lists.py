@@ -13,14 +13,16 @@ DISLIKE_VERBS = (
     r"|a (?:big |huge )?fan of)"
 )
 _EXCLUSION_CUE_PATTERN = re.compile(
-    rf"\b(?:{DISLIKE_VERBS}|(?:do|does|would)(?:n'?t| not) (?:want|need|have|contain|use|show|drink|eat|fancy)"
+    rf"\b(?:{DISLIKE_VERBS}|(?:do|does|would)(?:n'?t| not) (?:want|need|have|contain|use"
+    r"|show|drink|eat|fancy)"
     r"|(?:any(?:thing| \w+)?|every\w+) (?:but|bar)|except(?: for)?|apart from|(?:other|rather) than"
     r"|instead of|avoid(?:ing)?|exclud(?:e|ing)|without|w/o|minus|skip|(?:steer clear|free|none) of"
     r"|free from|(?:stay|keep) away from|already (?:has|have|got|owns)(?: got)?"
     r"|(?:has|have|got) (?:enough|too many|loads of|plenty of)"
     r"|(?:must|should|can|ca)(?:n'?t| ?not) (?:be|have|contain|wear|eat)|(?:is|are)n'?t"
     r"|nothing|nowt|neither|never|not|no|too|less)\b(?!-)"
-    r"(?! (?:drill|iron|show|frost|touch|spill|pull|tie|sew|room|space|time|object|longer|work\w*)\b)"
+    r"(?! (?:drill|iron|show|frost|touch|spill|pull|tie|sew|room|space|time|object"
+    r"|longer|work\w*)\b)"
 )
 _INTEREST_CUE_PATTERN = re.compile(
     r"\b(?:loves|luvs|likes|adores|enjoys|collects|(?<=he )plays"
@@ -42,7 +44,8 @@ _NON_TRAIT_PATTERN = re.compile(r"\bnon[ -]?([a-z]+)\b")
 # Words that can stand between a cue and its first item: "nothing that is made of plastic".
 _LEADING_WORDS_PATTERN = re.compile(
     r"a|an|the|any|anything|something|one|ones|it|them|me|to|be|too|very|overly|so|that|thats|is"
-    r"|have|get|made|of|from|out|in|with|for|more|another|really|his|her|their|all|things|looks|good"
+    r"|have|get|made|of|from|out|in|with|for|more|another|really|his|her|their|all"
+    r"|things|looks|good"
 )
 _MAX_LOOKAHEAD_LENGTH = 20
 _MAX_ITEM_LENGTH = 2

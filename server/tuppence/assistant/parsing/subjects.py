@@ -97,7 +97,9 @@ def _find_subject_chunks(chunks: list[Chunk]) -> list[Chunk]:
     if not candidates:
         # "My kettle has broken" and "£40 for a kettle" both ask for a kettle.
         named_chunks = (chunk for chunk in chunks if chunk.names_product)
-        return [chunk for chunk in named_chunks if not _PURPOSE_CUE_PATTERN.search(chunk.prefix)][:1]
+        return [chunk for chunk in named_chunks if not _PURPOSE_CUE_PATTERN.search(chunk.prefix)][
+            :1
+        ]
     subject = max(candidates, key=lambda chunk: chunk.names_product + _is_requested(chunk))
     alternatives = [subject]
     for chunk in chunks[chunks.index(subject) + 1 :]:
@@ -108,7 +110,11 @@ def _find_subject_chunks(chunks: list[Chunk]) -> list[Chunk]:
 
 
 def _add_requirements(wording: Wording, chunk: Chunk, excluded_tokens: list[str]) -> None:
-    tokens = [token for token in chunk.tokens if is_content(token) and token not in excluded_tokens and not token.isdigit()]
+    tokens = [
+        token
+        for token in chunk.tokens
+        if is_content(token) and token not in excluded_tokens and not token.isdigit()
+    ]
     if tokens and chunk.prefix == "or" and wording.requirements:
         wording.requirements[-1] += ALTERNATIVE_SEPARATOR + tokens.pop(0)
     wording.requirements += tokens

@@ -13,6 +13,9 @@ class Topic(Enum):
     ORDER = auto()
     REFUND = auto()
     FEES = auto()
+    DELIVERY = auto()
+    RETURNS = auto()
+    DISCOUNTS = auto()
     GREETING = auto()
     THANKS = auto()
     AGREEMENT = auto()
@@ -29,7 +32,8 @@ _TOPIC_PATTERNS = {
         r"|forget) (?:it|that)|reset)$"
     ),
     Topic.ORDER: (
-        rf"\b(?:my|track|an|the missing) {_PURCHASE}\b|\b(?:arrived|came) (?:broken|damaged|faulty)"
+        rf"\b(?:my|track(?: an?)?|missing) {_PURCHASE}\b(?! of)|\b(?:arrived|came) (?:broken"
+        r"|damaged|faulty)"
         r"|\b(?:hasn'?t|never|not|didn'?t) (?:arrived?|turn(?:ed)? up)|\b(?:return"
         r"|send back) (?:my|an?|the|it)\b"
     ),
@@ -48,6 +52,15 @@ _TOPIC_PATTERNS = {
     Topic.FEES: (
         r"\b(?:your|the|any|a) fees?\b|\bdo you charge\b|\bis delivery included\b"
         r"|\bdo(?:es)? (?:\w+ ){1,2}include delivery\b"
+    ),
+    Topic.DELIVERY: (
+        r"^(?:(?:when|will|can|how (?:long|soon|much|fast))\b.* (?:deliver\w*|arrive|shipping)"
+        r"|deliver(?:y|ed))(?: (?:take|by|before|in|on|for|to)(?: \w+){0,3}| tomorrow)?$"
+    ),
+    Topic.RETURNS: r"\breturns? policy\b",
+    Topic.DISCOUNTS: (
+        r"^(?:(?:is|are|any|anything|what'?s|these|it) )*on (?:sale|offer)$"
+        r"|\bdiscount codes?\b"
     ),
     Topic.GREETING: (
         r"^(?:(?:hi|hiya|hello|hey|good (?:morning|afternoon|evening))(?: there| tuppence)?|help"

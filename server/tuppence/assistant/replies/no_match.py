@@ -15,10 +15,16 @@ from tuppence.assistant.constraints import (
     remove_constraint,
 )
 from tuppence.assistant.engine import DialogState, Reply, Suggestion
+from tuppence.assistant.query_parser import list_traits
 from tuppence.assistant.refinement import round_up_to_pound
-from tuppence.assistant.replies.questions import suggest_categories, suggest_interests, suggest_related_types
+from tuppence.assistant.replies.questions import (
+    suggest_categories,
+    suggest_interests,
+    suggest_related_types,
+)
 from tuppence.assistant.request import ShoppingRequest
 from tuppence.assistant.selection import select_products
+from tuppence.catalog.trait_vocabulary import COLORS, MATERIALS
 from tuppence.core.money import format_pence
 from tuppence.search.query import SortOrder
 from tuppence.taste.preferences import Preferences
@@ -49,7 +55,9 @@ def explain_no_match(session: Session, state: DialogState, preferences: Preferen
     request = state.request
     unfiltered_request = remove_constraint(request, "filters")
     if not (request.subject or request.topics):
-        unfiltered_request = unfiltered_request.replace_fields(requirements=request.requirements[:1])
+        unfiltered_request = unfiltered_request.replace_fields(
+            requirements=request.requirements[:1]
+        )
     if not select_products(session, unfiltered_request, Preferences()).products:
         return _report_not_stocked(session, request)
     relaxations = list(islice(_find_relaxations(session, request, preferences), MAX_OFFER_COUNT))
@@ -100,8 +108,15 @@ def _relax_budget(request: ShoppingRequest, lowest_pence: int) -> Relaxation:
 
 
 def _relax_term(constraint: Constraint) -> Relaxation:
+    field, _, term = constraint.key.partition(":")
+    if field != "requirements":
+        explanation = f"“{constraint.label}” rules out everything that matches."
+    elif list_traits([term], COLORS | MATERIALS):
+        explanation = f"I can’t find that in {term}."
+    else:
+        explanation = f"I can match everything except “{constraint.label}”."
     return Relaxation(
-        f"I can match everything except “{constraint.label}”. Shall I drop that?",
+        f"{explanation} Shall I drop that?",
         Suggestion(text=f"Drop “{constraint.label}”", removed_constraint=constraint.key),
     )
 

@@ -56,7 +56,11 @@ def _introduce_products(selection: Selection, state: DialogState) -> str:
     sentence = " ".join(filter(None, words))
     if budget:
         return f"{sentence}, including delivery and our fee."
-    return f"{sentence}." if state.shown_product_ids else f"{sentence}, priced with delivery and our fee."
+    return (
+        f"{sentence}."
+        if state.shown_product_ids
+        else f"{sentence}, priced with delivery and our fee."
+    )
 
 
 def _name_products(selection: Selection, request: ShoppingRequest) -> str:
@@ -70,7 +74,7 @@ def _name_products(selection: Selection, request: ShoppingRequest) -> str:
     product_type, *other_types = {ranked.product.product_type for ranked in selection.products}
     if is_plural and product_type.endswith("s") and not other_types:
         return product_type.lower()
-    return "matches" if is_plural else "match"
+    return "options" if is_plural else "option"
 
 
 def _describe_unmet_terms(selection: Selection) -> str | None:

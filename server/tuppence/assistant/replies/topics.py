@@ -1,14 +1,7 @@
 """Replies that involve no search."""
 
-import re
-
-from tuppence.assistant.engine import Destination, DialogState, Recommendation, Reply, Suggestion
+from tuppence.assistant.engine import Destination, DialogState, Reply, Suggestion
 from tuppence.assistant.parsing.topics import TasteStatement, Topic
-from tuppence.catalog.models import Product
-from tuppence.search.terms import TermRole, build_term, split_phrases
-from tuppence.search.words import stem_text
-
-MAX_EXCERPT_LENGTH = 300
 
 _STARTERS = [Suggestion(text="Inspire me"), Suggestion(text="Find a gift")]
 _DESTINATION_REPLIES = {
@@ -34,6 +27,12 @@ _DESTINATION_REPLIES = {
 }
 _SMALL_TALK = {
     Topic.FEES: "Every price I show includes delivery and our 5% fee. There’s no subscription.",
+    Topic.DELIVERY: "Open a product to see what each shop charges and when it usually arrives.",
+    Topic.RETURNS: "Each shop has its own policy, and each order here shows your legal rights.",
+    Topic.DISCOUNTS: (
+        "I don’t list sales or codes, but each card shows the lowest full price across our shops. "
+        "Open one to see its price history, or to hear if it drops."
+    ),
     Topic.GREETING: (
         "Hello! I’m Tuppence’s automated assistant. Tell me what you’re after, and I’ll find the "
         "best of it across our shops, to your taste and budget."
@@ -41,11 +40,9 @@ _SMALL_TALK = {
     Topic.THANKS: "You’re welcome. Just say if there’s anything else.",
     Topic.AGREEMENT: "Lovely. Tell me what you’d like to see.",
     Topic.REFUSAL: "No problem. Tell me what you’d like instead.",
-    Topic.COMPLAINT: "Sorry, I’ve missed the mark. Try naming the thing, like “blue mug under £20”.",
+    Topic.COMPLAINT: "Sorry, I missed the mark. Try naming it, like “blue mug under £20”.",
     Topic.RESTART: "Clean slate. What are you looking for?",
 }
-_SENTENCE_END_PATTERN = re.compile(r"(?<=[.!?])\s+")
-_PURCHASE_PATTERN = re.compile(r"\b(?:add|basket|buy|take|order|i'?ll have)\b")
 
 
 def answer_topic(topic: Topic, state: DialogState) -> Reply:
@@ -75,28 +72,3 @@ def acknowledge_taste(statement: TasteStatement) -> str:
         if terms
     ]
     return f"I’ve updated your taste profile, and I’ll {' and '.join(clauses)} from now on."
-
-
-def describe_product(product: Product, question: str, state: DialogState) -> Reply:
-    """Answer by quoting the listing, so that nothing is claimed that the retailer did not say."""
-    if _PURCHASE_PATTERN.search(question):
-        text = "Good choice. Open it to pick a shop and add it to your basket."
-    elif excerpt := _find_excerpt(product, question):
-        text = f"The listing says: “{excerpt}” Open it for the details and reviews."
-    else:
-        text = "I can’t tell that from the listing. Open it for the details and reviews."
-    recommendations = [Recommendation(product_id=product.id, reason="")]
-    return Reply(text=text, recommendations=recommendations, state=state, shows_constraints=False)
-
-
-def _find_excerpt(product: Product, question: str) -> str | None:
-    sentences = _SENTENCE_END_PATTERN.split(product.description)
-    attributes = [f"{name}: {value}." for name, value in product.attributes.items()]
-    terms = [build_term(text, TermRole.HINT) for text in split_phrases(question.replace("'", ""))]
-    stems = [stem_text(variant) for term in terms for variant in term.variants]
-    excerpts = (
-        [text for text in attributes + sentences if any(stem in stem_text(text) for stem in stems)]
-        if stems
-        else sentences
-    )
-    return next((text for text in excerpts if len(text) <= MAX_EXCERPT_LENGTH), None)

@@ -1,0 +1,101 @@
+import {waitForRehydration} from '../../dev/waitForRehydration';
+import {
+  failToConnect,
+  FAKE_API_URL,
+  mockApi,
+  respondWithError,
+} from '../../test/support/fakeApi';
+import {
+  buildExchange,
+  CONVERSATION_ID,
+  MESSAGES_PATH,
+} from '../../test/support/fixtures/chat';
+import {createFakeStorage} from '../../test/support/renderWithStore';
+import {createAppStore} from './createAppStore';
+import {flushMessageQueue} from './flushMessageQueue';
+import {messageQueued, selectUnsentMessages} from './messageQueueSlice';
+import {sessionStarted, signedOut} from './sessionSlice';
+
+const SEND_ROUTE = `POST ${MESSAGES_PATH}`;
+
+async function startStore(storage) {
+  const {store, persistor} = createAppStore({apiUrl: FAKE_API_URL, storage});
+  await waitForRehydration(persistor);
+  return {store, persistor};
+}
+
+async function queueTwoMessages(storage = createFakeStorage()) {
+  const {store, persistor} = await startStore(storage);
+  store.dispatch(sessionStarted({sessionToken: 'token-1', userId: 'user-1'}));
+  for (const id of ['first', 'second']) {
+    const input = {id, text: id};
+    store.dispatch(
+      messageQueued({
+        conversationId: CONVERSATION_ID,
+        isConversationNew: true,
+        input,
+      }),
+    );
+  }
+  return {store, persistor};
+}
+
+function listStates(store) {
+  return selectUnsentMessages(store.getState()).map(message => message.state);
+}
+
+it('sends messages once and in order after a restart', async () => {
+  const api = mockApi({[SEND_ROUTE]: ({body}) => buildExchange(body)});
+  const storage = createFakeStorage();
+  const {persistor} = await queueTwoMessages(storage);
+  await persistor.flush();
+  const {store} = await startStore(storage);
+
+  await store.dispatch(flushMessageQueue());
+  await store.dispatch(flushMessageQueue());
+
+  expect(api.listRequests(SEND_ROUTE).map(({body}) => body.id)).toEqual([
+    'first',
+    'second',
+  ]);
+});
+
+it('keeps messages queued while the server is unreachable', async () => {
+  mockApi({[SEND_ROUTE]: failToConnect});
+  const {store} = await queueTwoMessages();
+
+  await store.dispatch(flushMessageQueue());
+
+  expect(listStates(store)).toEqual(['queued', 'queued']);
+});
+
+it('does not send a message ahead of one that failed', async () => {
+  const api = mockApi({[SEND_ROUTE]: respondWithError(500, 'internal_error')});
+  const {store} = await queueTwoMessages();
+
+  await store.dispatch(flushMessageQueue());
+
+  expect(api.listRequests(SEND_ROUTE)).toHaveLength(1);
+  expect(listStates(store)).toEqual(['failed', 'failed']);
+});
+
+it('clears the queue on sign-out', async () => {
+  const {store} = await queueTwoMessages();
+
+  store.dispatch(signedOut());
+
+  expect(listStates(store)).toEqual([]);
+});
+
+it.each([
+  ['keeps the queue for the same user', 'user-1', ['queued', 'queued']],
+  ['clears the queue for another user', 'user-2', []],
+])('after a 401, %s', async (_description, userId, expected) => {
+  mockApi({[SEND_ROUTE]: respondWithError(401, 'session_expired')});
+  const {store} = await queueTwoMessages();
+  await store.dispatch(flushMessageQueue());
+
+  store.dispatch(sessionStarted({sessionToken: 'token-2', userId}));
+
+  expect(listStates(store)).toEqual(expected);
+});
