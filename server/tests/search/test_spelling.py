@@ -14,7 +14,7 @@ from tuppence.search.spelling import find_corrections
         ("desklamp", {"desklamp": "desk lamp"}),
         ("boots", {}),
         ("lamps", {}),
-        ("silt", {}),
+        ("sult", {}),
         ("zebra", {}),
     ],
 )

@@ -18,7 +18,8 @@ def _build_vector_sql(configuration: str, text_sql: str) -> str:
 
 NAME_VECTOR_SQL = _build_vector_sql("english", f"{_NAME_SQL} || ' ' || {_TRAITS_SQL}")
 SEARCH_VECTOR_SQL = _build_vector_sql(
-    "english", f"{_NAME_SQL} || ' ' || {_TRAITS_SQL} || ' ' || description || ' ' || attributes::text"
+    "english",
+    f"{_NAME_SQL} || ' ' || {_TRAITS_SQL} || ' ' || description || ' ' || attributes::text",
 )
 
 SEARCH_INDEXES = [
