@@ -4,7 +4,7 @@ import {spacing} from '../theme';
 import {Text} from './Text';
 
 /** A label and its value on one line. `isTotal` emphasises both. */
-export function DetailRow({label, value, isTotal = false}) {
+export function DetailRow({label, value, valueWeight, isTotal = false}) {
   return (
     <View accessible style={styles.row}>
       <Text
@@ -15,6 +15,7 @@ export function DetailRow({label, value, isTotal = false}) {
       </Text>
       <Text
         variant={isTotal ? 'heading' : 'body'}
+        weight={valueWeight}
         align="right"
         style={styles.cell}>
         {value}

@@ -32,13 +32,14 @@ export function PagedList({
   emptyState,
   ListComponent = FlatList,
   contentContainerStyle,
+  progressViewOffset,
   ...listProps
 }) {
   const items = useMemo(
     () => flattenPages(query.currentData),
     [query.currentData],
   );
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(query.refetch, progressViewOffset);
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching && !query.isError) {

@@ -4,7 +4,7 @@ import {RefreshControl} from 'react-native';
 import {colors} from '../theme';
 
 /** Returns a list's `refreshControl`. It spins for a pull, not for a background refetch. */
-export function useRefreshControl(refetch) {
+export function useRefreshControl(refetch, progressViewOffset) {
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function handleRefresh() {
@@ -17,6 +17,7 @@ export function useRefreshControl(refetch) {
     <RefreshControl
       refreshing={isRefreshing}
       onRefresh={handleRefresh}
+      progressViewOffset={progressViewOffset}
       tintColor={colors.primary}
       colors={[colors.primary]}
     />

@@ -1,6 +1,16 @@
 import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
 
 const UK_TIME_ZONE = 'Europe/London';
+const TYPED_DATE_FORMATS = [
+  'D M YYYY',
+  'D M YY',
+  'D MMM YYYY',
+  'D MMMM YYYY',
+  'Do MMM YYYY',
+  'Do MMMM YYYY',
+  'DDMMYYYY',
+  'YYYY M D',
+];
 
 /** Returns `value` (an ISO date or instant; by default, now) in UK time, wherever the phone is. */
 export function getUkMoment(value = Date.now()) {
@@ -40,4 +50,20 @@ export function formatRecentDate(value) {
 /** "2 hours ago". A phone whose clock is slow still never reads "in 2 minutes". */
 export function formatTimeAgo(value) {
   return moment.min(getUkMoment(value), getUkMoment()).fromNow();
+}
+
+/** Formats "2027-01-04" as "04/01/2027", the text of a date field. */
+export function formatDateForInput(value) {
+  return value ? getUkMoment(value).format('DD/MM/YYYY') : '';
+}
+
+/** Returns the ISO date of day-first text such as "4/1/27" or "4 Jan 2027", or null. */
+export function parseTypedDate(text) {
+  // In strict mode, the D and M tokens refuse a leading zero.
+  const normalizedText = text
+    .replace(/[\s/.,-]+/g, ' ')
+    .replace(/\b0(\d)\b/g, '$1')
+    .trim();
+  const date = moment(normalizedText, TYPED_DATE_FORMATS, true);
+  return date.isValid() ? date.format('YYYY-MM-DD') : null;
 }

@@ -8,7 +8,7 @@ import {
   messageQueued,
   selectConversationQueue,
 } from '../../store/messageQueueSlice';
-import {createUuid} from './createUuid';
+import {createUuid} from '../../utils/createUuid';
 
 /** A turn is a user's message and its answer, if any. The newest comes first. */
 function buildTurns(storedMessages, queue) {

@@ -4,11 +4,11 @@ import {StyleSheet, View} from 'react-native';
 import {useCloseOrderMutation} from '../../api';
 import {BottomSheet} from '../../components/BottomSheet';
 import {OptionCard} from '../../components/OptionCard';
+import {SheetSubmit} from '../../components/SheetSubmit';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
 import {useSubmit} from '../../hooks/useSubmit';
 import {spacing} from '../../theme';
-import {SheetSubmit} from './SheetSubmit';
 
 const OPTIONS_BY_REASON = {
   kept: {icon: 'heart-outline', title: 'I’m keeping it'},

@@ -3,10 +3,10 @@ import {useForm} from 'react-hook-form';
 import {maxLengths, useUpdateOrderMutation} from '../../api';
 import {BottomSheet} from '../../components/BottomSheet';
 import {FormField} from '../../components/FormField';
+import {SheetSubmit} from '../../components/SheetSubmit';
 import {useSubmit} from '../../hooks/useSubmit';
 import {formatPenceForInput, parsePounds} from '../../utils/money';
 import {amountRules} from '../../utils/validation';
-import {SheetSubmit} from './SheetSubmit';
 
 export function EditOrderSheet({order, isOpen, onClose}) {
   const [updateOrder] = useUpdateOrderMutation();

@@ -6,6 +6,7 @@ import {Divider} from '../../components/Divider';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
+import {useOrder} from '../../hooks/useOrder';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {spacing} from '../../theme';
 import {ArrivalPrompt} from './ArrivalPrompt';
@@ -18,7 +19,6 @@ import {OrderLines} from './OrderLines';
 import {OrderProgress} from './OrderProgress';
 import {OrderRights} from './OrderRights';
 import {OrderSkeleton} from './OrderSkeleton';
-import {useOrder} from './useOrder';
 
 function OrderDetails({order, onRefresh}) {
   const [openSheetName, setOpenSheetName] = useState(null);

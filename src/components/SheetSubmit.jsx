@@ -1,5 +1,5 @@
-import {Button} from '../../components/Button';
-import {FieldError} from '../../components/FieldError';
+import {Button} from './Button';
+import {FieldError} from './FieldError';
 
 /** A sheet's error and main button. `submission` is the result of useSubmit. */
 export function SheetSubmit({label, submission}) {
