@@ -43,15 +43,17 @@ def is_bounce(message: Message, body_text: str) -> bool:
 
 
 def is_automatic_reply(message: Message) -> bool:
-    """Recognize an autoresponder (RFC 3834), whose text is the same for every request."""
+    """Recognize an autoresponder (RFC 3834).
+
+    Help desks mark agents' own replies "auto-generated", so that value also needs a null sender.
+    """
+    auto_submitted = message.get("Auto-Submitted", "no").lower()
     return bool(
-        message.get("Auto-Submitted", "").lower().startswith("auto-replied")
+        auto_submitted.startswith("auto-replied")
+        or (auto_submitted != "no" and message.get("Return-Path") == "<>")
         or message.get("Precedence", "").lower() == "auto_reply"
+        or message.get("X-Apple-Action", "").lower() == "vacation"
+        or "disposition-notification" in message.get("Content-Type", "").lower()
         or any(name in message for name in AUTOMATIC_HEADERS)
         or AUTOMATIC_SUBJECT.search(get_subject(message))
     )
-
-
-def is_machine_generated(message: Message) -> bool:
-    """Help desks also put this mark on replies that an agent wrote, so it is weak evidence."""
-    return message.get("Auto-Submitted", "no").lower() != "no"

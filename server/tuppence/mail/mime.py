@@ -15,6 +15,7 @@ from tuppence.mail.html_text import convert_html_to_text
 # The text parts come first, so the bytes past this limit are attachments.
 MAX_MESSAGE_BYTES = 1_000_000
 MAX_HEADER_LENGTH = 8_000
+PLAUSIBLE_YEARS = range(2000, 2100)
 # PostgreSQL rejects NUL and lone surrogates. The rest are invisible.
 UNPRINTABLE_CHARACTERS = re.compile("[\x00-\x08\x0b-\x1f\xad\u200b-\u200f\ufeff\ud800-\udfff]")
 
@@ -61,9 +62,10 @@ def get_addresses(message: Message, header_name: str) -> list[str]:
 
 def get_sent_date(message: Message) -> date | None:
     try:
-        return parsedate_to_datetime(message.get("Date", "")).date()
+        sent_date = parsedate_to_datetime(message.get("Date", "")).date()
     except (OverflowError, ValueError):
         return None
+    return sent_date if sent_date.year in PLAUSIBLE_YEARS else None
 
 
 def get_body_text(message: Message) -> str:

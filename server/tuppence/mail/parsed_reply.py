@@ -16,6 +16,14 @@ class ReplyKind(StrEnum):
     UNKNOWN = auto()
 
 
+CONFIRMATION_KINDS = (
+    ReplyKind.REFUND_CONFIRMED,
+    ReplyKind.REPLACEMENT_CONFIRMED,
+    ReplyKind.CANCELLATION_CONFIRMED,
+    ReplyKind.PRICE_CONFIRMED,
+)
+
+
 @dataclass(frozen=True)
 class ParsedReply:
     """What a provider's message states. A field that it does not state is None or False."""

@@ -10,14 +10,14 @@ THREAD_SEPARATOR = re.compile(
     r"[-_=* ]*(?:begin |your )?(?:original|forwarded|previous|reply) "
     r"(?:message|e-?mail|enquiry|request)(?: follows| was)?[-_=*: ]*$"
     r"|(?:your (?:message|e-?mail|enquiry)(?: to us)?|you (?:wrote|said|asked)):$"
-    r"|[-_=* ]*(?:conversation|ticket|message) history[-_=*: ]*$",
+    r"|[-_=* ]*(?:conversation|ticket|message) history[-_=*: ]*$"
+    r"|\d{4}-\d\d-\d\d \d\d?:\d\d GMT[+-]",
     re.I,
 )
 ATTRIBUTION = re.compile(
     r"(?:on .*\d.*|.*@.*|[\w .'-]{1,40} )(?:wrote|writes) ?:$"
     r"|(?:on|le|am|el|il|op) .*\d.*(?:wrote|said|a écrit|schrieb|escribió|scritto|schreef).*:$"
-    r"|.*\d:\d\d.*<\S+@\S+> ?:$"
-    r"|\d{4}-\d\d-\d\d \d\d?:\d\d GMT[+-]",
+    r"|.*\d:\d\d.*<\S+@\S+> ?:$",
     re.I,
 )
 SENDER_FIELD = re.compile(r"\*?(?:from|de|da|von|van)\*? ?:", re.I)
@@ -32,6 +32,7 @@ COMMENT_HEADING = re.compile(
     r"(?: ?[ap]m)?(?: [a-z]{3,4}(?:[+-]\d+)?)?$",
     re.I,
 )
+AUTHOR_NAME = re.compile(r"(?:[A-Z][\w'-]{0,20}\b ?){0,4}(?:\(.{1,60}\))?")
 DEVICE_SIGNATURE = re.compile(
     r"sent (?:from|via) (?:my|outlook|mail|yahoo)\b|get outlook for", re.I
 )
@@ -51,9 +52,11 @@ def remove_quoted_text(text: str) -> str:
             continue
         if _starts_thread(line, lines[index + 1 : index + 8]):
             break
-        if own_lines and COMMENT_HEADING.match(line):
-            break
-        if _is_own_line(line, is_first=not own_lines):
+        if COMMENT_HEADING.match(line):
+            if not AUTHOR_NAME.fullmatch("\n".join(own_lines).strip()):
+                break
+            own_lines.clear()
+        elif _is_own_line(line, is_first=not own_lines):
             own_lines.append(lines[index])
         index += 1
 
@@ -85,7 +88,7 @@ def _starts_thread(line: str, next_lines: list[str]) -> bool:
 
 
 def _is_own_line(line: str, *, is_first: bool) -> bool:
-    if is_first and (not line or HORIZONTAL_RULE.match(line) or COMMENT_HEADING.match(line)):
+    if is_first and (not line or HORIZONTAL_RULE.match(line)):
         return False
     return not (
         QUOTED_LINE.match(line) or HELP_DESK_BANNER.search(line) or DEVICE_SIGNATURE.match(line)

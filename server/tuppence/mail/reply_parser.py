@@ -1,21 +1,34 @@
-"""Classifies a provider's reply."""
+"""Classifies a provider's raw message."""
 
+from dataclasses import replace
+
+from tuppence.core.clock import get_today
 from tuppence.mail.automatic import is_automatic_reply, is_bounce
-from tuppence.mail.mime import get_body_text, parse_message
-from tuppence.mail.parsed_reply import ParsedReply, ReplyKind
+from tuppence.mail.language.classifier import classify_text
+from tuppence.mail.mime import get_body_text, get_sent_date, get_subject, parse_message
+from tuppence.mail.parsed_reply import CONFIRMATION_KINDS, ParsedReply, ReplyKind
 from tuppence.mail.quoting import remove_quoted_text
 
 __all__ = ["ParsedReply", "ReplyKind", "parse_reply"]
 
+MAX_BODY_LENGTH = 100_000
 MAX_TEXT_LENGTH = 20_000
+MAX_CLASSIFIED_LENGTH = 8_000
 
 
 def parse_reply(raw_message: bytes) -> ParsedReply:
+    """Never raises. A confirmation charges a fee, so any doubt about one gives `unknown`."""
     message = parse_message(raw_message)
-    body_text = get_body_text(message)[:MAX_TEXT_LENGTH]
-    text = remove_quoted_text(body_text)
-    if is_bounce(message, body_text):
-        return ParsedReply(ReplyKind.BOUNCE, None, text)
+    body_text = get_body_text(message)
+    text = remove_quoted_text(body_text[:MAX_BODY_LENGTH])[:MAX_TEXT_LENGTH]
+    unread_reply = ParsedReply(ReplyKind.UNKNOWN, None, text)
+    if is_bounce(message, body_text[:MAX_TEXT_LENGTH]):
+        return replace(unread_reply, kind=ReplyKind.BOUNCE)
+    if len(body_text) > MAX_BODY_LENGTH or len(text) > MAX_CLASSIFIED_LENGTH:
+        return unread_reply
+
+    reply = classify_text(text, get_subject(message), get_sent_date(message) or get_today())
     if is_automatic_reply(message):
-        return ParsedReply(ReplyKind.AUTO_REPLY, None, text)
-    return ParsedReply(ReplyKind.UNKNOWN, None, text)
+        is_confirmation = reply.kind in CONFIRMATION_KINDS
+        return unread_reply if is_confirmation else replace(unread_reply, kind=ReplyKind.AUTO_REPLY)
+    return reply

@@ -1,0 +1,1 @@
+"""Rules that read the English of a reply, sentence by sentence."""
