@@ -17,7 +17,9 @@ from tuppence.providers.models import Provider, Sector
 from tuppence.tasks.enums import DisputeReason, QueueReason, TaskType
 from tuppence.tasks.follow_ups import MAX_FOLLOW_UP_COUNT
 from tuppence.tasks.models import Task
+from tuppence.uploads.files import sanitize_file
 from tuppence.uploads.models import Upload
+from tuppence.uploads.service import store_upload
 from tuppence.users.addresses import get_default_address
 from tuppence.users.models import User
 
@@ -103,13 +105,4 @@ def _create_photo(session: Session, user: User) -> Upload:
     buffer = BytesIO()
     with Image.open(IMAGE_DIRECTORY / "vase-rustic.webp") as image:
         image.convert("RGB").save(buffer, "JPEG")
-    upload = Upload(
-        user_id=user.id,
-        file_name="chipped-vase.jpg",
-        content_type="image/jpeg",
-        size_bytes=buffer.tell(),
-        content=buffer.getvalue(),
-    )
-    session.add(upload)
-    session.flush()
-    return upload
+    return store_upload(session, user.id, sanitize_file("chipped-vase.jpg", buffer.getvalue()))

@@ -14,9 +14,9 @@ from dev.seed.task_steps import (
     submit_task,
 )
 from tuppence.core.clock import get_today
+from tuppence.core.dates import format_long_date
 from tuppence.tasks.enums import DisputeReason, OfferKind, TaskType
 from tuppence.tasks.models import Task
-from tuppence.tasks.wording import format_date
 from tuppence.users.models import User
 
 BACK_BILLING_FIELDS = {
@@ -60,7 +60,7 @@ def seed_price_offer(session: Session, user: User) -> Task:
         task,
         "Thanks for your patience. We can offer the same Fibre 150 plan for £31.00 a month on a "
         "new 18-month contract, with no set-up cost and no price rises. This offer is open until "
-        f"{format_date(expires_date)}.",
+        f"{format_long_date(expires_date)}.",
         kind=OfferKind.LOWER_PRICE,
         amount_pence=3100,
         term_months=18,
@@ -83,7 +83,7 @@ def seed_lowered_bill(session: Session, user: User) -> Task:
 def seed_completed_cancellation(session: Session, user: User) -> Task:
     end_date = get_today() - timedelta(days=128)
     task = start_task(session, user, TaskType.CANCELLATION, "reelhouse", plan_name="Sports Pass")
-    text = f"Sports Pass has been cancelled and ends on {format_date(end_date)}."
+    text = f"Sports Pass has been cancelled and ends on {format_long_date(end_date)}."
     add_confirmation(session, task, text, end_date=end_date, final_payment_pence=0)
     backdate_task(session, task, timedelta(days=142), timedelta(days=140))
     return task

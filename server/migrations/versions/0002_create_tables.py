@@ -1057,6 +1057,7 @@ def upgrade() -> None:
             sa.Enum(
                 "no_contact_address",
                 "unchecked_provider",
+                "send_failed",
                 "bounced",
                 "unverified_sender",
                 "unclear_reply",

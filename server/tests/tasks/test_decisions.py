@@ -5,15 +5,14 @@ import pytest
 from tests.support.jobs import run_due_jobs
 from tests.support.providers import create_deal
 from tests.support.records import list_records
-from tests.support.tasks import create_approved_task, enter_offer, fetch_task, post_decision
+from tests.support.tasks import enter_offer, fetch_task, post_decision
 from tuppence.fees.models import FeeCharge
 
 
 @pytest.fixture
-def task(runtime, session, user, sent_messages):
+def task(start_task, sent_messages):
     """A £42 bill whose opening letter is sent, and cleared from `sent_messages`."""
-    task = create_approved_task(session, user, "bill", speed_mbps=150)
-    run_due_jobs(runtime)
+    task = start_task("bill", speed_mbps=150)
     sent_messages.clear()
     return task
 

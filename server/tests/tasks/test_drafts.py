@@ -6,6 +6,7 @@ from tests.support.concurrency import run_concurrently
 from tests.support.providers import create_provider
 from tests.support.records import list_records
 from tests.support.tasks import create_approved_task, create_task, fetch_task
+from tests.support.uploads import create_upload
 from tests.support.users import create_user, sign_in
 from tuppence.providers.models import Sector
 from tuppence.tasks.models import Task
@@ -117,6 +118,25 @@ def test_save_task_returns_404_for_the_task_of_another_user(
 
     assert put_task(other_client, bill_body, task.id).status_code == 404
     assert fetch_task(client, task)["type"] == "dispute"
+
+
+def test_save_task_returns_404_for_the_upload_of_another_user(client, session, bill_body):
+    upload = create_upload(session, create_user(session))
+
+    assert put_task(client, bill_body | {"uploadIds": [str(upload.id)]}).status_code == 404
+
+
+def test_upload_stays_attached_until_its_last_task_is_deleted(client, session, user):
+    upload = create_upload(session, user)
+    tasks = [create_task(session, user, upload_ids=[upload.id]) for _ in range(2)]
+
+    attachment_states = []
+    for task in tasks:
+        client.delete(f"/tasks/{task.id}")
+        session.refresh(upload)
+        attachment_states.append(upload.is_attached)
+
+    assert attachment_states == [True, False]
 
 
 def test_delete_task_removes_an_unapproved_task(client, session, user):

@@ -6,9 +6,9 @@ from sqlalchemy import exists, update
 from sqlalchemy.orm import Session
 
 from tuppence.core.errors import InvalidInputError
-from tuppence.core.ownership import get_owned_record
 from tuppence.tasks.models import Task, task_attachments
 from tuppence.uploads.models import Upload
+from tuppence.uploads.service import attach_uploads
 
 # Base64 adds a third, and mail servers commonly refuse a message above 25 MB.
 MAX_TOTAL_BYTES = 17 * 1024 * 1024
@@ -16,12 +16,7 @@ MAX_TOTAL_BYTES = 17 * 1024 * 1024
 
 def load_attachments(session: Session, user_id: UUID, upload_ids: list[UUID]) -> list[Upload]:
     """Return the user's uploads, if one email can carry them all."""
-    uploads = [
-        get_owned_record(session, Upload, upload_id, user_id)
-        for upload_id in dict.fromkeys(upload_ids)
-    ]
-    for upload in uploads:
-        upload.is_attached = True
+    uploads = attach_uploads(session, user_id, upload_ids)
     total_bytes = sum(upload.size_bytes for upload in uploads)
     if total_bytes > MAX_TOTAL_BYTES:
         detail = f"attachments must total at most {MAX_TOTAL_BYTES} bytes, got {total_bytes}"

@@ -128,6 +128,7 @@ class EmailStatus(StrEnum):
 class QueueReason(StrEnum):
     NO_CONTACT_ADDRESS = "no_contact_address"
     UNCHECKED_PROVIDER = "unchecked_provider"
+    SEND_FAILED = "send_failed"
     BOUNCED = "bounced"
     UNVERIFIED_SENDER = "unverified_sender"
     UNCLEAR_REPLY = "unclear_reply"

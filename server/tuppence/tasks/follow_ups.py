@@ -1,12 +1,13 @@
 """What happens as time passes: follow-ups, expired offers and ombudsman dates."""
 
-from datetime import date
+from datetime import date, timedelta
 from uuid import UUID
 
 from sqlalchemy import select, union
 from sqlalchemy.orm import Session
 
 from tuppence.core.clock import get_today, get_uk_date
+from tuppence.core.dates import format_long_date
 from tuppence.core.outbox import enqueue_job
 from tuppence.core.working_days import add_working_days
 from tuppence.runtime import Runtime
@@ -18,7 +19,6 @@ from tuppence.tasks.models import Task, TaskEvent, TaskOffer
 from tuppence.tasks.operator_queue import queue_task
 from tuppence.tasks.status import lock_task
 from tuppence.tasks.timeline import add_event
-from tuppence.tasks.wording import format_date
 
 FOLLOW_UP_WORKING_DAYS = 5
 MAX_FOLLOW_UP_COUNT = 2
@@ -68,7 +68,7 @@ def advance_task(runtime: Runtime, task_id: UUID) -> None:
             return
         elif _is_due(task.escalation_date):
             request_escalation(session, task)
-        elif _is_due(task.follow_up_date) and task.queued_at is None:
+        elif _is_due(task.follow_up_date) and task.queued_at is None and _is_working_day():
             send_follow_up(session, task)
 
 
@@ -87,7 +87,7 @@ def send_follow_up(session: Session, task: Task) -> None:
         session,
         task,
         LetterKind.FOLLOW_UP,
-        previous_date=format_date(get_uk_date(previous_at)),
+        previous_date=format_long_date(get_uk_date(previous_at)),
         is_final=task.follow_up_count == MAX_FOLLOW_UP_COUNT,
     )
     queue_letter(session, task, LetterKind.FOLLOW_UP, letter)
@@ -95,3 +95,8 @@ def send_follow_up(session: Session, task: Task) -> None:
 
 def _is_due(due_date: date | None) -> bool:
     return due_date is not None and due_date <= get_today()
+
+
+def _is_working_day() -> bool:
+    today = get_today()
+    return add_working_days(today - timedelta(days=1), 1) == today

@@ -11,8 +11,7 @@ from tuppence.tasks.models import Task
 
 def queue_task(session: Session, task: Task, reason: QueueReason) -> None:
     """A task that is already queued keeps its age, and its snooze ends."""
-    # Anyone can send an unverified message, so one must not hide another reason.
-    if task.queue_reason is None or reason is not QueueReason.UNVERIFIED_SENDER:
+    if task.queue_reason is None or _can_replace_reason(task.queue_reason, reason):
         task.queue_reason = reason
     task.queued_at = task.queued_at or get_now()
     task.snooze_ends_at = None
@@ -24,3 +23,11 @@ def dequeue_task(session: Session, task: Task) -> None:
     task.queued_at = None
     task.snooze_ends_at = None
     announce_operator_change(session, Tag.OPERATOR_TASKS)
+
+
+def _can_replace_reason(current_reason: QueueReason, new_reason: QueueReason) -> bool:
+    """An approved referral must stay visible, and anyone can send an unverified message."""
+    return (
+        current_reason is not QueueReason.ESCALATION_APPROVED
+        and new_reason is not QueueReason.UNVERIFIED_SENDER
+    )

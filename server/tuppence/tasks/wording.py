@@ -15,11 +15,6 @@ OFFER_PHRASES = {
 }
 
 
-def format_date(value: date) -> str:
-    """Format as "9 January 2027"."""
-    return f"{value.day} {value:%B %Y}"
-
-
 def format_weekday_date(value: date) -> str:
     """Format as "Saturday 9 January"."""
     return f"{value:%A} {value.day} {value:%B}"

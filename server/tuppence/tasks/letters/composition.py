@@ -5,6 +5,7 @@ from datetime import date
 from sqlalchemy.orm import Session
 
 from tuppence.core.clock import get_today
+from tuppence.core.dates import format_long_date
 from tuppence.core.money import format_pence
 from tuppence.core.templating import render_template
 from tuppence.orders.models import Order
@@ -14,7 +15,6 @@ from tuppence.tasks.enums import GOODS_REASONS, CostPeriod, DisputeReason, Lette
 from tuppence.tasks.letters.grounds import ClaimFacts, select_claim_grounds, select_free_exit_ground
 from tuppence.tasks.models import Task
 from tuppence.tasks.schemas.outputs import Letter
-from tuppence.tasks.wording import format_date
 from tuppence.users.addresses import get_default_address
 
 QUOTED_DEAL_COUNT = 3
@@ -78,7 +78,7 @@ def _build_claim_context(task: Task, reason: DisputeReason) -> dict[str, object]
         # Delivery cannot precede the order, so a period counted from the order never ends too late.
         start_date = task.order.placed_date
     facts = ClaimFacts(reason, task.remedy, task.require_provider().sector, start_date)
-    on_date = f" on {format_date(known_date)}" if known_date else ""
+    on_date = f" on {format_long_date(known_date)}" if known_date else ""
     return {
         "problem": PROBLEM_STATEMENTS[reason].format(on_date=on_date),
         "grounds": select_claim_grounds(facts, get_today()),
@@ -120,7 +120,7 @@ def _list_account_details(session: Session, task: Task) -> list[tuple[str, str]]
             task.account_number
         )
     if task.cancellation_date is not None:
-        details["Date of cancellation"] = format_date(task.cancellation_date)
+        details["Date of cancellation"] = format_long_date(task.cancellation_date)
     return [(label, value) for label, value in details.items() if value]
 
 
@@ -130,6 +130,6 @@ def _build_order_details(task: Task, order: Order) -> dict[str, str | None]:
         "Order number": order_number,
         # Without a number, the retailer finds the order by the buyer's address.
         "Email": None if order_number else task.user.email,
-        "Order date": format_date(order.placed_date),
+        "Order date": format_long_date(order.placed_date),
         "Items": "; ".join(PurchaseLine.model_validate(line).title for line in order.lines),
     }

@@ -14,15 +14,17 @@ from tuppence.core.mailer import build_message
 from tuppence.providers.escalation import get_escalation_route
 from tuppence.runtime import Runtime
 from tuppence.settings import Settings
-from tuppence.tasks.enums import ACTIVE_STATUSES, EmailStatus, LetterKind
+from tuppence.tasks.enums import ACTIVE_STATUSES, EmailStatus, LetterKind, QueueReason
 from tuppence.tasks.follow_ups import schedule_follow_up
 from tuppence.tasks.letters.dispatch import get_hold_reason
 from tuppence.tasks.models import Task, TaskEmail, TaskEvent
-from tuppence.tasks.operator_queue import queue_task
+from tuppence.tasks.operator_queue import dequeue_task, queue_task
 from tuppence.tasks.status import announce_task_change, lock_task
 from tuppence.uploads.models import Upload
 
 SENDER_NAME = "Tuppence"
+# A letter that is still failing after this long needs an operator. Its retries continue.
+SEND_FAILURE_TIMEOUT = timedelta(hours=1)
 # Asking for a lower price is not a complaint, so no ombudsman would take it.
 COMPLAINT_KINDS = (LetterKind.CLAIM, LetterKind.CANCELLATION)
 
@@ -42,6 +44,7 @@ def send_letter(runtime: Runtime, event_id: UUID) -> None:
         letter = session.get_one(TaskEmail, event_id)
         if not _start_attempt(session, runtime.settings, task, letter):
             return
+        _queue_if_overdue(session, task, letter)
         message = _build_letter_message(session, runtime.settings, task, letter)
 
     runtime.adapters.retailer_contact.send_message(message)
@@ -56,6 +59,8 @@ def record_letter_sent(session: Session, task: Task, letter: TaskEmail) -> None:
     letter.status = EmailStatus.SENT
     session.get_one(TaskEvent, letter.event_id).at = get_now()
     announce_task_change(session, task)
+    if task.queue_reason is QueueReason.SEND_FAILED:
+        dequeue_task(session, task)
     if task.status not in ACTIVE_STATUSES:
         return
     schedule_follow_up(task)
@@ -78,6 +83,13 @@ def _start_attempt(session: Session, settings: Settings, task: Task, letter: Tas
     letter.address = provider.contact_email
     letter.message_id = f"<{letter.event_id}@{settings.reply_address.partition('@')[2]}>"
     return True
+
+
+def _queue_if_overdue(session: Session, task: Task, letter: TaskEmail) -> None:
+    is_overdue = session.get_one(TaskEvent, letter.event_id).at < get_now() - SEND_FAILURE_TIMEOUT
+    if is_overdue and task.status in ACTIVE_STATUSES and task.queued_at is None:
+        queue_task(session, task, QueueReason.SEND_FAILED)
+        announce_task_change(session, task)
 
 
 def _build_letter_message(

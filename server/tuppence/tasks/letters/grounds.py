@@ -6,12 +6,12 @@ Each sentence is impersonal, so it also fits a letter that the user sends themse
 from dataclasses import dataclass
 from datetime import date, timedelta
 
+from tuppence.core.dates import format_long_date
 from tuppence.providers.eligibility import REGULATED_SECTORS
 from tuppence.providers.models import Sector
 from tuppence.rights.deadlines import calculate_rights_deadlines
 from tuppence.rights.legal_basis import CONSUMER_RIGHTS_ACT, LEGAL_BASIS_BY_KIND, RightKind
 from tuppence.tasks.enums import DisputeReason, Remedy
-from tuppence.tasks.wording import format_date
 
 TELECOMS_SECTORS = (Sector.BROADBAND, Sector.MOBILE)
 # Ofcom: counted from the notice of a rise above the agreed one.
@@ -60,7 +60,7 @@ def select_free_exit_ground(
     """Return why no exit fee can apply, or None if one may."""
     if contract_end_date is None:
         return None
-    end_text = format_date(contract_end_date)
+    end_text = format_long_date(contract_end_date)
     if contract_end_date < today:
         return f"The minimum term ended on {end_text}, so no exit fee applies."
     if sector is Sector.ENERGY and contract_end_date - today < ENERGY_EXIT_WINDOW:
@@ -76,9 +76,8 @@ def _select_late_delivery_grounds(facts: ClaimFacts, today: date) -> list[str]:
     if deadline_date is None or today <= deadline_date:
         return []
     legal_basis = LEGAL_BASIS_BY_KIND[RightKind.TIMELY_DELIVERY]
-    return [
-        f"The 30 days allowed for delivery ended on {format_date(deadline_date)} ({legal_basis})."
-    ]
+    deadline = format_long_date(deadline_date)
+    return [f"The 30 days allowed for delivery ended on {deadline} ({legal_basis})."]
 
 
 def _select_fault_grounds(facts: ClaimFacts, today: date) -> list[str]:
@@ -114,7 +113,7 @@ def _select_price_rise_grounds(facts: ClaimFacts, today: date) -> list[str]:
         if today <= deadline_date:
             grounds.append(
                 "Under Ofcom’s rules the contract can also be ended without penalty until "
-                f"{format_date(deadline_date)}, and that right is reserved."
+                f"{format_long_date(deadline_date)}, and that right is reserved."
             )
     return grounds
 

@@ -19,7 +19,6 @@ from tuppence.tasks.enums import (
     EmailStatus,
     EventKind,
     LetterKind,
-    OfferKind,
     OutcomeKind,
     TaskStatus,
 )
@@ -32,7 +31,12 @@ from tuppence.tasks.letters.dispatch import (
 from tuppence.tasks.models import Task, TaskOutcome
 from tuppence.tasks.operator_queue import dequeue_task
 from tuppence.tasks.order_disputes import sync_order_status
-from tuppence.tasks.outcomes.rules import KINDS_WITHOUT_AMOUNT, preview_fee, validate_outcome
+from tuppence.tasks.outcomes.rules import (
+    KINDS_WITHOUT_AMOUNT,
+    get_accepted_exit_fee,
+    preview_fee,
+    validate_outcome,
+)
 from tuppence.tasks.outcomes.wording import describe_outcome
 from tuppence.tasks.schemas.inputs import OutcomeInput
 from tuppence.tasks.status import change_status, lock_owned_task, require_status
@@ -114,7 +118,7 @@ def _build_outcome(task: Task, fields: OutcomeInput) -> TaskOutcome:
         term_months=offer.term_months if offer else None,
         setup_pence=offer.setup_pence if offer else 0,
         annual_rise_pence=offer.annual_rise_pence if offer else 0,
-        exit_fee_pence=offer.amount_pence if offer and offer.kind is OfferKind.EXIT_FEE else 0,
+        exit_fee_pence=get_accepted_exit_fee(task),
         end_date=fields.end_date if is_cancellation else None,
         final_payment_pence=fields.final_payment_pence if is_cancellation else None,
         confirmed_date=get_today(),

@@ -42,6 +42,11 @@ def get_authorised_outcome(task: Task) -> OutcomeInput | None:
     return OutcomeInput(kind=OutcomeKind.REFUND, amount_pence=task.claimed_pence or 0)
 
 
+def get_accepted_exit_fee(task: Task) -> int:
+    offer = task.accepted_offer
+    return offer.amount_pence if offer and offer.kind is OfferKind.EXIT_FEE else 0
+
+
 def is_outcome_authorised(task: Task, outcome: OutcomeInput) -> bool:
     expected = get_authorised_outcome(task)
     if expected is None or expected.kind is not outcome.kind:

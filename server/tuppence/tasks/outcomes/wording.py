@@ -1,9 +1,10 @@
 """How an outcome reads to the user."""
 
+from tuppence.core.dates import format_long_date
 from tuppence.core.money import format_pence
 from tuppence.tasks.enums import OutcomeKind
 from tuppence.tasks.models import Task, TaskOutcome
-from tuppence.tasks.wording import describe_term, format_date
+from tuppence.tasks.wording import describe_term
 
 # The title and the summary of each outcome.
 OUTCOME_TEXTS = {
@@ -26,7 +27,7 @@ def describe_outcome(task: Task, outcome: TaskOutcome) -> tuple[str, str]:
     title, summary = OUTCOME_TEXTS[outcome.kind]
     summary = summary.format(provider=task.provider_name, term=describe_term(outcome.term_months))
     if outcome.end_date is not None:
-        summary += f" The last day is {format_date(outcome.end_date)}."
+        summary += f" The last day is {format_long_date(outcome.end_date)}."
     if outcome.final_payment_pence:
         summary += f" The final payment is {format_pence(outcome.final_payment_pence)}."
     return title.format(amount=format_pence(outcome.amount_pence)), summary

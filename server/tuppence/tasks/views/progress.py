@@ -35,6 +35,7 @@ NEXT_STEPS_BY_STATUS = {
 NEXT_STEPS_BY_QUEUE_REASON = {
     QueueReason.NO_CONTACT_ADDRESS: "Our team is finding the right address, then we’ll send it.",
     QueueReason.UNCHECKED_PROVIDER: "Our team is checking this company, then we’ll send it.",
+    QueueReason.SEND_FAILED: "We’re having trouble sending the email. Our team is on it.",
     QueueReason.BOUNCED: "Our email didn’t get through. Our team is finding another way.",
     QueueReason.UNVERIFIED_SENDER: "Our team is checking that the reply really came from them.",
     QueueReason.UNCLEAR_REPLY: "One of our team is reading their reply.",
