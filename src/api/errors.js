@@ -5,6 +5,7 @@ import {billErrorMessages} from './errorMessages/bills';
 import {feeErrorMessages} from './errorMessages/fees';
 import {orderErrorMessages} from './errorMessages/orders';
 import {productErrorMessages} from './errorMessages/products';
+import {providerErrorMessages} from './errorMessages/providers';
 import {shoppingErrorMessages} from './errorMessages/shopping';
 import {taskErrorMessages} from './errorMessages/tasks';
 
@@ -23,6 +24,7 @@ const MESSAGES_BY_CODE = {
   ...orderErrorMessages,
   ...productErrorMessages,
   ...shoppingErrorMessages,
+  ...providerErrorMessages,
   ...taskErrorMessages,
   ...billErrorMessages,
   ...bankingErrorMessages,

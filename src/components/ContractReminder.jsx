@@ -11,7 +11,7 @@ import {Text} from './Text';
 /** Offers a reminder before `contractEndDate`. Renders nothing without one, or if it is too near. */
 export function ContractReminder({provider, contractEndDate, style}) {
   const {currentData} = useListContractRemindersQuery(undefined, {
-    skip: !provider || !contractEndDate,
+    skip: !provider?.isUk || !contractEndDate,
   });
   const {createReminder, deleteReminder, isSaving} =
     useContractReminderActions();

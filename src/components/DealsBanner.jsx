@@ -41,7 +41,7 @@ export function DealsBanner({provider, style, ...plan}) {
     monthlyCostPence: useDebouncedValue(plan.monthlyCostPence),
     planName: useDebouncedValue(plan.planName),
   });
-  const isIncomplete = !provider || !comparisonArguments.monthlyCostPence;
+  const isIncomplete = !provider?.isUk || !comparisonArguments.monthlyCostPence;
   const {
     data: comparison,
     currentData,

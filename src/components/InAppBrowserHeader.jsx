@@ -1,12 +1,11 @@
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
-import {useDevice} from '../device/DeviceContext';
+import {useOpenUrl} from '../hooks/useOpenUrl';
 import {colors, radii, spacing} from '../theme';
 import {getHostname, isHttpsUrl} from '../utils/urls';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
-import {useToast} from './Toast';
 
 /** Shows the domain of `currentUrl`. "Open in browser" opens `externalUrl`. */
 export function InAppBrowserHeader({
@@ -15,15 +14,7 @@ export function InAppBrowserHeader({
   isLoading,
   onClose,
 }) {
-  const {links} = useDevice();
-  const showToast = useToast();
-
-  function openInBrowser() {
-    links
-      .openUrl(externalUrl)
-      .catch(() => showToast({message: 'We couldn’t open your browser.'}));
-  }
-
+  const openUrl = useOpenUrl();
   return (
     <View style={styles.header}>
       <IconButton icon="close" label="Close" onPress={onClose} />
@@ -50,7 +41,7 @@ export function InAppBrowserHeader({
         icon="open-in-new"
         label="Open in browser"
         size={22}
-        onPress={openInBrowser}
+        onPress={() => openUrl(externalUrl)}
       />
     </View>
   );

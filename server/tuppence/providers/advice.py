@@ -97,7 +97,7 @@ def _build_contract_advice(end_date: date | None, today: date) -> Advice:
         message = "Unless it has renewed, you can leave or change plan without an exit fee."
         return Advice(AdviceKind.NO_EXIT_FEE, "Your contract has ended", message)
     period = f"before {format_long_date(end_date)}" if end_date else "during a minimum term"
-    message = f"They may charge you for leaving {period}. We won’t agree to that without asking."
+    message = f"They may charge you for leaving {period}. Your contract says how much."
     return Advice(AdviceKind.EXIT_FEE, "Leaving early may cost a fee", message)
 
 

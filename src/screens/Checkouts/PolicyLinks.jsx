@@ -2,19 +2,19 @@ import {StyleSheet, View} from 'react-native';
 
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import {useDevice} from '../../device/DeviceContext';
+import {useOpenUrl} from '../../hooks/useOpenUrl';
 import {colors, sizes, spacing} from '../../theme';
 
 /** The retailer's own terms and policies, which UCP requires a platform to show. */
 export function PolicyLinks({policyLinks}) {
-  const {links} = useDevice();
+  const openUrl = useOpenUrl();
   return (
     <View style={styles.row}>
       {policyLinks.map(({title, url}) => (
         <Touchable
           key={title + url}
           role="link"
-          onPress={() => links.openUrl(url)}
+          onPress={() => openUrl(url)}
           style={styles.link}>
           <Text variant="caption" color="textMuted" style={styles.title}>
             {title}

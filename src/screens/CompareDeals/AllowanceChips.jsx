@@ -9,12 +9,12 @@ import {formatAllowance, UNLIMITED_DATA_GB} from '../../utils/deals';
 const MEASURES_BY_SECTOR = {
   broadband: {
     field: 'speedMbps',
-    label: 'Speed of at least',
+    label: 'Minimum speed (Mbps)',
     values: [35, 67, 150, 500, 900],
   },
   mobile: {
     field: 'dataGb',
-    label: 'Data of at least',
+    label: 'Minimum data (GB)',
     values: [5, 20, 50, 100, UNLIMITED_DATA_GB],
   },
 };
@@ -33,15 +33,16 @@ export function AllowanceChips({plan, comparison, onChange}) {
     .sort((a, b) => a - b);
   return (
     <View style={styles.bar}>
-      <Text variant="caption" color="textMuted" style={styles.label}>
+      <Text variant="caption" color="textMuted">
         {label}
       </Text>
-      <ChipGroup isScrollable role="radiogroup" aria-label={label}>
+      <ChipGroup role="radiogroup" aria-label={label}>
         {values.map(value => (
           <Chip
             key={value}
             role="radio"
-            label={formatAllowance({[field]: value})}
+            label={value === UNLIMITED_DATA_GB ? 'Unlimited' : String(value)}
+            aria-label={formatAllowance({[field]: value})}
             isSelected={value === selectedValue}
             onPress={() => onChange({[field]: value})}
           />
@@ -53,9 +54,10 @@ export function AllowanceChips({plan, comparison, onChange}) {
 
 const styles = StyleSheet.create({
   bar: {
-    paddingVertical: spacing.sm,
+    gap: 6,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  label: {paddingHorizontal: spacing.gutter},
 });

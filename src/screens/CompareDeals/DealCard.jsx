@@ -53,32 +53,40 @@ function DealTerms({deal}) {
   );
 }
 
+function DealPrice({deal, yearlySavingPence}) {
+  return (
+    <View accessible style={styles.fill}>
+      <View style={styles.price}>
+        <Text variant="title">{formatPence(deal.averageMonthlyPence)}</Text>
+        <Text color="textMuted">
+          {deal.averageMonthlyPence === deal.monthlyPence
+            ? 'a month'
+            : 'a month on average'}
+        </Text>
+      </View>
+      <Text variant="label" color="success">
+        {formatPence(yearlySavingPence)} less a year
+      </Text>
+    </View>
+  );
+}
+
 export function DealCard({deal, yearlySavingPence, isCheapest}) {
   const openUrl = useOpenUrl();
   return (
     <Card style={isCheapest && styles.cheapest}>
-      <View style={styles.heading}>
+      <View style={styles.row}>
         <SectorTile sector={deal.sector} />
-        <View style={styles.names}>
+        <View style={styles.fill}>
           <Text role="heading" variant="subheading">
             {deal.providerName}
           </Text>
           <Text color="textMuted">{deal.planName}</Text>
         </View>
-        {isCheapest && <Badge tone="success" label="Cheapest" />}
       </View>
-      <View accessible>
-        <View style={styles.price}>
-          <Text variant="title">{formatPence(deal.averageMonthlyPence)}</Text>
-          <Text color="textMuted">
-            {deal.averageMonthlyPence === deal.monthlyPence
-              ? 'a month'
-              : 'a month on average'}
-          </Text>
-        </View>
-        <Text variant="label" color="success">
-          {formatPence(yearlySavingPence)} less a year
-        </Text>
+      <View style={styles.row}>
+        <DealPrice deal={deal} yearlySavingPence={yearlySavingPence} />
+        {isCheapest && <Badge tone="success" label="Cheapest" />}
       </View>
       <DealTerms deal={deal} />
       {deal.url && (
@@ -98,8 +106,8 @@ export function DealCard({deal, yearlySavingPence, isCheapest}) {
 
 const styles = StyleSheet.create({
   cheapest: {borderColor: colors.primary},
-  heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  names: {flex: 1},
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  fill: {flex: 1},
   price: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -10,8 +10,7 @@ function describeReason({sector, monthlyCostPence}, {status, advice}) {
         sector === 'mobile'
           ? 'How much data do you get?'
           : 'How fast is your plan?',
-      message:
-        'Choose the nearest above, so we compare like for like. It’s usually on your bill.',
+      message: 'Choose the nearest above, so we can compare like for like.',
     };
   }
   if (status === 'no_better_deal') {

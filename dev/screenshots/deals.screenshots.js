@@ -1,0 +1,95 @@
+import {expect, openApp, openLink, test} from '../../test/support/browser';
+import {
+  buildComparison,
+  buildDeal,
+  buildProvider,
+  buildReminder,
+} from '../../test/support/fixtures/providers';
+import {createAccount} from '../../test/support/stack';
+import {urls} from '../scripts/addresses';
+import {
+  captureBothSizes,
+  captureScreen,
+  failRequests,
+  stallRequests,
+} from './capture';
+
+const BROADBAND_PATH =
+  'deals?sector=broadband&monthlyCostPence=4200&planName=Fibre 150&providerName=Brightline&contractEndDate=2026-11-14';
+
+async function captureWithText(page, text, name, capture = captureScreen) {
+  await expect(page.getByText(text).first()).toBeVisible();
+  await capture(page, name);
+}
+
+function stubResponse(page, path, json) {
+  return page.route(`${urls.api}${path}*`, route =>
+    route.fulfill({json, headers: {'Access-Control-Allow-Origin': '*'}}),
+  );
+}
+
+function selectChip(page, name) {
+  return page.getByRole('radio', {name, exact: true}).click();
+}
+
+test('compare deals', async ({page}) => {
+  await openApp(page, {session: await createAccount(), path: BROADBAND_PATH});
+  await captureWithText(page, 'Cheapest', 'deals', captureBothSizes);
+  await page.getByText('Ranked by average').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'deals-scrolled');
+
+  await selectChip(page, '900 Mbps');
+  await captureWithText(page, 'No better deal', 'deals-none');
+
+  await openLink(page, 'deals?sector=mobile&monthlyCostPence=2800');
+  await captureWithText(page, 'How much data', 'deals-needs-details');
+  await selectChip(page, '20 GB');
+  await expect(page.getByText('Cheapest')).toBeVisible();
+  await page.context().setOffline(true);
+  await captureScreen(page, 'deals-offline');
+});
+
+test('compare deals states', async ({page}) => {
+  const deal = buildDeal({
+    providerName: 'The Northumberland Community Fibre Company',
+    planName: 'Symmetrical Gigabit Plus with whole-home Wi-Fi and calls',
+    url: 'https://fibre.example',
+    setupPence: 9999,
+    annualRisePence: 400,
+    averageMonthlyPence: 3429,
+    totalPence: 123456,
+  });
+  await stubResponse(
+    page,
+    '/deals',
+    buildComparison({results: [{deal, yearlySavingPence: 9252}]}),
+  );
+  await openApp(page, {session: await createAccount(), path: BROADBAND_PATH});
+  await captureWithText(page, 'Cheapest', 'deals-long', captureBothSizes);
+
+  await failRequests(page, '/deals');
+  await selectChip(page, '67 Mbps');
+  await captureWithText(page, 'Retry', 'deals-error');
+
+  await stallRequests(page, '/deals');
+  await selectChip(page, '35 Mbps');
+  await captureScreen(page, 'deals-loading');
+});
+
+test('contract reminders', async ({page}) => {
+  const provider = buildProvider({name: 'Kestrel Mobile', sector: 'mobile'});
+  await stubResponse(page, '/contract-reminders', {
+    noticeDays: 40,
+    reminders: [
+      buildReminder({isSent: true, contractEndDate: '2027-02-14'}),
+      buildReminder({id: 'reminder-2', provider}),
+    ],
+  });
+  await openApp(page, {session: await createAccount(), path: 'reminders'});
+  await captureWithText(page, 'Lower this bill', 'reminders', captureBothSizes);
+});
+
+test('no contract reminders', async ({page}) => {
+  await openApp(page, {session: await createAccount(), path: 'reminders'});
+  await captureWithText(page, 'No reminders yet', 'reminders-empty');
+});
