@@ -1,5 +1,8 @@
 import {View} from 'react-native';
 
+import {createFakeCamera} from './createFakeCamera';
+import {createFakeFilePicker} from './createFakeFilePicker';
+
 function createEmitter() {
   const listeners = new Set();
   return {
@@ -33,7 +36,9 @@ export function createFakeDevice({
   };
 
   return {
+    camera: createFakeCamera(),
     clipboard: {copiedTexts, copyText: text => copiedTexts.push(text)},
+    filePicker: createFakeFilePicker(),
     haptics,
     links: {
       prefixes: [linkPrefix],
@@ -42,6 +47,7 @@ export function createFakeDevice({
       openUrl: async url => openedUrls.push(url),
       subscribe: linkEmitter.subscribe,
       simulateLink: path => linkEmitter.emit(linkPrefix + path),
+      simulateShare: fileUrl => linkEmitter.emit(fileUrl),
     },
     network: {
       subscribe(listener) {

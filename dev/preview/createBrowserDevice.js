@@ -1,4 +1,7 @@
+import {createFakeCamera} from '../createFakeCamera';
 import {createFakeDevice} from '../createFakeDevice';
+import samplePhotoUrl from '../samples/january-bill.jpg';
+import {browserFilePicker, fetchFile} from './browserFilePicker';
 import {FakeWebView} from './FakeWebView';
 
 /** The fake device, connected to the browser wherever it has an equivalent. */
@@ -16,7 +19,12 @@ export function createBrowserDevice(initialUrl) {
 
   return {
     ...device,
+    camera: createFakeCamera({
+      sceneUri: samplePhotoUrl,
+      capturePhoto: name => fetchFile(samplePhotoUrl, name),
+    }),
     clipboard: {copyText: text => navigator.clipboard.writeText(text)},
+    filePicker: browserFilePicker,
     links: {
       ...device.links,
       openUrl: async url => window.open(url, '_blank', 'noopener'),

@@ -13,6 +13,7 @@ export async function baseQuery(request, queryApi, extraOptions) {
   const sendRequest = fetchBaseQuery({
     baseUrl: selectApiUrl(getState()),
     timeout: REQUEST_TIMEOUT_MS,
+    fetchFn: extraOptions?.fetchFn,
     prepareHeaders(headers) {
       if (token) {
         headers.set('Authorization', `Bearer ${token}`);

@@ -1,6 +1,8 @@
 import {WebView} from 'react-native-webview';
 
+import {camera} from './camera';
 import {clipboard} from './clipboard';
+import {filePicker} from './filePicker';
 import {haptics} from './haptics';
 import {createLinks} from './links';
 import {createNetwork} from './network';
@@ -8,7 +10,9 @@ import {createNetwork} from './network';
 /** Returns the phone's adapters. Only the entry point imports this module. */
 export function createDevice({apiUrl}) {
   return {
+    camera,
     clipboard,
+    filePicker,
     haptics,
     links: createLinks([`${apiUrl}/app/`, 'tuppence://app/']),
     network: createNetwork(apiUrl),

@@ -2,8 +2,11 @@
 
 import re
 from dataclasses import dataclass
+from io import BytesIO
 from pathlib import PureWindowsPath
 from urllib.parse import unquote
+
+from PIL import Image
 
 from tuppence.uploads.formats import ContentType, detect_content_type
 from tuppence.uploads.images import decode_image, encode_image
@@ -32,6 +35,16 @@ def sanitize_file(file_name: str, content: bytes) -> SanitizedFile:
             return SanitizedFile(safe_name, content_type, content, page_count=len(document))
     image = decode_image(content, STORED_PIXEL_COUNT)
     return SanitizedFile(safe_name, content_type, encode_image(image, content_type), page_count=1)
+
+
+def list_aspect_ratios(content: bytes, content_type: str) -> list[float]:
+    """Return each page's width divided by its height."""
+    if content_type == ContentType.PDF:
+        with open_pdf(content) as document:
+            sizes = [document.get_page_size(index) for index in range(len(document))]
+    else:
+        sizes = [Image.open(BytesIO(content)).size]
+    return [width / height for width, height in sizes]
 
 
 def render_page_preview(content: bytes, content_type: str, page_index: int) -> bytes:

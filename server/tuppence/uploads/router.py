@@ -9,11 +9,11 @@ from tuppence.core.errors import NotFoundError
 from tuppence.core.rate_limits import RateLimit, enforce_rate_limit
 from tuppence.dependencies import AppRuntime, DatabaseSession
 from tuppence.uploads import service
-from tuppence.uploads.files import render_page_preview, sanitize_file
+from tuppence.uploads.files import list_aspect_ratios, render_page_preview, sanitize_file
 from tuppence.uploads.formats import ContentType
 from tuppence.uploads.models import Upload
 from tuppence.uploads.page_links import build_page_urls, verify_signature
-from tuppence.uploads.schemas import UploadPreview, UploadView
+from tuppence.uploads.schemas import UploadPageView, UploadView
 from tuppence.users.dependencies import CurrentUser, CurrentUserId
 
 UPLOAD_LIMIT = RateLimit("uploads", max_count=60, window=timedelta(hours=1))
@@ -36,13 +36,17 @@ def create_upload(file: UploadFile, runtime: AppRuntime, user_id: CurrentUserId)
         return UploadView.model_validate(service.store_upload(session, user_id, sanitized_file))
 
 
-@router.get("/{upload_id}")
-def get_upload_preview(
+@router.get("/{upload_id}/pages")
+def list_upload_pages(
     upload_id: UUID, runtime: AppRuntime, session: DatabaseSession, user: CurrentUser
-) -> UploadPreview:
+) -> list[UploadPageView]:
     upload = service.get_visible_upload(session, user, upload_id)
-    page_urls = build_page_urls(runtime.settings, upload)
-    return UploadPreview(upload=UploadView.model_validate(upload), page_urls=page_urls)
+    urls = build_page_urls(runtime.settings, upload)
+    aspect_ratios = list_aspect_ratios(upload.content, upload.content_type)
+    return [
+        UploadPageView(url=url, aspect_ratio=aspect_ratio)
+        for url, aspect_ratio in zip(urls, aspect_ratios, strict=True)
+    ]
 
 
 @router.get("/{upload_id}/content", response_class=Response)

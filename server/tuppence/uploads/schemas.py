@@ -11,7 +11,7 @@ class UploadView(ApiModel):
     page_count: int
 
 
-class UploadPreview(ApiModel):
-    upload: UploadView
-    # Signed, short-lived and relative to the API's address.
-    page_urls: list[str]
+class UploadPageView(ApiModel):
+    # A JPEG's address: signed, short-lived and relative to the API's.
+    url: str
+    aspect_ratio: float
