@@ -761,7 +761,14 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
             "purpose",
-            sa.Enum("sign_in", "verify_email", name="linkpurpose", native_enum=False, length=40),
+            sa.Enum(
+                "sign_in",
+                "console_sign_in",
+                "verify_email",
+                name="linkpurpose",
+                native_enum=False,
+                length=40,
+            ),
             nullable=False,
         ),
         sa.Column("email", sa.Text(), nullable=False),

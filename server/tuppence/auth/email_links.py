@@ -5,12 +5,14 @@ from uuid import UUID
 
 from authlib.common.security import generate_token
 from passlib.hash import pbkdf2_sha256
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tuppence.auth.models import EmailLink, LinkPurpose
 from tuppence.core.clock import get_now
 from tuppence.core.errors import BadRequestError
 from tuppence.core.outbox import enqueue_job
+from tuppence.users.models import Role, User
 
 SEND_EMAIL_LINK_JOB = "auth.send_email_link"
 LINK_LIFETIME_MINUTES = 15
@@ -31,6 +33,14 @@ def create_link(
     enqueue_job(session, SEND_EMAIL_LINK_JOB, link.id)
 
 
+def can_send_link(session: Session, link: EmailLink) -> bool:
+    if link.used_at is not None or link.expires_at <= get_now():
+        return False
+    if link.purpose is LinkPurpose.CONSOLE_SIGN_IN:
+        return session.scalar(select(User.role).filter_by(email=link.email)) is Role.OPERATOR
+    return True
+
+
 def issue_token(link: EmailLink) -> str:
     """Return a new token for `link`, replacing any earlier one."""
     secret = generate_token(SECRET_LENGTH)
@@ -38,10 +48,10 @@ def issue_token(link: EmailLink) -> str:
     return f"{link.id.hex}.{secret}"
 
 
-def consume_link(session: Session, purpose: LinkPurpose, token: str) -> EmailLink:
+def consume_link(session: Session, token: str, *purposes: LinkPurpose) -> EmailLink:
     link = _lock_link(session, token)
-    if link is None or link.purpose is not purpose:
-        raise BadRequestError("link_invalid", f"token matches no {purpose} link")
+    if link is None or link.purpose not in purposes:
+        raise BadRequestError("link_invalid", f"token matches no {' or '.join(purposes)} link")
     if link.used_at is not None:
         raise BadRequestError("link_used", f"link was used at {link.used_at.isoformat()}")
     if link.expires_at <= get_now():

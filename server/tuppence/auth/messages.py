@@ -21,6 +21,15 @@ def compose_link_email(settings: Settings, purpose: LinkPurpose, token: str) -> 
             action_url=settings.build_app_link(f"confirm-email?token={token}"),
             footnote=_LINK_FOOTNOTE,
         )
+    if purpose is LinkPurpose.CONSOLE_SIGN_IN:
+        return AccountEmail(
+            subject="Sign in to the Tuppence console",
+            body="Open this link on the computer where you work.",
+            action_label="Open the console",
+            # A browser never sends the fragment, so the console's host cannot log the token.
+            action_url=f"{settings.console_url}/sign-in#token={token}",
+            footnote=_LINK_FOOTNOTE,
+        )
     return AccountEmail(
         subject="Sign in to Tuppence",
         body="Open this link on your phone and you’re in. There’s no password to remember.",

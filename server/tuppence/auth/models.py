@@ -10,6 +10,7 @@ from tuppence.core.database import Base, PrimaryKey
 
 class LinkPurpose(StrEnum):
     SIGN_IN = "sign_in"
+    CONSOLE_SIGN_IN = "console_sign_in"
     VERIFY_EMAIL = "verify_email"
 
 

@@ -3,6 +3,7 @@ from http import HTTPStatus
 from fastapi import APIRouter, Response
 
 from tuppence.auth import service
+from tuppence.auth.models import LinkPurpose
 from tuppence.auth.schemas import (
     EmailInput,
     LinkTokenInput,
@@ -25,7 +26,17 @@ def request_sign_in_link(
     body: EmailInput, session: DatabaseSession, client_address: ClientAddress
 ) -> None:
     """Answers the same whether or not the address has an account."""
-    service.request_sign_in_link(session, body.email, client_address)
+    service.request_sign_in_link(session, LinkPurpose.SIGN_IN, body.email, client_address)
+
+
+@router.post("/console-email", status_code=HTTPStatus.ACCEPTED)
+def request_console_link(
+    body: EmailInput, session: DatabaseSession, client_address: ClientAddress, runtime: AppRuntime
+) -> None:
+    """Answers the same for every address, although only an operator is sent a link."""
+    if runtime.settings.console_url is None:
+        raise ServiceUnavailableError("console_unavailable", "CONSOLE_URL is not set")
+    service.request_sign_in_link(session, LinkPurpose.CONSOLE_SIGN_IN, body.email, client_address)
 
 
 @router.post("/phone", status_code=HTTPStatus.ACCEPTED)

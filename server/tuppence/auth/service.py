@@ -19,12 +19,15 @@ RECIPIENT_LIMIT = RateLimit("sign_in_by_recipient", max_count=5, window=timedelt
 CLIENT_LIMIT = RateLimit("sign_in_by_client", max_count=60, window=timedelta(minutes=15))
 # An expired link is kept for this long, so that it is reported as expired rather than invalid.
 EXPIRED_RETENTION = timedelta(days=1)
+SIGN_IN_PURPOSES = (LinkPurpose.SIGN_IN, LinkPurpose.CONSOLE_SIGN_IN)
 
 
-def request_sign_in_link(session: Session, email_text: str, client_address: str) -> None:
+def request_sign_in_link(
+    session: Session, purpose: LinkPurpose, email_text: str, client_address: str
+) -> None:
     email = normalize_email(email_text)
     _enforce_send_limits(session, email, client_address)
-    email_links.create_link(session, LinkPurpose.SIGN_IN, email)
+    email_links.create_link(session, purpose, email)
 
 
 def request_sign_in_code(session: Session, phone_text: str, client_address: str) -> None:
@@ -34,7 +37,7 @@ def request_sign_in_code(session: Session, phone_text: str, client_address: str)
 
 
 def verify_link(session: Session, token: str) -> User:
-    link = email_links.consume_link(session, LinkPurpose.SIGN_IN, token)
+    link = email_links.consume_link(session, token, *SIGN_IN_PURPOSES)
     return get_or_create_user(session, "email", link.email)
 
 
@@ -59,7 +62,7 @@ def request_email_verification(
 
 def confirm_email(session: Session, user_session: UserSession, token: str) -> None:
     user = user_session.user
-    link = email_links.consume_link(session, LinkPurpose.VERIFY_EMAIL, token)
+    link = email_links.consume_link(session, token, LinkPurpose.VERIFY_EMAIL)
     if link.user_session_id != user_session.id:
         raise BadRequestError("link_wrong_session", "link was requested by another session")
     if link.email != user.pending_email:
