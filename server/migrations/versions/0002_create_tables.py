@@ -1108,6 +1108,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("reply_token", name=op.f("uq_tasks_reply_token")),
     )
     op.create_index(op.f("ix_tasks_assignee_id"), "tasks", ["assignee_id"], unique=False)
+    op.create_index(
+        op.f("ix_tasks_closed_at_id"),
+        "tasks",
+        ["closed_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("closed_at IS NOT NULL"),
+    )
     op.create_index(op.f("ix_tasks_order_id"), "tasks", ["order_id"], unique=False)
     op.create_index(op.f("ix_tasks_provider_id"), "tasks", ["provider_id"], unique=False)
     op.create_index(
@@ -1393,6 +1400,11 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_tasks_provider_id"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_order_id"), table_name="tasks")
+    op.drop_index(
+        op.f("ix_tasks_closed_at_id"),
+        table_name="tasks",
+        postgresql_where=sa.text("closed_at IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_tasks_assignee_id"), table_name="tasks")
     op.drop_table("tasks")
     op.drop_index(op.f("ix_store_picks_product_id"), table_name="store_picks")

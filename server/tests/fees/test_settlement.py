@@ -23,6 +23,7 @@ from tuppence.fees.models import FeeCharge
 from tuppence.fees.payer import FeeGatewayError, GatewayCard, PaymentStatus
 from tuppence.fees.payment_methods import save_payment_method
 from tuppence.fees.settlement import calculate_decline_delay
+from tuppence.notifications.models import Notification
 
 
 def get_status(session, charge):
@@ -87,6 +88,13 @@ def test_declined_fee_is_retried_with_backoff(declined_charge, fee_payer, run_jo
         attempt_counts.append(fee_payer.attempt_count)
 
     assert attempt_counts == [2, 2, 3]
+
+
+def test_only_the_first_decline_notifies_the_user(session, declined_charge, run_jobs_after):
+    run_jobs_after(minutes=61)
+
+    [notification] = list_records(session, Notification)
+    assert notification.path == "payment-method"
 
 
 def test_decline_delay_is_capped():

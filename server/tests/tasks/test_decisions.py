@@ -33,6 +33,7 @@ def test_offer_totals_include_the_setup_cost_and_april_rise(client, session, tas
     offer = fetch_task(client, task)["decision"]["offer"]
 
     assert offer["totalPence"] == 1000 + 3 * 3100 + 9 * 3400
+    assert offer["averageMonthlyPence"] == 3408
     assert offer["yearlySavingPence"] == 12 * 4200 - offer["totalPence"]
 
 

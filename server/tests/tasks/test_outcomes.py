@@ -117,6 +117,16 @@ def test_cancellation_records_its_end_date_and_final_payment(client, session, st
     assert (outcome["endDate"], outcome["finalPaymentPence"]) == ("2027-02-03", 1200)
 
 
+def test_renewal_date_is_the_end_of_the_new_term(client, session, start_task):
+    task = start_task("bill", contract_end_date=date(2027, 2, 1))
+    enter_offer(session, task, term_months=18)
+    post_decision(client, task)
+
+    confirm_success(session, task)
+
+    assert fetch_task(client, task)["renewalDate"] == "2028-07-04"
+
+
 def test_failed_task_has_no_fee(session, operator, start_task):
     with open_locked_task(session, start_task("bill")) as task:
         fail_task(session, task, operator, "They won’t lower the price.")

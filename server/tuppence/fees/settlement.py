@@ -10,6 +10,7 @@ from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from tuppence.core.clock import get_now
+from tuppence.core.money import format_pence
 from tuppence.core.outbox import enqueue_job
 from tuppence.fees.charges import (
     SETTLE_FEE_CHARGE_JOB,
@@ -19,6 +20,8 @@ from tuppence.fees.charges import (
 )
 from tuppence.fees.models import FeeCharge, FeeStatus, PaymentMethod
 from tuppence.fees.payer import FeePayer, PaymentStatus
+from tuppence.notifications.models import NotificationKind
+from tuppence.notifications.service import notify_user
 from tuppence.runtime import Runtime
 from tuppence.users.service import lock_user
 
@@ -41,7 +44,7 @@ def settle_fee_charge(runtime: Runtime, charge_id: UUID) -> None:
             enqueue_job(session, SETTLE_FEE_CHARGE_JOB, charge_id, due_at=due_at)
             return
 
-    _attempt_payment(runtime, fee_payer, charge)
+    _attempt_payment(runtime, fee_payer, charge, notifies_user=True)
 
 
 def close_fee_account(runtime: Runtime, user_id: UUID) -> None:
@@ -54,7 +57,7 @@ def close_fee_account(runtime: Runtime, user_id: UUID) -> None:
         with runtime.open_transaction() as session:
             pending_charges = list_pending_charges(session, user_id)
         for charge in pending_charges:
-            _attempt_payment(runtime, fee_payer, charge)
+            _attempt_payment(runtime, fee_payer, charge, notifies_user=False)
         fee_payer.delete_customer(user_id)
 
     unpaid_fee_ids = select(FeeCharge.id).filter_by(
@@ -76,14 +79,18 @@ def calculate_decline_delay(decline_count: int) -> timedelta:
     return FIRST_DECLINE_DELAY * multiplier
 
 
-def _attempt_payment(runtime: Runtime, fee_payer: FeePayer, charge: FeeCharge) -> None:
+def _attempt_payment(
+    runtime: Runtime, fee_payer: FeePayer, charge: FeeCharge, *, notifies_user: bool
+) -> None:
     if charge.original_charge_id is None:
-        _collect_fee(runtime, fee_payer, charge)
+        _collect_fee(runtime, fee_payer, charge, notifies_user=notifies_user)
     else:
         _pay_refund(runtime, fee_payer, charge)
 
 
-def _collect_fee(runtime: Runtime, fee_payer: FeePayer, charge: FeeCharge) -> None:
+def _collect_fee(
+    runtime: Runtime, fee_payer: FeePayer, charge: FeeCharge, *, notifies_user: bool
+) -> None:
     with runtime.open_transaction() as session:
         card_token = _get_card_token(session, charge)
     if charge.user_id is None or card_token is None:
@@ -97,6 +104,20 @@ def _collect_fee(runtime: Runtime, fee_payer: FeePayer, charge: FeeCharge) -> No
         # The decline of a card that was replaced during the call must not delay the new card.
         if status is PaymentStatus.PAID or _get_card_token(session, charge) == card_token:
             _record_status(session, charge, status)
+            if notifies_user:
+                _notify_first_decline(session, charge)
+
+
+def _notify_first_decline(session: Session, charge: FeeCharge) -> None:
+    if charge.user_id is not None and charge.is_declined and charge.decline_count == 1:
+        notify_user(
+            session,
+            charge.user_id,
+            NotificationKind.ACCOUNT_ACTION,
+            title="Please update your card",
+            body=f"Your card was declined for our {format_pence(charge.amount_pence)} fee.",
+            path="payment-method",
+        )
 
 
 def _pay_refund(runtime: Runtime, fee_payer: FeePayer, refund: FeeCharge) -> None:

@@ -128,6 +128,7 @@ class Task(Base):
         Index(None, "user_id", "type", "updated_at", "id"),
         Index(None, "status", "updated_at", "id"),
         Index(None, "queued_at", "id", postgresql_where=text("queued_at IS NOT NULL")),
+        Index(None, "closed_at", "id", postgresql_where=text("closed_at IS NOT NULL")),
     )
 
     id: Mapped[PrimaryKey]

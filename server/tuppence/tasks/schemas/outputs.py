@@ -79,8 +79,9 @@ class TaskOfferView(ApiModel):
     annual_rise_pence: int
     expires_date: date | None
     fee_pence: int
-    # These three are for a lower price only. Without a term, totals cover 12 months.
+    # These four are for a lower price only. Without a term, totals cover 12 months.
     total_pence: int | None
+    average_monthly_pence: int | None
     yearly_saving_pence: int | None
     switching_saving_pence: int | None
 
@@ -163,6 +164,8 @@ class TaskView(TaskFields):
     progress: TaskProgressView
     decision: DecisionView | None
     outcome: OutcomeView | None
+    # For a closed task, when the contract that the user still holds ends.
+    renewal_date: date | None
     # Newest first.
     events: list[TaskEventView]
     can_edit: bool

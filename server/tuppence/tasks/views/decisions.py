@@ -4,7 +4,11 @@ from datetime import date
 
 from tuppence.core.clock import get_uk_date
 from tuppence.core.money import format_pence
-from tuppence.deals.pricing import MONTHS_PER_YEAR, calculate_total_pence
+from tuppence.deals.pricing import (
+    MONTHS_PER_YEAR,
+    calculate_average_monthly_pence,
+    calculate_total_pence,
+)
 from tuppence.tasks.comparisons import build_price_terms, calculate_price_saving
 from tuppence.tasks.enums import QUESTION_KINDS, DecisionKind, OfferKind, Remedy, TaskType
 from tuppence.tasks.models import Task, TaskEvent, TaskOffer
@@ -46,9 +50,11 @@ def build_decision_view(task: Task) -> DecisionView | None:
 
 
 def build_offer_view(task: Task, offer: TaskOffer, start_date: date) -> TaskOfferView:
-    total_pence = yearly_saving_pence = None
+    total_pence = average_monthly_pence = yearly_saving_pence = None
     if offer.kind is OfferKind.LOWER_PRICE:
-        total_pence = calculate_total_pence(build_price_terms(offer), start_date)
+        terms = build_price_terms(offer)
+        total_pence = calculate_total_pence(terms, start_date)
+        average_monthly_pence = calculate_average_monthly_pence(terms, start_date)
         yearly_saving_pence = calculate_price_saving(task, offer, start_date, MONTHS_PER_YEAR)
     return TaskOfferView(
         kind=offer.kind,
@@ -59,6 +65,7 @@ def build_offer_view(task: Task, offer: TaskOffer, start_date: date) -> TaskOffe
         expires_date=offer.expires_date,
         fee_pence=preview_fee(task, build_offer_outcome(offer)).fee_pence,
         total_pence=total_pence,
+        average_monthly_pence=average_monthly_pence,
         yearly_saving_pence=yearly_saving_pence,
         switching_saving_pence=offer.switching_saving_pence,
     )

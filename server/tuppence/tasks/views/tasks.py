@@ -1,8 +1,12 @@
 """A task as its user sees it. No field depends on today's date, so a cached copy stays correct."""
 
+from datetime import date
+
+from dateutil.relativedelta import relativedelta
+
 from tuppence.deals.pricing import MONTHS_PER_YEAR
 from tuppence.providers.schemas import ProviderView
-from tuppence.tasks.enums import EmailStatus, TaskStatus
+from tuppence.tasks.enums import CLOSED_STATUSES, EmailStatus, OutcomeKind, TaskStatus
 from tuppence.tasks.models import Task, TaskEvent, TaskOutcome
 from tuppence.tasks.outcomes.wording import describe_outcome
 from tuppence.tasks.savings import RECURRING_KINDS, calculate_recurring_saving
@@ -30,6 +34,7 @@ def build_task_view(task: Task) -> TaskView:
         progress=build_progress_view(task),
         decision=build_decision_view(task),
         outcome=_build_outcome_view(task, task.outcome) if task.outcome else None,
+        renewal_date=_calculate_renewal_date(task),
         events=[build_event_view(event) for event in list_timeline(task) if not event.is_internal],
         can_edit=can_change_status(task, TaskStatus.DRAFT),
         can_cancel=can_change_status(task, TaskStatus.CANCELLED),
@@ -47,6 +52,15 @@ def build_event_view(event: TaskEvent) -> TaskEventView:
     if event.email is not None and event.email.status in UNSENT_TEXTS:
         view.title, view.body = UNSENT_TEXTS[event.email.status]
     return view
+
+
+def _calculate_renewal_date(task: Task) -> date | None:
+    outcome = task.outcome
+    if task.status not in CLOSED_STATUSES or (outcome and outcome.kind is OutcomeKind.CANCELLATION):
+        return None
+    if outcome and outcome.term_months:
+        return outcome.confirmed_date + relativedelta(months=outcome.term_months)
+    return task.contract_end_date
 
 
 def _build_outcome_view(task: Task, outcome: TaskOutcome) -> OutcomeView:
