@@ -1,5 +1,6 @@
 import {expect, openApp, openLink, test} from '../../test/support/browser';
 import {buildOrder} from '../../test/support/fixtures/orders';
+import {pressButton, waitForText} from '../../test/support/journeys';
 import {callApi, createAccount} from '../../test/support/stack';
 import {urls} from '../scripts/addresses';
 import {
@@ -8,16 +9,6 @@ import {
   failRequests,
   stallRequests,
 } from './capture';
-
-function pressButton(page, name) {
-  return page.getByRole('button', {name, exact: true}).click();
-}
-
-function waitForText(page, text) {
-  return expect(
-    page.getByText(text).filter({visible: true}).first(),
-  ).toBeVisible();
-}
 
 test('orders', async ({page}) => {
   const session = await createAccount('past_orders', 'problem_order');

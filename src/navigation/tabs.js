@@ -1,6 +1,7 @@
 import {BasketScreen} from '../screens/Basket/BasketScreen';
 import {HomeScreen} from '../screens/Home/HomeScreen';
 import {OrdersScreen} from '../screens/Orders/OrdersScreen';
+import {SavingsScreen} from '../screens/Savings/SavingsScreen';
 import {YourStoreScreen} from '../screens/YourStore/YourStoreScreen';
 
 /** An unselected tab shows the `-outline` variant of its icon. */
@@ -32,5 +33,12 @@ export const tabs = [
     icon: 'archive',
     path: 'orders',
     component: OrdersScreen,
+  },
+  {
+    name: 'Savings',
+    label: 'Savings',
+    icon: 'piggy-bank',
+    path: 'savings',
+    component: SavingsScreen,
   },
 ];

@@ -6,6 +6,12 @@ export function pressButton(page, name) {
   return page.getByRole('button', {name, exact: true}).click();
 }
 
+export function waitForText(page, text) {
+  return expect(
+    page.getByText(text).filter({visible: true}).first(),
+  ).toBeVisible();
+}
+
 export function getWebView(page) {
   return page.frameLocator('iframe[title="Web page"]');
 }

@@ -1,12 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
+import {useGetSavingsQuery} from '../../api';
 import {Card} from '../../components/Card';
 import {IconTile} from '../../components/IconTile';
 import {Text} from '../../components/Text';
 import {useBasketItemCount} from '../../hooks/useBasketItemCount';
 import {openTab} from '../../navigation/openTab';
 import {spacing} from '../../theme';
+import {formatPence} from '../../utils/money';
 import {formatCount} from '../../utils/text';
 
 function Shortcut({title, subtitle, icon, tone, onPress}) {
@@ -29,6 +31,7 @@ function Shortcut({title, subtitle, icon, tone, onPress}) {
 export function Shortcuts() {
   const navigation = useNavigation();
   const itemCount = useBasketItemCount();
+  const savedPence = useGetSavingsQuery().data?.totalPence;
   return (
     <View style={styles.grid}>
       <Shortcut
@@ -53,6 +56,17 @@ export function Shortcuts() {
         icon="archive-outline"
         tone="blue"
         onPress={() => openTab(navigation, 'Orders')}
+      />
+      <Shortcut
+        title="Savings"
+        subtitle={
+          savedPence > 0
+            ? `${formatPence(savedPence)} so far`
+            : 'Lower your bills'
+        }
+        icon="piggy-bank-outline"
+        tone="success"
+        onPress={() => openTab(navigation, 'Savings')}
       />
       <Shortcut
         title="Price alerts"

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {flattenPages, useListTasksPagesQuery} from '../../api';
 import {Divider} from '../../components/Divider';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
@@ -14,16 +14,20 @@ import {CloseOrderSheet} from './CloseOrderSheet';
 import {DeliveryDateSheet} from './DeliveryDateSheet';
 import {EditOrderSheet} from './EditOrderSheet';
 import {OrderActions} from './OrderActions';
+import {OrderDisputeBanner} from './OrderDisputeBanner';
 import {OrderHeading} from './OrderHeading';
 import {OrderLines} from './OrderLines';
 import {OrderProgress} from './OrderProgress';
 import {OrderRights} from './OrderRights';
 import {OrderSkeleton} from './OrderSkeleton';
+import {ReportProblemBar} from './ReportProblemBar';
 
 function OrderDetails({order, onRefresh}) {
   const [openSheetName, setOpenSheetName] = useState(null);
   const refreshControl = useRefreshControl(onRefresh);
-  const paddingBottom = useSafeAreaInsets().bottom;
+  const disputes = flattenPages(
+    useListTasksPagesQuery({orderId: order.id}).currentData,
+  );
 
   function getSheetProps(sheetName) {
     return {
@@ -35,11 +39,12 @@ function OrderDetails({order, onRefresh}) {
 
   return (
     <>
-      <ScrollView
-        refreshControl={refreshControl}
-        contentContainerStyle={{paddingBottom}}>
+      <ScrollView refreshControl={refreshControl}>
         <View style={styles.summary}>
           <OrderHeading order={order} />
+          {disputes.map(task => (
+            <OrderDisputeBanner key={task.id} task={task} />
+          ))}
           <OrderProgress order={order} />
           {order.status === 'placed' && (
             <ArrivalPrompt
@@ -58,6 +63,7 @@ function OrderDetails({order, onRefresh}) {
         )}
         <OrderActions order={order} onOpenSheet={setOpenSheetName} />
       </ScrollView>
+      <ReportProblemBar order={order} disputes={disputes} />
       <DeliveryDateSheet {...getSheetProps('delivery')} />
       <EditOrderSheet {...getSheetProps('edit')} />
       <CloseOrderSheet {...getSheetProps('close')} />
