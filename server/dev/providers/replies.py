@@ -6,15 +6,12 @@ from email.utils import parseaddr
 from tuppence.core.mailer import build_message
 
 
-def get_letter_text(letter: EmailMessage) -> str:
-    return letter.get_body(("plain",)).get_content()
-
-
 def build_reply_message(
     letter: EmailMessage, text: str, *, sender: str, authserv_id: str, dmarc_result: str = "pass"
 ) -> EmailMessage:
     """Put `text` above the quoted `letter`, with the header that our mail server would add."""
-    quoted_text = "\n".join(f"> {line}".rstrip() for line in get_letter_text(letter).splitlines())
+    letter_text = letter.get_body(("plain",)).get_content()
+    quoted_text = "\n".join(f"> {line}".rstrip() for line in letter_text.splitlines())
     reply = build_message(
         sender=sender,
         recipient=letter["Reply-To"] or letter["From"],

@@ -5,6 +5,7 @@ from email.message import EmailMessage
 from typing import Protocol
 
 from tuppence.core.mailer import Mailer, SmtpMailer
+from tuppence.mail.imap import ImapMailbox
 from tuppence.settings import Settings
 
 
@@ -16,15 +17,16 @@ class RetailerContact(Protocol):
 
 
 class MailboxRetailerContact:
-    def __init__(self, mailer: Mailer) -> None:
+    def __init__(self, mailer: Mailer, mailbox: ImapMailbox) -> None:
         self._mailer = mailer
+        self._mailbox = mailbox
 
     def send_message(self, message: EmailMessage) -> None:
         self._mailer.send_message(message)
 
     def poll_replies(self, handle_reply: Callable[[bytes], None]) -> None:
-        return None
+        self._mailbox.poll_messages(handle_reply)
 
 
 def create_retailer_contact(settings: Settings) -> RetailerContact:
-    return MailboxRetailerContact(SmtpMailer(settings.smtp_url))
+    return MailboxRetailerContact(SmtpMailer(settings.smtp_url), ImapMailbox(settings.imap_url))

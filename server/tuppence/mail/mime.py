@@ -79,6 +79,14 @@ def get_body_text(message: Message) -> str:
     return ""
 
 
+def is_text_truncated(raw_message: bytes, message: Message) -> bool:
+    """Return whether MAX_MESSAGE_BYTES fell inside the text, and not inside an attachment."""
+    if len(raw_message) < MAX_MESSAGE_BYTES:
+        return False
+    *_, last_part = message.walk()
+    return last_part.get_content_maintype() == "text" and last_part in _list_inline_parts(message)
+
+
 def _list_inline_parts(message: Message) -> list[Message]:
     """Unlike `Message.walk`, skip attachments and attached messages."""
     parts, stack = [], [message]
@@ -86,8 +94,9 @@ def _list_inline_parts(message: Message) -> list[Message]:
         part = stack.pop()
         if part.get_content_disposition() == "attachment":
             continue
-        if part.get_content_maintype() == "multipart" and part.is_multipart():
-            stack.extend(child for child in part.get_payload()[::-1] if isinstance(child, Message))
+        children = part.get_payload() if part.is_multipart() else None
+        if part.get_content_maintype() == "multipart" and isinstance(children, list):
+            stack.extend(child for child in reversed(children) if isinstance(child, Message))
         else:
             parts.append(part)
     return parts

@@ -5,7 +5,13 @@ from dataclasses import replace
 from tuppence.core.clock import get_today
 from tuppence.mail.automatic import is_automatic_reply, is_bounce
 from tuppence.mail.language.classifier import classify_text
-from tuppence.mail.mime import get_body_text, get_sent_date, get_subject, parse_message
+from tuppence.mail.mime import (
+    get_body_text,
+    get_sent_date,
+    get_subject,
+    is_text_truncated,
+    parse_message,
+)
 from tuppence.mail.parsed_reply import CONFIRMATION_KINDS, ParsedReply, ReplyKind
 from tuppence.mail.quoting import remove_quoted_text
 
@@ -23,8 +29,10 @@ def parse_reply(raw_message: bytes) -> ParsedReply:
     text = remove_quoted_text(body_text[:MAX_BODY_LENGTH])[:MAX_TEXT_LENGTH]
     unread_reply = ParsedReply(ReplyKind.UNKNOWN, None, text)
     if is_bounce(message, body_text[:MAX_TEXT_LENGTH]):
-        return replace(unread_reply, kind=ReplyKind.BOUNCE)
-    if len(body_text) > MAX_BODY_LENGTH or len(text) > MAX_CLASSIFIED_LENGTH:
+        return ParsedReply(ReplyKind.BOUNCE, None, text or body_text[:MAX_TEXT_LENGTH])
+    is_too_long = len(body_text) > MAX_BODY_LENGTH or len(text) > MAX_CLASSIFIED_LENGTH
+    if is_too_long or is_text_truncated(raw_message, message):
+        # The part that is not read could retract the rest.
         return unread_reply
 
     reply = classify_text(text, get_subject(message), get_sent_date(message) or get_today())

@@ -9,7 +9,10 @@ from tuppence.mail.language.sentences import Clause
 
 CONTEXT_LENGTH = 70
 AMOUNT = re.compile(r"£(\d{1,9})(?!\d)( a month)?")
-MONTHLY_LABEL = re.compile(r"\b(?:monthly|a month|per month|each month|tariff|line rental)\b")
+MONTHLY_LABEL = re.compile(
+    r"\b(?:monthly|a month|per month|each month|tariff|line rental)\b"
+    r"|\b(?:price|bill|down)\b.{0,25}to $"
+)
 
 
 class AmountRole(Enum):
@@ -28,7 +31,10 @@ class AmountRole(Enum):
 EXIT_FEE = (
     r"(?:early[ -])?(?:exit|termination|cancellation|leaving|disconnection|cease) (?:fee|charge)s?"
 )
-SETUP_COST = r"(?:set[ -]?up|activation|installation|connection|up-?front|joining|admin)(?: fee| cost| charge)?"
+SETUP_COST = (
+    r"(?:set[ -]?up|activation|installation|connection|up-?front|joining|admin)"
+    r"(?: fee| cost| charge)?"
+)
 FINAL_PAYMENT = r"(?:final|last|closing|one more) (?:monthly )?(?:payment|bill|charge|direct debit)"
 LINK = r"(?::| of| is| was| will be| would be| comes to| at)?(?: just| only| an?| the| your)?"
 
@@ -50,17 +56,19 @@ ROLE_RULES = [
         ),
         (
             AmountRole.DISCOUNT,
-            rf"by|sav(?:e|es|ings?)(?: you)?{LINK}|less|minus|deducted|deducting"
+            rf"(?<!overcharged )by|sav(?:e|es|ings?)(?: you)?{LINK}|less|minus|deducted|deducting"
             r"|(?:discount|reduction|deduction)(?: applied)?(?::| of| is)?(?: -)?",
             r"off|less|cheaper|lower|(?:\w+ )?(?:discount|saving|reduction|deduction)",
         ),
         (
             AmountRole.BASELINE,
             r"from|was|were|instead of(?: the| your)?(?: usual)?|rather than(?: the)?"
-            r"|(?:currently|normally|usually|previously|originally)(?: \w+)?|(?:are|been) paying"
+            r"|(?:currently|normally|usually|previously|originally)(?: \w+)?"
+            r"|(?<!so you )(?:are|been) paying"
             r"|(?:previous|old|current|standard|usual|original|existing|list)"
             rf"(?: monthly)?(?: price| charge| cost| rate| bill| payment)?{LINK}"
-            rf"|order(?: total| value){LINK}|came to|claim (?:for|of)|(?:half|part|out|%) of(?: \w+)?"
+            rf"|order(?: total| value){LINK}|came to|claim (?:for|of)"
+            r"|(?:half|part|out|%) of(?: \w+)?"
             r"|you (?:paid|claimed|asked for|requested)|(?:stays?|remains?)(?: at)?"
             r"|\d of (?:the|your)(?: original)?",
             r"order|at the moment|at present|currently|to £\d+",
@@ -68,7 +76,8 @@ ROLE_RULES = [
         (
             AmountRole.OTHER,
             r"(?:reverts?|reverting|returns?|returning|back|ris(?:es?|ing)|increas\w+|up) to"
-            rf"|(?:months?|year),? (?:and )?then|pro[ -]?rata\w*(?: \w+)?{LINK}|not(?: the)?(?: full)?"
+            rf"|(?:months?|year),? (?:and )?then|pro[ -]?rata\w*(?: \w+)?{LINK}"
+            r"|not(?: the)?(?: full)?"
             r"|start(?:s|ing)? at|over",
             r"thereafter|afterwards|after that|pro[ -]?rata|a (?:year|week|day|quarter)|per \w+",
         ),

@@ -6,7 +6,7 @@ from datetime import date
 from tuppence.mail.language import intents
 from tuppence.mail.language.amounts import AmountRole
 from tuppence.mail.language.confirmations import find_confirmations
-from tuppence.mail.language.contradictions import is_contradicted
+from tuppence.mail.language.contradictions import OPEN_CASE, is_contradicted
 from tuppence.mail.language.selection import (
     AmbiguousAmountError,
     select_offer_amount,
@@ -47,7 +47,7 @@ def classify_text(text: str, subject: str, sent_date: date) -> ParsedReply:
         return _read_open_reply(reply, document, sent_date)
 
     kind = _select_outcome(list(confirmations), document, subject)
-    if kind is None or reply.is_account_holder_only or _is_in_doubt(document, kind):
+    if kind is None or _is_in_doubt(document, kind, confirmations[kind]):
         return reply
     try:
         return _read_outcome(replace(reply, kind=kind), document, confirmations[kind], sent_date)
@@ -71,9 +71,10 @@ def _select_outcome(kinds: list[ReplyKind], document: Document, subject: str) ->
     return candidates[0] if len(candidates) == 1 else None
 
 
-def _is_in_doubt(document: Document, kind: ReplyKind) -> bool:
+def _is_in_doubt(document: Document, kind: ReplyKind, clauses: list[Clause]) -> bool:
     return bool(
-        is_contradicted(document, kind)
+        is_contradicted(document, kind, clauses)
+        or intents.ACCOUNT_HOLDER_ONLY.search(document.body)
         or intents.ACCEPTANCE_REQUEST.search(document.body)
         or intents.is_information_request(document)
     )
@@ -128,6 +129,6 @@ def _classify_without_offer(document: Document) -> ReplyKind:
         return ReplyKind.AUTO_REPLY
     if intents.is_information_request(document):
         return ReplyKind.INFORMATION_REQUEST
-    if intents.REFUSAL.search(document.body):
+    if intents.REFUSAL.search(document.body) and not OPEN_CASE.search(document.body):
         return ReplyKind.REFUSAL
     return ReplyKind.UNKNOWN

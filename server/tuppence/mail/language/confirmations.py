@@ -4,11 +4,13 @@ import re
 from datetime import date, timedelta
 
 from tuppence.mail.language.completions import COMPLETIONS, IMPLIED_COMPLETIONS
+from tuppence.mail.language.context import is_plain_statement
 from tuppence.mail.language.dates import DATE, MONTH, find_date
 from tuppence.mail.language.sentences import Clause, Document
 from tuppence.mail.parsed_reply import ReplyKind
 from tuppence.mail.patterns import compile_phrases
 
+MAX_CLAUSE_LENGTH = 300
 MAX_OUTCOME_AGE = timedelta(days=10)
 # A date without a year, after a past-tense verb, lies within this period before the reply.
 PAST_DATE_RANGE = timedelta(days=330)
@@ -22,38 +24,28 @@ TEMPORAL_CONDITION = compile_phrases(
     r"after(?! (?:review|look|check|speak|investigat|consider)\w*| (?:a|our|careful) )",
 )
 REPORTED_SPEECH = compile_phrases(
-    r"(?<!to )(?:say|state|claim|suggest|mention)|says|said|stated|states|claim(?:s|ed)|told|tells?",
-    r"mentioned|wrote|advised|according to|believes?|thinks?|thought|assumed?|understand|understood",
+    r"(?<!as )(?:you|they) (?:say|state|claim|suggest|mention|confirm|report|ask)\w*|says|said"
+    r"|saying",
+    r"state[sd]|stating|claims that|suggests?|told|(?<!to )tells?|mentioned|wrote"
+    r"|(?<!please be )advise[sd]|according to",
+    r"believes?|thinks?|thought|assum\w+|underst(?:and|ood)(?!.*\bso\b)|(?<!rest )assure[sd]"
+    r"|informed",
     r"(?:please|you|to|cannot|not) (?:check|ensure|verify)|(?:please|you|us to) confirm",
     r"(?:cannot|not|unable to)(?: \w+){0,3} (?:confirm|say|see|guarantee|mean|true|case|sure)",
     r"no (?:record|evidence|sign|trace)|(?:appears|seems|looks like|apparently|hope|wish)",
     r"(?:incorrect|wrong|untrue) (?:that|to)|shows? as|for example|e\.g",
 )
-MODAL = compile_phrases(
-    r"will|would(?! like to (?:confirm|let|inform))|could|should|may|might|must|normally|usually"
-)
 NEGATION = compile_phrases(r"no|not|never|neither|nor|none|nothing|cannot|unable|without")
 HISTORY = compile_phrases(
     rf"already|previous(?:ly)?(?! (?:price|monthly|£))|last (?:time|year|month|{MONTH})",
     rf"(?:back )?in (?:{MONTH}|20\d\d)|(?:weeks?|months?|years?) ago|in the past|originally",
-    r"earlier (?:this year|order|claim)|twice|before$",
+    r"earlier (?:this year|order|claim)|twice",
 )
 OTHER_CASE = compile_phrases(
     r"(?:another|different|other|separate|unrelated|old|second|duplicate|test|someone else's)"
     r" (?:order|account|customer|claim|case|subscription|membership|plan|contract|package)s?",
-    r"(?:many|most|some|all|affected) customers",
-    r"by (?:the|your|a|an|another) (?:\w+ )?(?:bank|seller|issuer|provider|manufacturer|insurer)",
-    r"(?:to|with) (?:the|our|my|a|its) (?:\w+ ){0,2}"
-    r"(?:team|department|manager|supervisor|seller|supplier|sender|retailer|merchant|purchaser)",
-    r"to us|for (?:\w+ )?(?:approval|review|authorisation|consideration|sign-off|checking)",
-    r"non-payment|arrears",
+    r"to us|to our (?:bank|account)|(?:by|from) (?:the|your) bank",
 )
-# In "the add-on on your account was cancelled", the account is not the subject.
-PREPOSITION_BEFORE_NOUN = re.compile(
-    r"\b(?:on|from|to|for|about|regarding|of|with|under|against|in) "
-    r"(?:your|the|this|that|an?) (?:(?!that |your |the |and )[\w-]+ ){0,2}$"
-)
-STARTS_WITH_SUBJECT = re.compile(r"(?:i|we|you|our|and|so|have|a|it|that|£\d+)\b")
 
 
 def find_confirmations(document: Document, sent_date: date) -> dict[ReplyKind, list[Clause]]:
@@ -63,7 +55,11 @@ def find_confirmations(document: Document, sent_date: date) -> dict[ReplyKind, l
         clauses = [
             clause
             for clause in document.clauses
-            if any(_is_asserted(clause, pattern, sent_date) for pattern in patterns)
+            if len(clause.text) <= MAX_CLAUSE_LENGTH
+            for pattern in patterns
+            if any(
+                _is_asserted(clause, match, sent_date) for match in pattern.finditer(clause.text)
+            )
         ]
         if clauses:
             confirmations[kind] = clauses
@@ -79,26 +75,18 @@ def _list_patterns(kind: ReplyKind, document: Document) -> list[re.Pattern[str]]
     return patterns
 
 
-def _is_asserted(clause: Clause, pattern: re.Pattern[str], sent_date: date) -> bool:
-    match = pattern.search(clause.text)
-    if match is None:
-        return False
-    clause_prefix = clause.text[: match.start()]
-    sentence_prefix = clause.prefix + clause_prefix
-    return not (
+def _is_asserted(clause: Clause, match: re.Match[str], sent_date: date) -> bool:
+    text_before, text_after = clause.text[: match.start()], clause.text[match.end() :]
+    sentence_prefix = clause.prefix + text_before
+    return is_plain_statement(text_before, text_after) and not (
         "?" in clause.sentence
         or _is_inside_quotation(sentence_prefix)
         or CONDITION.search(clause.sentence)
-        or TEMPORAL_CONDITION.search(sentence_prefix + match[0])
+        or TEMPORAL_CONDITION.search(clause.prefix + clause.text)
         or REPORTED_SPEECH.search(sentence_prefix)
-        or MODAL.search(clause_prefix)
-        or NEGATION.search(clause_prefix + match[0])
+        or NEGATION.search(re.split("[,:]", text_before)[-1] + match[0].replace("no longer", ""))
         or OTHER_CASE.search(clause.text)
-        or (
-            PREPOSITION_BEFORE_NOUN.search(clause_prefix)
-            and not STARTS_WITH_SUBJECT.match(match[0])
-        )
-        or HISTORY.search(clause.prefix + clause.text.rstrip("."))
+        or HISTORY.search(clause.prefix + clause.text)
         or _has_old_date(clause, sent_date)
     )
 

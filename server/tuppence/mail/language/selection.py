@@ -14,7 +14,8 @@ REFUND_CONTEXT = compile_phrases(
     r"refund\w*|^amount|(?:see|receive|expect|get)|(?:appear|show|reach|arrive|land|clear)|back"
 )
 FULL_REFUND = compile_phrases(
-    r"in full|full (?:refund|amount)|(?:refunded|reversed) (?:it|this|that)"
+    r"in full|full (?:refund|amount)|(?:refunded|reversed|returned) (?:it|this|that)"
+    r"|^(?:it|this|that) has"
 )
 DEDUCTION = compile_phrases(r"less|minus|deduct\w+|excluding|except|half|\d+ ?%|each|per")
 ONE_OFF_BILL = re.compile(

@@ -20,7 +20,7 @@ SENTENCE_BOUNDARY = re.compile(r"(?<=[.!?])(?<!\.\.) ")
 CLAUSE_BOUNDARY = re.compile(
     r"; | - |,? (?=(?:but|so|although|though|however|because|whereas) )"
     r"|, (?=(?:and|as|which|i|we|it|you|your|the|a) )"
-    r"| (?=(?:and|as) (?:i|we|it|you|your|there|no|nothing) )"
+    r"| (?=(?:and|as) (?:i|we|it|you|your|there|no|nothing|have also|also) )"
 )
 # Sentences that say nothing about this case, but use the words of those that do.
 BOILERPLATE = compile_phrases(

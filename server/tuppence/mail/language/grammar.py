@@ -1,0 +1,39 @@
+"""Regular-expression fragments for the parts of an English clause."""
+
+ADVERBS = (
+    r"(?:(?:now|just|today|also|all|already|therefore|successfully|fully|duly|officially|personally"
+    r"|permanently|immediately|indeed|accordingly|this morning|this afternoon|of course"
+    r"|gone ahead and|went ahead and) )*"
+)
+# "I have", "we", "... and have", or a note that starts with its verb.
+WE_HAVE = (
+    rf"(?:(?:i|we|our (?:\w+ )?(?:team|department|warehouse)) {ADVERBS}(?:have |has )?"
+    rf"|^|(?:^|(?<=and )|(?<=so ))have |(?:i|we) have [^,]{{3,60}}? and ){ADVERBS}"
+)
+HAS_BEEN = rf"(?:(?:has|have) {ADVERBS}been|was|were) {ADVERBS}(?:\w+ed and )?"
+IS = rf"(?:is|are) {ADVERBS}"
+DETERMINER = r"(?:an?|the|your|that|this|their|his|her)"
+# Nouns for what surrounds an outcome: a "refund request" is not a refund.
+PAPERWORK = (
+    r"(?:request|claim|form\b|case|quer|enquir|ticket|polic|application|team|department|link|note\b"
+    r"|detail|instruction|label|option|review|process\b|procedure|question|decision|approval|fee\b"
+    r"|information|offer|quot|code|email|letter|reminder|add-on|upgrade|change|access|eligib|status"
+    r"|password|invoice|receipt|return|notification|alert|check|investigation|complaint|estimate"
+    r"|voucher|queue|list\b)"
+)
+NOT_COMPOUND = rf"(?!'s|[ -]{PAPERWORK})"
+# A word of a noun phrase, so neither a verb nor the start of another clause.
+PHRASE_WORD = (
+    r"(?!(?:is|are|was|were|has|have|had|be|been|will|would|can|could|should|may|might|must|ought"
+    r"|i|we|they|and|or|not|no|which)\b)[\w£%#'+/-]+"
+)
+MODIFIERS = (
+    rf"(?:(?!(?:for|to|of|on|in|from|with|about|regarding) |{PAPERWORK}){PHRASE_WORD} ){{0,4}}?"
+)
+# What can follow a noun: "of £30", "for order 123", "(£30)" or a reference.
+COMPLEMENT = (
+    r"(?: (?:of|for|to|with|ending|number|totalling)"
+    rf"(?: (?!{PAPERWORK}\w* ha){PHRASE_WORD}){{1,9}}?"
+    r"| \(.{1,30}?\)| [a-z#-]{0,9}\d[\w-]{0,20})?"
+)
+NOUN_PHRASE = rf"{DETERMINER} {MODIFIERS}(?!{PAPERWORK}){PHRASE_WORD}"
