@@ -67,6 +67,7 @@ def test_match_text_returns_none_for_a_name_that_two_providers_share():
         ("sainsburys", "Sainsbury’s Energy"),
         ("amex", "American Express"),
         ("EE Limited", "EE"),
+        ("octopus electricity", "Octopus Energy"),
     ],
 )
 def test_rank_providers_puts_the_intended_provider_first(query, expected):

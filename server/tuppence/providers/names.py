@@ -3,7 +3,7 @@
 import re
 import unicodedata
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from functools import lru_cache
 from typing import Generic, TypeVar
 
@@ -12,16 +12,16 @@ from rapidfuzz.distance import OSA
 from tuppence.providers.directory import DirectoryEntry
 from tuppence.providers.models import Provider
 
+_LEGAL_FORM_WORDS = frozenset({"inc", "limited", "ltd", "plc"})
 # Words around a company's name that do not make it another company's.
-_DESCRIPTOR_WORDS = frozenset(
+_DESCRIPTOR_WORDS = _LEGAL_FORM_WORDS | frozenset(
     """
-    and at bacs bill billing card co com contactless d dd ddr debit direct gb gbp gbr group inc
-    limited london ltd mandate membership monthly no on online order payment payments paypal plc
+    and at bacs bill billing card co com contactless d dd ddr debit direct gb gbp gbr group
+    london mandate membership monthly no on online order payment payments paypal
     pos pp purchase recurring ref reference services so standing subscription the to uk vis visa
     www jan feb mar apr may jun jul aug sep oct nov dec
     """.split()  # noqa: SIM905
 )
-_COMPANY_SUFFIX_PATTERN = re.compile(r"(?:[\s.]+(?:ltd|limited|plc|co|com|uk))+\W*$", re.IGNORECASE)
 CHARACTERS_PER_TYPO = 4
 MAX_TYPO_COUNT = 2
 MAX_NAME_WORD_COUNT = 8
@@ -86,11 +86,17 @@ def _is_significant(word: str) -> bool:
     return not is_reference and word not in _DESCRIPTOR_WORDS
 
 
-def rank_providers(providers: Iterable[ProviderT], query: str) -> list[ProviderT]:
+def rank_providers(providers: Sequence[ProviderT], query: str) -> list[ProviderT]:
     """Return the providers with a name or alias that `query` could begin, best first."""
-    query_key = normalize_name(_COMPANY_SUFFIX_PATTERN.sub("", query))
-    if not query_key:
-        return []
+    words = [word for word in split_words(query) if word not in _LEGAL_FORM_WORDS]
+    # Trailing words are dropped until something matches, as in "Netflix Premium".
+    for word_count in range(min(len(words), MAX_NAME_WORD_COUNT), 0, -1):
+        if matches := _rank_by_prefix(providers, "".join(words[:word_count])):
+            return matches
+    return []
+
+
+def _rank_by_prefix(providers: Sequence[ProviderT], query_key: str) -> list[ProviderT]:
     max_typo_count = min(len(query_key) // CHARACTERS_PER_TYPO, MAX_TYPO_COUNT)
     scored = [(_score_provider(provider, query_key), provider) for provider in providers]
     scored.sort(key=lambda pair: (pair[0], pair[1].name.casefold()))

@@ -25,7 +25,7 @@ def get_visible_provider(session: Session, user_id: UUID, provider_id: UUID) -> 
 
 
 def search_providers(session: Session, user_id: UUID, query: str) -> list[Provider]:
-    providers = session.scalars(_select_visible(user_id))
+    providers = session.scalars(_select_visible(user_id)).all()
     return rank_providers(providers, query)[:MAX_SEARCH_RESULT_COUNT]
 
 
