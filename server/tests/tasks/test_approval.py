@@ -7,6 +7,8 @@ from tests.support.jobs import run_due_jobs
 from tests.support.providers import create_deal
 from tests.support.tasks import create_task, fetch_task
 from tests.support.users import create_user, sign_in
+from tuppence.core.rate_limits import enforce_rate_limit
+from tuppence.tasks.router import APPROVAL_LIMIT
 
 
 def post_approval(client, task_id, terms_version=1):
@@ -81,6 +83,13 @@ def test_approve_task_requires_a_payment_method(app, session):
     response = post_approval(sign_in(app, session, user), create_task(session, user).id)
 
     assert response.json()["code"] == "payment_method_required"
+
+
+def test_approve_task_is_rate_limited(client, session, user):
+    for _ in range(APPROVAL_LIMIT.max_count):
+        enforce_rate_limit(session, APPROVAL_LIMIT, str(user.id))
+
+    assert post_approval(client, create_task(session, user).id).status_code == 429
 
 
 def test_approve_task_returns_409_for_a_draft(client, session, user):

@@ -66,3 +66,12 @@ def test_only_a_full_refund_closes_the_order(
     confirm_success(session, task)
 
     assert fetch_order_status(client, order) == expected_status
+
+
+def test_refunded_duplicate_charge_leaves_the_order_open_to_claims(client, session, user, order):
+    fields = {"dispute_reason": "duplicate_charge", "claimed_pence": 4400}
+
+    confirm_success(session, create_approved_task(session, user, order_id=order.id, **fields))
+
+    assert fetch_order_status(client, order) == "placed"
+    assert report_problem(client, order).status_code == 200

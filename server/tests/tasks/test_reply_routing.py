@@ -105,6 +105,33 @@ def test_price_confirmation_must_match_the_accepted_terms(
     assert task.status == expected_status
 
 
+def test_full_refund_succeeds_after_a_lesser_sum_was_accepted(
+    client, session, start_task, receive_reply
+):
+    task = start_task()
+    enter_offer(session, task, "refund", 1500)
+    post_decision(client, task)
+
+    receive_reply(task, "refund_confirmed", 3000)
+
+    assert (task.status, task.outcome_pence) == ("succeeded", 3000)
+
+
+@pytest.mark.parametrize(
+    ("exit_fee_pence", "expected_status"), [(None, "in_progress"), (0, "succeeded")]
+)
+def test_cancellation_succeeds_only_if_a_rejected_exit_fee_is_waived(
+    client, session, start_task, receive_reply, exit_fee_pence, expected_status
+):
+    task = start_task("cancellation")
+    enter_offer(session, task, "exit_fee", 4500)
+    post_decision(client, task, is_accepted=False)
+
+    receive_reply(task, "cancellation_confirmed", exit_fee_pence=exit_fee_pence)
+
+    assert task.status == expected_status
+
+
 def test_confirmation_during_a_decision_goes_to_an_operator(session, start_task, receive_reply):
     task = start_task()
     enter_offer(session, task, "refund", 1500)

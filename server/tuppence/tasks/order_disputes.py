@@ -11,19 +11,24 @@ from tuppence.orders.service import (
     reopen_order,
     resolve_order_problem,
 )
-from tuppence.tasks.enums import ACTIVE_STATUSES, TaskStatus
+from tuppence.tasks.enums import ACTIVE_STATUSES, DisputeReason, TaskStatus
 from tuppence.tasks.models import Task
 
 OPEN_STATUSES = (TaskStatus.AWAITING_APPROVAL, *ACTIVE_STATUSES)
 
 
-def validate_order_claim(session: Session, order: Order, claimed_pence: int) -> None:
+def validate_order_claim(session: Session, order: Order, claim: Task) -> None:
     """Refuse a claim for more than the order's total, counting its approved disputes."""
+    claimed_pence = claim.claimed_pence or 0
     if claimed_pence > order.total_pence:
         detail = f"claimed_pence must be at most {order.total_pence}, got {claimed_pence}"
         raise InvalidInputError("claim_exceeds_order_total", detail)
 
-    disputes = _list_disputes(session, order)
+    disputes = [
+        task
+        for task in _list_disputes(session, order)
+        if _is_about_price_paid(task) == _is_about_price_paid(claim)
+    ]
     active_pence = sum(
         task.claimed_pence or 0 for task in disputes if task.status in ACTIVE_STATUSES
     )
@@ -42,7 +47,8 @@ def sync_order_status(session: Session, order: Order | None) -> None:
     if any(task.status in OPEN_STATUSES for task in disputes):
         mark_order_problem(session, order)
     else:
-        is_refunded = 0 < order.total_pence <= _sum_recovered_pence(disputes)
+        recovered_pence = _sum_recovered_pence(list(filter(_is_about_price_paid, disputes)))
+        is_refunded = 0 < order.total_pence <= recovered_pence
         resolve_order_problem(session, order, is_refunded=is_refunded)
 
 
@@ -54,6 +60,11 @@ def reopen_refunded_order(session: Session, order: Order | None) -> None:
 
 def _list_disputes(session: Session, order: Order) -> list[Task]:
     return list(session.scalars(select(Task).filter_by(order_id=order.id)))
+
+
+def _is_about_price_paid(task: Task) -> bool:
+    """A duplicate charge is a second payment, so its refund leaves the purchase standing."""
+    return task.dispute_reason is not DisputeReason.DUPLICATE_CHARGE
 
 
 def _sum_recovered_pence(disputes: list[Task]) -> int:

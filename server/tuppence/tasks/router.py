@@ -1,3 +1,4 @@
+from datetime import timedelta
 from typing import Annotated
 from uuid import UUID
 
@@ -7,6 +8,7 @@ from fastapi.responses import JSONResponse
 from tuppence.core.error_responses import create_error_response
 from tuppence.core.ownership import get_owned_record
 from tuppence.core.pagination import PageQuery
+from tuppence.core.rate_limits import RateLimit, enforce_rate_limit
 from tuppence.core.tags import Tag
 from tuppence.dependencies import AppRuntime, DatabaseSession
 from tuppence.tasks import approval, drafts, listing
@@ -21,6 +23,9 @@ from tuppence.tasks.schemas.outputs import SavingsView, TaskPage, TaskView
 from tuppence.tasks.status import lock_owned_task
 from tuppence.tasks.views.tasks import build_task_view
 from tuppence.users.dependencies import CurrentUser
+
+# Each approval sends mail to a company in our name.
+APPROVAL_LIMIT = RateLimit("task_approvals_per_user", max_count=30, window=timedelta(hours=1))
 
 router = APIRouter(tags=[Tag.TASKS])
 
@@ -77,6 +82,7 @@ def delete_task(task: LockedTask, session: DatabaseSession) -> None:
 def approve_task(
     body: TaskApprovalInput, task: LockedTask, runtime: AppRuntime, session: DatabaseSession
 ) -> TaskView | JSONResponse:
+    enforce_rate_limit(session, APPROVAL_LIMIT, str(task.user_id))
     conflict = approval.approve_task(
         session,
         task,

@@ -29,7 +29,7 @@ def validate_task(session: Session, task: Task, *, is_fca_authorised: bool) -> N
         _validate_reason(task)
         _validate_dates(task)
     if task.order is not None:
-        validate_order_claim(session, task.order, task.claimed_pence or 0)
+        validate_order_claim(session, task.order, task)
 
 
 def _list_required_fields(task: Task) -> list[str]:

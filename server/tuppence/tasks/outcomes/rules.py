@@ -31,8 +31,11 @@ def build_offer_outcome(offer: TaskOffer) -> OutcomeInput:
 
 def get_authorised_outcome(task: Task) -> OutcomeInput | None:
     """Return what the user accepted or else claimed. A bill has none until they accept a price."""
-    if offer := task.accepted_offer:
-        return build_offer_outcome(offer)
+    offer = task.accepted_offer
+    return build_offer_outcome(offer) if offer else _get_claimed_outcome(task)
+
+
+def _get_claimed_outcome(task: Task) -> OutcomeInput | None:
     if task.type is TaskType.BILL:
         return None
     if task.type is TaskType.CANCELLATION:
@@ -48,7 +51,13 @@ def get_accepted_exit_fee(task: Task) -> int:
 
 
 def is_outcome_authorised(task: Task, outcome: OutcomeInput) -> bool:
-    expected = get_authorised_outcome(task)
+    """A dispute's full claim stays authorised after the user has accepted less."""
+    if task.type is TaskType.DISPUTE and _is_same_outcome(outcome, _get_claimed_outcome(task)):
+        return True
+    return _is_same_outcome(outcome, get_authorised_outcome(task))
+
+
+def _is_same_outcome(outcome: OutcomeInput, expected: OutcomeInput | None) -> bool:
     if expected is None or expected.kind is not outcome.kind:
         return False
     return outcome.kind in KINDS_WITHOUT_AMOUNT or outcome.amount_pence == expected.amount_pence

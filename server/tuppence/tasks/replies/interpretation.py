@@ -77,10 +77,7 @@ def _has_unaccepted_exit_fee(task: Task, reply: ParsedReply) -> bool:
 
 def _has_unaccepted_terms(task: Task, reply: ParsedReply) -> bool:
     if reply.kind is ReplyKind.CANCELLATION_CONFIRMED:
-        # A final payment above one month's cost is an exit fee under another name.
-        max_payment_pence = (task.monthly_cost_pence or 0) + get_accepted_exit_fee(task)
-        is_payment_excessive = (reply.final_payment_pence or 0) > max_payment_pence
-        return is_payment_excessive or _has_unaccepted_exit_fee(task, reply)
+        return _has_unaccepted_exit_fee(task, reply) or _may_hide_exit_fee(task, reply)
 
     offer = task.accepted_offer
     if reply.kind is not ReplyKind.PRICE_CONFIRMED or offer is None:
@@ -89,4 +86,15 @@ def _has_unaccepted_terms(task: Task, reply: ParsedReply) -> bool:
         reply.term_months not in (None, offer.term_months)
         or (reply.setup_pence or 0) > offer.setup_pence
         or (reply.annual_rise_pence or 0) > offer.annual_rise_pence
+    )
+
+
+def _may_hide_exit_fee(task: Task, reply: ParsedReply) -> bool:
+    """True if the final payment exceeds a month's cost, or an unaccepted fee is not waived."""
+    accepted_pence = get_accepted_exit_fee(task)
+    if (reply.final_payment_pence or 0) > (task.monthly_cost_pence or 0) + accepted_pence:
+        return True
+    offers = [event.offer for event in task.events if event.offer is not None]
+    return reply.exit_fee_pence is None and any(
+        offer.kind is OfferKind.EXIT_FEE and offer.amount_pence > accepted_pence for offer in offers
     )
