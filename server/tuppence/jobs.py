@@ -6,6 +6,7 @@ from uuid import UUID
 
 from celery import Celery
 
+from tuppence.alerts import jobs as alerts_jobs
 from tuppence.auth import jobs as auth_jobs
 from tuppence.banking import jobs as banking_jobs
 from tuppence.bills import jobs as bills_jobs
@@ -46,6 +47,7 @@ HANDLERS: JobHandlers = {
     **bills_jobs.HANDLERS,
     **tasks_jobs.HANDLERS,
     **banking_jobs.HANDLERS,
+    **alerts_jobs.HANDLERS,
     **privacy_jobs.HANDLERS,
 }
 

@@ -175,6 +175,21 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_default"),
     )
     op.create_table(
+        "bank_accounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("external_key", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_bank_accounts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bank_accounts")),
+        sa.UniqueConstraint(
+            "user_id", "external_key", name=op.f("uq_bank_accounts_user_id_external_key")
+        ),
+    )
+    op.create_table(
         "card_setups",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -301,6 +316,15 @@ def upgrade() -> None:
         "feed_imports",
         ["retailer_id", "created_at"],
         unique=False,
+    )
+    op.create_table(
+        "ignored_merchants",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("merchant_key", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_ignored_merchants_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "merchant_key", name=op.f("pk_ignored_merchants")),
     )
     op.create_table(
         "notifications",
@@ -632,6 +656,58 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
+        "alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "charged_after_cancellation",
+                "duplicate",
+                "rising",
+                "recurring",
+                name="alertkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("merchant_key", sa.Text(), nullable=False),
+        sa.Column("merchant", sa.Text(), nullable=False),
+        sa.Column("provider_id", sa.Uuid(), nullable=True),
+        sa.Column("amount_pence", sa.BigInteger(), nullable=False),
+        sa.Column("previous_amount_pence", sa.BigInteger(), nullable=True),
+        sa.Column("cancellation_date", sa.Date(), nullable=True),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("raised_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("dismissed", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["bank_accounts.id"],
+            name=op.f("fk_alerts_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["provider_id"],
+            ["providers.id"],
+            name=op.f("fk_alerts_provider_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_alerts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alerts")),
+    )
+    op.create_index(op.f("ix_alerts_account_id"), "alerts", ["account_id"], unique=False)
+    op.create_index(op.f("ix_alerts_provider_id"), "alerts", ["provider_id"], unique=False)
+    op.create_index(
+        op.f("ix_alerts_user_id_occurred_at_id"),
+        "alerts",
+        ["user_id", "occurred_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "checkouts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -952,6 +1028,36 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "statement_imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("transaction_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["bank_accounts.id"],
+            name=op.f("fk_statement_imports_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_statement_imports_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_statement_imports")),
+    )
+    op.create_index(
+        op.f("ix_statement_imports_account_id"), "statement_imports", ["account_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_statement_imports_user_id_created_at_id"),
+        "statement_imports",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "store_picks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -1140,6 +1246,61 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "transactions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("amount_pence", sa.BigInteger(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("is_pending", sa.Boolean(), nullable=False),
+        sa.Column(
+            "flag",
+            sa.Enum(
+                "none",
+                "duplicate",
+                "rising",
+                "recurring",
+                name="flag",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("external_id", sa.Text(), nullable=True),
+        sa.Column("is_synced", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["bank_accounts.id"],
+            name=op.f("fk_transactions_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_transactions")),
+    )
+    op.create_index(
+        op.f("ix_transactions_account_id_date"),
+        "transactions",
+        ["account_id", "date"],
+        unique=False,
+    )
+    op.create_table(
+        "alert_charges",
+        sa.Column("alert_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["alert_id"], ["alerts.id"], name=op.f("fk_alert_charges_alert_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_alert_charges_transaction_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("alert_id", "transaction_id", name=op.f("pk_alert_charges")),
+    )
+    op.create_index(
+        op.f("ix_alert_charges_transaction_id"), "alert_charges", ["transaction_id"], unique=False
+    )
+    op.create_table(
         "basket_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -1169,6 +1330,32 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_offer_failures_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "offer_id", name=op.f("pk_offer_failures")),
+    )
+    op.create_table(
+        "statement_transactions",
+        sa.Column("import_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["import_id"],
+            ["statement_imports.id"],
+            name=op.f("fk_statement_transactions_import_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_statement_transactions_transaction_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "import_id", "transaction_id", name=op.f("pk_statement_transactions")
+        ),
+    )
+    op.create_index(
+        op.f("ix_statement_transactions_transaction_id"),
+        "statement_transactions",
+        ["transaction_id"],
+        unique=False,
     )
     op.create_table(
         "task_attachments",
@@ -1388,8 +1575,16 @@ def downgrade() -> None:
     op.drop_table("task_events")
     op.drop_index(op.f("ix_task_attachments_upload_id"), table_name="task_attachments")
     op.drop_table("task_attachments")
+    op.drop_index(
+        op.f("ix_statement_transactions_transaction_id"), table_name="statement_transactions"
+    )
+    op.drop_table("statement_transactions")
     op.drop_table("offer_failures")
     op.drop_table("basket_items")
+    op.drop_index(op.f("ix_alert_charges_transaction_id"), table_name="alert_charges")
+    op.drop_table("alert_charges")
+    op.drop_index(op.f("ix_transactions_account_id_date"), table_name="transactions")
+    op.drop_table("transactions")
     op.drop_index(op.f("ix_tasks_user_id_updated_at_id"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_user_id_type_updated_at_id"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_status_updated_at_id"), table_name="tasks")
@@ -1409,6 +1604,11 @@ def downgrade() -> None:
     op.drop_table("tasks")
     op.drop_index(op.f("ix_store_picks_product_id"), table_name="store_picks")
     op.drop_table("store_picks")
+    op.drop_index(
+        op.f("ix_statement_imports_user_id_created_at_id"), table_name="statement_imports"
+    )
+    op.drop_index(op.f("ix_statement_imports_account_id"), table_name="statement_imports")
+    op.drop_table("statement_imports")
     op.drop_index(op.f("ix_reviews_product_id_written_at"), table_name="reviews")
     op.drop_table("reviews")
     op.drop_index(
@@ -1438,6 +1638,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_checkouts_order_id"), table_name="checkouts")
     op.drop_index(op.f("ix_checkouts_approval_id"), table_name="checkouts")
     op.drop_table("checkouts")
+    op.drop_index(op.f("ix_alerts_user_id_occurred_at_id"), table_name="alerts")
+    op.drop_index(op.f("ix_alerts_provider_id"), table_name="alerts")
+    op.drop_index(op.f("ix_alerts_account_id"), table_name="alerts")
+    op.drop_table("alerts")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_index(op.f("ix_uploads_user_id"), table_name="uploads")
@@ -1487,6 +1691,7 @@ def downgrade() -> None:
     op.drop_table("orders")
     op.drop_index(op.f("ix_notifications_user_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_table("ignored_merchants")
     op.drop_index(op.f("ix_feed_imports_retailer_id_created_at"), table_name="feed_imports")
     op.drop_table("feed_imports")
     op.drop_index(
@@ -1502,6 +1707,7 @@ def downgrade() -> None:
     op.drop_table("checkout_approvals")
     op.drop_index(op.f("ix_card_setups_user_id"), table_name="card_setups")
     op.drop_table("card_setups")
+    op.drop_table("bank_accounts")
     op.drop_index(
         "uq_addresses_default", table_name="addresses", postgresql_where=sa.text("is_default")
     )

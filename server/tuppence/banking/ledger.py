@@ -7,10 +7,15 @@ from uuid import UUID, uuid4
 from sqlalchemy import delete, insert, select
 from sqlalchemy.orm import Session
 
+from tuppence.banking.flags import compute_flags
 from tuppence.banking.matching import MAX_BOOKING_DELAY_DAYS, match_transactions
 from tuppence.banking.models import BankAccount, Transaction
 from tuppence.banking.transactions import BankTransaction
+from tuppence.core.outbox import enqueue_job
 from tuppence.users.service import lock_user
+
+# Handled by the alerts feature, which imports this one.
+REFRESH_ALERTS_JOB = "refresh_alerts"
 
 
 def get_or_create_account(
@@ -39,6 +44,8 @@ def store_transactions(
     booked = [row for row in transactions if not row.is_pending]
     _, added_ids = merge_booked_transactions(session, account, booked, is_synced=True)
     _insert_rows(session, account, [row for row in transactions if row.is_pending], is_synced=True)
+    update_flags(session, account)
+    enqueue_job(session, REFRESH_ALERTS_JOB, account.user_id)
     return len(added_ids)
 
 
@@ -59,6 +66,19 @@ def merge_booked_transactions(
     new_rows = [row for index, row in enumerate(batch) if index not in matches]
     added_ids = _insert_rows(session, account, new_rows, is_synced=is_synced)
     return [row.id for row in matches.values()], added_ids
+
+
+def list_transactions(session: Session, account: BankAccount) -> Sequence[Transaction]:
+    statement = select(Transaction).filter_by(account_id=account.id)
+    return session.scalars(statement.order_by(Transaction.date, Transaction.id)).all()
+
+
+def update_flags(session: Session, account: BankAccount) -> None:
+    rows = list_transactions(session, account)
+    for row, flag in zip(rows, compute_flags(rows), strict=True):
+        if row.flag is not flag:
+            row.flag = flag
+    session.flush()
 
 
 def _list_overlapping_rows(

@@ -1,17 +1,16 @@
 """Recognizes the rows of a new batch that an account already holds."""
 
+import operator
 from collections import defaultdict
 from collections.abc import Callable, Hashable, Sequence
 from dataclasses import dataclass
 
 from tuppence.banking.merchants import normalize_merchant
 from tuppence.banking.models import Transaction
-from tuppence.banking.transactions import BankTransaction
+from tuppence.banking.transactions import BankTransaction, TransactionFields
 
 # A statement can give the day of a purchase where a connection gives the day it was booked.
 MAX_BOOKING_DELAY_DAYS = 4
-
-Row = BankTransaction | Transaction
 
 
 @dataclass(frozen=True)
@@ -19,17 +18,17 @@ class MatchRule:
     """Two rows match if their amounts and keys are equal and their dates are close enough."""
 
     # A row whose key is None matches nothing.
-    get_key: Callable[[Row], Hashable]
+    get_key: Callable[[TransactionFields], Hashable]
     max_distance_days: int = 0
-    # Applies only between a statement's row and a connection's, which are worded differently.
-    is_cross_source: bool = False
+    # Takes whether the new row is synced, and whether the stored one is.
+    accepts_sources: Callable[[bool, bool], bool] = lambda *_: True
 
 
-def _get_merchant_key(row: Row) -> str:
+def _get_merchant_key(row: TransactionFields) -> str:
     return normalize_merchant(row.description)
 
 
-def _get_id_with_merchant(row: Row) -> tuple[str, str] | None:
+def _get_id_with_merchant(row: TransactionFields) -> tuple[str, str] | None:
     return (row.external_id, _get_merchant_key(row)) if row.external_id else None
 
 
@@ -38,10 +37,11 @@ MATCH_RULES = (
     MatchRule(_get_id_with_merchant),
     MatchRule(lambda row: row.description),
     MatchRule(_get_merchant_key),
-    MatchRule(lambda row: row.external_id or None),
     MatchRule(_get_id_with_merchant, MAX_BOOKING_DELAY_DAYS),
-    MatchRule(_get_merchant_key, MAX_BOOKING_DELAY_DAYS, is_cross_source=True),
-    MatchRule(lambda row: row.amount_pence, is_cross_source=True),
+    # One row is from a statement and the other from a connection.
+    MatchRule(_get_merchant_key, MAX_BOOKING_DELAY_DAYS, accepts_sources=operator.ne),
+    # A connection reports whole days, so a remaining row of that day and amount was reworded.
+    MatchRule(lambda row: row.amount_pence, accepts_sources=operator.or_),
 )
 
 
@@ -58,7 +58,7 @@ def match_transactions(
         candidates = [
             row
             for row in stored_rows
-            if row not in matched_rows and not (rule.is_cross_source and row.is_synced == is_synced)
+            if row not in matched_rows and rule.accepts_sources(is_synced, row.is_synced)
         ]
         if candidates:
             unmatched = {index: row for index, row in enumerate(batch) if index not in matches}

@@ -4,6 +4,7 @@ import re
 import unicodedata
 from collections.abc import Iterable
 from functools import lru_cache
+from itertools import groupby
 
 from tuppence.banking import merchant_words
 
@@ -11,7 +12,12 @@ CACHE_SIZE = 20_000
 
 
 def _join_alternatives(phrases: Iterable[str]) -> str:
-    return "|".join(map(re.escape, sorted(phrases, key=len, reverse=True)))
+    """Return a pattern for the longest of `phrases`. Grouping them by initial makes it fast."""
+    groups = groupby(sorted(phrases, reverse=True), key=lambda phrase: phrase[0])
+    return "|".join(
+        f"{initial}(?:{'|'.join(re.escape(phrase[1:]) for phrase in group)})"
+        for initial, group in groups
+    )
 
 
 _METHOD = _join_alternatives(merchant_words.PAYMENT_METHODS)
@@ -34,7 +40,8 @@ _PREFIX_PATTERN = re.compile(
         | (?:{_METHOD}|PAYMENT(?=\ TO\ )|SO(?=\ (?!ENERGY)))
           (?:\ (?:PAYMENT|TO|AT|FROM|ON|VIA|REF)\b)*(?![\w'])
         | (?:I?ZETTLE|SUMUP|PAYPAL|GOCARDLESS|SP|SQ)[ _]+(?!PAYMENT|LTD|EUROPE)(?=[A-Z]{{3}})
-        | (?:CARD|CD|ON|REF):?\ (?=\d) | [A-Z]{{1,3}}\d{{5,}}\ | WWW[. ]
+        | {_MONTH}\ ?\d\d?\b
+        | (?:CARD|CD|ON|REF):?\ (?=\d) | [A-Z]{{1,3}}\d{{5,}}\ | WWW[. ] | GOV\.UK/ | WP-
     )*""",
     re.VERBOSE,
 )
@@ -42,10 +49,9 @@ _SUFFIX_PATTERN = re.compile(
     rf"""
     [^\w'&](?:
         {_REFERENCE} | (?=\d)(?:{_DATE_OR_TIME}) | {_MONTH}\ ?\d\d\b
-        | (?:REF|REFERENCE|MANDATE|{_METHOD})\b
+        | (?:REF|REFERENCE|MANDATE|LTD|LIMITED|PLC|{_METHOD})\b
         | (?<=\*)\ ?(?=[A-Z]*\d)\w{{5}} | (?<=\#)
         | (?<=\.)(?:COM?|NET|ORG|GOV|IO|UK|EXAMPLE)\b(?!\ ?\*\ ?[A-Z]+\b)
-        | (?<=\ )[\w.]+\.(?:COM?|NET|ORG|GOV)\b
     )
     | , | (?<=[A-Z]{{4}})\d{{4}}
     """,
@@ -76,19 +82,25 @@ def _extract_name_text(description: str) -> str:
         description = columns[1]
     text = " ".join(description.upper().replace("’", "'").split())
     name_text = _PREFIX_PATTERN.sub("", text, count=1)
+    if not name_text:
+        # An account number identifies the payee of a transfer, unless it is masked.
+        return text if re.search(r"\d{6}", text) and "*" not in text else ""
     suffix = _SUFFIX_PATTERN.search(name_text)
-    return (name_text[: suffix.start()] if suffix else name_text) or text
+    return name_text[: suffix.start()] if suffix else name_text
 
 
 @lru_cache(maxsize=CACHE_SIZE)
 def _build_key(name_text: str) -> str:
     words = _split_name(_ACCENT_PATTERN.sub("", unicodedata.normalize("NFKD", name_text)))
-    key = "".join(word for word in words if word not in ("THE", "AND"))
-    return "".join(filter(str.isalnum, key.replace("+", "PLUS"))).lower()
+    name = " ".join(words).removeprefix("THE ").replace("&", "AND").replace("+", "PLUS")
+    return "".join(filter(str.isalnum, name)).lower()
 
 
 def _split_name(name_text: str) -> list[str]:
     words = _remove_location(_WORD_PATTERN.findall(name_text))
+    # The merchant's web address repeats its name, as in "UBER TRIP HELP.UBER.COM".
+    if len(words) > 1 and words[0] in words[-1].split("."):
+        words.pop()
     while len(words) > 1 and _is_trailing_noise(words[-1]):
         words.pop()
     return words

@@ -3,6 +3,7 @@
 import datetime
 from dataclasses import dataclass
 from enum import StrEnum
+from typing import Protocol
 
 
 class Flag(StrEnum):
@@ -21,3 +22,18 @@ class BankTransaction:
     is_pending: bool = False
     # The bank's id, which can be blank, repeated or different on the next read.
     external_id: str | None = None
+
+
+class TransactionFields(Protocol):
+    """What a BankTransaction and a stored row have in common."""
+
+    @property
+    def date(self) -> datetime.date: ...
+    @property
+    def amount_pence(self) -> int: ...
+    @property
+    def description(self) -> str: ...
+    @property
+    def is_pending(self) -> bool: ...
+    @property
+    def external_id(self) -> str | None: ...

@@ -3,8 +3,11 @@
 import re
 from contextlib import suppress
 from datetime import date, datetime
+from functools import lru_cache
 
 from tuppence.core.clock import UK_TIME_ZONE
+
+MAX_DATE_LENGTH = 60
 
 _TIME_PATTERN = re.compile(r"[T\s]\d{1,2}:\d\d.*")
 _ORDINAL_OR_WEEKDAY_PATTERN = re.compile(
@@ -27,13 +30,23 @@ def parse_uk_date(text: str) -> date | None:
     return _parse_date(text, _UK_FORMATS)
 
 
+def parse_month_first_date(text: str) -> date | None:
+    return _parse_date(text, _MONTH_FIRST_FORMATS)
+
+
 def is_month_first_date(text: str) -> bool:
     """Return True if `text` is valid only in US order, like "01/31/2027"."""
-    return parse_uk_date(text) is None and _parse_date(text, _MONTH_FIRST_FORMATS) is not None
+    return parse_uk_date(text) is None and parse_month_first_date(text) is not None
 
 
 def _parse_date(text: str, formats: tuple[str, ...]) -> date | None:
-    date_text = _ORDINAL_OR_WEEKDAY_PATTERN.sub("", _TIME_PATTERN.sub("", text).lower())
+    return _parse_day(_TIME_PATTERN.sub("", text)[:MAX_DATE_LENGTH].lower(), formats)
+
+
+# A long statement repeats a few hundred dates, and `strptime` is slow.
+@lru_cache(maxsize=4096)
+def _parse_day(text: str, formats: tuple[str, ...]) -> date | None:
+    date_text = _ORDINAL_OR_WEEKDAY_PATTERN.sub("", text)
     date_text = re.sub(r"^(20\d\d)(\d\d)(\d\d)$", r"\1 \2 \3", date_text)
     parts = re.findall(r"\d+|[a-z]+", re.sub(r"sept\b", "sep", date_text))
     for date_format in formats:

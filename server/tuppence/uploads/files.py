@@ -29,7 +29,7 @@ class SanitizedFile:
 def sanitize_file(file_name: str, content: bytes) -> SanitizedFile:
     """Raise ApiError for an unusable file. An image is encoded again, without its metadata."""
     content_type = detect_content_type(content)
-    safe_name = f"{_sanitize_stem(file_name)}.{EXTENSIONS[content_type]}"
+    safe_name = f"{sanitize_stem(file_name)}.{EXTENSIONS[content_type]}"
     if content_type is ContentType.PDF:
         with open_pdf(content) as document:
             return SanitizedFile(safe_name, content_type, content, page_count=len(document))
@@ -57,7 +57,7 @@ def render_page_preview(content: bytes, content_type: str, page_index: int) -> b
     return encode_image(image, ContentType.JPEG)
 
 
-def _sanitize_stem(file_name: str) -> str:
+def sanitize_stem(file_name: str) -> str:
     # React Native percent-encodes the file name of a multipart field.
     stem = PureWindowsPath(unquote(file_name)).stem
     return re.sub(r"[^\w.,&()£-]+", " ", stem)[:MAX_STEM_LENGTH].strip(" .") or "attachment"

@@ -1,0 +1,134 @@
+from contextlib import suppress
+
+import pytest
+from hypothesis import given
+from hypothesis import strategies as st
+
+from tests.support.transactions import build_charge
+from tuppence.banking.statements import parse_statement
+from tuppence.banking.statements.errors import StatementError
+from tuppence.banking.statements.parser import read_statement
+
+HEADER = "Date,Description,Amount\n"
+EXPECTED_ROWS = [
+    build_charge("2026-03-02", 450, "BAKERY"),
+    build_charge("2026-03-25", -120000, "REFUND"),
+]
+LAYOUTS = {
+    "signed": HEADER + "02/03/2026,BAKERY,-4.5\n25/03/2026,REFUND,1200",
+    "card": HEADER + "02/03/2026,BAKERY,4.50\n25/03/2026,REFUND,-1200.00",
+    "plus for credits": HEADER + '02-Mar-26,BAKERY,£4.50\n25-Mar-26,REFUND,"+ £1,200.00"',
+    "CR suffix": HEADER + "2 March 2026,BAKERY,4.50\n25th March 2026,REFUND,1200.00 CR",
+    "parentheses": HEADER + "2026-03-02 09:15,BAKERY,(4.50)\n2026-03-25T10:00:00Z,REFUND,1200",
+    "month first": HEADER + "03/02/2026,BAKERY,-4.50\n03/25/2026,REFUND,1200",
+    "semicolons": "DATE;DETAILS;VALUE\r\n02.03.2026;BAKERY;-4,50\r\n25.03.2026;REFUND;1.200,00",
+    "tabs": "Memo\tAmount (GBP)\tDate\nBAKERY\t-4.50\t2/3/26\nREFUND\t1200\t25/3/26",
+    "direction column": "Date,Merchant,Billing Amount,Debit or Credit\n"
+    "02/03/2026,BAKERY,4.50,DBIT\n25/03/2026,REFUND,1200,CRDT",
+    "split": "Date,Details,Paid in,Paid out\n02/03/2026,BAKERY,,£4.50\n25/03/2026,REFUND,1200,-",
+    "negative split": "Date,Name,Money Out,Money In\n02/03/2026,BAKERY,-4.50\n25/03/2026,REFUND,,1200",
+    "two dates": "Posting Date,Transaction Date,Payee,Amount\n"
+    "04/03/2026,02/03/2026,'BAKERY,-4.50\n26/03/2026,25/03/2026,REFUND,1200",
+    "titles and totals": f"Account:,Everyday\nBalance:,£9.00\n\n{HEADER}"
+    f"01/03/2026,Opening balance,9.00\n02/03/2026,BAKERY,-4.50\n,,\n{HEADER}"
+    "25/03/2026,REFUND,1200\nTotal,,1195.50\nExported by Example Bank",
+    "no header": '02/03/2026,BAKERY,-4.50\n25/03/2026,REFUND,"1,200.00"',
+    "no header, balance": "02/03/2026,DD,BAKERY,-4.50,5.50\n25/03/2026,BP,REFUND,1200.00,1205.50",
+    "no header, split": "02/03/2026,1234,BAKERY,4.50,,5.50\n25/03/2026,1234,REFUND,,1200,1205.50",
+    "unknown header": "When,Who,How much\n02/03/2026,BAKERY,-4.50\n25/03/2026,REFUND,1200",
+}
+
+
+def list_amounts(text, **options):
+    return [row.amount_pence for row in read_statement(text.encode(), **options).transactions]
+
+
+@pytest.mark.parametrize("layout", LAYOUTS)
+def test_every_layout_gives_the_same_rows(layout):
+    assert parse_statement(LAYOUTS[layout].encode()) == EXPECTED_ROWS
+
+
+@pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "cp1252", "utf-16"])
+def test_encodings(encoding):
+    content = f"{HEADER}02/03/2026,CAFÉ,-£4.50".encode(encoding)
+    assert parse_statement(content) == [build_charge("2026-03-02", 450, "CAFÉ")]
+
+
+def test_identical_rows_are_both_kept():
+    assert list_amounts(HEADER + "02/03/2026,BUS,-2.00\n" * 2) == [200, 200]
+
+
+def test_card_without_a_repayment_shows_spending_as_positive():
+    assert list_amounts(HEADER + "02/03/2026,BUS,2.00\n03/03/2026,BAKERY,4.50") == [200, 450]
+
+
+def test_headerless_file_of_whole_pounds():
+    assert list_amounts("02/03/2026,BUS,2\n03/03/2026,BAKERY,4") == [200, 400]
+
+
+def test_wording_outweighs_the_more_common_sign():
+    text = HEADER + "01/03/2026,ACME SALARY,900\n02/03/2026,J LEE,5\n03/03/2026,BUS,-2"
+    assert list_amounts(text) == [-90000, -500, 200]
+
+
+def test_ambiguous_signs_need_an_answer():
+    text = HEADER + "01/03/2026,A LEE,9\n02/03/2026,B LEE,5\n03/03/2026,C LEE,-2"
+
+    with pytest.raises(StatementError, match="money in or out"):
+        list_amounts(text)
+    assert list_amounts(text, is_spending_positive=False) == [-900, -500, 200]
+
+
+def test_status_marks_pending_rows_and_drops_declined_ones():
+    text = "Date,Name,Amount,State\n01/03/2026,BUS,-2,PENDING\n02/03/2026,BUS,-3,DECLINED"
+    assert parse_statement(text.encode()) == [
+        build_charge("2026-03-01", 200, "BUS", is_pending=True)
+    ]
+
+
+def test_rows_in_other_currencies_are_counted_and_left_out():
+    text = "Date,Name,Amount,Currency\n01/03/2026,BUS,-2,GBP\n02/03/2026,TRAM,-3,EUR"
+    statement = read_statement(text.encode())
+    assert (len(statement.transactions), statement.foreign_row_count) == (1, 1)
+
+
+@pytest.mark.parametrize(
+    ("text", "code", "line_number"),
+    [
+        ("", "empty", None),
+        (HEADER, "empty", None),
+        ("%PDF-1.7", "not_csv", None),
+        ("Date: 01/03/2026\nAmount: -2.00", "not_csv", None),
+        (HEADER + "01/03/2026,BUS,-€2.00", "not_gbp", 2),
+        ("Date,Name,Amount (EUR)\n01/03/2026,BUS,-2.00", "not_gbp", None),
+        ("Date,Name,Amount,Currency\n01/03/2026,BUS,-2.00,USD", "not_gbp", None),
+        (f"Currency:,EUR\n{HEADER}01/03/2026,BUS,-2.00", "not_gbp", None),
+        ("01/03/2026,BUS FARE,-2.00,EUR", "not_gbp", None),
+        (HEADER + "01/03/2026,BUS,-2\n31/02/2026,BUS,-2", "invalid_date", 3),
+        (HEADER + "01/03/2026,BUS,-2\n,BUS,-2", "invalid_date", 3),
+        (HEADER + "13/03/2026,BUS,-2\n03/14/2026,BUS,-2", "ambiguous_dates", 3),
+        (HEADER + "01/03/2026,BUS,two", "invalid_amount", 2),
+        (HEADER + "01/03/2026,BUS,-1,200.00", "malformed_row", 2),
+        (HEADER + "01/03/2026,BUS,-2\n02/03/2026,BU", "malformed_row", 3),
+        ("01/03/2026,BUS,2.00,7.00\n02/03/2026,BUS,3.00,1.00", "ambiguous_columns", None),
+    ],
+)
+def test_unusable_file_names_the_cause(text, code, line_number):
+    with pytest.raises(StatementError) as raised:
+        parse_statement(text.encode())
+    assert (raised.value.code, raised.value.line_number) == (f"statement_{code}", line_number)
+
+
+def test_over_50000_rows_are_refused():
+    with pytest.raises(StatementError, match="over 50000 rows"):
+        list_amounts(HEADER + "01/03/2026,BUS,-2\n" * 50_001)
+
+
+@given(
+    st.sampled_from(list(LAYOUTS.values())),
+    st.integers(0, 120),
+    st.text(',;"\n\t-+£0.9/x', max_size=4),
+)
+def test_damaged_file_raises_only_statement_errors(text, index, damage):
+    with suppress(StatementError):
+        assert parse_statement((text[:index] + damage + text[index + 2 :]).encode())

@@ -1,0 +1,1 @@
+"""The routes that import statements, which refresh alerts in the same transaction."""

@@ -1,0 +1,125 @@
+import re
+from dataclasses import dataclass
+
+from tuppence.banking.statements.amounts import Amount, has_digit, is_amount
+from tuppence.banking.statements.column_inference import is_date
+from tuppence.banking.statements.columns import Columns
+from tuppence.banking.statements.errors import StatementError, StatementErrorCode
+from tuppence.banking.statements.row_amounts import parse_amounts
+from tuppence.banking.statements.row_dates import parse_dates
+from tuppence.banking.statements.signs import infer_is_spending_positive
+from tuppence.banking.statements.table import Row, Table, read_table
+from tuppence.banking.transactions import BankTransaction
+
+PENDING_STATUSES = {"pending", "pdng", "authorised", "authorized", "processing"}
+VOID_STATUSES = {"cancelled", "canceled", "declined", "failed", "rejected", "reverted"}
+GBP_LABELS = {"", "gbp", "£", "sterling"}
+
+_BALANCE_PATTERN = re.compile(
+    r"(?:opening|closing|starting|ending) balance|(?:balance )?(?:brought|carried) forward",
+    re.IGNORECASE,
+)
+# Some cards list pending purchases with that word in place of a date.
+_UNDATED_PATTERN = re.compile(r"\b(?:(?:sub)?totals?|sum|balance|limit|pending)\b", re.IGNORECASE)
+
+
+@dataclass(frozen=True)
+class Statement:
+    transactions: list[BankTransaction]
+    # Rows in other currencies, which multi-currency accounts export. They are left out.
+    foreign_row_count: int
+    # None if the file states each row's direction.
+    is_spending_positive: bool | None
+
+
+def parse_statement(file_bytes: bytes) -> list[BankTransaction]:
+    """Return the transactions in file order, money out positive. Raise StatementError."""
+    return read_statement(file_bytes).transactions
+
+
+def read_statement(file_bytes: bytes, *, is_spending_positive: bool | None = None) -> Statement:
+    """`is_spending_positive` is the user's answer, which overrides the inferred sign."""
+    table = read_table(file_bytes)
+    columns = table.columns
+    all_rows = _list_transaction_rows(table)
+    rows = _select_gbp_rows(all_rows, columns)
+    dates, amounts = parse_dates(rows, columns.date), parse_amounts(rows, columns)
+    is_spending_positive = _resolve_spending_sign(rows, columns, amounts, is_spending_positive)
+
+    sign = 1 if is_spending_positive else -1
+    transactions = [
+        BankTransaction(
+            date=row_date,
+            amount_pence=(
+                abs(amount.pence) * amount.direction if amount.direction else amount.pence * sign
+            ),
+            description=_get_description(row, columns),
+            is_pending=row.get_cell(columns.status).lower() in PENDING_STATUSES,
+        )
+        for row, row_date, amount in zip(rows, dates, amounts, strict=True)
+        if amount.pence
+    ]
+    if not transactions:
+        raise StatementError(StatementErrorCode.EMPTY, "every amount is blank or zero")
+    return Statement(transactions, len(all_rows) - len(rows), is_spending_positive)
+
+
+def _list_transaction_rows(table: Table) -> list[Row]:
+    rows = [row for row in table.rows if _is_transaction_row(row, table.columns)]
+    if not rows:
+        raise StatementError(StatementErrorCode.EMPTY, "file has no transactions")
+    for row in rows:
+        _check_cell_count(row, table)
+    return rows
+
+
+def _is_transaction_row(row: Row, columns: Columns) -> bool:
+    """Exclude balances, totals, notes and repeated headers. A damaged row stays, to be reported."""
+    if row.get_cell(columns.status).lower() in VOID_STATUSES:
+        return False
+    date_text = row.get_cell(columns.date)
+    if is_date(date_text):
+        return not _BALANCE_PATTERN.match(_get_description(row, columns))
+    if not has_digit(date_text) and _UNDATED_PATTERN.search(" ".join(row.cells)):
+        return False
+    return date_text[:1].isdecimal() or any(
+        is_amount(row.get_cell(index)) for index in columns.amount_indexes
+    )
+
+
+def _check_cell_count(row: Row, table: Table) -> None:
+    # An unquoted comma in a description shifts the other cells, unless it is in the last column.
+    can_overflow = table.column_count - 1 in table.columns.descriptions
+    is_too_long = any(row.cells[table.column_count :]) and not can_overflow
+    if is_too_long or len(row.cells) <= min(table.columns.amount_indexes):
+        detail = f"row has {len(row.cells)} cells, expected {table.column_count}"
+        raise StatementError(StatementErrorCode.MALFORMED_ROW, detail, row.line_number)
+
+
+def _select_gbp_rows(rows: list[Row], columns: Columns) -> list[Row]:
+    gbp_rows = [row for row in rows if row.get_cell(columns.currency).lower() in GBP_LABELS]
+    if not gbp_rows:
+        detail = f"currency must be GBP, got {rows[0].get_cell(columns.currency)!r}"
+        raise StatementError(StatementErrorCode.NOT_GBP, detail)
+    return gbp_rows
+
+
+def _resolve_spending_sign(
+    rows: list[Row], columns: Columns, amounts: list[Amount], override: bool | None
+) -> bool | None:
+    undirected_rows = [
+        (amount.pence, f"{row.get_cell(columns.type)} {_get_description(row, columns)}")
+        for row, amount in zip(rows, amounts, strict=True)
+        if amount.pence and amount.direction is None
+    ]
+    if not undirected_rows:
+        return None
+    if override is not None:
+        return override
+    has_balance = columns.balance is not None
+    return infer_is_spending_positive(undirected_rows, has_balance=has_balance)
+
+
+def _get_description(row: Row, columns: Columns) -> str:
+    cells = [row.get_cell(index) for index in columns.descriptions]
+    return next((cell for cell in cells if any(map(str.isalpha, cell))), max(cells, key=len))
