@@ -3,6 +3,9 @@ import {getStateFromPath} from '@react-navigation/native';
 import {routesByStage} from './routes';
 import {tabs} from './tabs';
 
+/** A file that another app shared with this one. */
+const SHARED_FILE_PATTERN = /^(content|file):\/\//;
+
 const linkConfig = {
   screens: Object.fromEntries(
     [...tabs, ...routesByStage.signedIn]
@@ -13,6 +16,10 @@ const linkConfig = {
 
 /** Returns the `{name, params}` of the root stack's route that `url` opens, or null. */
 export function parseLink(url, prefixes) {
+  if (SHARED_FILE_PATTERN.test(url)) {
+    // An object, which a link's query string cannot imitate.
+    return {name: 'AddBill', params: {sharedFile: {url}}};
+  }
   const prefix = prefixes.find(candidate => url.startsWith(candidate));
   const route =
     prefix && getStateFromPath(url.slice(prefix.length), linkConfig)?.routes[0];

@@ -708,6 +708,40 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "bills",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("upload_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("pasted_text", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "parsed", "failed", name="billstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("failure_code", sa.Text(), nullable=True),
+        sa.Column("provider_id", sa.Uuid(), nullable=True),
+        sa.Column("provider_name", sa.Text(), nullable=True),
+        sa.Column("monthly_cost_pence", sa.Integer(), nullable=True),
+        sa.Column("account_number", sa.Text(), nullable=True),
+        sa.Column("contract_end_date", sa.Date(), nullable=True),
+        sa.Column("plan_name", sa.Text(), nullable=True),
+        sa.Column("doubtful_fields", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["provider_id"],
+            ["providers.id"],
+            name=op.f("fk_bills_provider_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_bills_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bills")),
+    )
+    op.create_index(op.f("ix_bills_created_at"), "bills", ["created_at"], unique=False)
+    op.create_index(op.f("ix_bills_provider_id"), "bills", ["provider_id"], unique=False)
+    op.create_index(op.f("ix_bills_user_id"), "bills", ["user_id"], unique=False)
+    op.create_table(
         "checkouts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -1638,6 +1672,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_checkouts_order_id"), table_name="checkouts")
     op.drop_index(op.f("ix_checkouts_approval_id"), table_name="checkouts")
     op.drop_table("checkouts")
+    op.drop_index(op.f("ix_bills_user_id"), table_name="bills")
+    op.drop_index(op.f("ix_bills_provider_id"), table_name="bills")
+    op.drop_index(op.f("ix_bills_created_at"), table_name="bills")
+    op.drop_table("bills")
     op.drop_index(op.f("ix_alerts_user_id_occurred_at_id"), table_name="alerts")
     op.drop_index(op.f("ix_alerts_provider_id"), table_name="alerts")
     op.drop_index(op.f("ix_alerts_account_id"), table_name="alerts")

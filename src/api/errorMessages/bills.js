@@ -1,6 +1,6 @@
 export const billErrorMessages = {
   bill_details_not_found:
-    'We could read it, but found no price or account number. Is it the right page?',
+    'We found no price or account number in it. Is it the right page?',
   bill_reading_timeout:
     'That took too long to read. Try just the first page, or a PDF.',
   bill_unreadable:

@@ -7,11 +7,11 @@ import {
   useUpdateAccountMutation,
 } from '../../api';
 import {Badge} from '../../components/Badge';
+import {EditFieldSheet} from '../../components/EditFieldSheet';
 import {ListRow} from '../../components/ListRow';
 import {useToast} from '../../components/Toast';
 import {formatAddress} from '../../utils/addresses';
 import {emailRules, nameRules} from '../../utils/validation';
-import {EditFieldSheet} from './EditFieldSheet';
 import {Section} from './Section';
 
 export function AccountSection({account}) {

@@ -1,10 +1,10 @@
 import {useForm} from 'react-hook-form';
 
-import {BottomSheet} from '../../components/BottomSheet';
-import {Button} from '../../components/Button';
-import {FieldError} from '../../components/FieldError';
-import {FormField} from '../../components/FormField';
-import {useSubmit} from '../../hooks/useSubmit';
+import {useSubmit} from '../hooks/useSubmit';
+import {BottomSheet} from './BottomSheet';
+import {Button} from './Button';
+import {FieldError} from './FieldError';
+import {FormField} from './FormField';
 
 /** Edits one text value. `onSave` takes the text and returns a promise. */
 export function EditFieldSheet({
@@ -14,6 +14,7 @@ export function EditFieldSheet({
   submitLabel,
   onSave,
   onClose,
+  Field = FormField,
   ...fieldProps
 }) {
   const form = useForm({values: {text: value}});
@@ -26,7 +27,7 @@ export function EditFieldSheet({
   );
   return (
     <BottomSheet isOpen={isOpen} onClose={onClose} title={title}>
-      <FormField
+      <Field
         control={form.control}
         name="text"
         enterKeyHint="done"

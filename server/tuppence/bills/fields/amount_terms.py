@@ -1,0 +1,160 @@
+"""The wording that tells one kind of amount from another.
+
+Each rule is matched against a description such as "Monthly plan ¤" or "you pay ¤ a month", in
+which PLACEHOLDER stands for the amount. The first rule that matches applies.
+"""
+
+import re
+from enum import Enum, auto
+
+from tuppence.bills.fields.dates import PARTIAL_DATE, RANGE_SEPARATOR
+from tuppence.bills.fields.mentions import compile_terms
+
+PLACEHOLDER = "¤"
+
+
+class AmountKind(Enum):
+    MONTHLY_TOTAL = auto()
+    MONTHLY = auto()
+    FUTURE_MONTHLY = auto()
+    QUARTERLY = auto()
+    YEARLY = auto()
+    DIRECT_DEBIT = auto()
+    # A charge for a service, with no period stated.
+    SERVICE = auto()
+    # Labeled by a date alone, as in a schedule of instalments.
+    DATED = auto()
+    TOTAL = auto()
+    SUBTOTAL = auto()
+    TAX = auto()
+    DISCOUNT = auto()
+    ONE_OFF = auto()
+    BALANCE = auto()
+    PAYMENT = auto()
+    # Not charged: an offer, a limit, a penalty or a former price.
+    HYPOTHETICAL = auto()
+    OTHER = auto()
+
+
+_PER = r"(?:(?:a|per|each|every) (?:calendar )?|/ ?)"
+_PER_MONTH = rf"(?:{_PER}(?:month|mth|mo)|pcm|p/?m)"
+_MONTHLY = rf"(?:{_PER_MONTH}|(?<!six.)monthly|recurring|regular|ongoing)"
+_YEARLY = rf"(?:{_PER}(?:year|yr|annum)|annual(?:ly)?|yearly|(?:for the|this) year)"
+_PRICE = r"(?:price|cost|charges?|payments?|amount|fee|bill|rate|premium|direct debit)"
+_PRODUCT = r"(?:plan|pack|package|subscription|membership|tariff|bundle)s?"
+_CHANGE = r"(?:(?:go(?:es|ing)? (?:up|down))|(?:ris|increas|chang|reduc|mov)(?:e|es|ing))"
+_DISCOUNT = r"(?:discounts?|savings?)"
+
+ASIDE_PATTERN = re.compile(
+    r"\((?:inc|after|was|with|excluding (?!vat))[^)]*\)"
+    rf"|\b(?:inc\w*\.?|after|with)(?: of| your)? (?:vat|tax|{_DISCOUNT})\b(?! end| of| stop)",
+    re.IGNORECASE,
+)
+CLAUSE_BREAK_PATTERN = re.compile(r"[£,;(]|\b(?:and|but|which|plus|if|until|with|inc\w+|so)\b")
+RANGE_END_PATTERN = re.compile(rf" ?(?:{_PER_MONTH} )?to")
+LEADING_PERIOD_PATTERN = re.compile(rf"^ ?(?:{_PER_MONTH}|{_YEARLY})")
+UNIT_PATTERN = re.compile(rf"(?:{_PER_MONTH}|{_PER}year)\b|(?i:{_PER_MONTH}|monthly|CR)$")
+
+
+def _require_all(*alternatives: str) -> re.Pattern[str]:
+    lookaheads = "".join(rf"(?=.*(?<!\w)(?:{terms})(?!\w))" for terms in alternatives)
+    return re.compile(f"^{lookaheads}", re.IGNORECASE)
+
+
+RULES = [
+    (
+        compile_terms(
+            r"cap|limit|excess|insured|cover (?:up to|of)|rateable|up to a|worth|could|might|would",
+            r"(?:exit|termination|cancellation|leaving) (?:fee|charge)s?|new customers?",
+            r"(?:upgrade|switch|refer|add(?![ -]ons?)|get|try|why not|save)\b.*¤",
+            r"(?:just|(?<!sim.)only|an extra|was|previously|instead of|by|starts? (?:at|from)) ¤",
+            r"(?:old|previous|standard|full|out.of.contract) (?:monthly )?(?:price|rate)",
+            r"(?:old|previous) (?:monthly|direct debit)|last year(?:'s)?|do nothing|after that",
+            rf"(?:after|when|once|outside)\b.*\b(?:ends?|term|contract)|before {_DISCOUNT}",
+            rf"¤ (?:{_PER_MONTH} )?(?:more|less|extra|per (?:fuel|day|min\w*))",
+            r"(?:increase|rise|difference|change)(?: of)?\W+¤|remaining|left to pay",
+        ),
+        AmountKind.HYPOTHETICAL,
+    ),
+    (
+        compile_terms(r"received|thank you\W+¤|you(?:'ve)? paid(?! ¤)|(?:last|previous) payment"),
+        AmountKind.PAYMENT,
+    ),
+    (
+        compile_terms(
+            r"balance(?! due)|arrears|overdue|outstanding|unpaid|missed|owed?|debt",
+            r"(?:brought|carried) (?:forward|over)|in (?:credit|debit)",
+            r"(?:last|previous) (?:bill|month|statement|invoice)",
+        ),
+        AmountKind.BALANCE,
+    ),
+    (
+        compile_terms(
+            r"one.(?:off|time)|set.?up|install(?:ation)?|activation|connection (?:fee|charge)",
+            r"joining|admin\w*|late|returned|engineer|delivery|postage|deposit|upfront",
+            r"(?<!monthly )credit(?! card| agreement)",
+            r"replacement|refund|goodwill|compensation|adjustment|pro.?rata|part.month",
+            r"outside|out.of.(?:plan|bundle|allowance)|extras|roaming|^(?:calls|usage)\W+¤",
+            r"(?:extra|additional|other|usage|call) (?:charges?|usage|data|calls)",
+            r"calls? (?:to|made)|^rental:|purchases?",
+            r"(?:film|movie) rentals?|box office|pay.per.view|guest pass",
+            r"(?:first|initial|final) (?:monthly )?(?:payment|instalment|month)",
+        ),
+        AmountKind.ONE_OFF,
+    ),
+    (compile_terms(rf"{_DISCOUNT}|¤ (?:{_PER_MONTH} )?off"), AmountKind.DISCOUNT),
+    (
+        compile_terms(r"sub.?total|(?:ex\w*\.?|before) vat|net (?:total|amount)"),
+        AmountKind.SUBTOTAL,
+    ),
+    (compile_terms(r"vat|ipt|(?<!council )tax"), AmountKind.TAX),
+    (_require_all(rf"¤ {_YEARLY}", rf"{_PRICE}|{_PRODUCT}|total|pay"), AmountKind.YEARLY),
+    (compile_terms(rf"¤ {_YEARLY}"), AmountKind.HYPOTHETICAL),
+    (_require_all(_YEARLY, rf"{_CHANGE}\b.*\bfrom ¤"), AmountKind.YEARLY),
+    (
+        _require_all(rf"{_MONTHLY}|{_PRICE}|{_PRODUCT}", rf"{_CHANGE}\b.*\bfrom ¤"),
+        AmountKind.MONTHLY,
+    ),
+    (
+        _require_all(
+            rf"{_MONTHLY}|direct debit|new price",
+            rf"new (?:\w+ )?{_PRICE}|{_CHANGE}\b.*\bto ¤|become|from {PARTIAL_DATE}",
+        ),
+        AmountKind.FUTURE_MONTHLY,
+    ),
+    (
+        _require_all(
+            _MONTHLY, r"total|current(?:ly)?|now|usual|normal|you(?:'re| are)? pay(?:ing)?"
+        ),
+        AmountKind.MONTHLY_TOTAL,
+    ),
+    (compile_terms(rf"quarterly|{_PER}(?:quarter|(?:3|three) months)"), AmountKind.QUARTERLY),
+    (compile_terms(rf"weekly|fortnightly|half.yearly|{_PER}week"), AmountKind.OTHER),
+    (
+        compile_terms(
+            _MONTHLY,
+            r"(?:[7-9]|1[0-2]|ten|eleven|twelve) (?:\w+ )?(?:(?:payments|instalments) of|x) ¤",
+            rf"(?:current|usual|normal) {_PRICE}(?<!charges)(?<!bill)|(?:usually|currently) pay",
+        ),
+        AmountKind.MONTHLY,
+    ),
+    (compile_terms(_YEARLY, r"(?:total|renewal) premium"), AmountKind.YEARLY),
+    (
+        compile_terms(
+            r"total|(?:amount|payment|balance|now) (?:due|paid|payable|charged)|to pay|^amount",
+            r"(?:new|current) charges|this (?:month|bill|period)|bill (?:\w+ ){0,2}(?:is|amount)",
+            r"we(?:'ll| will|'ve| have)? (?:take|taken|collect|charged?)|next (?:payment|bill)|^due",
+        ),
+        AmountKind.TOTAL,
+    ),
+    (compile_terms(r"direct debit|instalments?|standing order"), AmountKind.DIRECT_DEBIT),
+    (compile_terms(rf"^(?:\d+ )?(?:{PARTIAL_DATE}\W+)+¤$"), AmountKind.DATED),
+    (
+        compile_terms(
+            rf"{_PRODUCT}|rental|add.ons?|airtime",
+            r"broadband|fibre|sim|insurance",
+            rf"{PARTIAL_DATE}{RANGE_SEPARATOR}{PARTIAL_DATE}",
+        ),
+        AmountKind.SERVICE,
+    ),
+]

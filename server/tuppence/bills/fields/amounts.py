@@ -1,0 +1,66 @@
+"""Finds the amounts of money in a bill and classifies each by its wording."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from decimal import Decimal
+
+from tuppence.bills.fields import amount_terms as terms
+from tuppence.bills.fields.amount_terms import AmountKind
+from tuppence.bills.fields.mentions import Mention, find_mentions
+from tuppence.bills.reading.layout import Cell
+
+# A sentence describes its own amounts, whatever heading is near it.
+MIN_SENTENCE_WORD_COUNT = 8
+
+_POUNDS = r"(?:\d{1,3},\d{3}|\d{1,6})"
+NUMBER_PATTERN = re.compile(rf"{_POUNDS}(?:\.\d\d)?")
+AMOUNT_PATTERN = re.compile(
+    rf"(?:^- |(?<!\w)-)?(?:(?:£|GBP) ?-?{NUMBER_PATTERN.pattern}|(?<![\w.,$€]){_POUNDS}\.\d\d)"
+    r"(?![.,:]?\d|p\b(?!/m)| ?(?:%|kWh|[GM]B|m3))"
+)
+CREDIT_SUFFIX_PATTERN = re.compile(r"(?:cr|credit|in credit)\b", re.IGNORECASE)
+
+
+@dataclass(frozen=True, eq=False)
+class Amount:
+    # Negative for a credit, payment or discount.
+    pence: int
+    kind: AmountKind
+    cell: Cell
+
+
+def find_amounts(cells: Sequence[Cell]) -> list[Amount]:
+    return [_build_amount(mention) for mention in find_mentions(cells, AMOUNT_PATTERN)]
+
+
+def _build_amount(mention: Mention) -> Amount:
+    pence = int(Decimal(NUMBER_PATTERN.findall(mention.text)[0].replace(",", "")) * 100)
+    suffix = _find_suffix(mention)
+    labels = [_trim_prefix(prefix) for prefix in mention.prefixes]
+    if len(mention.cell.text.split()) >= MIN_SENTENCE_WORD_COUNT:
+        labels = labels[:1]
+    descriptions = tuple(f"{label} {terms.PLACEHOLDER} {suffix}".strip() for label in labels)
+    kind = replace(mention, prefixes=descriptions).classify_prefix(terms.RULES) or AmountKind.OTHER
+    is_credit = "-" in mention.text or CREDIT_SUFFIX_PATTERN.match(suffix)
+    is_negative = is_credit or kind in (AmountKind.DISCOUNT, AmountKind.PAYMENT)
+    return Amount(-pence if is_negative else pence, kind, mention.cell)
+
+
+def _trim_prefix(prefix: str) -> str:
+    """Drop asides such as "including VAT", and the words that describe an earlier amount."""
+    prefix = terms.ASIDE_PATTERN.sub("", prefix)
+    *earlier_parts, last_part = AMOUNT_PATTERN.split(prefix)
+    if earlier_parts and terms.RANGE_END_PATTERN.fullmatch(last_part):
+        return f"{earlier_parts[-1].removesuffix('from ')} to"
+    return terms.LEADING_PERIOD_PATTERN.sub("", last_part) if earlier_parts else last_part
+
+
+def _find_suffix(mention: Mention) -> str:
+    """Return the rest of the amount's clause, or a period such as "a month" set apart from it."""
+    if mention.suffix:
+        # In "from £8 to £9 a month", the period applies to both amounts.
+        suffix = re.sub(r"^to £[\d,.]+", "", terms.ASIDE_PATTERN.sub("", mention.suffix))
+        return terms.CLAUSE_BREAK_PATTERN.split(suffix)[0].strip()
+    neighbors = (mention.cell.text_right, mention.cell.text_below)
+    return next((match[0] for text in neighbors if (match := terms.UNIT_PATTERN.match(text))), "")

@@ -1,0 +1,68 @@
+"""Recognizes the words in a photo or scan, with Tesseract."""
+
+import os
+import re
+from math import sqrt
+
+import pytesseract
+from PIL import Image, ImageOps
+
+from tuppence.bills.reading.boxes import TextBox
+from tuppence.bills.reading.preprocessing import deskew_image, remove_background
+from tuppence.core.errors import InvalidInputError
+
+OCR_PIXEL_COUNT = 4_500_000
+MAX_ASPECT_RATIO = 20
+TIMEOUT_SECONDS = 30
+SPARSE_TEXT_CONFIG = "--psm 11 --dpi 220 -c tessedit_do_invert=0"
+ROTATION_ANGLES = (0, 270, 90, 180)
+MIN_WORD_CONFIDENCE = 15
+LEGIBLE_CONFIDENCE = 80
+MIN_LEGIBLE_WORD_COUNT = 3
+MIN_LEGIBLE_FRACTION = 0.4
+# The borders of tables and panels are recognized as these characters.
+BORDER_CHARACTERS = " |_[]{}~=\\“”‘"
+
+# Tesseract's threads busy-wait, which makes it many times slower on a loaded machine.
+os.environ["OMP_THREAD_LIMIT"] = "1"
+
+
+def recognize_words(image: Image.Image) -> list[TextBox]:
+    """Return the words in the first orientation that is legible, or none."""
+    if max(image.size) > MAX_ASPECT_RATIO * min(image.size):
+        return []
+    scale = sqrt(OCR_PIXEL_COUNT / (image.width * image.height))
+    grayscale = ImageOps.scale(image.convert("L"), scale)
+    for angle in ROTATION_ANGLES:
+        upright = deskew_image(grayscale.rotate(angle, expand=True))
+        words = _run_tesseract(remove_background(upright))
+        if _is_legible(words):
+            return words
+    return []
+
+
+def _run_tesseract(image: Image.Image) -> list[TextBox]:
+    # pytesseract writes its temporary file in this format, which needs no compression.
+    image.format = "PPM"
+    try:
+        table = pytesseract.image_to_data(
+            image, "eng", SPARSE_TEXT_CONFIG, output_type="dict", timeout=TIMEOUT_SECONDS
+        )
+    except pytesseract.TesseractError:
+        raise
+    except RuntimeError as error:
+        detail = f"OCR exceeded {TIMEOUT_SECONDS} seconds"
+        raise InvalidInputError("bill_reading_timeout", detail) from error
+
+    columns = (table[name] for name in ("text", "left", "top", "width", "height", "conf"))
+    return [
+        TextBox(word, left, top, left + width, top + height, confidence)
+        for text, left, top, width, height, confidence in zip(*columns, strict=True)
+        if (word := text.strip(BORDER_CHARACTERS)) and confidence >= MIN_WORD_CONFIDENCE
+    ]
+
+
+def _is_legible(words: list[TextBox]) -> bool:
+    long_words = [word for word in words if re.search(r"\w{4}", word.text)]
+    legible_count = sum(word.confidence >= LEGIBLE_CONFIDENCE for word in long_words)
+    return legible_count >= max(MIN_LEGIBLE_WORD_COUNT, MIN_LEGIBLE_FRACTION * len(long_words))
