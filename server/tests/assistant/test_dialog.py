@@ -41,6 +41,18 @@ def test_new_subject_starts_afresh(chat):
     assert chat.send_message("a kettle")["chips"] == ["Kettle"]
 
 
+def test_budget_field_and_gift_toggle_outlast_a_change_of_subject(chat):
+    chat.send_message("green mug", budgetMaxPence=5000, isGift=True, recipientNotes="Hates pink")
+
+    assert chat.send_message("a kettle")["chips"] == ["Kettle", "Under £50", "Not pink", "Gift"]
+
+
+def test_turning_the_gift_toggle_off_forgets_the_recipient_notes(chat):
+    chat.send_message("mug", isGift=True, recipientNotes="Loves tea, hates pink")
+
+    assert chat.send_message("It’s not a gift", isGift=False)["chips"] == ["Mug"]
+
+
 def test_proposed_alternative_keeps_the_gift_and_budget(chat):
     chat.send_message("green mug under £50 for my sister")
 

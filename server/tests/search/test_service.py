@@ -38,6 +38,13 @@ def test_variants_of_one_item_do_not_crowd_out_other_items(session):
     assert "Other lamp" in search_titles(session, subject="lamp")
 
 
+def test_products_of_another_kind_do_not_crowd_out_the_kind_asked_for(session):
+    desk_lamps = [(f"Desk lamp {n}", "", 5000, {"review_count": 9}) for n in range(TIER_SIZE)]
+    stock_products(session, *desk_lamps, ("Oak desk",))
+
+    assert "Oak desk" in search_titles(session, subject="desk")
+
+
 def test_product_without_stock_is_not_found(session):
     stock_products(session, ("Oak lamp", "Lamps", None))
 

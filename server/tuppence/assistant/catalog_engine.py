@@ -79,7 +79,8 @@ class _Turn:
             request = remove_constraint(self.state.request, prompt.removed_constraint)
             return self._search(dialog.apply_prompt_fields(request, prompt))
         if topic is not None:
-            return topics.answer_topic(topic, self.state)
+            request = dialog.apply_prompt_fields(self.state.request, prompt)
+            return topics.answer_topic(topic, self.state.model_copy(update={"request": request}))
         return self._answer_shopping_text(text, prompt)
 
     def _answer_shopping_text(self, text: str, prompt: Prompt) -> Reply:

@@ -24,7 +24,7 @@ _NEW_REQUEST_PATTERN = re.compile(
 )
 _SIZE_WORD_PATTERN = re.compile(r"small|medium|large|big|single|double|king|queen")
 _MAGNITUDE_PATTERN = re.compile(r"\b(?:under|over|up to|at least|to)\b|[\d. ]")
-_INSPIRATION_PATTERN = re.compile(r"\b(?:inspir\w+|surprise me|just (?:looking|browsing))\b")
+_INSPIRATION_PATTERN = re.compile(r"\b(?:inspire|inspiration|surprise me|just (?:looking|browsing))\b")
 
 
 def extract_inspiration(text: str) -> tuple[bool, str]:
@@ -34,31 +34,40 @@ def extract_inspiration(text: str) -> tuple[bool, str]:
 
 def start_browsing(previous: ShoppingRequest, subject: str) -> ShoppingRequest:
     """As the answer to a question, browsing keeps the budget and gift. Otherwise it is new."""
-    request = ShoppingRequest() if previous.is_specific else previous
+    request = _start_afresh(previous) if previous.is_specific else previous
     return request.replace_fields(subject=subject, is_open_ended=True)
 
 
 def select_base_request(
     previous: ShoppingRequest, query: ShoppingQuery, text: str
 ) -> ShoppingRequest:
-    """Return what the message keeps of `previous`: all, all but the product, or nothing."""
+    """Return what the message keeps of `previous`."""
     has_new_recipient = query.recipient not in (None, "him", "her", previous.recipient)
     if query.is_gift and previous.recipient and has_new_recipient:
-        return ShoppingRequest()
+        return _start_afresh(remove_constraint(previous, "gift"))
     if not query.subject:
-        is_new = _NEW_REQUEST_PATTERN.search(text) and (
-            query.is_gift or any(map(list_interest_products, query.hints))
-        )
-        return ShoppingRequest() if is_new and previous.is_specific else previous
-    if _get_head_word(query.subject) == _get_head_word(previous.subject):
-        return _clear_product(previous)
-    if not previous.subject and (
-        previous.is_gift or not (previous.topics or previous.requirements)
-    ):
+        has_purpose = query.is_gift or any(map(list_interest_products, query.hints))
+        is_new = has_purpose and previous.is_specific and _NEW_REQUEST_PATTERN.search(text)
+        return _start_afresh(previous) if is_new else previous
+    if not previous.subject and (previous.is_gift or not previous.is_specific):
         return previous
-    if _SWAP_PATTERN.search(text) or (previous.is_gift and _PROPOSAL_PATTERN.search(text)):
-        return _clear_product(previous)
-    return ShoppingRequest()
+    is_alternative = (
+        _get_head_word(query.subject) == _get_head_word(previous.subject)
+        or _SWAP_PATTERN.search(text)
+        or (previous.is_gift and _PROPOSAL_PATTERN.search(text))
+    )
+    return _clear_product(previous) if is_alternative else _start_afresh(previous)
+
+
+def _start_afresh(previous: ShoppingRequest) -> ShoppingRequest:
+    """Keep only what the user set with the budget field and the gift toggle."""
+    prompt = Prompt(
+        text="",
+        budget_max_pence=previous.budget_max_pence if previous.is_budget_pinned else None,
+        is_gift=previous.is_gift_pinned,
+        recipient_notes=previous.recipient_notes,
+    )
+    return apply_prompt_fields(ShoppingRequest(), prompt)
 
 
 def _clear_product(request: ShoppingRequest) -> ShoppingRequest:
@@ -104,10 +113,10 @@ def apply_prompt_fields(request: ShoppingRequest, prompt: Prompt) -> ShoppingReq
     if prompt.is_gift:
         request = _apply_recipient_notes(request, prompt.recipient_notes)
     elif prompt.is_gift is False:
-        request = remove_constraint(request, "gift")
+        request = remove_constraint(_apply_recipient_notes(request, ""), "gift")
     if prompt.budget_max_pence is None:
         return request
-    return set_budget_maximum(request, prompt.budget_max_pence)
+    return set_budget_maximum(request.replace_fields(is_budget_pinned=True), prompt.budget_max_pence)
 
 
 def _apply_recipient_notes(request: ShoppingRequest, text: str) -> ShoppingRequest:
@@ -120,6 +129,7 @@ def _apply_recipient_notes(request: ShoppingRequest, text: str) -> ShoppingReque
         request = set_budget_maximum(request, notes.budget_max_pence)
     return request.replace_fields(
         is_gift=True,
+        is_gift_pinned=True,
         recipient=notes.recipient or request.recipient,
         recipient_age=request.recipient_age if notes.recipient_age is None else notes.recipient_age,
         recipient_notes=text,

@@ -1,5 +1,6 @@
 """Applies a follow-up, such as "cheaper" or "not that brand", to the request."""
 
+from tuppence.assistant.constraints import remove_constraint
 from tuppence.assistant.dialog import merge_requirements, set_budget_maximum
 from tuppence.assistant.parsing.follow_ups import Action, FollowUp
 from tuppence.assistant.query_parser import list_traits
@@ -59,7 +60,7 @@ def apply_general_follow_up(request: ShoppingRequest, action: Action | None) -> 
         case Action.CHEAPER:
             return request.replace_fields(sort_order=SortOrder.LOWEST_PRICE)
         case Action.CLEAR_BUDGET:
-            return request.replace_fields(budget_min_pence=None, budget_max_pence=None)
+            return remove_constraint(request, "budget")
         case Action.CLEAR_COLOR:
             return _clear_colors(request)
     return request

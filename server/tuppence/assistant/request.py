@@ -41,6 +41,9 @@ class ShoppingRequest(BaseModel):
     recipient_age: int | None = None
     recipient_notes: str = ""
     occasion: str | None = None
+    # Set with the budget field or the gift toggle, which stay on when the subject changes.
+    is_budget_pinned: bool = False
+    is_gift_pinned: bool = False
     ignores_taste: bool = False
     # The user asked for inspiration, or has already been asked what they want.
     is_open_ended: bool = False

@@ -56,7 +56,7 @@ def _build_reply_view(message: Message, cards_by_id: dict[UUID, ProductCard]) ->
         answers=[SuggestionView.model_validate(item) for item in reply.answers],
         refinements=[SuggestionView.model_validate(item) for item in reply.refinements],
         destination=reply.destination,
-        budget_max_pence=request.budget_max_pence,
+        budget_max_pence=request.budget_max_pence if request.is_budget_pinned else None,
         gift=GiftView(label=gift_label, recipient_notes=request.recipient_notes)
         if gift_label
         else None,

@@ -8,7 +8,7 @@ from tuppence.core.database import Base
 # Truncated, because a B-tree entry holds the name's vector and is limited to about 2,700 bytes.
 _NAME_SQL = "left(product_type || ' ' || category || ' ' || brand || ' ' || title, 500)"
 # A generated column cannot call array_to_string, which is not immutable.
-_TRAITS_SQL = "left(array_to_tsvector(styles || colors || materials)::text, 300)"
+_TRAITS_SQL = "array_to_tsvector(styles || colors || materials)::text"
 
 
 def _build_vector_sql(configuration: str, text_sql: str) -> str:
@@ -16,7 +16,7 @@ def _build_vector_sql(configuration: str, text_sql: str) -> str:
     return f"strip(to_tsvector('{configuration}', translate({text_sql}, 'éèÉÈ/-', 'eeee  ')))"
 
 
-NAME_VECTOR_SQL = _build_vector_sql("english", f"{_NAME_SQL} || ' ' || {_TRAITS_SQL}")
+NAME_VECTOR_SQL = _build_vector_sql("english", _NAME_SQL)
 SEARCH_VECTOR_SQL = _build_vector_sql(
     "english",
     f"{_NAME_SQL} || ' ' || {_TRAITS_SQL} || ' ' || description || ' ' || attributes::text",

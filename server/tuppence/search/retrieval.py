@@ -17,7 +17,7 @@ from tuppence.search.query import SearchQuery, SortOrder
 from tuppence.search.terms import Term, TermRole
 
 TIER_SIZE = 60
-MAX_PROBED_PRODUCT_COUNT = 600
+MAX_PROBED_PRODUCT_COUNT = 1000
 MAX_RELAXED_TERM_COUNT = 3
 
 _PRICE_ORDERINGS = {

@@ -1,16 +1,17 @@
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy.orm import Session
 
 from tuppence.catalog.models import Product
+from tuppence.search.lexicon import is_product_noun
 from tuppence.search.matching import ProductText
 from tuppence.search.query import SearchQuery
 from tuppence.search.relevance import Match, score_candidates
-from tuppence.search.retrieval import TIER_SIZE, Tier, fetch_candidates, plan_tiers
+from tuppence.search.retrieval import TIER_SIZE, fetch_candidates, plan_tiers
 from tuppence.search.statistics import calculate_inverse_frequency, estimate_term_frequencies
-from tuppence.search.terms import Term, TermRole, build_subject_terms, build_term, split_phrases
+from tuppence.search.terms import Term, TermRole, build_subject_terms, build_term, find_head, split_phrases
 
 # Retrieval stops once it has this many distinct items.
 TARGET_GROUP_COUNT = 50
@@ -41,7 +42,7 @@ def search_products(
     if query.subject and not any(frequencies.values()):
         return SearchResult(terms, [])
     indexed_terms = sorted(filter(frequencies.get, terms), key=lambda term: frequencies[term])
-    candidates = _collect_candidates(session, query, plan_tiers(indexed_terms), is_allowed)
+    candidates = _collect_candidates(session, query, indexed_terms, is_allowed)
     weights = {term: calculate_inverse_frequency(frequencies[term]) for term in terms}
     return SearchResult(terms, score_candidates(candidates, weights))
 
@@ -49,21 +50,28 @@ def search_products(
 def _collect_candidates(
     session: Session,
     query: SearchQuery,
-    tiers: list[Tier],
+    terms: list[Term],
     is_allowed: Callable[[ProductText], bool],
 ) -> list[ProductText]:
-    """A tier is read again when variants or excluded products have filled its page."""
+    """A tier is read again when variants, excluded products or other kinds fill its page."""
+    head = find_head(terms)
     candidates: dict[UUID, ProductText] = {}
-    for tier in tiers:
+    for tier in plan_tiers(terms):
         excluded_group_ids = set(query.excluded_group_ids)
         for _ in range(MAX_PAGES_PER_TIER):
             products = fetch_candidates(session, query, tier, excluded_group_ids)
             texts = (ProductText(product) for product in products if product.id not in candidates)
             candidates |= {text.product.id: text for text in texts if is_allowed(text)}
-            group_ids = {text.product.variant_group_id for text in candidates.values()}
-            if len(group_ids) >= TARGET_GROUP_COUNT:
+            if _count_items(candidates.values(), head) >= TARGET_GROUP_COUNT:
                 return list(candidates.values())
             if len(products) < TIER_SIZE:
                 break
             excluded_group_ids.update(product.variant_group_id for product in products)
     return list(candidates.values())
+
+
+def _count_items(candidates: Iterable[ProductText], head: Term | None) -> int:
+    """Desk lamps do not count towards a search for desks."""
+    if head and is_product_noun(head.text):
+        candidates = (text for text in candidates if text.is_named_by(head))
+    return len({text.product.variant_group_id for text in candidates})
