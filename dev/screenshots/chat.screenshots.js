@@ -31,7 +31,7 @@ test('chat', async ({page}) => {
   await sendMessage(page, 'In green', 'Go up to');
   await captureScreen(page, 'chat-no-match');
 
-  await sendMessage(page, 'A kettle', 'worth a look');
+  await sendMessage(page, 'A kettle', 'six kettles');
   await captureScreen(page, 'chat-new-subject');
 
   await page.getByRole('button', {name: 'New chat'}).click();

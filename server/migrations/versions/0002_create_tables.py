@@ -466,7 +466,7 @@ def upgrade() -> None:
             "search_vector",
             postgresql.TSVECTOR(),
             sa.Computed(
-                "strip(to_tsvector('english', translate(left(product_type || ' ' || category || ' ' || brand || ' ' || title, 500) || ' ' || left(array_to_tsvector(styles || colors || materials)::text, 300) || ' ' || description || ' ' || attributes::text, 'éèÉÈ/-', 'eeee  ')))",
+                "strip(to_tsvector('english', translate(left(product_type || ' ' || category || ' ' || brand || ' ' || title, 500) || ' ' || array_to_tsvector(styles || colors || materials)::text || ' ' || description || ' ' || attributes::text, 'éèÉÈ/-', 'eeee  ')))",
                 persisted=True,
             ),
             nullable=False,
@@ -475,7 +475,7 @@ def upgrade() -> None:
             "name_vector",
             postgresql.TSVECTOR(),
             sa.Computed(
-                "strip(to_tsvector('english', translate(left(product_type || ' ' || category || ' ' || brand || ' ' || title, 500) || ' ' || left(array_to_tsvector(styles || colors || materials)::text, 300), 'éèÉÈ/-', 'eeee  ')))",
+                "strip(to_tsvector('english', translate(left(product_type || ' ' || category || ' ' || brand || ' ' || title, 500), 'éèÉÈ/-', 'eeee  ')))",
                 persisted=True,
             ),
             nullable=False,

@@ -14,7 +14,15 @@ SORT_LABELS = {
 }
 
 _BUDGET_FIELDS = ("budget_min_pence", "budget_max_pence", "is_budget_pinned")
-_GIFT_FIELDS = ("is_gift", "is_gift_pinned", "recipient", "recipient_age", "recipient_notes", "occasion", "interests")
+_GIFT_FIELDS = (
+    "is_gift",
+    "is_gift_pinned",
+    "recipient",
+    "recipient_age",
+    "recipient_notes",
+    "occasion",
+    "interests",
+)
 # The fields that removing a key resets. Any other key is "<list field>:<item>".
 _FIELDS_BY_KEY = {
     "subject": ("subject", "reference", "hints"),

@@ -24,7 +24,9 @@ _NEW_REQUEST_PATTERN = re.compile(
 )
 _SIZE_WORD_PATTERN = re.compile(r"small|medium|large|big|single|double|king|queen")
 _MAGNITUDE_PATTERN = re.compile(r"\b(?:under|over|up to|at least|to)\b|[\d. ]")
-_INSPIRATION_PATTERN = re.compile(r"\b(?:inspire|inspiration|surprise me|just (?:looking|browsing))\b")
+_INSPIRATION_PATTERN = re.compile(
+    r"\b(?:inspire|inspiration|surprise me|just (?:looking|browsing))\b"
+)
 
 
 def extract_inspiration(text: str) -> tuple[bool, str]:
@@ -116,7 +118,9 @@ def apply_prompt_fields(request: ShoppingRequest, prompt: Prompt) -> ShoppingReq
         request = remove_constraint(_apply_recipient_notes(request, ""), "gift")
     if prompt.budget_max_pence is None:
         return request
-    return set_budget_maximum(request.replace_fields(is_budget_pinned=True), prompt.budget_max_pence)
+    return set_budget_maximum(
+        request.replace_fields(is_budget_pinned=True), prompt.budget_max_pence
+    )
 
 
 def _apply_recipient_notes(request: ShoppingRequest, text: str) -> ShoppingRequest:

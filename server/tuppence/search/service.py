@@ -11,7 +11,14 @@ from tuppence.search.query import SearchQuery
 from tuppence.search.relevance import Match, score_candidates
 from tuppence.search.retrieval import TIER_SIZE, fetch_candidates, plan_tiers
 from tuppence.search.statistics import calculate_inverse_frequency, estimate_term_frequencies
-from tuppence.search.terms import Term, TermRole, build_subject_terms, build_term, find_head, split_phrases
+from tuppence.search.terms import (
+    Term,
+    TermRole,
+    build_subject_terms,
+    build_term,
+    find_head,
+    split_phrases,
+)
 
 # Retrieval stops once it has this many distinct items.
 TARGET_GROUP_COUNT = 50
