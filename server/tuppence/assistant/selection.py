@@ -59,7 +59,7 @@ def search_catalog(
 ) -> SearchResult:
     query = build_search_query(request)
     query = replace(query, excluded_group_ids=query.excluded_group_ids | seen_group_ids)
-    if not (query.subject or query.hints):
+    if not (query.subject or query.requirements or query.hints):
         taste_terms = [*preferences.styles[:1], *preferences.likes]
         query = replace(query, hints=taste_terms[:MAX_TASTE_HINT_COUNT])
 

@@ -1,14 +1,24 @@
 """Fetches a bounded number of candidates, so that the catalogue's size barely affects latency.
 
 Each tier is a looser text condition than the one before. Within a tier the most reviewed products
-come first, which for a common term PostgreSQL reads straight from a covering index.
+come first.
 """
 
-from collections.abc import Iterable, Iterator
+from collections.abc import Collection, Iterable, Iterator
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, Uuid, all_, func, literal, select
+from sqlalchemy import (
+    ColumnElement,
+    FromClause,
+    Select,
+    SQLColumnExpression,
+    Uuid,
+    all_,
+    func,
+    literal,
+    select,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
@@ -17,7 +27,8 @@ from tuppence.search.query import SearchQuery, SortOrder
 from tuppence.search.terms import Term, TermRole
 
 TIER_SIZE = 60
-MAX_PROBED_PRODUCT_COUNT = 1000
+LEADING_PRODUCT_COUNT = 15_000
+MAX_TEXT_LOOKUP_COUNT = 1000
 MAX_RELAXED_TERM_COUNT = 3
 
 _PRICE_ORDERINGS = {
@@ -59,33 +70,63 @@ def _generate_tiers(terms: list[Term]) -> Iterator[Tier]:
 
 
 def fetch_candidates(
-    session: Session, query: SearchQuery, tier: Tier, excluded_group_ids: Iterable[UUID]
+    session: Session, query: SearchQuery, tier: Tier, excluded_group_ids: Collection[UUID]
 ) -> list[Product]:
-    conditions: list[ColumnElement[bool]] = [
-        Product.best_total_pence >= (query.min_total_pence or 0),
-        Product.variant_group_id != all_(literal(list(excluded_group_ids), ARRAY(Uuid))),
+    if query.sort_order not in _PRICE_ORDERINGS:
+        products = _load_products(session, _select_leading_ids(query, tier, excluded_group_ids))
+        if len(products) == TIER_SIZE:
+            return products
+    return _load_products(session, _select_all_ids(query, tier, excluded_group_ids))
+
+
+def _select_leading_ids(
+    query: SearchQuery, tier: Tier, excluded_group_ids: Collection[UUID]
+) -> Select[UUID]:
+    """Scan the start of the covering index, which is enough for common terms."""
+    leading = (
+        select(Product.id, Product.name_vector, Product.best_total_pence, Product.variant_group_id)
+        .order_by(Product.review_count.desc(), Product.id.desc())
+        .limit(LEADING_PRODUCT_COUNT)
+        .subquery()
+    )
+    product_ids = select(leading.c.id).where(
+        *_list_conditions(leading, query, tier, excluded_group_ids)
+    )
+    if not tier.text_terms:
+        return product_ids
+    named = product_ids.limit(MAX_TEXT_LOOKUP_COUNT).subquery()
+    vector = select(Product.search_vector).where(Product.id == named.c.id).correlate(named)
+    return select(named.c.id).where(_match_terms(vector.scalar_subquery(), tier.text_terms))
+
+
+def _select_all_ids(
+    query: SearchQuery, tier: Tier, excluded_group_ids: Collection[UUID]
+) -> Select[UUID]:
+    """Sort every match from the GIN indexes, which is quick for rare terms."""
+    conditions = _list_conditions(Product.__table__, query, tier, excluded_group_ids)
+    if tier.text_terms:
+        conditions.append(_match_terms(Product.search_vector, tier.text_terms))
+    if query.sort_order in _PRICE_ORDERINGS:
+        ordering = _PRICE_ORDERINGS[query.sort_order]
+        return select(Product.id).where(*conditions).order_by(ordering, Product.id)
+    # Otherwise the planner can walk the whole table in review order, looking for a rare match.
+    statement = select(Product.id, Product.review_count).where(*conditions)
+    matches = statement.cte(nesting=True).prefix_with("MATERIALIZED")
+    return select(matches.c.id).order_by(matches.c.review_count.desc(), matches.c.id.desc())
+
+
+def _list_conditions(
+    products: FromClause, query: SearchQuery, tier: Tier, excluded_group_ids: Collection[UUID]
+) -> list[ColumnElement[bool]]:
+    conditions = [
+        products.c.best_total_pence >= (query.min_total_pence or 0),
+        products.c.variant_group_id != all_(literal(list(excluded_group_ids), ARRAY(Uuid))),
     ]
     if query.max_total_pence is not None:
-        conditions.append(Product.best_total_pence <= query.max_total_pence)
+        conditions.append(products.c.best_total_pence <= query.max_total_pence)
     if tier.name_terms:
-        conditions.append(_match_terms(Product.name_vector, tier.name_terms))
-    ordering = _PRICE_ORDERINGS.get(query.sort_order, Product.review_count.desc())
-    candidate_ids = select(Product.id).where(*conditions).order_by(ordering, Product.id.desc())
-    if not tier.text_terms:
-        return _load_products(session, candidate_ids)
-
-    # A common feature fills the tier from the first few name matches. A rare one has few rows.
-    products = _load_products(session, _filter_leading_ids(candidate_ids, tier.text_terms))
-    if len(products) == TIER_SIZE:
-        return products
-    text_condition = _match_terms(Product.search_vector, tier.text_terms)
-    return _load_products(session, candidate_ids.where(text_condition))
-
-
-def _filter_leading_ids(product_ids: Select[UUID], text_terms: Iterable[Term]) -> Select[UUID]:
-    leading = product_ids.limit(MAX_PROBED_PRODUCT_COUNT).subquery()
-    vector = select(Product.search_vector).where(Product.id == leading.c.id).correlate(leading)
-    return select(leading.c.id).where(_match_terms(vector.scalar_subquery(), text_terms))
+        conditions.append(_match_terms(products.c.name_vector, tier.name_terms))
+    return conditions
 
 
 def _load_products(session: Session, product_ids: Select[UUID]) -> list[Product]:
