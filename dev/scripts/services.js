@@ -40,19 +40,18 @@ function listServices({ports}, env, {shouldReload = false} = {}) {
       name: 'mailbox',
       command: `maildev --silent --ip 127.0.0.1 --smtp ${ports.smtp} --web-ip 127.0.0.1 --web ${ports.mailbox}`,
     },
-    {
-      name: 'preview',
-      command: 'vite --config dev/preview/vite.config.mjs',
+    ...['preview', 'console'].map(name => ({
+      name,
+      command: `vite --config dev/${name}/vite.config.mjs`,
       env,
-    },
+    })),
   ];
 }
 
 function waitForServices({ports}) {
-  const {api, sites, mailbox, preview} = ports;
   return waitOn({
-    resources: [api, sites, mailbox, preview].map(
-      port => `tcp:127.0.0.1:${port}`,
+    resources: ['api', 'sites', 'mailbox', 'preview', 'console'].map(
+      name => `tcp:127.0.0.1:${ports[name]}`,
     ),
     timeout: 120_000,
   });

@@ -15,6 +15,7 @@ function printAddresses({urls}) {
 Tuppence is running. Ctrl-C stops it.
 
   App preview  ${urls.preview}
+  Console      ${urls.console}
   Mailbox      ${urls.mailbox}  (sign-in links and text codes)
   API          ${urls.api}
   Demo shops   ${urls.sites}
@@ -22,6 +23,7 @@ Tuppence is running. Ctrl-C stops it.
 
   Demo login   shopper@example.com, or ${urls.preview}/?demo=shopper
   New account  any other address, or ${urls.preview}/?demo=new
+  Operator     operator@example.com, or the console's demo button
 `);
 }
 

@@ -71,6 +71,10 @@ def get_operation_id(route: APIRoute) -> str:
     return to_camel(route.name)
 
 
+def list_allowed_origins(settings: Settings) -> list[str]:
+    return [origin for origin in (settings.console_url, *settings.cors_origins) if origin]
+
+
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app = FastAPI(
         title="Tuppence API",
@@ -86,7 +90,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(
         CORSMiddleware,
-        allow_origins=settings.cors_origins,
+        allow_origins=list_allowed_origins(settings),
         allow_methods=["*"],
         allow_headers=["*"],
     )

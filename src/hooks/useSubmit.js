@@ -4,7 +4,12 @@ import {getErrorCode, getErrorMessage} from '../api';
  * Wraps a react-hook-form submission. An API error is shown under the field that
  * `fieldByErrorCode` names; any other one is returned as `errorMessage`.
  */
-export function useSubmit(form, saveValues, fieldByErrorCode = {}) {
+export function useSubmit(
+  form,
+  saveValues,
+  fieldByErrorCode = {},
+  formatError = getErrorMessage,
+) {
   const {errors, isSubmitting} = form.formState;
 
   const validateAndSave = form.handleSubmit(async values => {
@@ -12,7 +17,7 @@ export function useSubmit(form, saveValues, fieldByErrorCode = {}) {
       await saveValues(values);
     } catch (error) {
       const fieldName = fieldByErrorCode[getErrorCode(error)] ?? 'root';
-      form.setError(fieldName, {message: getErrorMessage(error)});
+      form.setError(fieldName, {message: formatError(error)});
     }
   });
 

@@ -72,3 +72,9 @@ def test_revoke_operator_fails_for_a_customer(runtime, user):
 
     assert result.exit_code == 1
     assert f"Operator {user.email} does not exist" in result.output
+
+
+def test_console_origin_is_allowed_without_cors_origins(anonymous_client, settings):
+    response = anonymous_client.get("/capabilities", headers={"Origin": settings.console_url})
+
+    assert response.headers["Access-Control-Allow-Origin"] == settings.console_url

@@ -1,0 +1,11 @@
+.toast {
+  position: fixed;
+  top: var(--space-lg);
+  left: 50%;
+  padding: var(--space-md) var(--space-lg);
+  border-radius: var(--radius-control);
+  background: var(--color-text);
+  color: var(--color-text-inverse);
+  translate: -50%;
+  pointer-events: none;
+}

@@ -1,0 +1,3 @@
+import {renderConsole} from './renderConsole';
+
+renderConsole({apiUrl: import.meta.env.API_URL});

@@ -1,0 +1,8 @@
+.attachments {
+  display: flex;
+  flex-wrap: wrap;
+  gap: var(--space-sm);
+}
+.description {
+  white-space: pre-wrap;
+}

@@ -1,0 +1,6 @@
+import {colors, tones} from '../../src/theme';
+
+export function getToneStyle(tone) {
+  const {foreground, background} = tones[tone];
+  return {color: colors[foreground], background: colors[background]};
+}

@@ -1,0 +1,8 @@
+import {parsePounds} from '../../src/utils/money';
+
+export const optionalAmountRules = {
+  validate: text =>
+    text.trim() === '' ||
+    parsePounds(text) !== null ||
+    'Enter an amount in pounds, or leave it empty.',
+};

@@ -1,0 +1,51 @@
+// Helpers for the operator console, in Chromium tests and screenshots.
+import axe from 'axe-core';
+
+import {urls} from '../../dev/scripts/addresses';
+import {expect} from './browser';
+import {callApi, createAccount} from './stack';
+
+/** For `test.use`. */
+export const CONSOLE_OPTIONS = {
+  baseURL: urls.console,
+  viewport: {width: 1360, height: 860},
+};
+
+/** Opens `path` as the demo operator. */
+export async function openConsole(page, path) {
+  await page.goto(path);
+  await page.getByRole('button', {name: 'Demo: sign in as Olivia'}).click();
+  await expect(page.getByRole('navigation')).toBeVisible();
+}
+
+/** Returns a new customer's session, and the task that `scenario` gave them. */
+export async function createTask(scenario) {
+  const session = await createAccount('saved_card', scenario);
+  const {items} = await callApi('GET /tasks', {session});
+  return {session, task: items[0]};
+}
+
+/** Opens a new customer's task, with the queue narrowed to it. */
+export async function openTask(page, scenario) {
+  const {session, task} = await createTask(scenario);
+  await openConsole(page, `/queue/${task.id}?search=${task.reference}`);
+  await expect(page.getByRole('list', {name: 'Timeline'})).toBeVisible();
+  return {session, task};
+}
+
+export function clickButton(scope, name) {
+  return scope.getByRole('button', {name, exact: true}).click();
+}
+
+export function openSection(page, name) {
+  return page.getByRole('navigation').getByRole('link', {name}).click();
+}
+
+/** Returns axe-core's violations, each as its rule and elements. */
+export async function listAccessibilityViolations(page) {
+  await page.evaluate(axe.source);
+  const {violations} = await page.evaluate(() => window.axe.run());
+  return violations.map(
+    ({id, nodes}) => `${id}: ${nodes.map(node => node.html).join(', ')}`,
+  );
+}
