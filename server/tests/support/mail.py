@@ -1,7 +1,18 @@
+from email.message import EmailMessage
+
 from dev.providers.replies import build_reply_message
 from dev.settings import DevelopmentSettings
 
 AUTHSERV_ID = DevelopmentSettings().mail_authserv_id
+DEFAULT_HEADERS = {"From": "help@shop.example", "Date": "Thu, 07 Jan 2027 10:00:00 +0000"}
+
+
+def build_raw_message(text, *, subtype="plain", headers=None):
+    message = EmailMessage()
+    for name, value in (DEFAULT_HEADERS | (headers or {})).items():
+        message[name] = value
+    message.set_content(text, subtype=subtype)
+    return message.as_bytes()
 
 
 def build_reply(letter, text, *, sender=None, is_authenticated=True, message_id=None):

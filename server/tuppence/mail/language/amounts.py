@@ -42,7 +42,11 @@ LINK = r"(?::| of| is| was| will be| would be| comes to| at)?(?: just| only| an?
 ROLE_RULES = [
     (role, re.compile(rf"\b(?:{before})[ (]*$"), re.compile(rf"\)? (?:{after})\b"))
     for role, before, after in (
-        (AmountRole.EXIT_FEE, rf"(?<!no ){EXIT_FEE}[^£,]{{0,30}}", rf"(?:in )?{EXIT_FEE}"),
+        (
+            AmountRole.EXIT_FEE,
+            rf"(?<!no ){EXIT_FEE}[^£,]{{0,30}}|you (?:still |will )?owe",
+            rf"(?:in )?{EXIT_FEE}",
+        ),
         (AmountRole.SETUP_COST, rf"{SETUP_COST}{LINK}", rf"(?:one-off |for |to )?{SETUP_COST}"),
         (
             AmountRole.FINAL_PAYMENT,
@@ -58,11 +62,12 @@ ROLE_RULES = [
             AmountRole.DISCOUNT,
             rf"(?<!overcharged )by|sav(?:e|es|ings?)(?: you)?{LINK}|less|minus|deducted|deducting"
             r"|(?:discount|reduction|deduction)(?: applied)?(?::| of| is)?(?: -)?",
-            r"off|less|cheaper|lower|(?:\w+ )?(?:discount|saving|reduction|deduction)",
+            r"off(?! (?:your|a) (?:next|future) (?:order|purchase))|less|cheaper|lower"
+            r"|(?:\w+ )?(?:discount|saving|reduction|deduction)",
         ),
         (
             AmountRole.BASELINE,
-            r"from|was|were|instead of(?: the| your)?(?: usual)?|rather than(?: the)?"
+            r"from|(?<!^which )was|were|instead of(?: the| your)?(?: usual)?|rather than(?: the)?"
             r"|(?:currently|normally|usually|previously|originally)(?: \w+)?"
             r"|(?<!so you )(?:are|been) paying"
             r"|(?:previous|old|current|standard|usual|original|existing|list)"
@@ -70,7 +75,7 @@ ROLE_RULES = [
             rf"|order(?: total| value){LINK}|came to|claim (?:for|of)"
             r"|(?:half|part|out|%) of(?: \w+)?"
             r"|you (?:paid|claimed|asked for|requested)|(?:stays?|remains?)(?: at)?"
-            r"|\d of (?:the|your)(?: original)?",
+            r"|\d+ of (?:the|your)(?: original)?",
             r"order|at the moment|at present|currently|to £\d+",
         ),
         (

@@ -3,10 +3,23 @@
 from dataclasses import replace
 from datetime import date
 
-from tuppence.mail.language import intents
+from tuppence.mail.language.acknowledgements import ACKNOWLEDGEMENT, AUTOMATIC_NOTICE
 from tuppence.mail.language.amounts import AmountRole
 from tuppence.mail.language.confirmations import find_confirmations
-from tuppence.mail.language.contradictions import OPEN_CASE, is_contradicted
+from tuppence.mail.language.contradictions import is_contradicted
+from tuppence.mail.language.offers import (
+    ACCEPTANCE_REQUEST,
+    REPLACEMENT,
+    find_offer_clauses,
+    find_voucher_clauses,
+)
+from tuppence.mail.language.outcomes import OUTCOME_PHRASES
+from tuppence.mail.language.refusals import DEADLOCK, REFUSAL, is_refusal
+from tuppence.mail.language.requests import (
+    ACCOUNT_HOLDER_ONLY,
+    PHONE_CALL_REQUEST,
+    is_information_request,
+)
 from tuppence.mail.language.selection import (
     AmbiguousAmountError,
     select_offer_amount,
@@ -18,13 +31,6 @@ from tuppence.mail.language.terms import add_cancellation_terms, add_offer_terms
 from tuppence.mail.parsed_reply import ParsedReply, ReplyKind
 from tuppence.mail.patterns import compile_phrases
 
-# The words by which a subject shows which outcome was requested.
-SUBJECT_TOPICS = {
-    ReplyKind.REFUND_CONFIRMED: compile_phrases(r"refund|claim"),
-    ReplyKind.REPLACEMENT_CONFIRMED: compile_phrases(r"replacement|claim"),
-    ReplyKind.CANCELLATION_CONFIRMED: compile_phrases(r"cancel\w*"),
-    ReplyKind.PRICE_CONFIRMED: compile_phrases(r"price"),
-}
 ADDITION = compile_phrases(r"also|as well|too|in addition|on top|plus")
 
 
@@ -34,12 +40,12 @@ def classify_text(text: str, subject: str, sent_date: date) -> ParsedReply:
         ReplyKind.UNKNOWN,
         None,
         text,
-        is_account_holder_only=bool(intents.ACCOUNT_HOLDER_ONLY.search(document.body)),
-        requires_phone_call=bool(intents.PHONE_CALL_REQUEST.search(document.body)),
-        is_deadlock=bool(intents.DEADLOCK.search(document.body)),
+        is_account_holder_only=bool(ACCOUNT_HOLDER_ONLY.search(document.body)),
+        requires_phone_call=bool(PHONE_CALL_REQUEST.search(document.body)),
+        is_deadlock=bool(DEADLOCK.search(document.body)),
     )
     confirmations = find_confirmations(document, sent_date)
-    if intents.AUTOMATIC_NOTICE.search(f"{document.body}\n{document.footer}"):
+    if AUTOMATIC_NOTICE.search(f"{document.body}\n{document.footer}"):
         return reply if confirmations else replace(reply, kind=ReplyKind.AUTO_REPLY)
     if _is_paid_as_voucher(document):
         confirmations.pop(ReplyKind.REFUND_CONFIRMED, None)
@@ -57,15 +63,17 @@ def classify_text(text: str, subject: str, sent_date: date) -> ParsedReply:
 
 def _is_paid_as_voucher(document: Document) -> bool:
     """A voucher replaces the refund, unless the reply gives it in addition."""
-    clauses = intents.find_voucher_clauses(document)
+    clauses = find_voucher_clauses(document)
     return not all(ADDITION.search(clause.sentence) for clause in clauses)
 
 
 def _select_outcome(kinds: list[ReplyKind], document: Document, subject: str) -> ReplyKind | None:
     """Prefer the requested outcome. Another one counts only alone, and without a refusal."""
-    requested_kinds = [kind for kind, topic in SUBJECT_TOPICS.items() if topic.search(subject)]
+    requested_kinds = [
+        kind for kind, phrases in OUTCOME_PHRASES.items() if phrases.topic.search(subject)
+    ]
     matching_kinds = [kind for kind in kinds if kind in requested_kinds]
-    if requested_kinds and not matching_kinds and intents.REFUSAL.search(document.body):
+    if requested_kinds and not matching_kinds and REFUSAL.search(document.body):
         return None
     candidates = matching_kinds or kinds
     return candidates[0] if len(candidates) == 1 else None
@@ -74,9 +82,9 @@ def _select_outcome(kinds: list[ReplyKind], document: Document, subject: str) ->
 def _is_in_doubt(document: Document, kind: ReplyKind, clauses: list[Clause]) -> bool:
     return bool(
         is_contradicted(document, kind, clauses)
-        or intents.ACCOUNT_HOLDER_ONLY.search(document.body)
-        or intents.ACCEPTANCE_REQUEST.search(document.body)
-        or intents.is_information_request(document)
+        or ACCOUNT_HOLDER_ONLY.search(document.body)
+        or ACCEPTANCE_REQUEST.search(document.body)
+        or is_information_request(document)
     )
 
 
@@ -99,9 +107,10 @@ def _read_outcome(
 def _read_open_reply(reply: ParsedReply, document: Document, sent_date: date) -> ParsedReply:
     if reply.is_account_holder_only:
         return replace(reply, kind=ReplyKind.REFUSAL)
-    priced_vouchers = [item for item in intents.find_voucher_clauses(document) if "£" in item.text]
-    if clauses := intents.find_offer_clauses(document) or priced_vouchers:
+    if clauses := find_offer_clauses(document):
         return _read_offer(replace(reply, kind=ReplyKind.OFFER), document, clauses, sent_date)
+    if find_cost_pence(document, AmountRole.EXIT_FEE) and not is_refusal(document):
+        return add_cancellation_terms(replace(reply, kind=ReplyKind.OFFER), document, sent_date)
     return replace(reply, kind=_classify_without_offer(document))
 
 
@@ -116,19 +125,19 @@ def _read_offer(
         reply,
         amount_pence=amount.pence if amount else None,
         is_monthly=is_monthly,
-        is_voucher=not is_monthly and bool(intents.find_voucher_clauses(document)),
-        is_replacement=any(intents.REPLACEMENT.search(clause.text) for clause in clauses),
+        is_voucher=not is_monthly and bool(find_voucher_clauses(document)),
+        is_replacement=any(REPLACEMENT.search(clause.text) for clause in clauses),
     )
     return add_offer_terms(reply, document, sent_date)
 
 
 def _classify_without_offer(document: Document) -> ReplyKind:
-    if intents.DEADLOCK.search(document.body):
+    if DEADLOCK.search(document.body):
         return ReplyKind.REFUSAL
-    if intents.ACKNOWLEDGEMENT.search(document.body) and not intents.REFUSAL.search(document.body):
+    if ACKNOWLEDGEMENT.search(document.body) and not REFUSAL.search(document.body):
         return ReplyKind.AUTO_REPLY
-    if intents.is_information_request(document):
+    if is_information_request(document):
         return ReplyKind.INFORMATION_REQUEST
-    if intents.REFUSAL.search(document.body) and not OPEN_CASE.search(document.body):
+    if is_refusal(document):
         return ReplyKind.REFUSAL
     return ReplyKind.UNKNOWN

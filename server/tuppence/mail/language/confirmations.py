@@ -3,9 +3,9 @@
 import re
 from datetime import date, timedelta
 
-from tuppence.mail.language.completions import COMPLETIONS, IMPLIED_COMPLETIONS
 from tuppence.mail.language.context import is_plain_statement
 from tuppence.mail.language.dates import DATE, MONTH, find_date
+from tuppence.mail.language.outcomes import OUTCOME_PHRASES
 from tuppence.mail.language.sentences import Clause, Document
 from tuppence.mail.parsed_reply import ReplyKind
 from tuppence.mail.patterns import compile_phrases
@@ -20,7 +20,8 @@ CONDITION = compile_phrases(
     r"should you|in the event|in principle|provisional(?:ly)?|temporar(?:y|ily)|pending",
 )
 TEMPORAL_CONDITION = compile_phrases(
-    r"once(?! again)|when(?:ever)?|where|until|as soon as|before|by the time|in cases?",
+    r"once(?! again)|when(?:ever)?|where|as soon as|before|by the time|in cases?",
+    rf"until(?! (?:the )?(?:\d|end|{MONTH}))",
     r"after(?! (?:review|look|check|speak|investigat|consider)\w*| (?:a|our|careful) )",
 )
 REPORTED_SPEECH = compile_phrases(
@@ -35,11 +36,12 @@ REPORTED_SPEECH = compile_phrases(
     r"no (?:record|evidence|sign|trace)|(?:appears|seems|looks like|apparently|hope|wish)",
     r"(?:incorrect|wrong|untrue) (?:that|to)|shows? as|for example|e\.g",
 )
-NEGATION = compile_phrases(r"no|not|never|neither|nor|none|nothing|cannot|unable|without")
+NEGATION = compile_phrases(r"no|(?<!why )not|never|neither|nor|none|nothing|cannot|unable|without")
 HISTORY = compile_phrases(
-    rf"already|previous(?:ly)?(?! (?:price|monthly|£))|last (?:time|year|month|{MONTH})",
+    r"already(?! on (?:its|the) way)|previous(?:ly)?(?! (?:price|monthly|£))"
+    rf"|last (?:time|year|month|{MONTH})",
     rf"(?:back )?in (?:{MONTH}|20\d\d)|(?:weeks?|months?|years?) ago|in the past|originally",
-    r"earlier (?:this year|order|claim)|twice",
+    r"earlier (?:this year|order|claim|email|message)|twice",
 )
 OTHER_CASE = compile_phrases(
     r"(?:another|different|other|separate|unrelated|old|second|duplicate|test|someone else's)"
@@ -50,45 +52,59 @@ OTHER_CASE = compile_phrases(
 
 def find_confirmations(document: Document, sent_date: date) -> dict[ReplyKind, list[Clause]]:
     confirmations = {}
-    for kind in COMPLETIONS:
-        patterns = _list_patterns(kind, document)
+    for kind, phrases in OUTCOME_PHRASES.items():
+        patterns = [phrases.completion]
+        if phrases.evidence.search(document.body):
+            patterns.append(phrases.implied_completion)
         clauses = [
             clause
             for clause in document.clauses
-            if len(clause.text) <= MAX_CLAUSE_LENGTH
-            for pattern in patterns
-            if any(
-                _is_asserted(clause, match, sent_date) for match in pattern.finditer(clause.text)
-            )
+            if any(_has_plain_match(clause, pattern) for pattern in patterns)
+            and _is_factual(clause)
+            and _is_current(clause, sent_date)
         ]
         if clauses:
             confirmations[kind] = clauses
     return confirmations
 
 
-def _list_patterns(kind: ReplyKind, document: Document) -> list[re.Pattern[str]]:
-    patterns = [COMPLETIONS[kind]]
-    if kind in IMPLIED_COMPLETIONS:
-        pattern, evidence = IMPLIED_COMPLETIONS[kind]
-        if evidence.search(document.body):
-            patterns.append(pattern)
-    return patterns
+def _has_plain_match(clause: Clause, pattern: re.Pattern[str]) -> bool:
+    if len(clause.text) > MAX_CLAUSE_LENGTH:
+        return False
+    return any(_is_asserted(clause, match) for match in pattern.finditer(clause.text))
 
 
-def _is_asserted(clause: Clause, match: re.Match[str], sent_date: date) -> bool:
+def _is_asserted(clause: Clause, match: re.Match[str]) -> bool:
     text_before, text_after = clause.text[: match.start()], clause.text[match.end() :]
-    sentence_prefix = clause.prefix + text_before
     return is_plain_statement(text_before, text_after) and not (
+        _is_inside_quotation(clause.prefix + text_before)
+        or REPORTED_SPEECH.search(_get_governing_prefix(clause) + text_before)
+        or NEGATION.search(re.split("[,:]", text_before)[-1])
+    )
+
+
+def _is_factual(clause: Clause) -> bool:
+    text_so_far = clause.prefix + clause.text
+    next_clauses = clause.sentence.removeprefix(text_so_far).lstrip(",;- ")
+    return not (
         "?" in clause.sentence
-        or _is_inside_quotation(sentence_prefix)
-        or CONDITION.search(clause.sentence)
-        or TEMPORAL_CONDITION.search(clause.prefix + clause.text)
-        or REPORTED_SPEECH.search(sentence_prefix)
-        or NEGATION.search(re.split("[,:]", text_before)[-1] + match[0].replace("no longer", ""))
-        or OTHER_CASE.search(clause.text)
-        or HISTORY.search(clause.prefix + clause.text)
+        or CONDITION.search(text_so_far)
+        or CONDITION.match(next_clauses)
+        or TEMPORAL_CONDITION.search(_get_governing_prefix(clause) + clause.text)
+    )
+
+
+def _is_current(clause: Clause, sent_date: date) -> bool:
+    return not (
+        OTHER_CASE.search(clause.text)
+        or HISTORY.search(_get_governing_prefix(clause) + clause.text)
         or _has_old_date(clause, sent_date)
     )
+
+
+def _get_governing_prefix(clause: Clause) -> str:
+    """In "you were told to wait, but I have refunded it", "told" stops at "but"."""
+    return "" if clause.text.startswith(("but ", "so ")) else clause.prefix
 
 
 def _is_inside_quotation(prefix: str) -> bool:

@@ -10,15 +10,19 @@ from tuppence.mail.language.dates import MONTH
 from tuppence.mail.language.grammar import DETERMINER, MODIFIERS, NOUN_PHRASE
 
 INTRODUCTIONS = (
-    r"and|so|but|however|therefore|accordingly|instead|yes|ok|okay|right|anyway|today|now|also",
+    r"and|as(?= $)|so|but|however|therefore|accordingly|instead|yes|ok|okay|right|anyway|today"
+    r"|now|also",
     r"(?:the )?(?:good|great) news(?: is)?|(?:that is )?(?:all )?(?:done|sorted|set)|rest assured",
     r"no (?:problem|worries)|sorry|apologies|thanks|thank you|hi|hello|this morning",
     r"(?:i|we) (?:can |hereby |write to |(?:am|are) writing to |would like to )?(?:now )?confirm",
     r"(?:this (?:email |letter )?is|just(?: a (?:quick )?note)?|(?:i|we) (?:just )?(?:wanted|write)"
     r"|(?:(?:i am|we are) )?(?:pleased|happy|glad|delighted|writing))"
     r" to(?: confirm| say| advise| (?:tell|inform) you| let you know)?",
-    r"this (?:email |letter )?(?:is|confirms)?|please (?:note|be advised|accept this \w+ as)",
+    r"this (?:email |letter )?(?:is(?: confirmation)?|confirms)?"
+    r"|please (?:note|be advised|accept this \w+ as)",
     r"as (?:requested|agreed|promised|discussed|a result|an apology|you asked)",
+    r"(?:as|since|because) (?:you|the|it|this)(?: [\w']+){1,7}(?= $)",
+    r"(?:just )?(?:letting you know|confirming)|(?:i am|we are) confirming",
     r"as a (?:goodwill gesture|gesture of goodwill)|on this occasion|(?:i|we)(?: can)?",
     r"(?:following|having|further to|after|in light of|given|from|starting|with effect)"
     r"(?: [\w']+){1,7}?",
@@ -28,15 +32,19 @@ LEAD_IN = re.compile(
     rf"(?:.*(?: and|[,:]) )?\W{{0,3}}(?:(?:{'|'.join(INTRODUCTIONS)})(?: that)?\W{{0,3}}){{0,3}}"
     rf"(?:{DETERMINER} {MODIFIERS}(?:(?:sum|amount|total) of )?)?"
 )
-# Parts after the phrase that may hold any word, such as the name of a product.
-OPEN_ENDED_PART = re.compile(
-    rf"^(?: you)? {NOUN_PHRASE}(?=\W*$| (?:in|to|for|at|\())"
-    rf"|\b(?:for|of|covering) {NOUN_PHRASE}(?=\W*$|[,:]| (?:and|to|on|in|only|today)\b)"
-    r"|\b(?:and|it) (?:will|should|is due|normally|usually)(?: \w+ly)?"
-    r" (?:appear|show|arrive|reach|land|clear|take|be with|be back|be in|be delivered|not renew).*"
-    r"|\band (?:refunded|is being) .*|, no (?:more|further) .*|on its way"
-    r"|, (?:sorry|apologies|thanks|tracking|no need|arriving|packed|saving)\b.*"
+# Any word but one that could name another recipient, agent or form.
+PLAIN_WORD = r"(?!(?:to|into|by|from|as|for|and|with|of|paper|error|theory)\b)[\w£'-]+"
+# Parts after the phrase that may hold other words, such as the name of a product.
+OPEN_ENDED_PARTS = (
+    rf"^(?: you)? {NOUN_PHRASE}(?=\W*$| (?:in|to|for|at|\())",
+    rf"\b(?:for|of|covering|including) (?:both \w+|{NOUN_PHRASE})(?: {PLAIN_WORD}){{0,4}}",
+    rf"(?:\b(?:on|at|via|under|using|in (?:the|an?))|, with)(?: {PLAIN_WORD}){{1,5}}",
+    r"\b(?:and|it) (?:will|should|is due|normally|usually)(?: \w+ly)? (?:appear|show|arrive|reach"
+    r"|land|clear|take|start|apply|be (?:with|back|in|delivered|reflected|visible)|not renew).*",
+    r", (?:sorry|apologies|thanks|tracking|no|arriving|packed|saving|should|due|meaning)\b.*",
+    r"\band (?:refunded|is being|closed|removed|waived|emailed) .*|: £.*|\(.*\)",
 )
+OPEN_ENDED_PART = re.compile("|".join(OPEN_ENDED_PARTS))
 HARMLESS_WORDS = re.compile(
     "|".join(
         (
@@ -57,9 +65,12 @@ HARMLESS_WORDS = re.compile(
             r"|worth",
             r"difference|amount|overcharged|were|was|normally|down|making|bringing|bill|monthly"
             r"|new",
-            r"rising|each|set-up|plan|tariff|contract|subscription|membership|package|line"
+            r"rising|each|set-up|plan|deal|tariff|contract|subscription|membership|package|line"
             r"|discount",
             r"courier|royal|mail|dpd|evri|dhl|ups|yodel|parcelforce|post|class|tracked|express",
+            r"instructions?|wishes|accordance",
+            r"have|has|midnight|then|quoted|offered|accepted|there|here",
+            r"anyway|regardless|under|separate|cover|until|lunchtime|ahead|end|close|business|lot",
             r"next-day|home|address|way|delivered|sent|due|penalty|without|broadband|one|renew",
         )
     )

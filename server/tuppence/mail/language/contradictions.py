@@ -1,5 +1,6 @@
 """Finds anything elsewhere in a reply that puts a stated outcome in doubt."""
 
+from tuppence.mail.language.outcomes import OUTCOME_PHRASES
 from tuppence.mail.language.sentences import Clause, Document
 from tuppence.mail.parsed_reply import ReplyKind
 from tuppence.mail.patterns import compile_phrases
@@ -15,11 +16,14 @@ RETRACTION = compile_phrases(
     r"(?:failed|bounced|rejected|declined|blocked|recalled|voided|unsuccessful|undone)",
     r"(?:rejected|declined|blocked|refused|reversed|recalled|withdrawn|undone)"
     r" (?:it|this|that)(?! \w*[£c])",
-    r"(?:did|has) not (?:go|gone) through|(?:came|come|returned|bounced) (?:back )?to us",
+    r"(?:did|has) not (?:go|gone) through",
+    r"(?:it|money|funds|refund|payment)(?: \w+){0,2} (?:came|come|returned|bounced) (?:back )?to"
+    r" us",
     r"reinstated|reactivated|reopened|restarted|restored",
 )
 PREREQUISITE = compile_phrases(
-    r"on hold|awaiting|pending|under review|subject to|provisional(?:ly)?|conditional|not yet"
+    r"on hold|awaiting|(?<!as )pending|under review|subject to|provisional(?:ly)?|conditional"
+    r"|not yet"
     r"|yet to",
     r"(?:needs?|requires?|waiting (?:for|on)|has to|must)(?: [\w']+){0,4}"
     r" (?:approv|authoris|sign(?:ed)?.off|sign|verif|confirm|inspect|accept)\w*",
@@ -31,51 +35,24 @@ PREREQUISITE = compile_phrases(
     r"(?:sign|confirm|accept|agree|return|receive|get|pay|paid|call|verif|inspect|approv"
     r"|sen[dt])\w*",
     r"only (?:a quote|once|when|after|if)|nothing (?:has |will )?(?:been )?change[sd]?",
-    r"(?:cannot|not) (?:promise|guarantee)|draft|template",
+    r"(?:cannot|not) (?:promise|guarantee)|draft|template|what happens|here is how",
 )
 OPEN_CASE = compile_phrases(
     r"investigating|being (?:investigated|reviewed|checked)|looking into|look into|escalated?",
-    r"chase|chasing|(?:get|come) back to you|update you|try again|double.check",
+    r"chase|chasing|(?:get|come) back to you|update you|try(?:ing)? again|double.check",
     r"not sure|unsure|unclear|actually|hopefully|in theory|bear with|will (?:check|find out)",
 )
 CONTRAST = compile_phrases(
-    r"but|however|unfortunately|sadly|although|though|except|that said|afraid"
+    r"but|however|unfortunately|sadly|although|though|except|that said|afraid(?= )"
 )
 # A contrast that concerns only when the outcome shows, or what is left to pay or use.
 HARMLESS_CONTRAST = compile_phrases(
     r"(?:take|allow|show|appear|see|arrive)\b.{0,40}(?:days?|weeks?|while|statement|bill)",
-    r"no need|not need|access|(?:keep|carry on|continue|still) (?:us|watch|enjoy)\w+|welcome",
+    r"banks? (?:are|can|vary)|depend\w+|no need|not need|not happen|access"
+    r"|(?:keep|carry on|continue|still) (?:us|watch|enjoy)\w+"
+    r"|welcome",
     r"(?:final|last|next|first) (?:bill|payment)|sorry to see|hope|rejoin|come back",
 )
-NOT = r"(?:not|cannot|unable to|never|no longer)(?: (?!need |hesitate )[\w']+){0,4}?"
-DENIALS = {
-    ReplyKind.REFUND_CONFIRMED: compile_phrases(
-        rf"{NOT} (?:refund|reimburs)\w*|no (?:\w+ )?refund|non-refundable",
-        r"refund\b.{0,30} (?:not|cannot) (?:be|been|due|possible)",
-        r"the (?:rest|remainder|remaining|other half)|instalments?",
-        r"refund\b.{0,30} (?:cancelled|reversed|withdrawn|stopped|held)",
-    ),
-    ReplyKind.REPLACEMENT_CONFIRMED: compile_phrases(
-        rf"{NOT} (?:replace|exchange|dispatch|ship)\w*|no replacement",
-        r"out of stock|back in stock|back.?order|discontinued|cancelled",
-        r"(?:will|would) (?:be charged|charge|cost)|need to pay",
-    ),
-    ReplyKind.CANCELLATION_CONFIRMED: compile_phrases(
-        rf"{NOT} (?:cancel|clos|terminat)\w*",
-        r"(?:still|remains?|stays?) (?:active|live|open|in place|running)(?! (?:until|up to|till))",
-        r"(?:continues?|carr(?:y|ies) on|renews?) (?:as|at|to be|automatically)(?!.{0,20} until)",
-        r"paused|frozen|suspended|(?:moved|switched|put|upgraded|downgraded) you",
-        r"new (?:[\w-]+ ){0,3}(?:plan|contract|subscription|membership|term)|rolling"
-        r"|out of contract",
-        r"(?:wish|want|like|need) to cancel|(?m:^)to cancel",
-    ),
-    ReplyKind.PRICE_CONFIRMED: compile_phrases(
-        rf"{NOT} (?:appl(?:y|ied)|reduce|lower|discount)\w*",
-        r"unchanged|this month only|this month's|as a one-off"
-        r"|(?:stays?|remains?) (?:at|the same|£\d+)|has (?:now )?(?:expired|ended)",
-        r"(?:increased|gone up|risen|up from)|would (?:be|pay|cost|come)|quot(?:e|ation)",
-    ),
-}
 # "My colleague told you that we could not refund this" denies nothing.
 PAST_STATEMENT = compile_phrases(r"told you|were told|said|advised you")
 
@@ -93,7 +70,9 @@ def is_contradicted(document: Document, kind: ReplyKind, clauses: list[Clause]) 
 
 
 def _is_denial(clause: Clause, kind: ReplyKind) -> bool:
-    return bool(DENIALS[kind].search(clause.text) and not PAST_STATEMENT.search(clause.text))
+    return bool(
+        OUTCOME_PHRASES[kind].denial.search(clause.text) and not PAST_STATEMENT.search(clause.text)
+    )
 
 
 def _is_reservation(clause: Clause, kind: ReplyKind) -> bool:

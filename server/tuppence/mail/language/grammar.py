@@ -8,7 +8,7 @@ ADVERBS = (
 # "I have", "we", "... and have", or a note that starts with its verb.
 WE_HAVE = (
     rf"(?:(?:i|we|our (?:\w+ )?(?:team|department|warehouse)) {ADVERBS}(?:have |has )?"
-    rf"|^|(?:^|(?<=and )|(?<=so ))have |(?:i|we) have [^,]{{3,60}}? and ){ADVERBS}"
+    rf"|^|(?<=^hi, )|(?:^|(?<=and )|(?<=so ))have |(?:i|we) have [^,]{{3,60}}? and ){ADVERBS}"
 )
 HAS_BEEN = rf"(?:(?:has|have) {ADVERBS}been|was|were) {ADVERBS}(?:\w+ed and )?"
 IS = rf"(?:is|are) {ADVERBS}"
@@ -32,8 +32,11 @@ MODIFIERS = (
 )
 # What can follow a noun: "of £30", "for order 123", "(£30)" or a reference.
 COMPLEMENT = (
-    r"(?: (?:of|for|to|with|ending|number|totalling)"
+    r"(?: (?:(?:in the (?:sum|amount) )?of|for|to|with|ending|number|totalling)"
     rf"(?: (?!{PAPERWORK}\w* ha){PHRASE_WORD}){{1,9}}?"
+    r"(?: \(.{1,30}?\))?"
     r"| \(.{1,30}?\)| [a-z#-]{0,9}\d[\w-]{0,20})?"
 )
 NOUN_PHRASE = rf"{DETERMINER} {MODIFIERS}(?!{PAPERWORK}){PHRASE_WORD}"
+WENT = rf"(?:(?:has|have) {ADVERBS}gone|went)"
+NOT = r"(?:not|cannot|unable to|never|no longer)(?: (?!need |hesitate )[\w']+){0,4}?"

@@ -21,6 +21,7 @@ CLAUSE_BOUNDARY = re.compile(
     r"; | - |,? (?=(?:but|so|although|though|however|because|whereas) )"
     r"|, (?=(?:and|as|which|i|we|it|you|your|the|a) )"
     r"| (?=(?:and|as) (?:i|we|it|you|your|there|no|nothing|have also|also) )"
+    r"| (?=and (?:the|an?) (?:\w+ ){1,3}(?:is|are|has|have|was|will) )"
 )
 # Sentences that say nothing about this case, but use the words of those that do.
 BOILERPLATE = compile_phrases(

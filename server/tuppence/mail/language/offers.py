@@ -1,0 +1,103 @@
+"""Recognizes a proposal that awaits the customer's decision."""
+
+from tuppence.mail.language.amounts import find_amounts
+from tuppence.mail.language.confirmations import NEGATION
+from tuppence.mail.language.contradictions import OPEN_CASE
+from tuppence.mail.language.refusals import REFUSAL
+from tuppence.mail.language.requests import INFORMATION_REQUEST
+from tuppence.mail.language.sentences import Clause, Document
+from tuppence.mail.patterns import compile_phrases
+
+VOUCHER = compile_phrases(
+    r"(?:e-?)?vouchers?|(?:e-?)?gift ?(?:card|certificate)s?|coupons?|credit note|wallet|points",
+    r"(?:store|shop|account|bill|goodwill|service|site|in|as|a|of|£\d+) credit"
+    r"(?! card| or debit|.{0,40} your (?:card|visa|mastercard|bank))",
+    r"(?:discount|promo) code|(?:account|store) balance|to spend",
+    r"credited (?:£\d+ )?(?:back )?(?:to )?your (?!bank|paypal|card)(?:\w+ )?(?:account|bill)",
+    r"(?:off|against|towards) (?:your|the|a) (?:next|future) (?:bill|order|purchase|invoice)",
+)
+REPLACEMENT = compile_phrases(r"replace(?:ment)?|exchange|swap|(?:new|another) one")
+BENEFIT = compile_phrases(
+    r"£\d+|\d+ ?%|half[ -]price|months? (?:free|on us)|free months?|discount|pause|freeze|upgrade",
+    VOUCHER.pattern,
+    REPLACEMENT.pattern,
+)
+EXCLUSION = compile_phrases(r"(?:rather than|instead of) (?:\w+ ){0,2}$")
+# "Before we can refund £30, ..." proposes nothing.
+PURPOSE = compile_phrases(r"(?:before|so|so that|whether|see if|see what) (?:we|i) $|once|until")
+PROPOSAL = compile_phrases(
+    r"(?:can|could|(?:able|happy|like|love|willing|prepared|pleased|glad|ready(?! to go)"
+    r"|in a position|authorised) to"
+    r"|(?:can|could|may) i)(?:,? \w+,?)?"
+    r" (?:offer|do|give|reduce|lower|drop|bring|take|knock|move|switch|put|pay|refund|match|go|pop"
+    r"|apply|cut|send|replace|stretch|meet|get|keep|issue|add|credit|settle|extend|come|arrange"
+    r"|contribute|manage|tempt|cover|make)",
+    r"(?:i|we) (?:are offering|am offering|offer|propose|suggest)|to offer|on offer|an idea"
+    r"|\d+% off",
+    r"(?:our|my|best|final|revised|an|this) (?:\w+ )?(?:offer|proposal)",
+    r"(?:best|lowest) (?:\w+ )?(?:price|deal)|what if|should you wish|stay (?:and|for|with us)",
+    r"(?:how|what) about|why not|how does"
+    r"|would you (?:accept|like|consider|be|take|prefer|stay|settle)",
+    r"(?:eligible|qualify) for|available (?:to you|at|for)|you (?:could|can) (?:have|stay|either)",
+    r"if you (?:stay|agree|accept|renew|re-?contract|sign|commit|keep|take|switch|move)",
+    r"(?:that|which|it|this|price|bill) would|^would|in (?:full and final )?settlement",
+)
+ACCEPTANCE_REQUEST = compile_phrases(
+    r"(?:shall|should) (?:i|we)|(?:like|want) (?:me|us) to|say (?:the word|yes)",
+    r"reply (?:with )?\W?(?:yes|accept)|(?<!following )your (?:acceptance|go-ahead|ok|say-so)",
+    r"(?<!have )to (?:accept|go ahead|proceed|take (?:it|this) up)|do you accept|acceptable\?",
+    r"(?:are you|you are|would you be) interested|interested\?|what do you (?:think|say)",
+    r"(?:if|does|would) (?:that|this) (?:works?|suits?|helps?|sounds?|be ok\w*|is ok\w*)",
+    r"if you (?:accept|agree|are happy|would like (?:it|this|that)|want it)|which you would prefer",
+)
+# Weaker than a proposal, so it counts only beside a monthly price.
+INVITATION = compile_phrases(
+    r"deal|offer|option|loyalty|stay(?:ing)?|fancy|approved for|reserved|yours|renew|downgrade",
+    r"could|can|would|if|cheaper|instead|let (?:me|us) know",
+)
+
+
+def find_offer_clauses(document: Document) -> list[Clause]:
+    """Return the clauses that propose a sum, a voucher, a discount or a replacement."""
+    clauses = [clause for clause in document.clauses if _names_benefit(clause)]
+    if proposals := [clause for clause in clauses if _is_proposal(clause)]:
+        return proposals
+    if ACCEPTANCE_REQUEST.search(document.body):
+        return clauses
+    if _is_invitation(document) and (prices := list(filter(_has_monthly_price, clauses))):
+        return prices
+    # A voucher that nobody asked for is an offer, even if it is already issued.
+    return [clause for clause in find_voucher_clauses(document) if "£" in clause.text]
+
+
+def find_voucher_clauses(document: Document) -> list[Clause]:
+    return [
+        clause
+        for clause in document.clauses
+        if (match := VOUCHER.search(clause.text)) and not _is_negated(clause, match.start())
+    ]
+
+
+def _names_benefit(clause: Clause) -> bool:
+    match = BENEFIT.search(clause.text)
+    return match is not None and not _is_negated(clause, match.start())
+
+
+def _is_proposal(clause: Clause) -> bool:
+    match = PROPOSAL.search(clause.text)
+    return match is not None and not PURPOSE.search(clause.prefix + clause.text[: match.start()])
+
+
+def _is_invitation(document: Document) -> bool:
+    other_intents = (REFUSAL, INFORMATION_REQUEST, OPEN_CASE)
+    has_other_intent = any(pattern.search(document.body) for pattern in other_intents)
+    return bool(INVITATION.search(document.body)) and not has_other_intent
+
+
+def _has_monthly_price(clause: Clause) -> bool:
+    return any(amount.is_monthly for amount in find_amounts([clause]))
+
+
+def _is_negated(clause: Clause, index: int) -> bool:
+    prefix = clause.text[:index]
+    return bool(NEGATION.search(prefix) or EXCLUSION.search(prefix))

@@ -1,0 +1,72 @@
+from tuppence.mail.language.grammar import (
+    ADVERBS,
+    COMPLEMENT,
+    DETERMINER,
+    HAS_BEEN,
+    IS,
+    MODIFIERS,
+    NOT,
+    NOT_COMPOUND,
+    WE_HAVE,
+    WENT,
+)
+from tuppence.mail.language.outcomes.phrases import OutcomePhrases
+from tuppence.mail.patterns import compile_phrases
+
+SERVICE = (
+    r"(?:subscription|membership|account|contract|plan|agreement|services?|policy|package|line"
+    rf"|broadband|sub|cover|pass)\b{NOT_COMPOUND}"
+)
+CANCELLED = r"(?:cancelled|closed(?: down)?|terminated|ended|ceased|brought to an end)"
+# These also describe a fault or an unpaid bill.
+STOPPED = r"(?:stopped|disconnected|deactivated|discontinued|switched off)"
+CANCELLATION = rf"(?:cancellation|termination|closure)\b{NOT_COMPOUND}"
+FINALIZED = r"(?:processed|completed?|confirmed|actioned|finalised|put through|done|successful)"
+AUTO_RENEWAL = r"auto(?:matic)?[ -]?renew(?:al)?"
+
+PHRASES = OutcomePhrases(
+    topic=compile_phrases(r"cancel\w*"),
+    completion=compile_phrases(
+        # "I have cancelled your plan"
+        rf"{WE_HAVE}{CANCELLED} {MODIFIERS}{SERVICE}",
+        rf"{SERVICE}{COMPLEMENT} (?:{HAS_BEEN}|{IS}){CANCELLED}",
+        rf"{SERVICE} has now (?:ended|closed|come to an end)",
+        rf"(?:^|that is {MODIFIERS}){SERVICE} {ADVERBS}(?:cancelled|closed)",
+        # "Your cancellation is confirmed"
+        rf"{CANCELLATION}{COMPLEMENT} (?:(?:{HAS_BEEN}|{IS}){FINALIZED}|{WENT} through)",
+        rf"{WE_HAVE}(?:{FINALIZED} {DETERMINER} {CANCELLATION}|put \w+ {CANCELLATION} through)",
+        rf"{WE_HAVE}(?:actioned|completed) your (?:request to cancel|cancellation request)",
+        r"(?:confirms?|confirmation of)"
+        rf" (?:the |your )?{CANCELLATION}(?: of {MODIFIERS}{SERVICE})?",
+        r"^(?:cancellation (?:confirmed|complete)|(?:subscription|membership) status: cancelled)",
+        # "Auto-renewal is now off"
+        rf"{WE_HAVE}(?:turned|switched) off {MODIFIERS}{AUTO_RENEWAL}",
+        rf"{AUTO_RENEWAL} (?:{HAS_BEEN}|is now )(?:turned |switched )?off",
+    ),
+    implied_completion=compile_phrases(
+        rf"{SERVICE} (?:will (?:now )?|is (?:now )?(?:set|scheduled) to )"
+        r"(?:end|close|terminate|cease|stop|finish|expire|be disconnected)",
+        rf"{SERVICE} (?:is no longer active|will not renew|(?:has )?ended|ends"
+        rf"|{HAS_BEEN}{STOPPED})",
+        rf"(?:it|that|this|everything) (?:{HAS_BEEN}|{IS})cancelled|^(?:all |status: )?cancelled",
+        rf"{WE_HAVE}(?:cancelled (?:it|this|that|everything)|{STOPPED} {MODIFIERS}{SERVICE})",
+        rf"you {HAS_BEEN}unsubscribed(?: from \w+)?|you are no longer (?:a member|subscribed)",
+    ),
+    evidence=compile_phrases(
+        r"will not (?:renew|be renewed"
+        r"|(?:(?:be|get) (?:charged|billed)|\w+ you|pay|take) (?:again|any\w*))",
+        r"no (?:further|more)(?: \w+ or)? (?:payments?|charges?|bills?|money)",
+        r"nothing (?:more|further|else) (?:to pay|will)|as (?:you (?:have )?)?(?:requested|asked)",
+        rf"(?:notice|request) (?:{HAS_BEEN}|received and )?(?:accepted|processed|actioned)",
+        r"cancelled (?:it |this |that )?for you|(?:stopped|cancelled) (?:the|your) direct debit",
+        r"(?:accepted|processed) your (?:\w+ ){0,2}notice|(?:final|last) payment",
+    ),
+    denial=compile_phrases(
+        rf"{NOT} (?:cancel(?!lation (?:fee|charge))|clos|terminat(?!ion (?:fee|charge)))\w*",
+        r"(?:still|remains?|stays?) (?:active|live|open|in place|running)(?! (?:until|up to|till))",
+        r"(?:continues?|carr(?:y|ies) on|renews?) (?:as|at|to be|automatically)(?!.{0,20} until)",
+        r"paused|frozen|suspended|unpaid|arrears|(?:moved|switched|put|upgraded|downgraded) you",
+        r"new (?:[\w-]+ ){0,3}(?:plan|contract|subscription|membership|term)",
+        r"rolling|out of contract|(?:wish|want|like|need) to cancel|^to cancel",
+    ),
+)

@@ -1,0 +1,76 @@
+from tuppence.mail.language.grammar import (
+    ADVERBS,
+    COMPLEMENT,
+    DETERMINER,
+    HAS_BEEN,
+    IS,
+    MODIFIERS,
+    NOT,
+    NOT_COMPOUND,
+    WE_HAVE,
+    WENT,
+)
+from tuppence.mail.language.outcomes.phrases import OutcomePhrases
+from tuppence.mail.patterns import compile_phrases
+
+PRICE = (
+    r"(?:price|rate|tariff|bills?|cost|monthly (?:charge|payment|fee|amount|total)s?|direct debit"
+    rf"|subscription|plan|package|deal|line rental|membership|contract|premium)\b{NOT_COMPOUND}"
+)
+ACCOUNT = rf"(?:{PRICE}|account|line|broadband)"
+REDUCTION = (
+    rf"(?:(?:discount|reduction)\b{NOT_COMPOUND}|(?:price|plan|package|tariff) (?:change|match|cut)"
+    rf"|(?:new|lower|reduced|agreed|discounted|loyalty|cheaper|revised) {MODIFIERS}{PRICE})"
+)
+REDUCED = (
+    r"(?:reduced|lowered|dropped|cut|brought down"
+    r"|(?:changed|updated|amended|adjusted|revised|repriced|set|fixed|renewed)"
+    r"(?=[^£]{0,40}\b(?:to|from|at) £))"
+)
+APPLIED = r"(?:applied|activated|added|set up|put through|locked in|processed|actioned)"
+CHANGED = r"(?:updated|changed|amended|adjusted|renewed|moved|switched)"
+TO_PLAN = rf"(?:over |across )?(?:on to|onto|on|to) (?:{MODIFIERS}{PRICE}|{MODIFIERS}(?:at )?£\d+)"
+IN_EFFECT = rf"(?:{APPLIED}|live|active|in place|in effect|complete|confirmed|on your account)"
+
+PHRASES = OutcomePhrases(
+    topic=compile_phrases(r"price"),
+    completion=compile_phrases(
+        # "I have reduced your bill"
+        rf"{WE_HAVE}{REDUCED} (?:{MODIFIERS}{PRICE}|it|you)",
+        rf"{WE_HAVE}(?:brought|got) (?:{MODIFIERS}{PRICE}|it) down",
+        rf"{PRICE} (?:{HAS_BEEN}{REDUCED}|has {ADVERBS}(?:dropped|(?:gone|come) (?:back )?down))",
+        rf"{PRICE} is now £\d+(?: a month)?,? (?:down from|instead of)",
+        rf"{WE_HAVE}(?:knocked|taken) £\d+(?: a month)? off",
+        rf"{WE_HAVE}matched {MODIFIERS}price(?: you \w+)?",
+        # "I have moved you to a cheaper plan"
+        rf"{WE_HAVE}(?:moved|switched|put) (?:you|{DETERMINER} {MODIFIERS}{ACCOUNT}) {TO_PLAN}",
+        rf"(?:(?:you|{ACCOUNT}) {HAS_BEEN}(?:moved|switched)|you are (?:now|all set)) {TO_PLAN}",
+        # "The discount has been applied"
+        rf"{WE_HAVE}{APPLIED} {MODIFIERS}{MODIFIERS}(?:{REDUCTION}|change|offer|£\d+ a month)",
+        rf"{WE_HAVE}put {MODIFIERS}{REDUCTION} (?:through|on|in place)",
+        rf"{REDUCTION}{COMPLEMENT} (?:{HAS_BEEN}(?:{APPLIED}|confirmed)|{IS}{IN_EFFECT})",
+        rf"{REDUCTION}{COMPLEMENT} (?:(?:has {ADVERBS}taken|took) effect|{WENT} (?:through|live))",
+    ),
+    implied_completion=compile_phrases(
+        rf"new {MODIFIERS}{PRICE}{COMPLEMENT}(?: is|:| will be| starts| applies| takes effect)",
+        rf"{PRICE} (?:(?:is|are) now|now costs|will (?:now )?(?:be|drop|fall)|drops|falls"
+        r"|goes down)",
+        r"you (?:will )?(?:now |only )?(?:pay|(?:be|are|are now) (?:paying|billed|charged))",
+        r"(?:you are on|(?:it|which|that) is(?: now)?|in place:) £\d+ a month",
+    ),
+    evidence=compile_phrases(
+        r"(?:all|that is|it is) (?:now )?(?:done|sorted|set|in place)|(?m:^)(?:done|sorted)",
+        r"(?:changes?|renewal|switch|that|it|this)"
+        rf" (?:{HAS_BEEN}(?:made|{APPLIED})|{IS}{IN_EFFECT}|{WENT} through)",
+        rf"{WE_HAVE}(?:made (?:the|that) change|applied (?:it|this)|{CHANGED} your {ACCOUNT})",
+        rf"{ACCOUNT} {HAS_BEEN}{CHANGED}(?=[.,]| and)|you {HAS_BEEN}(?:moved|switched)",
+        r"as agreed|(?:i|we|to) (?:can )?confirms? (?:that )?your new|for accepting",
+        r"you (?:have )?accepted|following your acceptance",
+    ),
+    denial=compile_phrases(
+        rf"{NOT} (?:appl(?:y|ied)|reduce|lower|discount)\w*",
+        r"unchanged|(?:stays?|remains?) (?:at|the same|£\d+)|has (?:now )?(?:expired|ended)",
+        r"this month only|this month's|as a one-off|annual price change|inflation",
+        r"increased|gone up|risen|up from|would (?:be|pay|cost|come)|quot(?:e|ation)",
+    ),
+)

@@ -1,0 +1,62 @@
+from tuppence.mail.language.grammar import (
+    ADVERBS,
+    COMPLEMENT,
+    HAS_BEEN,
+    IS,
+    MODIFIERS,
+    NOT,
+    NOT_COMPOUND,
+    PAPERWORK,
+    PHRASE_WORD,
+    WE_HAVE,
+    WENT,
+)
+from tuppence.mail.language.outcomes.phrases import OutcomePhrases
+from tuppence.mail.patterns import compile_phrases
+
+# "A new teapot" is a replacement; "a new invoice" and "another driver" are not.
+ITEM = (
+    rf"(?!(?:\w+ )?(?:{PAPERWORK}|bill|statement|contract|agreement|message|reference|card\b"
+    r"|number|driver|courier|engineer|technician|date|price|refund|payment|collection|call))"
+    rf"{PHRASE_WORD}(?: (?!(?:for|to|on|in|from|with|by)\b){PHRASE_WORD}){{0,2}}"
+)
+REPLACEMENT = rf"(?:replacements?|exchange|swap)\b{NOT_COMPOUND}(?: (?!(?:from|for|to) ){ITEM})?"
+NEW_ITEM = (
+    rf"(?:{REPLACEMENT}"
+    r"|(?:new|another|fresh|correct|right|missing|identical|substitute)"
+    rf" (?!order(?!.* (?:no cost|no charge|free))){ITEM})"
+)
+DISPATCHED = r"(?:dispatched|shipped|posted|sent(?: out)?|re-?sent|re-?shipped|re-?ordered)"
+ARRANGED = (
+    rf"(?:{DISPATCHED}|arranged|booked|created|raised|ordered|placed|organised|issued|processed"
+    r"|scheduled|sorted(?: out)?|set up|put through)"
+)
+IN_TRANSIT = (
+    rf"(?:{IS}(?:on (?:its|the|their) way|in the post|out for delivery|with (?:the|our) courier"
+    rf"|en route|in transit|heading|on the van)|(?:has |have )?{ADVERBS}left (?:us|(?:our|the) \w+)"
+    rf"|{WENT} (?:out|in the post)|(?:has )?shipped|{HAS_BEEN}(?:handed to|collected by))"
+)
+ON_DAY = r"(?:tomorrow|(?:on|by|this) (?:\w+day|\d\w*))"
+
+PHRASES = OutcomePhrases(
+    topic=compile_phrases(r"replacement|claim"),
+    completion=compile_phrases(
+        # "I have sent a replacement"
+        rf"{WE_HAVE}{ARRANGED} (?:you |for )?{MODIFIERS}{NEW_ITEM}",
+        rf"{WE_HAVE}(?:put|popped) {MODIFIERS}{NEW_ITEM} (?:in the post|through)",
+        rf"{WE_HAVE}(?:swapped|exchanged|replaced) {MODIFIERS}(?:for|with) {MODIFIERS}{NEW_ITEM}",
+        rf"{WE_HAVE}re-?(?:sent|shipped|dispatched|placed) {MODIFIERS}(?:order|items?|parcel)",
+        # "A new one is on its way"
+        rf"{NEW_ITEM}{COMPLEMENT} (?:{HAS_BEEN}{ARRANGED}|{IN_TRANSIT})",
+        rf"{REPLACEMENT} {IS}(?:booked|confirmed|arranged)|^replacement {DISPATCHED}",
+        rf"(?:{REPLACEMENT}|new {ITEM})"
+        rf" (?:will (?:arrive|be delivered|be with you)|arrives|is due) {ON_DAY}",
+    ),
+    implied_completion=compile_phrases(rf"(?:it|one) (?:{HAS_BEEN}{DISPATCHED}|{IN_TRANSIT})"),
+    evidence=compile_phrases(rf"(?:approved|authorised|packed|sending you) {MODIFIERS}{NEW_ITEM}"),
+    denial=compile_phrases(
+        rf"{NOT} (?:replace|exchange|dispatch|ship)\w*|no replacement",
+        r"out of stock|back in stock|back.?order|discontinued|cancelled",
+        r"(?:will|would) (?:be charged|charge|cost)|has been charged|need to pay",
+    ),
+)

@@ -1,0 +1,48 @@
+"""Recognizes what a provider asks for: information, a phone call or the account holder."""
+
+from tuppence.mail.language.sentences import Document
+from tuppence.mail.patterns import compile_phrases
+
+EVIDENCE = (
+    r"(?:photo|picture|image|video|screenshot|proof|evidence|receipt|detail|information|cop[yi]"
+    r"|authority|postcode|date of birth|(?:order|account|serial|membership|reference) number)\w*"
+)
+INFORMATION_REQUEST = compile_phrases(
+    r"(?:please|(?:could|can|would|will) you|need you to|ask (?:you to|that you)|are you able to"
+    r"|if you (?:could|can|would)|you will need to)(?: please| also| just| first| \w+ly){0,2}"
+    r" (?:send|provid|confirm|suppl|shar|attach|tell|forward|verify|upload|clarify|giv|reply with"
+    r"|advise|complete|fill|describe|email|furnish|submit|explain|specify|answer|quote"
+    r"|check(?! your (?:statement|bank|inbox|spam)))\w*",
+    r"(?:we|i) (?:(?!not )\w+ ){0,2}(?:need|require)"
+    r" (?:the|your|an?|some|more|further|to (?:see|know|verify|confirm (?:the|your)))",
+    r"(?:(?<!no )(?<!not )need|require|send (?:us|me|over)|without|on receipt of|missing"
+    r"|grateful for)"
+    rf"\b.{{0,30}} {EVIDENCE}",
+    r"(?:as soon as|once|if) you (?:confirm|provide|supply|tell us|send (?:us|me)) (?:your|the|a)",
+    r"would (?:help|be helpful|be useful) to (?:see|have|know)",
+    r"let (?:me|us) (?:have|know (?:the|your|which|what|when|where|how many))",
+    r"(?:(?m:^)|(?<=, ))(?:just )?"
+    r"(?:send|attach|confirm (?:the|your)|upload|tell (?:us|me)|reply with)",
+    rf"{EVIDENCE}.{{0,30}} (?:is|are) (?:required|needed)",
+)
+QUESTION = compile_phrases(
+    r"(?:what|which|when|where|who|how|did|do|does|was|were|is|are|have|has|any|got|can|could|may)"
+    r"\b[^\n?]{0,200}\?"
+)
+ACCOUNT_HOLDER = r"(?:(?:named )?account ?holder|member|customer|policy ?holder|bill ?payer)"
+ACCOUNT_HOLDER_ONLY = compile_phrases(
+    rf"only\b.{{0,60}} (?:with|to|from|by) (?:the|our) {ACCOUNT_HOLDER}s?",
+    rf"only the {ACCOUNT_HOLDER}|(?:other than|except|anyone but) the {ACCOUNT_HOLDER}",
+    rf"{ACCOUNT_HOLDER}(?: \w+){{0,3}} (?:must|to) (?:contact|call|write|email|get in touch)",
+    rf"(?:hear|come) (?:directly )?from the {ACCOUNT_HOLDER}",
+    rf"(?:speak|talk|deal)\b.{{0,20}} the {ACCOUNT_HOLDER} (?:directly|themselves)",
+    r"(?:not|cannot|unable)\b.{0,60} (?:from|with) (?:a |any )?third.part(?:y|ies)",
+)
+PHONE_CALL_REQUEST = compile_phrases(
+    r"(?:please|must|needs? to|have to) (?:call|phone|ring|telephone)|give us a (?:call|ring)",
+    r"(?:only|must)\b.{0,40} (?:by|over the|on the) (?:tele)?phone",
+)
+
+
+def is_information_request(document: Document) -> bool:
+    return bool(INFORMATION_REQUEST.search(document.body) or QUESTION.search(document.body))
