@@ -2,6 +2,7 @@ import pytest
 
 from dev.providers.contact import DemoRetailerContact
 from tests.support.adapters import FakeMailer, replace_adapters
+from tests.support.fees import create_payment_method
 from tests.support.jobs import run_due_jobs
 from tests.support.providers import create_provider
 from tests.support.tasks import create_approved_task, post_decision
@@ -36,7 +37,9 @@ def start_task(session, user, exchange_mail):
 
 
 @pytest.fixture
-def send_decision(client, exchange_mail):
+def send_decision(session, user, client, exchange_mail):
+    create_payment_method(session, user)
+
     def post_and_exchange(task, **fields):
         post_decision(client, task, **fields).raise_for_status()
         exchange_mail()

@@ -119,6 +119,8 @@ UNFINISHED_OUTCOMES = {
     "partly_cancelled": "Your TV package has been cancelled. Your broadband carries on as normal.",
     "price_rise": "Your price has been changed from £30.00 to £33.50.",
     "single_bill": "We have reduced this month's bill to £20 as a one-off.",
+    "lower_usage": "Your bill has come down because you made fewer calls. It came to £31.",
+    "unavailable": "I have ordered a replacement, which our supplier can no longer make.",
     "waiting_list": "I've put you on the waiting list for the £20 a month tariff.",
     "label": "A new returns label has been sent.",
     "supplier_order": "We have ordered a replacement from our supplier.",

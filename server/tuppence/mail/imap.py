@@ -8,6 +8,7 @@ from datetime import timedelta
 from urllib.parse import unquote, urlsplit
 
 from imapclient import IMAPClient
+from imapclient.exceptions import IMAPClientError
 
 from tuppence.core.clock import get_today
 from tuppence.mail.mime import MAX_MESSAGE_BYTES
@@ -18,6 +19,8 @@ IMAP_TIMEOUT_SECONDS = 30
 LOOPBACK_HOSTS = ("localhost", "127.0.0.1", "::1")
 PROCESSED_MAILBOX = "Processed"
 RETENTION_PERIOD = timedelta(days=30)
+# The response code (RFC 5530) for a message that a concurrent poll has moved.
+ALREADY_MOVED_CODE = "[EXPUNGEISSUED]"
 
 
 class ImapMailbox:
@@ -37,7 +40,11 @@ class ImapMailbox:
                 client.create_folder(PROCESSED_MAILBOX)
             client.select_folder("INBOX")
             for uid in sorted(client.search("UNDELETED")):
-                _process_message(client, uid, handle_message)
+                try:
+                    _process_message(client, uid, handle_message)
+                except IMAPClientError as error:
+                    if ALREADY_MOVED_CODE not in str(error):
+                        raise
             _delete_expired_messages(client)
 
     @contextmanager

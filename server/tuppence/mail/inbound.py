@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 
 from tuppence.mail.automatic import is_bounce
-from tuppence.mail.mime import get_addresses, get_subject, parse_headers
+from tuppence.mail.mime import get_sender, get_subject, parse_headers
 
 RECIPIENT_HEADERS = ("Delivered-To", "X-Original-To", "Envelope-To", "To", "Cc")
 MAX_IDENTIFIER_COUNT = 50
@@ -45,7 +45,7 @@ def read_envelope(raw_message: bytes) -> Envelope:
         referenced_ids += RETURNED_MESSAGE_ID.findall(raw_text)
     return Envelope(
         message_id=message_id,
-        sender=next(iter(get_addresses(message, "From")), ""),
+        sender=get_sender(message),
         subject=get_subject(message),
         tokens=_list_unique(token.lower() for token in tokens),
         referenced_message_ids=_list_unique(item for item in referenced_ids if item != message_id),
@@ -60,10 +60,7 @@ def is_verified_sender(
     Only the top Authentication-Results header (RFC 8601) counts: a sender can forge the others.
     """
     message = parse_headers(raw_message)
-    senders = get_addresses(message, "From")
-    if len(senders) != 1 or len(message.get_all("From", [])) != 1:
-        return False
-    sender_domain = senders[0].partition("@")[2]
+    sender_domain = get_sender(message).partition("@")[2]
     if sender_domain not in {domain.lower() for domain in provider_domains}:
         return False
 

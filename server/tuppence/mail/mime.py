@@ -1,6 +1,7 @@
 """Reads untrusted MIME messages in bounded time, without raising."""
 
 import re
+from dataclasses import dataclass
 from datetime import date
 from email import message_from_bytes
 from email.errors import MessageError
@@ -14,10 +15,20 @@ from tuppence.mail.html_text import convert_html_to_text
 
 # The text parts come first, so the bytes past this limit are attachments.
 MAX_MESSAGE_BYTES = 1_000_000
-MAX_HEADER_LENGTH = 8_000
+MAX_LINE_COUNT = 20_000
+MAX_PART_COUNT = 40
+MAX_HEADER_LENGTH = 4_000
+MAX_BODY_LENGTH = 150_000
 PLAUSIBLE_YEARS = range(2000, 2100)
 # PostgreSQL rejects NUL and lone surrogates. The rest are invisible.
 UNPRINTABLE_CHARACTERS = re.compile("[\x00-\x08\x0b-\x1f\xad\u200b-\u200f\ufeff\ud800-\udfff]")
+
+
+@dataclass(frozen=True)
+class Body:
+    text: str
+    # False if a size limit cut the text.
+    is_complete: bool
 
 
 class _BoundedPolicy(Compat32):
@@ -32,14 +43,7 @@ class _BoundedPolicy(Compat32):
 
 
 def parse_headers(raw_message: bytes) -> Message:
-    return BytesHeaderParser(policy=_BoundedPolicy()).parsebytes(raw_message[:MAX_MESSAGE_BYTES])
-
-
-def parse_message(raw_message: bytes) -> Message:
-    try:
-        return message_from_bytes(raw_message[:MAX_MESSAGE_BYTES], policy=_BoundedPolicy())
-    except (RecursionError, TypeError, ValueError):
-        return parse_headers(raw_message)
+    return BytesHeaderParser(policy=_BoundedPolicy()).parsebytes(_truncate_message(raw_message))
 
 
 def get_subject(message: Message) -> str:
@@ -51,13 +55,14 @@ def get_subject(message: Message) -> str:
     return " ".join(UNPRINTABLE_CHARACTERS.sub("", decoded_subject).split())
 
 
-def get_addresses(message: Message, header_name: str) -> list[str]:
-    """Return the lower-case addresses of every `header_name` header."""
+def get_sender(message: Message) -> str:
+    """Return the From address in lower case, or an empty string unless there is exactly one."""
+    values = message.get_all("From", [])
     try:
-        pairs = getaddresses(message.get_all(header_name, []))
+        addresses = getaddresses(values) if len(values) == 1 else []
     except RecursionError:
-        return []
-    return [address.lower() for _, address in pairs if address]
+        return ""
+    return addresses[0][1].lower() if len(addresses) == 1 else ""
 
 
 def get_sent_date(message: Message) -> date | None:
@@ -68,23 +73,37 @@ def get_sent_date(message: Message) -> date | None:
     return sent_date if sent_date.year in PLAUSIBLE_YEARS else None
 
 
-def get_body_text(message: Message) -> str:
+def read_body(raw_message: bytes) -> Body:
     """Return the first non-empty plain-text part, or else the first HTML part as text."""
+    content = _truncate_message(raw_message)
+    message = _parse_message(content)
     parts = _list_inline_parts(message)
+    # The mailbox delivers at most MAX_MESSAGE_BYTES, so a message of that size was cut.
+    is_truncated = len(content) < len(raw_message) or len(content) == MAX_MESSAGE_BYTES
+    truncated_part = list(message.walk())[-1] if is_truncated else None
     for content_type in ("text/plain", "text/html"):
         for part in parts:
-            if part.get_content_type() == content_type and (text := _decode_part(part)).strip():
-                plain_text = convert_html_to_text(text) if content_type == "text/html" else text
-                return UNPRINTABLE_CHARACTERS.sub("", plain_text)
-    return ""
+            if part.get_content_type() == content_type and (source := _decode_part(part)).strip():
+                text = source[:MAX_BODY_LENGTH]
+                if content_type == "text/html":
+                    text = convert_html_to_text(text)
+                is_complete = len(source) <= MAX_BODY_LENGTH and part is not truncated_part
+                return Body(UNPRINTABLE_CHARACTERS.sub("", text), is_complete)
+    return Body("", is_complete=False)
 
 
-def is_text_truncated(raw_message: bytes, message: Message) -> bool:
-    """Return whether MAX_MESSAGE_BYTES fell inside the text, and not inside an attachment."""
-    if len(raw_message) < MAX_MESSAGE_BYTES:
-        return False
-    *_, last_part = message.walk()
-    return last_part.get_content_maintype() == "text" and last_part in _list_inline_parts(message)
+def _truncate_message(raw_message: bytes) -> bytes:
+    return b"".join(raw_message[:MAX_MESSAGE_BYTES].splitlines(keepends=True)[:MAX_LINE_COUNT])
+
+
+def _parse_message(content: bytes) -> Message:
+    """Leave the parts unparsed if they are too many or malformed."""
+    if content.lower().count(b"content-type:") > MAX_PART_COUNT:
+        return parse_headers(content)
+    try:
+        return message_from_bytes(content, policy=_BoundedPolicy())
+    except (TypeError, ValueError):
+        return parse_headers(content)
 
 
 def _list_inline_parts(message: Message) -> list[Message]:

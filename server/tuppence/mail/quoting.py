@@ -15,9 +15,9 @@ THREAD_SEPARATOR = re.compile(
     re.I,
 )
 ATTRIBUTION = re.compile(
-    r"(?:on .*\d.*|.*@.*|[\w .'-]{1,40} )(?:wrote|writes) ?:$"
-    r"|(?:on|le|am|el|il|op) .*\d.*(?:wrote|said|a écrit|schrieb|escribió|scritto|schreef).*:$"
-    r"|.*\d:\d\d.*<\S+@\S+> ?:$",
+    r"(?:(?=.*@).*|[\w .'-]{1,40} )(?:wrote|writes) ?:$"
+    r"|(?:on|le|am|el|il|op) (?=.*\d).*(?:wrote|said|a écrit|schrieb|escribió|scritto|schreef)"
+    r"|(?=.*\d:\d\d)(?=.*@).*> ?:$",
     re.I,
 )
 SENDER_FIELD = re.compile(r"\*?(?:from|de|da|von|van)\*? ?:", re.I)

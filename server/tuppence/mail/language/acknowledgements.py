@@ -16,7 +16,8 @@ ACKNOWLEDGEMENT = compile_phrases(
     r"(?:aim|endeavour|try) to (?:reply|respond|answer|get back)|(?:usually|normally) reply",
     r"(?:you are|(?:message|email) (?:is|has))\b.{0,20} queue",
     r"your (?:ticket|case) (?:number|reference|id) is(?s:.{0,120}) within",
-    r"(?:one of (?:our|the) \w+|someone|an? (?:agent|advis[eo]r)) will (?:reply|respond) within",
+    r"(?:(?:one|member) of (?:our|the) \w+|someone|an? (?:agent|advis[eo]r)) will"
+    r" (?:reply|respond|be in touch) within",
     r"(?:ticket|case|request)\b.{0,20} has been (?:created|opened|logged|received)",
     r"(?:offices?|we|desk) (?:is|are) (?:now |currently )?closed|no longer works? (?:at|for|here)",
     r"(?:received|got|logged) your (?:message|email|enquiry|query)(?s:.{0,200}) (?:within|shortly)",

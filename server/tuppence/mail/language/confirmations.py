@@ -10,7 +10,7 @@ from tuppence.mail.language.sentences import Clause, Document
 from tuppence.mail.parsed_reply import ReplyKind
 from tuppence.mail.patterns import compile_phrases
 
-MAX_CLAUSE_LENGTH = 300
+MAX_SENTENCE_LENGTH = 400
 MAX_OUTCOME_AGE = timedelta(days=10)
 # A date without a year, after a past-tense verb, lies within this period before the reply.
 PAST_DATE_RANGE = timedelta(days=330)
@@ -69,7 +69,7 @@ def find_confirmations(document: Document, sent_date: date) -> dict[ReplyKind, l
 
 
 def _has_plain_match(clause: Clause, pattern: re.Pattern[str]) -> bool:
-    if len(clause.text) > MAX_CLAUSE_LENGTH:
+    if len(clause.sentence) > MAX_SENTENCE_LENGTH:
         return False
     return any(_is_asserted(clause, match) for match in pattern.finditer(clause.text))
 

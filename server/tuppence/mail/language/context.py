@@ -40,9 +40,10 @@ OPEN_ENDED_PARTS = (
     rf"\b(?:for|of|covering|including) (?:both \w+|{NOUN_PHRASE})(?: {PLAIN_WORD}){{0,4}}",
     rf"(?:\b(?:on|at|via|under|using|in (?:the|an?))|, with)(?: {PLAIN_WORD}){{1,5}}",
     r"\b(?:and|it) (?:will|should|is due|normally|usually)(?: \w+ly)? (?:appear|show|arrive|reach"
-    r"|land|clear|take|start|apply|be (?:with|back|in|delivered|reflected|visible)|not renew).*",
+    r"|land|clear|take|start|stop|end|cease|apply|be (?:with|back|in|delivered|reflected|visible)"
+    r"|not renew).*",
     r", (?:sorry|apologies|thanks|tracking|no|arriving|packed|saving|should|due|meaning)\b.*",
-    r"\band (?:refunded|is being|closed|removed|waived|emailed) .*|: £.*|\(.*\)",
+    r"\band (?:refunded|is being|closed|removed|waived|written off|emailed) .*|: £.*|\(.*\)",
 )
 OPEN_ENDED_PART = re.compile("|".join(OPEN_ENDED_PARTS))
 HARMLESS_WORDS = re.compile(

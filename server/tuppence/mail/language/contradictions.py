@@ -31,7 +31,7 @@ PREREQUISITE = compile_phrases(
     r" (?:it|this|the|your)\b[^,.]{0,40},? (?:please|you|click|call|log|reply|sign|we need|just)",
     r"(?:click|call|log in|sign|reply|ring)\b.{0,50} to"
     r" (?:complete|finalise|confirm|activate|release)",
-    r"(?:once|when|until|after|as soon as) (?:you|we) (?:have )?"
+    r"(?:once|when|until|after|as soon as) (?:you(?! receive| get)|we) (?:have )?"
     r"(?:sign|confirm|accept|agree|return|receive|get|pay|paid|call|verif|inspect|approv"
     r"|sen[dt])\w*",
     r"only (?:a quote|once|when|after|if)|nothing (?:has |will )?(?:been )?change[sd]?",
@@ -41,6 +41,7 @@ OPEN_CASE = compile_phrases(
     r"investigating|being (?:investigated|reviewed|checked)|looking into|look into|escalated?",
     r"chase|chasing|(?:get|come) back to you|update you|try(?:ing)? again|double.check",
     r"not sure|unsure|unclear|actually|hopefully|in theory|bear with|will (?:check|find out)",
+    r"if (?:\w+ ){1,3}(?:were|had)(?! to)|no longer (?:make|stock|sell|available|exists?|valid)",
 )
 CONTRAST = compile_phrases(
     r"but|however|unfortunately|sadly|although|though|except|that said|afraid(?= )"

@@ -17,7 +17,8 @@ DETERMINER = r"(?:an?|the|your|that|this|their|his|her)"
 PAPERWORK = (
     r"(?:request|claim|form\b|case|quer|enquir|ticket|polic|application|team|department|link|note\b"
     r"|detail|instruction|label|option|review|process\b|procedure|question|decision|approval|fee\b"
-    r"|information|offer|quot|code|email|letter|reminder|add-on|upgrade|change|access|eligib|status"
+    r"|information|offer|quot|code|email|letter|reminder|add-on|upgrade|change\b|access|eligib"
+    r"|status"
     r"|password|invoice|receipt|return|notification|alert|check|investigation|complaint|estimate"
     r"|voucher|queue|list\b)"
 )

@@ -17,7 +17,8 @@ REFUSAL = compile_phrases(
     r"|ineligible"
     r"|exclude[sd]?",
     r"(?:no|not (?:have )?any) (?:\w+ ){0,2}"
-    r"(?:refunds?|discounts?|reductions?|deals?|offers?|grounds|basis|fault|replacement|scope)",
+    r"(?:refunds?|discounts?|reductions?|deals?|offers?|grounds|basis|fault|replacement|scope"
+    r"|room)",
     r"neither|nothing (?:\w+ )?(?:we|i) can|(?:answer is|it is a|say) (?:still )?no|afraid not",
     r"(?:outside|beyond|past) (?:of )?(?:our|the)\b.{0,25}"
     r" (?:window|period|policy|warranty|guarantee)",
@@ -27,7 +28,7 @@ REFUSAL = compile_phrases(
     r"already (?:on )?(?:our|the) (?:best|lowest|cheapest)|non-(?:refundable|negotiable)",
     r"(?:unfortunately|afraid|regret(?:tably)?)\b.{0,60}"
     r" (?:not|no)(?! .*\byet| (?:find|update|news))",
-    r"consider (?:the|this) \w+ closed|minimum term runs|too late|sales are final",
+    r"consider (?:the|this) \w+ closed|minimum term runs|too late|decided not|sales are final",
 )
 DEADLOCK = compile_phrases(
     r"deadlock|(?:this is|as) our final (?:response|decision|position)|decision is final"

@@ -18,6 +18,7 @@ FULL_REFUND = compile_phrases(
     r"in full|full (?:refund|amount)|(?:refunded|reversed|returned) (?:it|this|that)"
     r"|^(?:it|this|that) has"
 )
+PRICE_CONTEXT = compile_phrases(r"new|now|price|rate|pay|paying|bill|down to|makes it")
 DEDUCTION = compile_phrases(r"less|minus|deduct\w+|excluding|except|half|\d+ ?%|each|per")
 ONE_OFF_BILL = re.compile(
     r"\b(?:one-off|(?:next|first) (?:bill|payment) (?:will be|is))[^£]{0,12}$"
@@ -60,7 +61,8 @@ def select_price_pence(document: Document, clauses: list[Clause]) -> int:
         if amount.is_monthly or not ONE_OFF_BILL.search(amount.text_before)
     ]
     stated_amounts = [amount for amount in find_amounts(clauses) if amount in amounts]
-    price_pence = get_unique_pence(_prefer_monthly(stated_amounts or amounts))
+    recurring_amounts = [amount for amount in amounts if _is_recurring(amount)]
+    price_pence = get_unique_pence(_prefer_monthly(stated_amounts or recurring_amounts))
     old_pence = get_unique_pence(find_amounts(document.clauses, AmountRole.BASELINE))
     if not price_pence or (old_pence is not None and price_pence >= old_pence):
         raise AmbiguousAmountError(f"new price {price_pence} is not below old price {old_pence}")
@@ -87,6 +89,11 @@ def _list_factual_clauses(document: Document) -> list[Clause]:
 
 def _prefer_monthly(amounts: list[Amount]) -> list[Amount]:
     return [amount for amount in amounts if amount.is_monthly] or amounts
+
+
+def _is_recurring(amount: Amount) -> bool:
+    context = f"{amount.text_before} {amount.text_after}"
+    return amount.is_monthly or bool(PRICE_CONTEXT.search(context))
 
 
 def _is_total(amount: Amount) -> bool:

@@ -56,7 +56,8 @@ PHRASES = OutcomePhrases(
         r"will not (?:renew|be renewed"
         r"|(?:(?:be|get) (?:charged|billed)|\w+ you|pay|take) (?:again|any\w*))",
         r"no (?:further|more)(?: \w+ or)? (?:payments?|charges?|bills?|money)",
-        r"nothing (?:more|further|else) (?:to pay|will)|as (?:you (?:have )?)?(?:requested|asked)",
+        r"nothing (?:more|further|else) (?:to pay|will|is)"
+        r"|as (?:you (?:have )?)?(?:requested|asked)",
         rf"(?:notice|request) (?:{HAS_BEEN}|received and )?(?:accepted|processed|actioned)",
         r"cancelled (?:it |this |that )?for you|(?:stopped|cancelled) (?:the|your) direct debit",
         r"(?:accepted|processed) your (?:\w+ ){0,2}notice|(?:final|last) payment",

@@ -43,7 +43,8 @@ PHRASES = OutcomePhrases(
         rf"{WE_HAVE}(?:knocked|taken) £\d+(?: a month)? off",
         rf"{WE_HAVE}matched {MODIFIERS}price(?: you \w+)?",
         # "I have moved you to a cheaper plan"
-        rf"{WE_HAVE}(?:moved|switched|put) (?:you|{DETERMINER} {MODIFIERS}{ACCOUNT}) {TO_PLAN}",
+        rf"{WE_HAVE}(?:moved|switched|changed|put) (?:you|{DETERMINER} {MODIFIERS}{ACCOUNT})"
+        rf" {TO_PLAN}",
         rf"(?:(?:you|{ACCOUNT}) {HAS_BEEN}(?:moved|switched)|you are (?:now|all set)) {TO_PLAN}",
         # "The discount has been applied"
         rf"{WE_HAVE}{APPLIED} {MODIFIERS}{MODIFIERS}(?:{REDUCTION}|change|offer|£\d+ a month)",
@@ -53,7 +54,7 @@ PHRASES = OutcomePhrases(
     ),
     implied_completion=compile_phrases(
         rf"new {MODIFIERS}{PRICE}{COMPLEMENT}(?: is|:| will be| starts| applies| takes effect)",
-        rf"{PRICE} (?:(?:is|are) now|now costs|will (?:now )?(?:be|drop|fall)|drops|falls"
+        rf"{PRICE} (?:(?:is|are) now|now costs|will (?:now )?(?:be|cost|drop|fall)|drops|falls"
         r"|goes down)",
         r"you (?:will )?(?:now |only )?(?:pay|(?:be|are|are now) (?:paying|billed|charged))",
         r"(?:you are on|(?:it|which|that) is(?: now)?|in place:) £\d+ a month",
@@ -70,7 +71,7 @@ PHRASES = OutcomePhrases(
     denial=compile_phrases(
         rf"{NOT} (?:appl(?:y|ied)|reduce|lower|discount)\w*",
         r"unchanged|(?:stays?|remains?) (?:at|the same|£\d+)|has (?:now )?(?:expired|ended)",
-        r"this month only|this month's|as a one-off|annual price change|inflation",
+        r"this month only|this time|this month's|as a one-off|annual price change|inflation",
         r"increased|gone up|risen|up from|would (?:be|pay|cost|come)|quot(?:e|ation)",
     ),
 )

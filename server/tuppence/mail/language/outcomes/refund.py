@@ -54,6 +54,7 @@ PHRASES = OutcomePhrases(
         rf"{WE_HAVE}(?:given|sent|paid) (?:you )?{MODIFIERS}{MONEY} back",
         rf"{WE_HAVE}credited {PAYMENT_METHOD}|{PAYMENT_METHOD} {HAS_BEEN}credited",
         rf"{MONEY}{COMPLEMENT} {HAS_BEEN}(?:{TRANSFERRED} {TO_CUSTOMER}|reversed)",
+        rf"credit of £\d+ {HAS_BEEN}applied {TO_CUSTOMER}",
         rf"{WE_HAVE}(?:reversed|returned|sent back) {MODIFIERS}{MONEY}",
         rf"{MONEY} (?:{WENT} |{IS}(?:heading |winging its way )?)(?=back){TO_CUSTOMER}",
         rf"{MONEY} {IS}on (?:its|the|their) way (?:back|{TO_CUSTOMER})",

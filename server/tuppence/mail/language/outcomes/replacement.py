@@ -17,7 +17,7 @@ from tuppence.mail.patterns import compile_phrases
 # "A new teapot" is a replacement; "a new invoice" and "another driver" are not.
 ITEM = (
     rf"(?!(?:\w+ )?(?:{PAPERWORK}|bill|statement|contract|agreement|message|reference|card\b"
-    r"|number|driver|courier|engineer|technician|date|price|refund|payment|collection|call))"
+    r"|number|driver|courier|engineer|technician|date|price|refund|payment|collection|call\b))"
     rf"{PHRASE_WORD}(?: (?!(?:for|to|on|in|from|with|by)\b){PHRASE_WORD}){{0,2}}"
 )
 REPLACEMENT = rf"(?:replacements?|exchange|swap)\b{NOT_COMPOUND}(?: (?!(?:from|for|to) ){ITEM})?"
