@@ -116,6 +116,8 @@ test('savings hard content', async ({page}) => {
   await page.mouse.move(200, 500);
   await page.mouse.wheel(0, 600);
   await captureScreen(page, 'savings-collapsed');
+  await selectTab(page, 'Subscriptions');
+  await captureScreen(page, 'savings-expanded');
 });
 
 test('new task', async ({page}) => {
@@ -140,6 +142,7 @@ test('new task', async ({page}) => {
   await waitForText(page, 'Draft saved');
   await openLink(page, 'savings');
   await captureScreen(page, 'savings-draft');
+  await page.getByText('Draft saved').waitFor({state: 'hidden'});
   await pressButton(page, /^Kestrel Mobile/);
   await page.getByLabel('Account number').fill('KM-5521');
   await page.getByLabel('Your plan').fill('20 GB');

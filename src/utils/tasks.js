@@ -57,7 +57,7 @@ export const DISPUTE_REASONS = {
     isAboutContract: true,
   },
   energy_back_billing: {
-    label: 'Billed for energy over a year old',
+    label: 'Energy catch-up bill',
     dateLabel: 'Date of the bill',
     isAboutContract: true,
     sector: 'energy',
@@ -86,13 +86,4 @@ export function getTaskTitle(task) {
 /** "£42.00 a month" or "£96.00 a year" */
 export function formatTaskCost({costPence, costPeriod}) {
   return `${formatPence(costPence)} a ${costPeriod === 'yearly' ? 'year' : 'month'}`;
-}
-
-/** Describes the fee of a succeeded task. */
-export function formatTaskFee({feePence, outcome}) {
-  if (!feePence) {
-    return 'No fee';
-  }
-  const fee = formatPence(feePence);
-  return outcome.isFeeRefunded ? `${fee} fee refunded` : `One-off fee ${fee}`;
 }

@@ -28,11 +28,12 @@ function OrderSummary({order}) {
   );
 }
 
-export function ProblemForm({order, source}) {
+export function ProblemForm({order, source, savedTaskId}) {
   const navigation = useNavigation();
   const taskForm = useTaskForm({
     type: 'dispute',
     source,
+    savedTaskId,
     onSubmitted: task => navigation.popTo('TaskDetail', {taskId: task.id}),
   });
   return (

@@ -15,7 +15,9 @@ export function ReportProblemScreen({route}) {
   function renderForm(order) {
     return taskId ? (
       <SavedTaskBoundary taskId={taskId}>
-        {task => <ProblemForm order={order} source={task} />}
+        {task => (
+          <ProblemForm order={order} source={task} savedTaskId={taskId} />
+        )}
       </SavedTaskBoundary>
     ) : (
       <ProblemForm

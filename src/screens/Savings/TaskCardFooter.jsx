@@ -5,7 +5,6 @@ import {StepIndicator} from '../../components/StepIndicator';
 import {Text} from '../../components/Text';
 import {colors, radii, spacing} from '../../theme';
 import {formatPence} from '../../utils/money';
-import {formatTaskFee} from '../../utils/tasks';
 
 /** The words before and after an offer's amount. */
 const OFFER_PHRASES = {
@@ -36,6 +35,14 @@ function ReviewPrompt({children}) {
       <Icon name="chevron-right" />
     </View>
   );
+}
+
+function formatTaskFee({feePence, outcome}) {
+  if (!feePence) {
+    return 'No fee';
+  }
+  const fee = formatPence(feePence);
+  return outcome.isFeeRefunded ? `${fee} fee refunded` : `One-off fee ${fee}`;
 }
 
 function OutcomeSummary({task}) {

@@ -31,7 +31,7 @@ export function SavingRow({saving}) {
         <Text variant="subheading">{provider.name}</Text>
         <Text color="textMuted">{describeSaving(saving)}</Text>
         <Text variant="caption" color="textMuted">
-          {formatPence(savedPence)}, less a {formatPence(feePence)} fee
+          {formatPence(savedPence)}, less our {formatPence(feePence)} fee
         </Text>
       </View>
       <Text variant="subheading" color={netPence > 0 ? 'success' : 'textMuted'}>

@@ -48,6 +48,12 @@ function Totals({savings}) {
             valueWeight="semiBold"
           />
         )}
+        {savings.feesPence > savings.savedPence && (
+          <Text variant="caption" color="textMuted">
+            Your total starts to grow once your monthly savings have covered the
+            one-off costs.
+          </Text>
+        )}
       </Card>
       <Headline
         variant="heading"

@@ -66,6 +66,7 @@ export function TaskApproval({task}) {
               variant="link"
               label="Edit"
               aria-label="Edit details"
+              style={styles.edit}
               onPress={() => openTaskEditor(navigation, task)}
             />
           }
@@ -78,6 +79,7 @@ export function TaskApproval({task}) {
 
 const styles = StyleSheet.create({
   content: {gap: spacing.lg, padding: spacing.gutter, paddingTop: spacing.sm},
+  edit: {justifyContent: 'flex-end'},
   payment: {gap: spacing.xs},
   fee: {
     padding: spacing.md,

@@ -9,7 +9,7 @@ import {useDevice} from '../../device/DeviceContext';
 import {spacing} from '../../theme';
 import {PanelInset} from './StatusPanel';
 
-const PREVIEW_LINE_COUNT = 4;
+const PREVIEW_LINE_COUNT = 3;
 
 /** RFC 6068: line breaks are CRLF, and the address keeps its "@". */
 function buildMailtoUrl(address, {subject, body}) {
@@ -56,9 +56,13 @@ export function OwnLetter({letter, recipientAddress}) {
       <Text selectable variant="label">
         {subject}
       </Text>
-      <Text numberOfLines={isExpanded ? undefined : PREVIEW_LINE_COUNT}>
-        {body}
-      </Text>
+      {isExpanded ? (
+        <Text selectable>{body}</Text>
+      ) : (
+        <Text numberOfLines={PREVIEW_LINE_COUNT}>
+          {body.replace(/\s+/g, ' ')}
+        </Text>
+      )}
       <Button
         variant="link"
         label={isExpanded ? 'Show less' : 'Read it all'}

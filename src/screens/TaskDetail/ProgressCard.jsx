@@ -2,12 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 
 import {Button} from '../../components/Button';
 import {Headline} from '../../components/Headline';
-import {StepIndicator} from '../../components/StepIndicator';
 import {Text} from '../../components/Text';
 import {openTaskEditor} from '../../navigation/openTask';
 import {formatLongDate} from '../../utils/dates';
 import {getTaskTone} from '../../utils/tasks';
-import {PanelInset, StatusPanel} from './StatusPanel';
+import {ProgressSteps} from './ProgressSteps';
+import {StatusPanel} from './StatusPanel';
 
 const TITLES_BY_STATUS = {
   draft: 'Pick up where you left off',
@@ -27,7 +27,16 @@ function describeDates({approvedAt, closedAt}) {
 /** The status of a task that has neither a pending decision nor an uncontested outcome. */
 export function ProgressCard({task}) {
   const navigation = useNavigation();
-  const {status, progress} = task;
+  const {status, progress, orderId} = task;
+
+  function openNewForm() {
+    if (orderId) {
+      navigation.navigate('ReportProblem', {orderId});
+    } else {
+      navigation.navigate('TaskForm', {type: task.type, prefill: task});
+    }
+  }
+
   return (
     <StatusPanel
       tone={getTaskTone(task)}
@@ -35,17 +44,7 @@ export function ProgressCard({task}) {
       note={describeDates(task)}>
       <Headline variant="heading" title={TITLES_BY_STATUS[status]} />
       <Text variant="bodyLarge">{progress.nextStep}</Text>
-      {status === 'in_progress' && (
-        <PanelInset>
-          <StepIndicator
-            currentStep={progress.completedStepCount}
-            stepCount={progress.stepCount}
-          />
-          <Text variant="caption" color="textMuted">
-            Nothing for you to do. We’ll tell you when there’s news.
-          </Text>
-        </PanelInset>
-      )}
+      {status === 'in_progress' && <ProgressSteps progress={progress} />}
       {task.outcome?.isFeeRefunded && (
         <Text variant="label">We’ve refunded our fee.</Text>
       )}
@@ -54,6 +53,9 @@ export function ProgressCard({task}) {
           label="Finish this task"
           onPress={() => openTaskEditor(navigation, task)}
         />
+      )}
+      {['failed', 'cancelled'].includes(status) && (
+        <Button variant="secondary" label="Start again" onPress={openNewForm} />
       )}
     </StatusPanel>
   );

@@ -12,9 +12,7 @@ export function AccountNumberField({control, isOrder = false}) {
       autoCapitalize="none"
       autoCorrect={false}
       maxLength={maxLengths.TaskInput.accountNumber}
-      rules={createRequiredRules(
-        'Enter a number or email address, so they can find you.',
-      )}
+      rules={createRequiredRules('Enter the number, or your email address.')}
     />
   );
 }

@@ -21,11 +21,12 @@ function openApproval(navigation, task) {
 }
 
 /** With `isReviewed` the user has already checked `source`, so the form submits itself. */
-export function TaskForm({type, source, isReviewed = false}) {
+export function TaskForm({type, source, savedTaskId, isReviewed = false}) {
   const navigation = useNavigation();
   const taskForm = useTaskForm({
     type,
     source,
+    savedTaskId,
     onSubmitted: task => openApproval(navigation, task),
   });
   const {control} = taskForm.form;

@@ -23,7 +23,14 @@ export function TaskFormScreen({route}) {
       <RegionGate>
         {taskId ? (
           <SavedTaskBoundary taskId={taskId}>
-            {task => <TaskForm key={task.id} type={task.type} source={task} />}
+            {task => (
+              <TaskForm
+                key={task.id}
+                type={task.type}
+                source={task}
+                savedTaskId={taskId}
+              />
+            )}
           </SavedTaskBoundary>
         ) : (
           <TaskForm

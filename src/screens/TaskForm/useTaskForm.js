@@ -15,12 +15,12 @@ const FIELD_BY_ERROR_CODE = {
 };
 
 /**
- * The state of a task's form, for TaskFormLayout. `source` is the saved task or the values of
- * a new one. `onSubmitted(task)` leaves the screen once the task awaits approval.
+ * The state of a task's form, for TaskFormLayout. `source` has its initial values, and
+ * `savedTaskId` names the task to edit, if any. `onSubmitted(task)` leaves the screen.
  */
-export function useTaskForm({type, source, onSubmitted}) {
+export function useTaskForm({type, source, savedTaskId, onSubmitted}) {
   // Chosen once, so a retry after a timeout cannot create a second task.
-  const [taskId] = useState(() => source.id ?? createUuid());
+  const [taskId] = useState(() => savedTaskId ?? createUuid());
   const [isUploading, setIsUploading] = useState(false);
   const [saveTask] = useSaveTaskMutation();
   const cacheTask = useCacheTask();
@@ -48,7 +48,7 @@ export function useTaskForm({type, source, onSubmitted}) {
 
   return {
     form,
-    savedTaskId: source.id,
+    savedTaskId,
     submission,
     isUploading,
     setIsUploading,
