@@ -25,14 +25,21 @@ export function neverRespond({signal}) {
   });
 }
 
+async function readBody(request) {
+  const contentType = request.headers.get('Content-Type') ?? '';
+  if (contentType.startsWith('multipart/form-data')) {
+    return Object.fromEntries(await request.formData());
+  }
+  return contentType === 'application/json' ? request.json() : undefined;
+}
+
 async function describeRequest(request) {
   const {pathname, searchParams} = new URL(request.url);
-  const isJson = request.headers.get('Content-Type') === 'application/json';
   return {
     route: `${request.method} ${pathname}`,
     query: Object.fromEntries(searchParams),
     headers: Object.fromEntries(request.headers),
-    body: isJson ? await request.json() : undefined,
+    body: await readBody(request),
     signal: request.signal,
   };
 }

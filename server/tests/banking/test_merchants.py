@@ -34,6 +34,7 @@ from tuppence.banking.merchants import format_merchant_name, normalize_merchant
         "CARD PAYMENT TO CRUMB AND KILN,4.20 GBP, RATE 1.00/GBP ON 22-11-2026",
         "DIRECT DEBIT PAYMENT TO CRUMB AND KILN REF AB, MANDATE NO 0007",
         "CRÜMB AND KILN DD",
+        "CRU\u0308MB AND KILN",
     ],
 )
 def test_one_merchant_has_one_key(description):

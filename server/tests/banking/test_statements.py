@@ -26,7 +26,7 @@ LAYOUTS = {
     "direction column": "Date,Merchant,Billing Amount,Debit or Credit\n"
     "02/03/2026,BAKERY,4.50,DBIT\n25/03/2026,REFUND,1200,CRDT",
     "split": "Date,Details,Paid in,Paid out\n02/03/2026,BAKERY,,£4.50\n25/03/2026,REFUND,1200,-",
-    "negative split": "Date,Name,Money Out,Money In\n02/03/2026,BAKERY,-4.50\n25/03/2026,REFUND,,1200",
+    "negative split": "Date,Name,Money Out,Money In\n2/3/26,BAKERY,-4.50\n25/3/26,REFUND,,1200",
     "two dates": "Posting Date,Transaction Date,Payee,Amount\n"
     "04/03/2026,02/03/2026,'BAKERY,-4.50\n26/03/2026,25/03/2026,REFUND,1200",
     "titles and totals": f"Account:,Everyday\nBalance:,£9.00\n\n{HEADER}"
@@ -35,6 +35,7 @@ LAYOUTS = {
     "no header": '02/03/2026,BAKERY,-4.50\n25/03/2026,REFUND,"1,200.00"',
     "no header, balance": "02/03/2026,DD,BAKERY,-4.50,5.50\n25/03/2026,BP,REFUND,1200.00,1205.50",
     "no header, split": "02/03/2026,1234,BAKERY,4.50,,5.50\n25/03/2026,1234,REFUND,,1200,1205.50",
+    "no header, title": "Account,12345678\n02/03/2026,BAKERY,-4.50\n25/03/2026,REFUND,1200",
     "unknown header": "When,Who,How much\n02/03/2026,BAKERY,-4.50\n25/03/2026,REFUND,1200",
 }
 
@@ -64,6 +65,10 @@ def test_card_without_a_repayment_shows_spending_as_positive():
 
 def test_headerless_file_of_whole_pounds():
     assert list_amounts("02/03/2026,BUS,2\n03/03/2026,BAKERY,4") == [200, 400]
+
+
+def test_headerless_first_row_can_span_two_lines():
+    assert list_amounts('02/03/2026,"BUS\nLEEDS",-2.00\n03/03/2026,BAKERY,-4.00') == [200, 400]
 
 
 def test_wording_outweighs_the_more_common_sign():
@@ -107,7 +112,9 @@ def test_rows_in_other_currencies_are_counted_and_left_out():
         (HEADER + "01/03/2026,BUS,-2\n31/02/2026,BUS,-2", "invalid_date", 3),
         (HEADER + "01/03/2026,BUS,-2\n,BUS,-2", "invalid_date", 3),
         (HEADER + "13/03/2026,BUS,-2\n03/14/2026,BUS,-2", "ambiguous_dates", 3),
-        (HEADER + "01/03/2026,BUS,two", "invalid_amount", 2),
+        (HEADER + "01/03/2026,BUS,#DIV/0!", "invalid_amount", 2),
+        ("01/03/2026,BUS,two\n02/03/2026,BUS,-2.00", "invalid_amount", 1),
+        (HEADER + "01/03/2026,BUS,2\n02/03/2026,J LEE,-40", "ambiguous_signs", None),
         (HEADER + "01/03/2026,BUS,-1,200.00", "malformed_row", 2),
         (HEADER + "01/03/2026,BUS,-2\n02/03/2026,BU", "malformed_row", 3),
         ("01/03/2026,BUS,2.00,7.00\n02/03/2026,BUS,3.00,1.00", "ambiguous_columns", None),

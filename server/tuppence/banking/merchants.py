@@ -80,7 +80,7 @@ def _extract_name_text(description: str) -> str:
     """Cut the payment method, processor, dates and references from both ends."""
     if "  " in description and (columns := _CARD_COLUMNS_PATTERN.fullmatch(description)):
         description = columns[1]
-    text = " ".join(description.upper().replace("’", "'").split())
+    text = " ".join(unicodedata.normalize("NFKC", description).upper().replace("’", "'").split())
     name_text = _PREFIX_PATTERN.sub("", text, count=1)
     if not name_text:
         # An account number identifies the payee of a transfer, unless it is masked.
@@ -143,6 +143,6 @@ def _ends_with_unlisted_town(words: list[str]) -> bool:
 def _format_word(word: str) -> str:
     if word in merchant_words.CONNECTIVES:
         return word.lower()
-    if word in merchant_words.ACRONYMS or not re.search("[AEIOUY]", word):
+    if word in merchant_words.ACRONYMS or (word.isascii() and not re.search("[AEIOUY]", word)):
         return word
     return word.title().replace("'S", "'s")

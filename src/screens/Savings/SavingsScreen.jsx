@@ -9,6 +9,8 @@ import {Button} from '../../components/Button';
 import {OfflineNotice} from '../../components/OfflineNotice';
 import {TabHeader} from '../../components/TabHeader';
 import {colors, spacing} from '../../theme';
+import {AlertList} from '../Alerts/AlertList';
+import {SubscriptionsSummary} from '../Subscriptions/SubscriptionsSummary';
 import {SavingsTabs} from './SavingsTabs';
 import {SavingsTotal} from './SavingsTotal';
 import {findTab} from './tabs';
@@ -74,12 +76,19 @@ export function SavingsScreen({navigation, route}) {
           />
           <OfflineNotice />
         </Animated.View>
-        <TaskList
-          key={tab.name}
-          tab={tab}
-          query={queriesByType[tab.taskType]}
-          listProps={listProps}
-        />
+        {tab.name === 'alerts' ? (
+          <AlertList listProps={listProps} />
+        ) : (
+          <TaskList
+            key={tab.name}
+            tab={tab}
+            query={queriesByType[tab.taskType]}
+            header={
+              tab.name === 'subscriptions' ? <SubscriptionsSummary /> : null
+            }
+            listProps={listProps}
+          />
+        )}
       </View>
     </View>
   );

@@ -4,6 +4,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {Badge} from '../../components/Badge';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
+import {useAlertCount} from '../../hooks/useAlertCount';
 import {colors, sizes, spacing} from '../../theme';
 import {SAVINGS_TABS} from './tabs';
 
@@ -26,6 +27,7 @@ function Tab({label, count, isSelected, onPress}) {
 }
 
 export function SavingsTabs({selectedTab, attentionCounts, onSelect}) {
+  const alertCount = useAlertCount();
   const scrollRef = useRef(null);
 
   /** The tabs overflow a narrow phone, or any phone with large text. */
@@ -56,7 +58,7 @@ export function SavingsTabs({selectedTab, attentionCounts, onSelect}) {
           <Tab
             key={tab.name}
             label={tab.label}
-            count={attentionCounts?.[tab.taskType]}
+            count={tab.taskType ? attentionCounts?.[tab.taskType] : alertCount}
             isSelected={tab === selectedTab}
             onPress={() => selectTab(tab)}
           />

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, View} from 'react-native';
-import Animated from 'react-native-reanimated';
+import {StyleSheet} from 'react-native';
 
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
@@ -9,23 +8,18 @@ import {CardListSkeleton} from '../../components/skeleton/CardListSkeleton';
 import {TaskFeeNote} from '../../components/TaskFeeNote';
 import {spacing} from '../../theme';
 import {TASK_TYPES} from '../../utils/tasks';
+import {EmptyTab} from './EmptyTab';
 import {TaskCard} from './TaskCard';
 
 function renderTask({item}) {
   return <TaskCard task={item} />;
 }
 
-/** Scrolls like the list, so that the screen's header collapses on a small phone. */
 function EmptyTaskList({tab, header, listProps}) {
   const navigation = useNavigation();
   const {icon, title, summary} = TASK_TYPES[tab.taskType];
   return (
-    <Animated.ScrollView
-      onScroll={listProps.onScroll}
-      scrollEventThrottle={listProps.scrollEventThrottle}
-      style={listProps.style}
-      contentContainerStyle={[styles.empty, listProps.contentContainerStyle]}>
-      <View style={styles.header}>{header}</View>
+    <EmptyTab header={header} listProps={listProps}>
       <EmptyState
         icon={icon}
         sideIcons={tab.sideIcons}
@@ -37,7 +31,7 @@ function EmptyTaskList({tab, header, listProps}) {
         />
         <TaskFeeNote type={tab.taskType} align="center" style={styles.fee} />
       </EmptyState>
-    </Animated.ScrollView>
+    </EmptyTab>
   );
 }
 
@@ -57,7 +51,5 @@ export function TaskList({tab, query, header, listProps}) {
 }
 
 const styles = StyleSheet.create({
-  empty: {flexGrow: 1},
-  header: {paddingHorizontal: spacing.gutter},
   fee: {marginTop: spacing.sm},
 });

@@ -21,6 +21,7 @@ export const SAVINGS_TABS = [
     emptyTitle: 'Owed a refund?',
     sideIcons: ['package-variant', 'scale-balance'],
   },
+  {name: 'alerts', label: 'Alerts'},
 ];
 
 export function findTab(name) {

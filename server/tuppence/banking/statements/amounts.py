@@ -3,8 +3,9 @@
 import re
 from dataclasses import dataclass
 
+from tuppence.banking.statements.columns import FOREIGN_CURRENCY_PATTERN
 from tuppence.banking.statements.errors import StatementError, StatementErrorCode
-from tuppence.core.prices import find_currency, parse_price_pence
+from tuppence.core.prices import parse_price_pence
 
 MONEY_OUT = 1
 MONEY_IN = -1
@@ -39,7 +40,7 @@ def parse_amount(text: str, line_number: int | None = None) -> Amount:
     try:
         pence = parse_price_pence(unsigned_text, "GBP", field_name="amount")
     except ValueError as error:
-        is_foreign = has_digit(text) and find_currency(unsigned_text) not in ("", "GBP")
+        is_foreign = FOREIGN_CURRENCY_PATTERN.search(text)
         code = StatementErrorCode.NOT_GBP if is_foreign else StatementErrorCode.INVALID_AMOUNT
         raise StatementError(code, str(error), line_number) from error
     return Amount(
@@ -54,7 +55,3 @@ def is_amount(text: str) -> bool:
     return (
         re.fullmatch(r"\W*(?:[A-Z]{3}\W+(?=.*\.))?\d[\d,. ]*\W*(?:[A-Z]{2,3})?", text) is not None
     )
-
-
-def has_digit(text: str) -> bool:
-    return any(map(str.isdecimal, text))

@@ -1,7 +1,7 @@
 import re
 from dataclasses import dataclass
 
-from tuppence.banking.statements.amounts import Amount, has_digit, is_amount
+from tuppence.banking.statements.amounts import Amount, is_amount
 from tuppence.banking.statements.column_inference import is_date
 from tuppence.banking.statements.columns import Columns
 from tuppence.banking.statements.errors import StatementError, StatementErrorCode
@@ -80,7 +80,7 @@ def _is_transaction_row(row: Row, columns: Columns) -> bool:
     date_text = row.get_cell(columns.date)
     if is_date(date_text):
         return not _BALANCE_PATTERN.match(_get_description(row, columns))
-    if not has_digit(date_text) and _UNDATED_PATTERN.search(" ".join(row.cells)):
+    if not any(map(str.isdecimal, date_text)) and _UNDATED_PATTERN.search(" ".join(row.cells)):
         return False
     return date_text[:1].isdecimal() or any(
         is_amount(row.get_cell(index)) for index in columns.amount_indexes

@@ -31,7 +31,8 @@ def infer_is_spending_positive(rows: list[tuple[int, str]], *, has_balance: bool
         else:
             score += sign
 
-    if score <= 0:
+    resembles_bank_account = has_balance or sum(amount_pence for amount_pence, _ in rows) >= 0
+    if score < 0 or (score == 0 and resembles_bank_account):
         return False
     # A running balance suggests a bank account that mostly receives money, and not a card.
     is_mixed_bank_account = has_balance and any(amount_pence < 0 for amount_pence, _ in rows)

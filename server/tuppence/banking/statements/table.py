@@ -64,10 +64,10 @@ def pad_rows(rows: list[Row]) -> list[list[str]]:
 
 
 def _decode_text(file_bytes: bytes) -> str:
-    # Several banks export Windows-1252, in which the pound sign is not valid UTF-8.
-    text = UnicodeDammit(file_bytes, user_encodings=["utf-8", "cp1252"]).unicode_markup or ""
     if not file_bytes.strip():
         raise StatementError(StatementErrorCode.EMPTY, "file is empty")
+    # Several banks export Windows-1252, in which the pound sign is not valid UTF-8.
+    text = UnicodeDammit(file_bytes, user_encodings=["utf-8", "cp1252"]).unicode_markup or ""
     if file_bytes.startswith(OTHER_FORMAT_SIGNATURES) or "\0" in text:
         raise StatementError(StatementErrorCode.NOT_CSV, "file is not CSV text")
     return text
@@ -93,9 +93,8 @@ def _read_without_header(text: str) -> Table | None:
     first_row = find_header(scanned_lines, lambda cells: _is_transaction(_clean_cells(cells)))
     if first_row is None:
         return None
-    lines = _open_lines(text)
-    _check_currency(list(islice(lines, scanned_lines.line_number - 1)))
-    rows = _list_rows(lines, delimiter=first_row[0])
+    _check_currency(scanned_lines.row_lines[:-1])
+    rows = _list_rows(_open_lines(text), delimiter=first_row[0])
     sample_rows = [row for row in rows[:SAMPLE_ROW_COUNT] if _is_transaction(row.cells)]
     if not sample_rows:
         return None
