@@ -6,6 +6,7 @@ import {
 const MESSAGES_BY_CODE = {
   console_unavailable:
     'The server hasn’t been told this console’s address. Ask whoever runs it.',
+  deal_exists: 'That plan is already listed with this term. Edit it instead.',
   escalation_unavailable: 'No dispute scheme covers this task.',
   invalid_assignee: 'That person is no longer an operator.',
   invalid_domain: 'Enter domains like example.co.uk, without https://.',

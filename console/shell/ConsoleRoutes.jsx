@@ -3,6 +3,7 @@ import {Navigate, Route, Routes} from 'react-router';
 
 import {useServerConnection} from '../../src/api/useServerConnection';
 import {selectSessionToken} from '../../src/store/sessionSlice';
+import {DealsPage} from '../pages/Deals/DealsPage';
 import {ProvidersPage} from '../pages/Providers/ProvidersPage';
 import {RetailersPage} from '../pages/Retailers/RetailersPage';
 import {SignInLinkPage} from '../pages/SignIn/SignInLinkPage';
@@ -26,6 +27,7 @@ export function ConsoleRoutes({signInFooter}) {
           />
         ))}
         <Route path="providers/:providerId?" element={<ProvidersPage />} />
+        <Route path="deals" element={<DealsPage />} />
         <Route path="retailers" element={<RetailersPage />} />
         <Route path="*" element={<Navigate replace to="/queue" />} />
       </Route>

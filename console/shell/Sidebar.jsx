@@ -4,6 +4,7 @@ import {
   mdiInboxOutline,
   mdiLogout,
   mdiStorefrontOutline,
+  mdiTagOutline,
   mdiTimerSand,
 } from '@mdi/js';
 import {useDispatch} from 'react-redux';
@@ -21,6 +22,7 @@ const SECTIONS = [
   {name: 'waiting', label: 'Waiting', icon: mdiTimerSand},
   {name: 'closed', label: 'Closed', icon: mdiCheckCircleOutline},
   {name: 'providers', label: 'Providers', icon: mdiDomain},
+  {name: 'deals', label: 'Deals', icon: mdiTagOutline},
   {name: 'retailers', label: 'Retailers', icon: mdiStorefrontOutline},
 ];
 

@@ -1,4 +1,11 @@
+import {Buffer} from 'node:buffer';
+
 import {expect, openApp, openLink, test} from '../../test/support/browser';
+import {
+  clickButton,
+  CONSOLE_OPTIONS,
+  openConsole,
+} from '../../test/support/console';
 import {
   buildComparison,
   buildDeal,
@@ -92,4 +99,66 @@ test('contract reminders', async ({page}) => {
 test('no contract reminders', async ({page}) => {
   await openApp(page, {session: await createAccount(), path: 'reminders'});
   await captureWithText(page, 'No reminders yet', 'reminders-empty');
+});
+
+test('provider field', async ({page}) => {
+  await openApp(page, {
+    session: await createAccount(),
+    path: 'new-task/cancellation',
+  });
+  const field = page.getByRole('textbox', {name: 'Company', exact: true});
+  await field.fill('bri');
+  await captureWithText(page, 'Brightline', 'provider-search');
+  await clickButton(page, /Brightline/);
+  await captureWithText(
+    page,
+    'Switching?',
+    'provider-advice',
+    captureBothSizes,
+  );
+
+  await clickButton(page, /Brightline/);
+  await field.fill('Manx Telecom');
+  await clickButton(page, /Outside the UK/);
+  await captureWithText(page, 'Not available', 'provider-outside-uk');
+
+  await clickButton(page, /Outside the UK/);
+  await field.fill('Acme Climbing');
+  await clickButton(page, /^Add “/);
+  await captureBothSizes(page, 'provider-add');
+  await clickButton(page, 'Add company');
+  await captureScreen(page, 'provider-add-invalid');
+});
+
+test('region check', async ({page}) => {
+  await stubResponse(page, '/region', {
+    isAvailable: false,
+    postcode: 'JE2 3AB',
+  });
+  await openApp(page, {session: await createAccount(), path: 'new-task'});
+  await captureWithText(page, 'Not available', 'region-unavailable');
+});
+
+test.describe('console', () => {
+  test.use(CONSOLE_OPTIONS);
+
+  test('deals page', async ({page}) => {
+    await openConsole(page, '/deals');
+    await captureWithText(page, 'Larkfield', 'console-deals');
+    await clickButton(page, 'Edit Tidewave Superfast 200');
+    await page.getByLabel('Minimum term').fill('');
+    await clickButton(page, 'Save deal');
+    await captureScreen(page, 'console-deal-invalid');
+
+    await clickButton(page, 'Cancel');
+    await clickButton(page, 'Import CSV');
+    await page.getByLabel('Deals file').setInputFiles({
+      name: 'deals.csv',
+      mimeType: 'text/csv',
+      buffer: Buffer.from(
+        'Provider,Plan,Sector,Price,Term,Set-up,Rise,Expires\nTidewave,Sport,TV,20,12,0,3.9%,31/01/2026',
+      ),
+    });
+    await captureWithText(page, 'Line 2', 'console-deals-import');
+  });
 });
