@@ -163,6 +163,10 @@ def test_colors_and_materials_have_canonical_names():
     assert (query.colors, query.materials) == (["grey", "navy"], ["wood"])
 
 
+def test_vague_location_is_not_a_hint():
+    assert parse_shopping_query("a lamp for my daughter's room, for reading").hints == ["reading"]
+
+
 def test_interests_are_search_terms():
     query = parse_shopping_query("for my uncle, a coffee lover who's into cycling and jazz")
 

@@ -22,6 +22,8 @@ _FEATURE_CUE_PATTERN = re.compile(
     r"(?<!go )(?<!goes )(?<!and )\b(?:with|by|that has|must have|(?:must|to|should) be)(?: an?)?$"
 )
 _PURPOSE_CUE_PATTERN = re.compile(r"thing\b|\b(?:one|ideas?|with|(?:for|in|on) (?:my|our|the))\b")
+# Most listings mention one of these, so it would rank products by chance.
+_VAGUE_LOCATIONS = ("room", "home", "house", "flat", "place", "space")
 _CONJUNCTION_PATTERN = re.compile(r"(?:and|or)(?: maybe)?(?: an?| some)?")
 
 
@@ -66,7 +68,7 @@ def analyze_wording(text: str) -> Wording:
             chunk.nouns or re.search(r"\b(my|our|for)\b", chunk.prefix)
         ):
             _add_requirements(wording, chunk, excluded_tokens=[])
-        else:
+        elif not (wording.subject and chunk.tokens[-1] in _VAGUE_LOCATIONS):
             wording.hints.append(" ".join(chunk.tokens))
     return wording
 

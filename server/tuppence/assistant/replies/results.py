@@ -12,6 +12,7 @@ from tuppence.assistant.selection import Selection
 from tuppence.catalog.trait_vocabulary import COLOR_FAMILIES, COLORS
 from tuppence.search.query import SortOrder
 
+_PAIRED_NOUNS = ("boots", "earrings", "gloves", "headphones", "shoes", "socks", "sunglasses")
 _COUNT_WORDS = ["one", "two", "three", "four", "five", "six"]
 
 
@@ -73,7 +74,8 @@ def _name_products(selection: Selection, request: ShoppingRequest) -> str:
         return ("gift idea" if request.is_gift else "idea") + ("s" if is_plural else "")
     product_type, *other_types = {ranked.product.product_type for ranked in selection.products}
     if is_plural and product_type.endswith("s") and not other_types:
-        return product_type.lower()
+        name = product_type.lower()
+        return f"pairs of {name}" if name.endswith(_PAIRED_NOUNS) else name
     return "options" if is_plural else "option"
 
 
