@@ -84,6 +84,12 @@ def test_reply_without_an_amount_gets_its_kind(text, expected_kind):
     assert classify_text(text) == (expected_kind, None)
 
 
+def test_legal_notice_without_a_signature_is_ignored():
+    text = "A replacement has been sent.\n\nThis email is confidential. Orders can be cancelled."
+
+    assert classify_text(text) == ("replacement_confirmed", None)
+
+
 UNFINISHED_OUTCOMES = {
     "promised": "We will refund the £30 within 14 days.",
     "in_progress": "Your refund of £30 is being processed.",
@@ -102,6 +108,7 @@ UNFINISHED_OUTCOMES = {
     "other_order": "We have refunded £30 on your other order.",
     "other_agent": "The £30 payment has been reversed by your bank.",
     "other_recipient": "A refund of £30 was issued to the gift buyer.",
+    "recipient_in_parentheses": "We have refunded £30 (to the seller).",
     "store_balance": "The £30 has been refunded to your Oakleaf account.",
     "charge": "A payment of £30 was made on your card on Tuesday.",
     "request_only": "Your refund request for £30 has been processed.",

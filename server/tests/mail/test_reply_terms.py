@@ -30,6 +30,7 @@ CANCELLATION = (
         ("We can offer a refund of £15.", "is_monthly", False),
         ("We can offer a refund of £15.", "is_voucher", False),
         ("We can offer a £15 gift card.", "is_voucher", True),
+        ("We can offer a £15 voucher, valid for 12 months.", "term_months", None),
         ("We can send a replacement. Shall I go ahead?", "is_replacement", True),
         (CANCELLATION, "end_date", date(2027, 2, 6)),
         (CANCELLATION, "final_payment_pence", 1240),

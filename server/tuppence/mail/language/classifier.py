@@ -64,7 +64,7 @@ def classify_text(text: str, subject: str, sent_date: date) -> ParsedReply:
 def _is_paid_as_voucher(document: Document) -> bool:
     """A voucher replaces the refund, unless the reply gives it in addition."""
     clauses = find_voucher_clauses(document)
-    return not all(ADDITION.search(clause.sentence) for clause in clauses)
+    return not all("£" in clause.text and ADDITION.search(clause.sentence) for clause in clauses)
 
 
 def _select_outcome(kinds: list[ReplyKind], document: Document, subject: str) -> ReplyKind | None:

@@ -8,12 +8,12 @@ import re
 
 from tuppence.mail.language.dates import MONTH
 from tuppence.mail.language.grammar import DETERMINER, MODIFIERS, NOUN_PHRASE
+from tuppence.mail.patterns import compile_phrases
 
 INTRODUCTIONS = (
-    r"and|as(?= $)|so|but|however|therefore|accordingly|instead|yes|ok|okay|right|anyway|today"
-    r"|now|also",
+    r"and|as(?= $)|so|but|however|therefore|accordingly|instead|yes|ok|okay|right|anyway|also",
     r"(?:the )?(?:good|great) news(?: is)?|(?:that is )?(?:all )?(?:done|sorted|set)|rest assured",
-    r"no (?:problem|worries)|sorry|apologies|thanks|thank you|hi|hello|this morning",
+    r"no (?:problem|worries)|sorry|apologies|thanks|thank you|hi|hello|now|today|this morning",
     r"(?:i|we) (?:can |hereby |write to |(?:am|are) writing to |would like to )?(?:now )?confirm",
     r"(?:this (?:email |letter )?is|just(?: a (?:quick )?note)?|(?:i|we) (?:just )?(?:wanted|write)"
     r"|(?:(?:i am|we are) )?(?:pleased|happy|glad|delighted|writing))"
@@ -43,42 +43,39 @@ OPEN_ENDED_PARTS = (
     r"|land|clear|take|start|stop|end|cease|apply|be (?:with|back|in|delivered|reflected|visible)"
     r"|not renew).*",
     r", (?:sorry|apologies|thanks|tracking|no|arriving|packed|saving|should|due|meaning)\b.*",
-    r"\band (?:refunded|is being|closed|removed|waived|written off|emailed) .*|: £.*|\(.*\)",
+    r"\band (?:refunded|is being|closed|removed|waived|written off|emailed) .*|: £.*"
+    r"|\((?=[^)]*\d)[^)]*\)",
 )
 OPEN_ENDED_PART = re.compile("|".join(OPEN_ENDED_PARTS))
-HARMLESS_WORDS = re.compile(
-    "|".join(
-        (
-            r"an?|the|your|our|this|that|it|we|took|taken|should|you|us|is|be|will|all|and|any"
-            r"|both|same|no|not",
-            r"as|at|by|for|from|in|into|of|off|on|onto|out|to|via|with|within|per|plus|over|back",
-            rf"{MONTH}|\w+day|now|just|morning|afternoon|evening|night|tonight|tomorrow|earlier",
-            r"ago|moments?|minutes?|hour|few|days?|week|months?|years?|next|last|first|date"
-            r"|working",
-            r"immediate(?:ly)?|effect(?:ive)?|straight|right|away|end|starting|onwards?|forward",
-            r"going|current|billing|period|cycle|term|minimum|fixed|rest|today's|twelve|six|three",
-            r"requested|request|agreed|promised|asked|discussed|instructed|instead|rather|than",
-            r"full|total|altogether|only|including|successfully|accordingly|myself|permanently",
-            r"goodwill|gesture|apology|apologies|respect|above|claim|following|notice|again|good",
-            r"original|payments?|method|form|card|credit|debit|visa|mastercard|amex|paypal|bank",
-            r"account|ending|used|paid|came|bacs|transfer|direct|stopped|cancelled|file|price|vat",
-            r"order|number|ref|reference|postage|delivery|charged?|billed|cost|fee|free|extra"
-            r"|worth",
-            r"difference|amount|overcharged|were|was|normally|down|making|bringing|bill|monthly"
-            r"|new",
-            r"rising|each|set-up|plan|deal|tariff|contract|subscription|membership|package|line"
-            r"|discount",
-            r"courier|royal|mail|dpd|evri|dhl|ups|yodel|parcelforce|post|class|tracked|express",
-            r"instructions?|wishes|accordance",
-            r"have|has|midnight|then|quoted|offered|accepted|there|here",
-            r"anyway|regardless|under|separate|cover|until|lunchtime|ahead|end|close|business|lot",
-            r"next-day|home|address|way|delivered|sent|due|penalty|without|broadband|one|renew",
-        )
-    )
+HARMLESS_WORD = compile_phrases(
+    # Function words.
+    r"an?|the|your|our|this|that|it|we|you|us|one|all|any|both|each|same|and|no|not|there|here",
+    r"is|be|was|were|has|have|will|should|as|at|by|for|from|in|into|of|off|on|onto|out|to|via|with",
+    r"within|without|per|plus|over|under|back|against|instead|rather|than|only|anyway|regardless",
+    # When.
+    rf"{MONTH}|\w+day|today's|now|just|then|again|until|ago|earlier|next|last|first|date|working",
+    r"morning|lunchtime|afternoon|evening|night|midnight|tonight|tomorrow|moments?|minutes?|hour",
+    r"few|three|six|twelve|days?|week|months?|years?|immediate(?:ly)?|effect(?:ive)?|straight",
+    r"right|away|end|starting|onwards?|going|forward|current|billing|period|cycle|permanently|good",
+    # Why and how.
+    r"requested|request|agreed|promised|asked|discussed|instructed|quoted|offered|accepted|notice",
+    r"instructions?|wishes|accordance|following|respect|above|claim|goodwill|gesture|apolog\w+",
+    r"successfully|accordingly|myself",
+    # The money and where it went.
+    r"full|total|altogether|lot|including|amount|difference|price|cost|fee|vat|free|extra|worth",
+    r"paid|took|taken|(?:over)?charged?|billed|original|payments?|method|form|card|credit|debit",
+    r"visa|mastercard|amex|paypal|bank|account|ending|used|came|file|bacs|transfer|direct",
+    # The plan.
+    r"plan|deal|tariff|contract|subscription|membership|package|line|broadband|bill|monthly|new",
+    r"minimum|fixed|term|set-up|discount|normally|down|making|bringing|taking|rising|renew",
+    r"stopped|cancelled|penalty",
+    # The delivery.
+    r"order|number|ref|reference|postage|delivery|delivered|sent|due|home|address|way|courier|post",
+    r"royal|mail|dpd|evri|dhl|ups|yodel|parcelforce|class|tracked|express|next-day",
 )
 WORD = re.compile(r"(?<![\w'-])[a-z][a-z'-]*(?![\w'-])")
 
 
 def is_plain_statement(text_before: str, text_after: str) -> bool:
     words_after = WORD.findall(OPEN_ENDED_PART.sub("", text_after))
-    return bool(LEAD_IN.fullmatch(text_before)) and all(map(HARMLESS_WORDS.fullmatch, words_after))
+    return bool(LEAD_IN.fullmatch(text_before)) and all(map(HARMLESS_WORD.fullmatch, words_after))

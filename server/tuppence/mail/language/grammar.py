@@ -7,7 +7,8 @@ ADVERBS = (
 )
 # "I have", "we", "... and have", or a note that starts with its verb.
 WE_HAVE = (
-    rf"(?:(?:i|we|our (?:\w+ )?(?:team|department|warehouse)) {ADVERBS}(?:have |has )?"
+    r"(?:(?:i|we|(?:our|the(?= warehouse)) (?:\w+ )?(?:team|department|warehouse))"
+    rf" {ADVERBS}(?:have |has )?"
     rf"|^|(?<=^hi, )|(?:^|(?<=and )|(?<=so ))have |(?:i|we) have [^,]{{3,60}}? and ){ADVERBS}"
 )
 HAS_BEEN = rf"(?:(?:has|have) {ADVERBS}been|was|were) {ADVERBS}(?:\w+ed and )?"
@@ -18,9 +19,8 @@ PAPERWORK = (
     r"(?:request|claim|form\b|case|quer|enquir|ticket|polic|application|team|department|link|note\b"
     r"|detail|instruction|label|option|review|process\b|procedure|question|decision|approval|fee\b"
     r"|information|offer|quot|code|email|letter|reminder|add-on|upgrade|change\b|access|eligib"
-    r"|status"
     r"|password|invoice|receipt|return|notification|alert|check|investigation|complaint|estimate"
-    r"|voucher|queue|list\b)"
+    r"|status|voucher|queue|list\b)"
 )
 NOT_COMPOUND = rf"(?!'s|[ -]{PAPERWORK})"
 # A word of a noun phrase, so neither a verb nor the start of another clause.

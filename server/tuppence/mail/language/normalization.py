@@ -33,7 +33,8 @@ SUBSTITUTIONS = [
         (r"\b(mrs?|ms|dr|ref|approx|inc|incl|e\.g|i\.e)\.", r"\1"),
         (r"\bno\.(?= ?[a-z]{0,3}\d)", "number"),
         (
-            r"(£\d+) ?(?:(?:/ ?|per |each |every |a )(?:month|mth|mo|m)|p/?c?m|monthly)\b",
+            r"(£\d+) ?(?:(?:/ ?|per |each |every |a )(?:calendar )?(?:month|mth|mo|m)|p/?c?m"
+            r"|monthly)\b",
             r"\1 a month",
         ),
         (r"(£\d+) ?(?:(?:/ ?|per )(?:year|yr|annum)|annually)\b", r"\1 a year"),

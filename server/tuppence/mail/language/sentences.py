@@ -23,6 +23,9 @@ CLAUSE_BOUNDARY = re.compile(
     r"| (?=(?:and|as) (?:i|we|it|you|your|there|no|nothing|have also|also) )"
     r"| (?=and (?:the|an?) (?:\w+ ){1,3}(?:is|are|has|have|was|will) )"
 )
+LEGAL_NOTICE = re.compile(
+    r"disclaimer|(?:this|the) [^.]{0,30}(?:email|message)[^.]{0,50} confidential"
+)
 # Sentences that say nothing about this case, but use the words of those that do.
 BOILERPLATE = compile_phrases(
     r"(?:email|message)\b.{0,40} confidential|intended recipient|capable of acceptance",
@@ -97,6 +100,7 @@ def _split_sentences(paragraphs: list[str]) -> list[str]:
     return [
         COURTESY.sub("", sentence)
         for paragraph in paragraphs
+        if not LEGAL_NOTICE.match(paragraph)
         for sentence in SENTENCE_BOUNDARY.split(paragraph)
         if not BOILERPLATE.search(sentence)
     ]

@@ -49,7 +49,7 @@ WAIVER = compile_phrases(r"waived?|waiving|written off|removed|not (?:be )?(?:ch
 def add_offer_terms(reply: ParsedReply, document: Document, sent_date: date) -> ParsedReply:
     return replace(
         reply,
-        term_months=_find_term_months(document),
+        term_months=_find_term_months(document) if reply.is_monthly else None,
         setup_pence=find_cost_pence(document, AmountRole.SETUP_COST),
         annual_rise_pence=find_cost_pence(document, AmountRole.RISE),
         expires_date=_find_expiry_date(document, sent_date),

@@ -38,7 +38,7 @@ PHRASES = OutcomePhrases(
     topic=compile_phrases(r"refund|claim"),
     completion=compile_phrases(
         # "I have refunded £30"
-        rf"{WE_HAVE}{REFUNDED}(?: you)?(?: {MODIFIERS}{PURCHASE}(?: \w+ (?:fee|charge))?)?",
+        rf"{WE_HAVE}{REFUNDED}(?: you)?(?: {MODIFIERS}{PURCHASE}(?: [\w-]+ (?:fee|charge))?)?",
         rf"(?:{PURCHASE}|card|it|that|this|you){COMPLEMENT} {HAS_BEEN}{REFUNDED}",
         rf"{PURCHASE} (?:is|are) now {ADVERBS}refunded|that is {ADVERBS}(?:£\d+ )?refunded",
         rf"(?<=ed and )(?:£\d+ {REFUNDED}|a refund of £\d+ {ISSUED})",
