@@ -80,6 +80,6 @@ def test_rank_providers_lists_each_sector_of_a_company():
     assert names == {"Sky Broadband", "Sky Mobile", "Sky TV"}
 
 
-@pytest.mark.parametrize("query", ["", "%", "zzqqxx"])
+@pytest.mark.parametrize("query", ["", "%", "zzqqxx", "North Pennine Community Broadband"])
 def test_rank_providers_returns_nothing_for_an_unrelated_query(query):
     assert rank_providers(load_directory(), query) == []

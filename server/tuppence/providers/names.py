@@ -89,11 +89,19 @@ def _is_significant(word: str) -> bool:
 def rank_providers(providers: Sequence[ProviderT], query: str) -> list[ProviderT]:
     """Return the providers with a name or alias that `query` could begin, best first."""
     words = [word for word in split_words(query) if word not in _LEGAL_FORM_WORDS]
-    # Trailing words are dropped until something matches, as in "Netflix Premium".
-    for word_count in range(min(len(words), MAX_NAME_WORD_COUNT), 0, -1):
-        if matches := _rank_by_prefix(providers, "".join(words[:word_count])):
-            return matches
+    if words and (matches := _rank_by_prefix(providers, "".join(words))):
+        return matches
+    # Drop trailing words, as in "Netflix Premium". Those that remain must match exactly.
+    for word_count in range(min(len(words) - 1, MAX_NAME_WORD_COUNT), 0, -1):
+        leading_words = tuple(words[:word_count])
+        if matches := [item for item in providers if _starts_with_words(item, leading_words)]:
+            return _rank_by_prefix(matches, "".join(leading_words))
     return []
+
+
+def _starts_with_words(provider: Provider | DirectoryEntry, words: tuple[str, ...]) -> bool:
+    names = (provider.name, *provider.aliases)
+    return any(split_words(name)[: len(words)] == words for name in names)
 
 
 def _rank_by_prefix(providers: Sequence[ProviderT], query_key: str) -> list[ProviderT]:
