@@ -42,7 +42,6 @@ ROUTERS = [
     system_router,
     live_router,
     auth_router,
-    app_links_router,
     users_router,
     taste_router,
     products_router,
@@ -63,6 +62,8 @@ ROUTERS = [
     alerts_router,
     privacy_router,
     console_router,
+    # Last, because it answers every other path under /app.
+    app_links_router,
 ]
 
 

@@ -14,6 +14,12 @@ const linkConfig = {
   ),
 };
 
+/** Banks return their response in the fragment, which React Navigation does not parse. */
+function moveFragmentToQuery(path) {
+  const [pathAndQuery] = path.split('#');
+  return path.replace('#', pathAndQuery.includes('?') ? '&' : '?');
+}
+
 /** Returns the `{name, params}` of the root stack's route that `url` opens, or null. */
 export function parseLink(url, prefixes) {
   if (SHARED_FILE_PATTERN.test(url)) {
@@ -22,7 +28,9 @@ export function parseLink(url, prefixes) {
   }
   const prefix = prefixes.find(candidate => url.startsWith(candidate));
   const route =
-    prefix && getStateFromPath(url.slice(prefix.length), linkConfig)?.routes[0];
+    prefix &&
+    getStateFromPath(moveFragmentToQuery(url.slice(prefix.length)), linkConfig)
+      ?.routes[0];
   if (!route) {
     return null;
   }

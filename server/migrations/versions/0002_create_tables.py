@@ -190,6 +190,63 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "bank_connections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("institution_id", sa.Text(), nullable=False),
+        sa.Column("institution", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "active",
+                "expired",
+                "revoked",
+                name="connectionstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("account_names", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("consent_id", sa.Text(), nullable=False),
+        sa.Column("consent_expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_reminder_sent", sa.Boolean(), nullable=False),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("state_digest", sa.Text(), nullable=True),
+        sa.Column("nonce", sa.Text(), nullable=False),
+        sa.Column("encrypted_tokens", sa.LargeBinary(), nullable=True),
+        sa.Column(
+            "sync_status",
+            sa.Enum("idle", "syncing", "failed", name="syncstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("last_synced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_sync_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("retry_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("customer_address", sa.Text(), nullable=True),
+        sa.Column(
+            "unattended_read_times", postgresql.ARRAY(sa.DateTime(timezone=True)), nullable=False
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_bank_connections_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bank_connections")),
+    )
+    op.create_index(
+        op.f("ix_bank_connections_consent_expires_at"),
+        "bank_connections",
+        ["consent_expires_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_bank_connections_next_sync_at"), "bank_connections", ["next_sync_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_bank_connections_user_id"), "bank_connections", ["user_id"], unique=False
+    )
+    op.create_table(
         "card_setups",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -1745,6 +1802,10 @@ def downgrade() -> None:
     op.drop_table("checkout_approvals")
     op.drop_index(op.f("ix_card_setups_user_id"), table_name="card_setups")
     op.drop_table("card_setups")
+    op.drop_index(op.f("ix_bank_connections_user_id"), table_name="bank_connections")
+    op.drop_index(op.f("ix_bank_connections_next_sync_at"), table_name="bank_connections")
+    op.drop_index(op.f("ix_bank_connections_consent_expires_at"), table_name="bank_connections")
+    op.drop_table("bank_connections")
     op.drop_table("bank_accounts")
     op.drop_index(
         "uq_addresses_default", table_name="addresses", postgresql_where=sa.text("is_default")

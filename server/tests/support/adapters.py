@@ -1,6 +1,7 @@
 from dataclasses import replace
 
 from dev.fake_sms import FakeSmsSender
+from tests.support.banking import FakeBankProvider
 from tests.support.fees import FakeFeePayer
 from tests.support.http import create_fake_http_client
 from tests.support.mail import FakeRetailerContact
@@ -37,7 +38,7 @@ def create_test_adapters():
         retailer_contact=FakeRetailerContact(),
         sms_sender=FakeSmsSender(mailer),
         fee_payer=FakeFeePayer(),
-        bank_provider=None,
+        bank_provider=FakeBankProvider(),
     )
 
 

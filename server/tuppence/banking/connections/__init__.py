@@ -1,0 +1,1 @@
+"""A user's consents at banks, from authorization to revocation."""
