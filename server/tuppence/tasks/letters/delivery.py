@@ -106,7 +106,6 @@ def _build_letter_message(
     message.replace_header("Message-ID", letter.message_id)
     message["Reply-To"] = reply_address
     message["X-Tuppence-Letter"] = str(letter.letter_kind)
-    message["X-Tuppence-Task-Type"] = str(task.type)
     if thread_ids := _list_thread_ids(task, letter):
         message["In-Reply-To"] = thread_ids[-1]
         message["References"] = " ".join(thread_ids)

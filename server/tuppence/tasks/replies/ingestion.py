@@ -69,13 +69,12 @@ def _find_mentioned_task_id(session: Session, envelope: Envelope) -> UUID | None
 
 
 def _build_email(envelope: Envelope, reply: ParsedReply, *, is_verified: bool) -> TaskEmail:
-    body = _clean_text(reply.text)
     return TaskEmail(
         status=EmailStatus.RECEIVED,
-        message_id=envelope.message_id or sha256(body.encode()).hexdigest(),
-        address=_clean_text(envelope.sender[:MAX_HEADER_LENGTH]),
-        subject=_clean_text(envelope.subject[:MAX_HEADER_LENGTH]),
-        body=body,
+        message_id=envelope.message_id or sha256(reply.text.encode()).hexdigest(),
+        address=envelope.sender[:MAX_HEADER_LENGTH],
+        subject=envelope.subject[:MAX_HEADER_LENGTH],
+        body=reply.text,
         is_verified=is_verified,
         amount_pence=reply.amount_pence if (reply.amount_pence or 0) <= MAX_AMOUNT_PENCE else None,
     )
@@ -87,8 +86,3 @@ def _is_redelivery(task: Task, email: TaskEmail) -> bool:
         stored.message_id == email.message_id and (stored.is_verified or not email.is_verified)
         for stored in task.emails
     )
-
-
-def _clean_text(text: str) -> str:
-    """Remove what PostgreSQL cannot store: NUL characters and lone surrogates."""
-    return text.replace("\x00", "").encode(errors="replace").decode()
