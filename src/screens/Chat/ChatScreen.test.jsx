@@ -11,14 +11,14 @@ import {
 import {renderScreen} from '../../../test/support/renderScreen';
 import {ProductImage} from '../../components/ProductImage';
 import {networkChanged} from '../../store/connectivitySlice';
+import {createUuid} from '../../utils/createUuid';
 import {ChatScreen} from './ChatScreen';
-import {createUuid} from './createUuid';
 
 jest.mock('../../components/ProductImage', () => ({
   ProductImage: jest.fn(() => null),
 }));
-jest.mock('./createUuid', () => ({
-  createUuid: jest.fn(jest.requireActual('./createUuid').createUuid),
+jest.mock('../../utils/createUuid', () => ({
+  createUuid: jest.fn(jest.requireActual('../../utils/createUuid').createUuid),
 }));
 
 async function renderChat({
