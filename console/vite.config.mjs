@@ -10,5 +10,9 @@ export default defineConfig({
   root: import.meta.dirname,
   plugins: [react()],
   define: {'import.meta.env.API_URL': JSON.stringify(apiUrl)},
-  build: {outDir: '../build/console', emptyOutDir: true},
+  build: {
+    outDir: '../build/console',
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 800,
+  },
 });

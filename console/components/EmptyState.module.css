@@ -10,6 +10,7 @@
 }
 .emptyState p {
   max-width: 320px;
+  text-wrap: balance;
   margin-bottom: var(--space-md);
   color: var(--color-text-muted);
 }

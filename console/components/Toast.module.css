@@ -1,6 +1,6 @@
 .toast {
   position: fixed;
-  top: var(--space-lg);
+  bottom: var(--space-xl);
   left: 50%;
   padding: var(--space-md) var(--space-lg);
   border-radius: var(--radius-control);

@@ -1,5 +1,5 @@
 import {combineSlices, configureStore} from '@reduxjs/toolkit';
-import {persistReducer, persistStore} from 'redux-persist';
+import {getStoredState, persistReducer, persistStore} from 'redux-persist';
 import localStorageAdapter from 'redux-persist/es/storage';
 import sessionStorageAdapter from 'redux-persist/es/storage/session';
 
@@ -9,7 +9,13 @@ import {
   networkChanged,
 } from '../../src/store/connectivitySlice';
 import {sessionMiddleware} from '../../src/store/sessionMiddleware';
-import {sessionSlice} from '../../src/store/sessionSlice';
+import {
+  selectSessionToken,
+  sessionExpired,
+  sessionSlice,
+  sessionStarted,
+  signedOut,
+} from '../../src/store/sessionSlice';
 import {api} from '../api';
 import {draftsSlice} from './draftsSlice';
 
@@ -26,6 +32,24 @@ const rootReducer = combineSlices(
   persistSlice(draftsSlice, sessionStorageAdapter),
 );
 
+/** Follows a session change in another tab, such as the one in which a sign-in link opened. */
+async function syncSession({dispatch, getState}) {
+  const config = {key: sessionSlice.name, storage: localStorageAdapter};
+  const {
+    token = null,
+    userId,
+    hasExpired,
+  } = (await getStoredState(config)) ?? {};
+  if (token === selectSessionToken(getState())) {
+    return;
+  }
+  if (token) {
+    dispatch(sessionStarted({sessionToken: token, userId}));
+  } else {
+    dispatch(hasExpired ? sessionExpired() : signedOut());
+  }
+}
+
 export function createConsoleStore(apiUrl) {
   const store = configureStore({
     reducer: rootReducer,
@@ -41,5 +65,6 @@ export function createConsoleStore(apiUrl) {
       store.dispatch(networkChanged(navigator.onLine)),
     );
   }
+  window.addEventListener('storage', () => syncSession(store));
   return {store, persistor: persistStore(store)};
 }

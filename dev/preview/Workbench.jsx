@@ -1,5 +1,6 @@
 import {useRef} from 'react';
 
+import demoProviders from '../../server/dev/providers/behaviors.json';
 import {Logo} from '../../src/components/Logo';
 import {createDemoSession, DEMO_LOGINS} from './demoLogins';
 
@@ -49,7 +50,18 @@ export function Workbench() {
             <li key={suggestion}>{suggestion}</li>
           ))}
         </ul>
+        <h2>What the demo providers do</h2>
+        <ul>
+          {demoProviders.map(({name, behavior}) => (
+            <li key={name}>
+              <strong>{name}:</strong> {behavior}
+            </li>
+          ))}
+        </ul>
         <h2>Behind the scenes</h2>
+        <a href={URLS.console} target="_blank" rel="noreferrer">
+          Operator console
+        </a>
         <a href={URLS.mailbox} target="_blank" rel="noreferrer">
           Mailbox
         </a>

@@ -4,6 +4,7 @@ import {getUkMoment} from '../../../../src/utils/dates';
 import {parsePounds} from '../../../../src/utils/money';
 import {amountRules} from '../../../../src/utils/validation';
 import {useEnterOfferMutation} from '../../../api';
+import {DateField} from '../../../components/DateField';
 import {SelectField, TextField} from '../../../components/Fields';
 import {Form, FormRow} from '../../../components/Form';
 import {useToast} from '../../../components/Toast';
@@ -110,9 +111,8 @@ export function OfferForm({task}) {
             rules={amountRules}
           />
         )}
-        <TextField
+        <DateField
           name="expiresDate"
-          type="date"
           label="Ends (optional)"
           rules={EXPIRY_RULES}
         />

@@ -3,8 +3,8 @@ import {useForm} from 'react-hook-form';
 import {getUkMoment} from '../../../../src/utils/dates';
 import {useSnoozeTaskMutation} from '../../../api';
 import {Button} from '../../../components/Button';
+import {DateField} from '../../../components/DateField';
 import {Dialog} from '../../../components/Dialog';
-import {TextField} from '../../../components/Fields';
 import {
   Form,
   FormActions,
@@ -59,7 +59,7 @@ export function SnoozeDialog({taskId, onClose}) {
             </Button>
           ))}
         </FormRow>
-        <TextField
+        <DateField
           name="endsAt"
           type="datetime-local"
           label="Until (UK time)"

@@ -42,9 +42,14 @@ function getTitle({kind, title}) {
 }
 
 function EventContent({event}) {
-  const {email, body, amountPence} = event;
+  const {email, body, decision, amountPence} = event;
   if (email?.status === 'received') {
-    return <EmailText email={email} amountPence={amountPence} />;
+    return (
+      <>
+        {decision && <p className={styles.body}>{body}</p>}
+        <EmailText email={email} amountPence={amountPence} />
+      </>
+    );
   }
   return (
     <>

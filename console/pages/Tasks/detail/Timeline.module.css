@@ -1,8 +1,17 @@
 .timeline {
   min-height: 140px;
-  margin: 0 -12px;
-  padding: var(--space-xs) 12px 0;
+  margin: 0 -12px -12px;
+  padding: var(--space-xs) 12px 12px;
   overflow-y: auto;
+}
+.timeline:not(:focus-visible) {
+  mask: linear-gradient(to top, transparent, black 16px);
+}
+/* A short window scrolls the composer with the timeline. */
+@media (height < 760px) {
+  .timeline {
+    flex: none;
+  }
 }
 .item {
   display: flex;

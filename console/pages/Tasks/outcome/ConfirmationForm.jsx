@@ -1,4 +1,5 @@
 import {maxLengths, useConfirmOutcomeMutation} from '../../../api';
+import {DateField} from '../../../components/DateField';
 import {SelectField, TextField} from '../../../components/Fields';
 import {Form, SubmitButton} from '../../../components/Form';
 import {useToast} from '../../../components/Toast';
@@ -17,9 +18,8 @@ import {useFeePreview} from './useFeePreview';
 function CancellationFields() {
   return (
     <>
-      <TextField
+      <DateField
         name="endDate"
-        type="date"
         label="End date"
         rules={{required: 'Enter the day the service ends.'}}
       />
