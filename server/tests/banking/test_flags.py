@@ -116,6 +116,20 @@ def test_membership_rises_among_frequent_orders(seed):
     assert format_flags(membership, build_shopping_trips(seed, 15)) == "RRR^ " + "." * 15
 
 
+def test_order_on_the_billing_day_of_an_ended_membership_is_no_rise():
+    orders = [build_charge("2026-01-15", 3100), build_charge("2026-04-04", 1940)]
+    assert format_flags(build_monthly_charges("2026-01-04", [899] * 3), orders) == "RRR .."
+
+
+def test_usual_order_at_a_cafe_is_no_series():
+    usual_orders = [
+        *build_monthly_charges("2026-03-04", [340] * 3),
+        build_charge("2026-05-15", 340),
+    ]
+    other_orders = build_spaced_charges("2026-03-09", 7, range(900, 1700, 100))
+    assert format_flags(usual_orders, other_orders) == ".... ........"
+
+
 def test_frequent_shopping_is_no_series():
     assert {format_flags(build_shopping_trips(seed, 40)) for seed in range(100)} == {"." * 40}
 

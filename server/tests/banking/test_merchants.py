@@ -15,6 +15,8 @@ from tuppence.banking.merchants import format_merchant_name, normalize_merchant
         "CRUMB AND KILN OCT26",
         "CRUMB AND KILN NOVEMBER",
         "CRUMB AND KILN INV 20441",
+        "CRUMB AND KILN INSTALMENT 3 OF 12",
+        "CRUMB AND KILN USD 9.99 VRATE 1.27",
         "CRUMB AND KILN OTLEY GB",
         "CRUMB AND KILN MILTON KEYNES",
         "CRUMB AND KILN         MARKET RASEN  GBR",

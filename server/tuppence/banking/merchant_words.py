@@ -24,8 +24,12 @@ PAYMENT_PROCESSORS = _split_phrases(
     VIVA, WORLDPAY, WP, WPY, ZETTLE, ZILCH, ZTL
     """
 )
+# Words that introduce a number which changes from one line to the next.
 REFERENCE_LABELS = _split_phrases(
-    "A/C, ACC, ACCOUNT, ACCT, CARD, CD, ID, INV, INVOICE, NO, NUMBER, ON, ORDER, POLICY, TXN"
+    """
+    A/C, ACC, ACCOUNT, ACCT, CARD, CD, EUR, GBP, ID, INSTALMENT, INV, INVOICE, NO, NUMBER, ON,
+    ORDER, POLICY, TXN, USD
+    """
 )
 COMPANY_SUFFIXES = _split_phrases(
     "&, AND, BV, CO, GMBH, INC, LIMITED, LLC, LLP, LTD, PLC, SARL, UK"

@@ -22,6 +22,7 @@ def _join_alternatives(phrases: Iterable[str]) -> str:
 
 _METHOD = _join_alternatives(merchant_words.PAYMENT_METHODS)
 _PROCESSOR = _join_alternatives(merchant_words.PAYMENT_PROCESSORS)
+_LABEL = _join_alternatives(merchant_words.REFERENCE_LABELS)
 _MONTH = (
     "(?:JAN(?:UARY)?|FEB(?:RUARY)?|MAR(?:CH)?|APR(?:IL)?|MAY|JUNE?|JULY?|AUG(?:UST)?"
     "|SEP(?:T|TEMBER)?|OCT(?:OBER)?|NOV(?:EMBER)?|DEC(?:EMBER)?)"
@@ -49,7 +50,7 @@ _SUFFIX_PATTERN = re.compile(
     rf"""
     [^\w'&](?:
         {_REFERENCE} | (?=\d)(?:{_DATE_OR_TIME}) | {_MONTH}\ ?\d\d\b
-        | (?:REF|REFERENCE|MANDATE|LTD|LIMITED|PLC|{_METHOD})\b
+        | (?:REF|REFERENCE|MANDATE|LTD|LIMITED|PLC|{_METHOD})\b | (?:{_LABEL})[ .:-]*\d
         | (?<=\*)\ ?(?=[A-Z]*\d)\w{{5}} | (?<=\#)
         | (?<=\.)(?:COM?|NET|ORG|GOV|IO|UK|EXAMPLE)\b(?!\ ?\*\ ?[A-Z]+\b)
     )

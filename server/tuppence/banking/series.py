@@ -1,10 +1,17 @@
 """Decides which chains of one merchant's charges are monthly series, and which are shopping."""
 
 from bisect import bisect_left, bisect_right
+from collections import Counter
 from collections.abc import Iterable
 
 from tuppence.banking.charge_groups import ChargeGroup
-from tuppence.banking.series_links import MEAN_MONTH_DAYS, MIN_GAP_DAYS, Link, build_chains
+from tuppence.banking.series_links import (
+    MAX_PRICE_CHANGE_RATIO,
+    MEAN_MONTH_DAYS,
+    MIN_GAP_DAYS,
+    Link,
+    build_chains,
+)
 
 MIN_SERIES_LENGTH = 3
 MAX_COINCIDENCE_LENGTH = 4
@@ -29,6 +36,8 @@ def find_series(groups: list[ChargeGroup]) -> list[Series]:
     if len(groups) < MIN_SERIES_LENGTH:
         return []
     chains = [chain for chain in build_chains(groups) if _is_long_enough(chain)]
+    order_days = _list_days_outside(groups, chains)
+    chains = [_trim_orders(chain, order_days) for chain in chains]
     fixed_chains, regular_chains, irregular_chains = [], [], []
     for chain in chains:
         if not _has_billing_day(chain):
@@ -45,11 +54,15 @@ def find_series(groups: list[ChargeGroup]) -> list[Series]:
         *(chain for chain in irregular_chains if _is_isolated(chain, other_days)),
         *(chain for chain in regular_chains if _is_one_of_two(chain, other_days, noise_days)),
     ]
-    unchained_count = len(groups) - sum(len(chain) + 1 for chain in accepted_chains)
+    other_amounts = Counter(
+        group.amount_pence for group in _exclude_chains(groups, accepted_chains)
+    )
+    other_count = other_amounts.total()
     return [
         _list_groups(chain)
         for chain in accepted_chains
-        if not _is_coincidence(chain, unchained_count)
+        if not _is_coincidence(chain, other_count)
+        and not _is_usual_order(chain, other_amounts, noise_days)
     ]
 
 
@@ -57,9 +70,13 @@ def _list_groups(chain: Chain) -> Series:
     return [chain[0].earlier, *(link.later for link in chain)]
 
 
-def _list_days_outside(groups: list[ChargeGroup], chains: Iterable[Chain]) -> list[int]:
+def _exclude_chains(groups: list[ChargeGroup], chains: Iterable[Chain]) -> list[ChargeGroup]:
     chained_groups = {group for chain in chains for group in _list_groups(chain)}
-    return [group.day for group in groups if group not in chained_groups]
+    return [group for group in groups if group not in chained_groups]
+
+
+def _list_days_outside(groups: list[ChargeGroup], chains: Iterable[Chain]) -> list[int]:
+    return [group.day for group in _exclude_chains(groups, chains)]
 
 
 def _count_months(chain: Chain) -> int:
@@ -97,16 +114,46 @@ def _count_days_around(chain: Chain, days: list[int]) -> int:
     return bisect_left(days, chain[-1].later.day + MIN_GAP_DAYS) - start_index
 
 
+def _trim_orders(chain: Chain, order_days: list[int]) -> Chain:
+    """Drop one-off orders that happen to fall about a month before or after a fixed price."""
+    fixed_indexes = [index for index, link in enumerate(chain) if link.is_fixed_price]
+    if len(fixed_indexes) + 1 < MIN_SERIES_LENGTH or not _count_days_around(chain, order_days):
+        return chain
+    start, end = fixed_indexes[0], fixed_indexes[-1] + 1
+    while start > 0 and _is_price_change(chain[start - 1]):
+        start -= 1
+    while end < len(chain) and _is_price_change(chain[end]):
+        end += 1
+    return chain[start:end]
+
+
+def _is_price_change(link: Link) -> bool:
+    return (
+        link.amount_ratio <= MAX_PRICE_CHANGE_RATIO
+        and link.deviation_days <= MAX_MEAN_DEVIATION_DAYS
+        and link.month_count == 1
+    )
+
+
 def _calculate_noise_limit(chain: Chain) -> float:
     return sum(
         NOISE_PER_FIXED_LINK if link.is_fixed_price else NOISE_PER_VARYING_LINK for link in chain
     )
 
 
-def _is_coincidence(chain: Chain, unchained_count: int) -> bool:
+def _is_coincidence(chain: Chain, other_count: int) -> bool:
     """Among many occasional visits to a shop, a few in a row can fall a month apart."""
-    is_short = len(chain) + 1 <= min(MAX_COINCIDENCE_LENGTH, unchained_count)
+    is_short = len(chain) + 1 <= min(MAX_COINCIDENCE_LENGTH, other_count)
     return is_short and not _repeats_amount(chain)
+
+
+def _is_usual_order(chain: Chain, other_amounts: Counter[int], noise_days: list[int]) -> bool:
+    """At a café, the price of a usual order recurs on other days too."""
+    return (
+        len(chain) + 1 <= MAX_COINCIDENCE_LENGTH
+        and _count_days_around(chain, noise_days) > len(chain) + 1
+        and any(other_amounts[group.amount_pence] for group in _list_groups(chain))
+    )
 
 
 def _is_isolated(chain: Chain, other_days: list[int]) -> bool:

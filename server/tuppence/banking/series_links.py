@@ -18,7 +18,8 @@ MEAN_MONTH_DAYS = 30.44
 # Covers short months, and payments moved off weekends and bank holidays.
 BILLING_DAY_TOLERANCE_DAYS = 4.5
 MAX_AMOUNT_RATIO = 2.5
-MAX_PRICE_CHANGE_RATIO = 1.5
+# A half-price offer can end.
+MAX_PRICE_CHANGE_RATIO = 2
 # Bounds the comparisons per charge, which keeps the running time linear.
 LOOKAHEAD_COUNT = 4
 

@@ -27,14 +27,15 @@ function FileStep({statement}) {
           />
         </>
       }>
-      {error && !isReading && (
+      {error && !isReading ? (
         <StatementProblem
           error={error}
           fileName={source.file.name}
           onChooseSpendingSign={statement.chooseSpendingSign}
         />
+      ) : (
+        <ImportGuide />
       )}
-      <ImportGuide />
     </FormLayout>
   );
 }

@@ -2,6 +2,7 @@ import {getErrorCode, getErrorMessage} from '../../api';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {ImportGuide} from './ImportGuide';
 
 export function StatementProblem({error, fileName, onChooseSpendingSign}) {
   const message = getErrorMessage(error);
@@ -31,15 +32,18 @@ export function StatementProblem({error, fileName, onChooseSpendingSign}) {
   }
   const lineNumber = error.data?.lineNumber;
   return (
-    <Banner
-      tone="error"
-      icon="alert-circle-outline"
-      title={
-        lineNumber
-          ? `Check row ${lineNumber} of ${fileName}`
-          : `We couldn’t read ${fileName}`
-      }
-      message={message}
-    />
+    <>
+      <Banner
+        tone="error"
+        icon="alert-circle-outline"
+        title={
+          lineNumber
+            ? `Check row ${lineNumber} of ${fileName}`
+            : `We couldn’t read ${fileName}`
+        }
+        message={message}
+      />
+      <ImportGuide />
+    </>
   );
 }

@@ -7,7 +7,6 @@ import {spacing} from '../../theme';
 export function EmptyTab({header, listProps = {}, children}) {
   return (
     <Animated.ScrollView
-      ref={listProps.ref}
       onScroll={listProps.onScroll}
       scrollEventThrottle={listProps.scrollEventThrottle}
       style={listProps.style}
