@@ -1,49 +1,23 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
-import {StatusBar, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Animated from 'react-native-reanimated';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useGetSavingsQuery, useListTasksPagesQuery} from '../../api';
-import {Button} from '../../components/Button';
 import {OfflineNotice} from '../../components/OfflineNotice';
-import {TabHeader} from '../../components/TabHeader';
-import {colors, spacing} from '../../theme';
+import {colors} from '../../theme';
 import {AlertList} from '../Alerts/AlertList';
 import {SubscriptionsSummary} from '../Subscriptions/SubscriptionsSummary';
 import {SavingsTabs} from './SavingsTabs';
 import {SavingsTotal} from './SavingsTotal';
 import {findTab} from './tabs';
 import {TaskList} from './TaskList';
-import {useCollapsingHeader} from './useCollapsingHeader';
-
-function TitleBar({onNewTask}) {
-  const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
-  return (
-    <View style={[styles.titleBar, {paddingTop: insets.top}]}>
-      {isFocused && <StatusBar barStyle="light-content" />}
-      <TabHeader
-        title="Savings"
-        color="textInverse"
-        action={
-          <Button
-            isCompact
-            variant="secondary"
-            icon="plus"
-            label="New task"
-            onPress={onNewTask}
-            style={styles.newTask}
-          />
-        }
-      />
-    </View>
-  );
-}
+import {TitleBar} from './TitleBar';
+import {ExpandHeaderContext, useCollapsingHeader} from './useCollapsingHeader';
 
 export function SavingsScreen({navigation, route}) {
   const [tab, setTab] = useState(findTab(route.params?.tab));
-  const {headerStyle, handleLayout, listProps} = useCollapsingHeader(tab.name);
+  const {headerStyle, expandHeader, handleLayout, listProps} =
+    useCollapsingHeader(tab.name);
   const savingsQuery = useGetSavingsQuery();
   // Every list stays subscribed, so each tab opens at once and offline.
   const queriesByType = {
@@ -51,12 +25,17 @@ export function SavingsScreen({navigation, route}) {
     cancellation: useListTasksPagesQuery({type: 'cancellation'}),
     dispute: useListTasksPagesQuery({type: 'dispute'}),
   };
+  const tasksQuery = queriesByType[tab.taskType];
 
   useEffect(() => {
     if (route.params?.tab) {
       setTab(findTab(route.params.tab));
     }
   }, [route.params]);
+
+  function refetchTasksAndTotal() {
+    return Promise.all([tasksQuery.refetch(), savingsQuery.refetch()]);
+  }
 
   return (
     <View style={styles.screen}>
@@ -76,19 +55,21 @@ export function SavingsScreen({navigation, route}) {
           />
           <OfflineNotice />
         </Animated.View>
-        {tab.name === 'alerts' ? (
-          <AlertList listProps={listProps} />
-        ) : (
-          <TaskList
-            key={tab.name}
-            tab={tab}
-            query={queriesByType[tab.taskType]}
-            header={
-              tab.name === 'subscriptions' ? <SubscriptionsSummary /> : null
-            }
-            listProps={listProps}
-          />
-        )}
+        <ExpandHeaderContext value={expandHeader}>
+          {tab.name === 'alerts' ? (
+            <AlertList listProps={listProps} />
+          ) : (
+            <TaskList
+              key={tab.name}
+              tab={tab}
+              query={{...tasksQuery, refetch: refetchTasksAndTotal}}
+              header={
+                tab.name === 'subscriptions' ? <SubscriptionsSummary /> : null
+              }
+              listProps={listProps}
+            />
+          )}
+        </ExpandHeaderContext>
       </View>
     </View>
   );
@@ -96,8 +77,6 @@ export function SavingsScreen({navigation, route}) {
 
 const styles = StyleSheet.create({
   screen: {flex: 1, backgroundColor: colors.background},
-  titleBar: {paddingBottom: spacing.xs, backgroundColor: colors.primaryDark},
-  newTask: {borderWidth: 0},
   body: {flex: 1, overflow: 'hidden'},
   header: {zIndex: 1, backgroundColor: colors.background},
 });

@@ -7,6 +7,7 @@ import {Card} from '../../components/Card';
 import {IconTile} from '../../components/IconTile';
 import {SectorTile} from '../../components/SectorTile';
 import {Text} from '../../components/Text';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {openTask} from '../../navigation/openTask';
 import {spacing} from '../../theme';
 import {formatPence} from '../../utils/money';
@@ -37,6 +38,7 @@ function listSubtitleParts(task) {
 
 export const TaskCard = memo(function TaskCard({task}) {
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const subtitle = listSubtitleParts(task).filter(Boolean).join(' · ');
   return (
     <Card onPress={() => openTask(navigation, task)}>
@@ -46,7 +48,7 @@ export const TaskCard = memo(function TaskCard({task}) {
         ) : (
           <IconTile icon={TASK_TYPES[task.type].icon} tone="neutral" />
         )}
-        <View style={styles.text}>
+        <View style={hasLargeText ? styles.wideText : styles.text}>
           <Text variant="subheading" numberOfLines={2}>
             {getTaskTitle(task)}
           </Text>
@@ -70,6 +72,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  // With large text the badge wraps, instead of squeezing the name.
-  text: {flexGrow: 1, flexBasis: 80},
+  text: {flex: 1},
+  // Moves the badge to its own row.
+  wideText: {flexGrow: 1, flexBasis: '70%'},
 });

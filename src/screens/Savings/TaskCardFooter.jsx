@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../components/Icon';
 import {StepIndicator} from '../../components/StepIndicator';
 import {Text} from '../../components/Text';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {colors, radii, spacing} from '../../theme';
 import {formatPence} from '../../utils/money';
 
@@ -28,10 +29,11 @@ function DecisionSummary({decision: {offer, title}}) {
 }
 
 function ReviewPrompt({children}) {
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.prompt}>
       <Text style={styles.promptText}>{children}</Text>
-      <Text variant="label">Review</Text>
+      {!hasLargeText && <Text variant="label">Review</Text>}
       <Icon name="chevron-right" />
     </View>
   );

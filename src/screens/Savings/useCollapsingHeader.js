@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {createContext, useCallback, useEffect, useState} from 'react';
 import Animated, {
   useAnimatedScrollHandler,
   useAnimatedStyle,
@@ -7,6 +7,9 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import {spacing} from '../../theme';
+
+/** Provides `expandHeader`, to call when a scroll view is replaced by one that starts at its top. */
+export const ExpandHeaderContext = createContext(() => {});
 
 /**
  * Slides a header up with a list, by the height that `handleLayout` measures. `listProps` are
@@ -17,9 +20,10 @@ export function useCollapsingHeader(listKey) {
   const [collapsibleHeight, setCollapsibleHeight] = useState(0);
   const offset = useSharedValue(0);
 
-  useEffect(() => {
+  const expandHeader = useCallback(() => {
     offset.set(withTiming(0));
-  }, [listKey, offset]);
+  }, [offset]);
+  useEffect(expandHeader, [expandHeader, listKey]);
 
   const onScroll = useAnimatedScrollHandler(({contentOffset}) => {
     offset.set(Math.min(Math.max(contentOffset.y, 0), collapsibleHeight));
@@ -30,6 +34,7 @@ export function useCollapsingHeader(listKey) {
 
   return {
     headerStyle,
+    expandHeader,
     handleLayout: event =>
       setCollapsibleHeight(event.nativeEvent.layout.height),
     listProps: {
