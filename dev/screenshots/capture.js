@@ -1,4 +1,5 @@
 // Helpers for the *.screenshots.js files, which write to the ignored screenshots/ directory.
+import {expect} from '../../test/support/browser';
 import {urls} from '../scripts/addresses';
 
 const SMALL_PHONE = {width: 320, height: 568};
@@ -44,5 +45,21 @@ export function failRequests(
       json: {code, detail: code},
       headers: {'Access-Control-Allow-Origin': '*'},
     }),
+  );
+}
+
+export async function captureWithText(
+  page,
+  text,
+  name,
+  capture = captureScreen,
+) {
+  await expect(page.getByText(text).first()).toBeVisible();
+  await capture(page, name);
+}
+
+export function stubResponse(page, path, json) {
+  return page.route(`${urls.api}${path}*`, route =>
+    route.fulfill({json, headers: {'Access-Control-Allow-Origin': '*'}}),
   );
 }

@@ -13,27 +13,17 @@ import {
   buildReminder,
 } from '../../test/support/fixtures/providers';
 import {createAccount} from '../../test/support/stack';
-import {urls} from '../scripts/addresses';
 import {
   captureBothSizes,
   captureScreen,
+  captureWithText,
   failRequests,
   stallRequests,
+  stubResponse,
 } from './capture';
 
 const BROADBAND_PATH =
   'deals?sector=broadband&monthlyCostPence=4200&planName=Fibre 150&providerName=Brightline&contractEndDate=2026-11-14';
-
-async function captureWithText(page, text, name, capture = captureScreen) {
-  await expect(page.getByText(text).first()).toBeVisible();
-  await capture(page, name);
-}
-
-function stubResponse(page, path, json) {
-  return page.route(`${urls.api}${path}*`, route =>
-    route.fulfill({json, headers: {'Access-Control-Allow-Origin': '*'}}),
-  );
-}
 
 function selectChip(page, name) {
   return page.getByRole('radio', {name, exact: true}).click();
