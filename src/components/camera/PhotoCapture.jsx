@@ -131,7 +131,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    padding: spacing.xs,
+    padding: spacing.sm,
   },
   viewport: {flex: 1, overflow: 'hidden'},
   footer: {gap: spacing.md, padding: spacing.gutter},

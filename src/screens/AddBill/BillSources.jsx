@@ -49,7 +49,7 @@ export function BillSources({type, refusal, onAddFiles}) {
         <ListRow
           icon="paperclip"
           title="Choose a file"
-          subtitle="PDF, JPEG or PNG, up to 10 MB"
+          subtitle="PDF, JPEG or PNG, up to 10&nbsp;MB"
           onPress={pickFile}
         />
         <Divider />

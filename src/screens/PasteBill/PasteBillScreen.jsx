@@ -50,7 +50,7 @@ export function PasteBillScreen({route}) {
         }>
         <Headline
           title="Paste an email"
-          subtitle="Copy the whole message, and we’ll pick out the details."
+          subtitle="Copy all of it, and we’ll pick out the details."
         />
         <FormField
           control={form.control}

@@ -7,7 +7,7 @@ which PLACEHOLDER stands for the amount. The first rule that matches applies.
 import re
 from enum import Enum, auto
 
-from tuppence.bills.fields.dates import PARTIAL_DATE, RANGE_SEPARATOR
+from tuppence.bills.fields.dates import DATE, DAY, MONTH, PARTIAL_DATE, RANGE_SEPARATOR
 from tuppence.bills.fields.mentions import compile_terms
 
 PLACEHOLDER = "¤"
@@ -24,6 +24,8 @@ class AmountKind(Enum):
     SERVICE = auto()
     # Labeled by a date alone, as in a schedule of instalments.
     DATED = auto()
+    # Described, and dated to one day, so probably not recurring.
+    DATED_EVENT = auto()
     TOTAL = auto()
     SUBTOTAL = auto()
     TAX = auto()
@@ -55,6 +57,15 @@ RANGE_END_PATTERN = re.compile(rf" ?(?:{_PER_MONTH} )?to")
 LEADING_PERIOD_PATTERN = re.compile(rf"^ ?(?:{_PER_MONTH}|{_YEARLY})")
 UNIT_PATTERN = re.compile(rf"(?:{_PER_MONTH}|{_PER}year)\b|(?i:{_PER_MONTH}|monthly|CR)$")
 
+# Headings that classify the charges listed beneath them.
+SECTION_RULES = [
+    (
+        compile_terms(r"^(?:your )?(?:one.off|other|extra|additional|usage)s?(?: \w+)?:?$|once$"),
+        AmountKind.ONE_OFF,
+    ),
+    (compile_terms(rf"^(?:your )?{_MONTHLY}(?: charges| services)?:?$"), AmountKind.SERVICE),
+]
+
 
 def _require_all(*alternatives: str) -> re.Pattern[str]:
     lookaheads = "".join(rf"(?=.*(?<!\w)(?:{terms})(?!\w))" for terms in alternatives)
@@ -65,7 +76,8 @@ RULES = [
     (
         compile_terms(
             r"cap|limit|excess|insured|cover (?:up to|of)|rateable|up to a|worth|could|might|would",
-            r"(?:exit|termination|cancellation|leaving) (?:fee|charge)s?|new customers?",
+            r"recommend\w*|suggest\w*|average",
+            r"(?:exit|termination|cancellation|leaving|freeze) (?:fee|charge)s?|new customers?",
             r"(?:upgrade|switch|refer|add(?![ -]ons?)|get|try|why not|save)\b.*¤",
             r"(?:just|(?<!sim.)only|an extra|was|previously|instead of|by|starts? (?:at|from)) ¤",
             r"(?:old|previous|standard|full|out.of.contract) (?:monthly )?(?:price|rate)",
@@ -113,7 +125,7 @@ RULES = [
     (_require_all(_YEARLY, rf"{_CHANGE}\b.*\bfrom ¤"), AmountKind.YEARLY),
     (
         _require_all(rf"{_MONTHLY}|{_PRICE}|{_PRODUCT}", rf"{_CHANGE}\b.*\bfrom ¤"),
-        AmountKind.MONTHLY,
+        AmountKind.MONTHLY_TOTAL,
     ),
     (
         _require_all(
@@ -124,7 +136,9 @@ RULES = [
     ),
     (
         _require_all(
-            _MONTHLY, r"total|current(?:ly)?|now|usual|normal|you(?:'re| are)? pay(?:ing)?"
+            _MONTHLY,
+            r"total|current(?:ly)?|now|usual|normal|you(?:'re| are)? pay(?:ing)?"
+            r"|your monthly (?:price|payment|direct debit|premium)",
         ),
         AmountKind.MONTHLY_TOTAL,
     ),
@@ -143,12 +157,13 @@ RULES = [
         compile_terms(
             r"total|(?:amount|payment|balance|now) (?:due|paid|payable|charged)|to pay|^amount",
             r"(?:new|current) charges|this (?:month|bill|period)|bill (?:\w+ ){0,2}(?:is|amount)",
-            r"we(?:'ll| will|'ve| have)? (?:take|taken|collect|charged?)|next (?:payment|bill)|^due",
+            r"we(?:'ll| will|'ve| have)? (?:take|taken|collect|charged?)",
+            r"next (?:payment|bill)|^due|please pay",
         ),
         AmountKind.TOTAL,
     ),
     (compile_terms(r"direct debit|instalments?|standing order"), AmountKind.DIRECT_DEBIT),
-    (compile_terms(rf"^(?:\d+ )?(?:{PARTIAL_DATE}\W+)+¤$"), AmountKind.DATED),
+    (compile_terms(rf"^(?:(?:payment )?\d+ )?(?:{PARTIAL_DATE}\W+){{1,4}}¤$"), AmountKind.DATED),
     (
         compile_terms(
             rf"{_PRODUCT}|rental|add.ons?|airtime",
@@ -157,4 +172,5 @@ RULES = [
         ),
         AmountKind.SERVICE,
     ),
+    (compile_terms(DATE, rf"{DAY} {MONTH}"), AmountKind.DATED_EVENT),
 ]

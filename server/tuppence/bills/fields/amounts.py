@@ -12,6 +12,14 @@ from tuppence.bills.reading.layout import Cell
 
 # A sentence describes its own amounts, whatever heading is near it.
 MIN_SENTENCE_WORD_COUNT = 8
+SECTION_ITEM_KINDS = {
+    AmountKind.OTHER,
+    AmountKind.DATED,
+    AmountKind.DATED_EVENT,
+    AmountKind.SERVICE,
+    AmountKind.ONE_OFF,
+    AmountKind.DISCOUNT,
+}
 
 _POUNDS = r"(?:\d{1,3},\d{3}|\d{1,6})"
 NUMBER_PATTERN = re.compile(rf"{_POUNDS}(?:\.\d\d)?")
@@ -31,7 +39,24 @@ class Amount:
 
 
 def find_amounts(cells: Sequence[Cell]) -> list[Amount]:
-    return [_build_amount(mention) for mention in find_mentions(cells, AMOUNT_PATTERN)]
+    """An item takes the kind of its section, which runs from a heading to a total."""
+    amounts = []
+    section_kind = None
+    for cell in cells:
+        section_kind = _classify_heading(cell) or section_kind
+        for amount in map(_build_amount, find_mentions([cell], AMOUNT_PATTERN)):
+            if amount.kind not in SECTION_ITEM_KINDS:
+                section_kind = None
+            is_unclassified = amount.kind in (AmountKind.OTHER, AmountKind.DATED)
+            kind = section_kind if section_kind and is_unclassified else amount.kind
+            amounts.append(replace(amount, kind=kind))
+    return amounts
+
+
+def _classify_heading(cell: Cell) -> AmountKind | None:
+    if AMOUNT_PATTERN.search(cell.text_right) or AMOUNT_PATTERN.match(cell.text_below):
+        return None
+    return next((kind for pattern, kind in terms.SECTION_RULES if pattern.search(cell.text)), None)
 
 
 def _build_amount(mention: Mention) -> Amount:

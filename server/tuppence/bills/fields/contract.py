@@ -50,8 +50,8 @@ RULES = [
     ),
 ]
 # An insurance policy ends at its renewal date. A subscription only takes a payment then.
-INSURANCE_RULES = [*RULES, (compile_terms(rf"renew\w*{_TAIL}"), 1)]
-INSURANCE_PATTERN = compile_terms(r"policy (?:number|no|ref\w*)")
+INSURANCE_RULES = [*RULES, (compile_terms(rf"renewal{_TAIL}"), 1)]
+INSURANCE_PATTERN = compile_terms(r"policy (?:number|no|ref\w*)|insurance|cover")
 
 
 def find_contract_end_date(cells: Sequence[Cell]) -> Finding[date] | None:

@@ -8,6 +8,7 @@ from tuppence.bills.fields.amounts import Amount
 from tuppence.core.money import divide_half_up
 
 MAX_ITEM_COUNT = 15
+MAX_TOTAL_COUNT = 20
 NON_ITEM_KINDS = {AmountKind.SUBTOTAL, AmountKind.HYPOTHETICAL, AmountKind.TOTAL}
 RECURRING_KINDS = {AmountKind.MONTHLY, AmountKind.SERVICE, AmountKind.DISCOUNT}
 
@@ -15,6 +16,7 @@ RECURRING_KINDS = {AmountKind.MONTHLY, AmountKind.SERVICE, AmountKind.DISCOUNT}
 def find_itemizations(amounts: Sequence[Amount]) -> Iterator[list[Amount]]:
     """Yield each run of two or more amounts whose sum is a total, columns first."""
     totals = [(index, each) for index, each in enumerate(amounts) if each.kind is AmountKind.TOTAL]
+    del totals[MAX_TOTAL_COUNT:]
     for index, total in totals:
         shares_column = total.cell.first_line.shares_column
         column = [amount for amount in amounts[:index] if shares_column(amount.cell.first_line)]

@@ -13,6 +13,10 @@ MAX_LINE_GAP = 1.3
 MAX_LABEL_GAP = 2.6
 NEIGHBOR_DISTANCE = 6
 MIN_HEADING_SCALE = 1.4
+# These bound the work on a dense page, such as a pasted spreadsheet.
+MAX_SEGMENT_COUNT = 800
+MAX_NEIGHBOR_COUNT = 60
+MAX_COMPARISON_ROW_COUNT = 10
 # A line break inside a date, or between a sentence and its value.
 WRAPPED_VALUE_PATTERN = re.compile(
     r"\b\d\w{0,3}(?:\n[A-Z][a-z]+ | [A-Z][a-z]+\n)20\d\d\b| \S+ \S+ [a-z]+,?\n(?:£|[A-Z-]*\d)"
@@ -45,7 +49,7 @@ def build_cells(segments: list[TextBox]) -> list[Cell]:
     """Return one page's cells, from top to bottom."""
     normalized = [replace(segment, text=_normalize_text(segment.text)) for segment in segments]
     visible = [segment for segment in normalized if segment.text and segment.height > 0]
-    return _Page(visible).build_cells() if visible else []
+    return _Page(visible[:MAX_SEGMENT_COUNT]).build_cells() if visible else []
 
 
 def _normalize_text(text: str) -> str:
@@ -100,27 +104,29 @@ class _Page:
 
     def _list_labels(self, box: TextBox) -> tuple[str, ...]:
         row = self._list_left(box)
-        labels = self._list_row_labels(box, row)
+        labels = self._list_row_labels(row)
+        if labels and (heading := self._find_comparison_heading(box)):
+            return tuple(f"{heading} {label}" for label in labels)
         if above := self._find_label_above(box):
             is_table = row and self._is_table(row[-1], above)
             labels.insert(len(labels) if is_table else 0, self._unwrap_label(above))
         return tuple(dict.fromkeys(labels))
 
-    def _list_row_labels(self, box: TextBox, row: list[TextBox]) -> list[str]:
+    def _list_row_labels(self, row: list[TextBox]) -> list[str]:
         """The nearest text comes first, because the rest may belong to another column."""
         texts = [self._unwrap_label(other) for other in row if not _is_amount(other)]
         if not texts:
             return []
         nearest = [] if re.search(r"\d", texts[-1]) else texts[-1:]
-        heading = self._find_comparison_heading(box)
-        return [f"{heading} {label}".strip() for label in (*nearest, " ".join(texts))]
+        return [*nearest, " ".join(texts)]
 
     def _find_comparison_heading(self, box: TextBox) -> str:
         if not _is_amount(box) or sum(map(_is_amount, self._list_row(box))) == 1:
             return ""
         heading = self._find_above(box)
-        while heading and _is_amount(heading):
-            heading = self._find_above(heading)
+        for _ in range(MAX_COMPARISON_ROW_COUNT):
+            if heading and _is_amount(heading):
+                heading = self._find_above(heading)
         return heading.text if heading and COMPARISON_PATTERN.search(heading.text) else ""
 
     def _unwrap_label(self, box: TextBox) -> str:
@@ -145,7 +151,7 @@ class _Page:
     def _list_neighbors(self, box: TextBox, start: float, end: float) -> list[TextBox]:
         unit = max(box.height, self._median_height)
         first, last = (bisect(self._middles, box.middle + offset * unit) for offset in (start, end))
-        return self._segments[first:last]
+        return self._segments[first : min(last, first + MAX_NEIGHBOR_COUNT)]
 
     def _list_row(self, box: TextBox) -> list[TextBox]:
         row = filter(box.shares_row, self._list_neighbors(box, -1.5, 1.5))

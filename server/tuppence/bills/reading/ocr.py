@@ -22,6 +22,7 @@ MIN_LEGIBLE_WORD_COUNT = 3
 MIN_LEGIBLE_FRACTION = 0.4
 # The borders of tables and panels are recognized as these characters.
 BORDER_CHARACTERS = " |_[]{}~=\\“”‘"
+MISREAD_AMOUNT_PATTERN = re.compile(r"^(?:[Ef€]?£€?|[Ef])(\d+)[.,:](\d\d)\b")
 
 # Tesseract's threads busy-wait, which makes it many times slower on a loaded machine.
 os.environ["OMP_THREAD_LIMIT"] = "1"
@@ -29,7 +30,8 @@ os.environ["OMP_THREAD_LIMIT"] = "1"
 
 def recognize_words(image: Image.Image) -> list[TextBox]:
     """Return the words in the first orientation that is legible, or none."""
-    if max(image.size) > MAX_ASPECT_RATIO * min(image.size):
+    is_blank = image.getcolors(maxcolors=1) is not None
+    if is_blank or max(image.size) > MAX_ASPECT_RATIO * min(image.size):
         return []
     scale = sqrt(OCR_PIXEL_COUNT / (image.width * image.height))
     grayscale = ImageOps.scale(image.convert("L"), scale)
@@ -58,8 +60,12 @@ def _run_tesseract(image: Image.Image) -> list[TextBox]:
     return [
         TextBox(word, left, top, left + width, top + height, confidence)
         for text, left, top, width, height, confidence in zip(*columns, strict=True)
-        if (word := text.strip(BORDER_CHARACTERS)) and confidence >= MIN_WORD_CONFIDENCE
+        if (word := _correct_word(text)) and confidence >= MIN_WORD_CONFIDENCE
     ]
+
+
+def _correct_word(text: str) -> str:
+    return MISREAD_AMOUNT_PATTERN.sub(r"£\1.\2", text.strip(BORDER_CHARACTERS))
 
 
 def _is_legible(words: list[TextBox]) -> bool:

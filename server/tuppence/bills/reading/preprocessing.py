@@ -15,7 +15,12 @@ MIN_EDGE_CONTRAST = 14
 BACKGROUND_RUN_LENGTH = 128
 MAX_TEXT_BLOCK_HEIGHT = 400
 CONTRAST_WINDOW_LENGTH = 32
-MIN_INK_CONTRAST = 70
+MIN_INK_CONTRAST = 60
+NOISE_CONTRAST = 0.06
+# Dividing by a darker background would amplify its noise.
+MIN_PAPER_LEVEL = 100
+# The difference in gray level at which light text counts as full contrast.
+LIGHT_TEXT_CONTRAST = 200
 
 
 def deskew_image(image: Image.Image) -> Image.Image:
@@ -38,7 +43,7 @@ def remove_background(image: Image.Image) -> Image.Image:
     A long horizontal run without edges is background. Any other pixel is ink as far as it is
     darker, or lighter, than the nearest background both above and below it.
     """
-    pixels = np.asarray(image, dtype=np.float32) + 1
+    pixels = np.asarray(image, dtype=np.float32)
     is_background = _detect_background(image)
     rows = np.arange(image.height, dtype=np.int32)[:, None]
     rows_above = np.maximum.accumulate(np.where(is_background, rows, 0))
@@ -46,9 +51,10 @@ def remove_background(image: Image.Image) -> Image.Image:
     above = np.take_along_axis(pixels, rows_above, axis=0)
     below = np.take_along_axis(pixels, rows_below, axis=0)
 
-    darkness = 1 - pixels / np.minimum(above, below)
-    lightness = (pixels - np.maximum(above, below)) / 160
-    ink = (np.maximum(darkness, lightness).clip(0, 1) * 255).astype(np.uint8)
+    darker_background = np.minimum(above, below)
+    darkness = (darker_background - pixels) / darker_background.clip(MIN_PAPER_LEVEL)
+    lightness = (pixels - np.maximum(above, below)) / LIGHT_TEXT_CONTRAST
+    ink = ((np.maximum(darkness, lightness) - NOISE_CONTRAST).clip(0, 1) * 255).astype(np.uint8)
     ink[rows_below - rows_above > MAX_TEXT_BLOCK_HEIGHT] = 0
     return Image.fromarray(255 - _normalize_contrast(ink))
 
