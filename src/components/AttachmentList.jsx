@@ -4,6 +4,11 @@ import {Card} from './Card';
 
 /** Removable `uploads`, then the transfers of `queue`, from useUploadQueue. */
 export function AttachmentList({uploads, queue, onChange}) {
+  function removeUpload(upload) {
+    queue.discardUpload(upload);
+    onChange(uploads.filter(other => other !== upload));
+  }
+
   if (uploads.length + queue.transfers.length === 0) {
     return null;
   }
@@ -13,7 +18,7 @@ export function AttachmentList({uploads, queue, onChange}) {
         <AttachmentRow
           key={upload.id}
           upload={upload}
-          onRemove={() => onChange(uploads.filter(other => other !== upload))}
+          onRemove={() => removeUpload(upload)}
         />
       ))}
       {queue.transfers.map(transfer => (

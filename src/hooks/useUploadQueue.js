@@ -1,6 +1,7 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useDispatch} from 'react-redux';
 
+import {useDeleteUploadMutation} from '../api';
 import {uploadFile} from '../api/uploadFile';
 
 /** The file itself was refused, so a retry cannot succeed. */
@@ -12,6 +13,8 @@ const REFUSAL_STATUSES = [413, 422];
  */
 export function useUploadQueue(onUploaded) {
   const dispatch = useDispatch();
+  const [deleteUpload] = useDeleteUploadMutation();
+  const uploadedIdsRef = useRef(new Set());
   const [transfers, setTransfers] = useState([]);
   const activeFile = transfers.find(transfer => !transfer.error)?.file;
 
@@ -39,7 +42,15 @@ export function useUploadQueue(onUploaded) {
     updateTransfer(file, {fraction: 0, error: null});
   }
 
+  /** Deletes an upload that this queue made. Any other may still be shown on an earlier screen. */
+  function discardUpload(upload) {
+    if (uploadedIdsRef.current.has(upload.id)) {
+      deleteUpload({uploadId: upload.id});
+    }
+  }
+
   const completeTransfer = useEffectEvent((file, upload) => {
+    uploadedIdsRef.current.add(upload.id);
     removeFile(file);
     onUploaded(upload);
   });
@@ -67,5 +78,5 @@ export function useUploadQueue(onUploaded) {
     return () => controller.abort();
   }, [activeFile, dispatch]);
 
-  return {transfers, addFiles, removeFile, retryFile};
+  return {transfers, addFiles, discardUpload, removeFile, retryFile};
 }

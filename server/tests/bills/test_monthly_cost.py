@@ -35,6 +35,8 @@ def test_monthly_cost_is_read_from_stated_price(text):
         "Upgrade for £55.00 a month.",
         "If you do nothing, this will become £60.00 a month.",
         "Your new monthly price | £45.00",
+        "Renew now for £38.00 a month.",
+        "What you’ll pay afterwards | £60.00 a month",
         "We recommend £50.00 a month.",
         "Freeze fee | £5.00 a month",
     ],
@@ -87,7 +89,7 @@ def test_monthly_cost_from_longer_period_is_divided_and_doubtful(text):
     assert BillField.MONTHLY_COST in bill.doubtful_fields
 
 
-def test_monthly_cost_is_repeated_instalment():
+def test_monthly_cost_is_repeated_installment():
     rows = [f"1 {month} 2026 | £42.00" for month in ("May", "Jun", "Jul", "Aug", "Sep")]
 
     assert parse_cost("\n".join(["1 Apr 2026 | £42.05", *rows])) == 4200
@@ -99,6 +101,7 @@ def test_monthly_cost_is_repeated_instalment():
         "Your balance is £84.00.",
         "Total to pay | £84.00\nThis includes arrears of £30.00.",
         "Basic is £10.00 a month.\nPremium is £20.00 a month.",
+        "You pay £26.00 a month.\nNow £28.00 a month.\nMax is £41.00 a month.",
         "Monthly charge: $42.00",
         "Monthly charge: £4200",
     ],

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {
   mockApi,
@@ -93,4 +93,16 @@ it('aborts an upload that is removed', async () => {
   await pressButtons(/Choose a file/, 'Remove bill.pdf');
 
   expect(fakeApi.listRequests('POST /uploads')[0].signal.aborted).toBe(true);
+});
+
+it('deletes an uploaded file that is removed', async () => {
+  const {fakeApi, pressButtons} = await renderAddBill({
+    'POST /bills': respondWithError(500, 'internal_error'),
+  });
+
+  await pressButtons(/Choose a file/, 'Remove january-bill.pdf');
+
+  await waitFor(() =>
+    expect(fakeApi.listRequests('DELETE /uploads/upload-1')).toHaveLength(1),
+  );
 });

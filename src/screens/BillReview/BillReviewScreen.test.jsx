@@ -13,7 +13,7 @@ import {BillReviewScreen} from './BillReviewScreen';
 async function renderReview(overrides) {
   const fakeApi = mockApi(buildBillRoutes(buildBill(overrides)));
   const result = await renderScreen(BillReviewScreen, {
-    params: {billId: 'bill-1', type: 'bill'},
+    params: {billId: 'bill-1', type: 'cancellation'},
     otherRoutes: ['TaskForm'],
   });
   return {...result, fakeApi};
@@ -41,7 +41,7 @@ it('passes the corrected fields and the file to the task', async () => {
   await user.press(await findButton('Continue'));
 
   expect(openedRoutes[0].params).toMatchObject({
-    type: 'bill',
+    type: 'cancellation',
     isReviewed: true,
     prefill: {
       costPence: 3950,

@@ -76,7 +76,7 @@ RULES = [
     (
         compile_terms(
             r"cap|limit|excess|insured|cover (?:up to|of)|rateable|up to a|worth|could|might|would",
-            r"recommend\w*|suggest\w*|average",
+            r"recommend\w*|suggest\w*|average|afterwards|renew (?:now|today|for)|re.?contract",
             r"(?:exit|termination|cancellation|leaving|freeze) (?:fee|charge)s?|new customers?",
             r"(?:upgrade|switch|refer|add(?![ -]ons?)|get|try|why not|save)\b.*¤",
             r"(?:just|(?<!sim.)only|an extra|was|previously|instead of|by|starts? (?:at|from)) ¤",

@@ -39,7 +39,7 @@ RULES = [
         compile_terms(
             rf"{_PRODUCT}\b.*\b(?:ends|expires){_TAIL}",
             rf"(?:cover|policy|insurance){_RANGE_START}",
-            rf"^(?:end date|ends|expiry date|expires){_TAIL}",
+            rf"^(?:end date|ends|expiry|expires){_TAIL}",
             rf"earliest\b.*\b(?:cancel\w*|leav\w+|exit|end){_TAIL}",
             rf"(?:exit|termination|cancellation) (?:fee|charge)s?\b.*\b(?:before|until){_TAIL}",
             rf"free to (?:leave|cancel|switch){_TAIL}",

@@ -12,21 +12,27 @@ from tuppence.bills.reading.layout import Cell
 from tuppence.core.money import divide_half_up
 
 PLAUSIBLE_MONTHLY_PENCE = range(50, 100_001)
-MIN_INSTALMENT_COUNT = 5
+MIN_INSTALLMENT_COUNT = 5
 
 
 def find_monthly_cost(cells: Sequence[Cell]) -> Finding[int] | None:
+    finding = _find_best_cost(cells)
+    return finding if finding and finding.value in PLAUSIBLE_MONTHLY_PENCE else None
+
+
+def _find_best_cost(cells: Sequence[Cell]) -> Finding[int] | None:
     """Try each source in order of reliability. Only a cost that the bill states is certain."""
     amounts = find_amounts(cells)
+    if any(each.kind is AmountKind.MONTHLY_TOTAL and each.pence > 0 for each in amounts):
+        return _find_stated_cost(amounts, AmountKind.MONTHLY_TOTAL)
     finding = (
-        _find_stated_cost(amounts, AmountKind.MONTHLY_TOTAL)
-        or _sum_monthly_items(amounts)
+        _sum_monthly_items(amounts)
         or _find_stated_cost(amounts, AmountKind.MONTHLY)
-        or _find_instalment(amounts)
+        or _find_installment(amounts)
     )
     if finding is None and (pence := _infer_cost(amounts, count_billed_months(cells))):
-        finding = Finding(pence, is_doubtful=True)
-    return finding if finding and finding.value in PLAUSIBLE_MONTHLY_PENCE else None
+        return Finding(pence, is_doubtful=True)
+    return finding
 
 
 def _find_stated_cost(amounts: list[Amount], kind: AmountKind) -> Finding[int] | None:
@@ -49,11 +55,11 @@ def _sum_monthly_items(amounts: list[Amount]) -> Finding[int] | None:
     return None
 
 
-def _find_instalment(amounts: list[Amount]) -> Finding[int] | None:
+def _find_installment(amounts: list[Amount]) -> Finding[int] | None:
     kinds = (AmountKind.DATED, AmountKind.DIRECT_DEBIT)
     counts = Counter(abs(amount.pence) for amount in amounts if amount.kind in kinds)
     for pence, count in counts.most_common(1):
-        if count >= MIN_INSTALMENT_COUNT:
+        if count >= MIN_INSTALLMENT_COUNT:
             return Finding(pence, is_doubtful=False)
     return None
 

@@ -3,12 +3,14 @@
 import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
+from itertools import islice
 from typing import Generic, TypeVar
 
 from tuppence.bills.reading.layout import Cell
 
 MIN_CERTAIN_CONFIDENCE = 80
 MAX_CONTEXT_LENGTH = 200
+MAX_MENTIONS_PER_CELL = 200
 SENTENCE_BREAK_PATTERN = re.compile(
     r"(?<!\b[Nn]o)(?<!\b[Rr]ef)(?<!\b[Ii]nc)(?<!\b[Ee]x)(?<!cl)(?<!xc)[.!?] (?=[A-Z])| [·•] "
 )
@@ -53,7 +55,7 @@ def has_low_confidence(cell: Cell) -> bool:
 
 def find_mentions(cells: Sequence[Cell], pattern: re.Pattern[str]) -> Iterator[Mention]:
     for cell in cells:
-        for match in pattern.finditer(cell.text):
+        for match in islice(pattern.finditer(cell.text), MAX_MENTIONS_PER_CELL):
             before = cell.text[: match.start()][-MAX_CONTEXT_LENGTH:]
             after = cell.text[match.end() :][:MAX_CONTEXT_LENGTH]
             prefix = SENTENCE_BREAK_PATTERN.split(before)[-1].strip()

@@ -28,7 +28,7 @@ DOMAIN_WEIGHT = 3
 MIN_SCORE = 2
 CERTAIN_SCORE = 5
 
-_NAME = r"\b([A-Z][\w'+-]*(?:\.[A-Z]+)?(?: (?:& )?[A-Z][\w'+-]*){0,4})"
+_NAME = r"(?<![\w'+-])([A-Z][\w'+-]*(?:\.[A-Z]+)?(?: (?:& )?[A-Z][\w'+-]*){0,4})"
 WEIGHTS_BY_PATTERN = {
     re.compile(rf"{_NAME} is a (?:trading|brand) (?:name|style)"): 6.0,
     re.compile(rf"(?:trading as|t/a) {_NAME}"): 6.0,
@@ -45,7 +45,7 @@ GENERIC_WORD_PATTERN = compile_terms(
     r"bills?|billing|invoice|statement|receipt|summary|notice|renewal|reminder|schedule|page",
     r"accounts?|customers?|member|membership|payments?|charges?|total|amount|balance|details",
     r"monthly|annual|quarterly|latest|tax|vat|date|due|important|changes?|price|plan|contract",
-    r"ltd|limited|plc|llp|cic|team|support|here's|subject|overview|subscription|back",
+    r"ltd|limited|plc|llp|cic|team|support|here's|subject|overview|subscription|package|tariff|back",
     MONTH,
 )
 SECTOR_WORD_PATTERN = compile_terms(
