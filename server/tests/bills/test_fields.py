@@ -19,6 +19,7 @@ FRAGMENTS = ["£", "0.00", "-£5.00", "31/02/27", "Total", "VAT", "monthly", "en
         ("HERON MOBILE\n\nVisit heronmobile.example", "Heron Mobile"),
         ("Hi Jo,\n\nOakshield is a trading name of Marlow Underwriting Ltd.", "Oakshield"),
         ("From: Cinderbox <billing@cinderbox.example>", "Cinderbox"),
+        ("From: Cinderbox\n\nThe Cinderbox Team", "Cinderbox"),
         ("Hi Jo,\n\nThanks for being with Kittiwake.", "Kittiwake"),
         ("Sky\n\nYour broadband bill", "Sky Broadband"),
         ("Mr J Bloggs\n\nYour January broadband bill", None),

@@ -69,7 +69,7 @@ def find_provider_name(cells: Sequence[Cell]) -> Finding[str] | None:
     named = (candidate for candidate in _list_candidates(cells) if candidate.name)
     candidates = list(islice(named, MAX_CANDIDATE_COUNT))
     scores = {each: _score_candidate(each, candidates, domains) for each in candidates}
-    best = max(candidates, key=scores.__getitem__, default=None)
+    best = max(candidates, key=lambda each: (scores[each], each.weight >= MIN_SCORE), default=None)
     if best is None or scores[best] < MIN_SCORE:
         return None
     name = _find_directory_name(best.name, text) or _restore_case(best.name, candidates)
