@@ -68,6 +68,9 @@ export function Workbench() {
         <a href={URLS.sites} target="_blank" rel="noreferrer">
           Demo shops
         </a>
+        <a href={`${URLS.sites}/bank/`} target="_blank" rel="noreferrer">
+          Demo banks
+        </a>
       </aside>
     </main>
   );

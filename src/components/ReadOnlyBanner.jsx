@@ -5,7 +5,7 @@ export function ReadOnlyBanner() {
     <Banner
       icon="shield-check-outline"
       title="Tuppence cannot move money"
-      message="We can only read your account details and transactions. We never see your bank password."
+      message="Our access is read-only, and we never see your bank password."
     />
   );
 }

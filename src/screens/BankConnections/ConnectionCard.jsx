@@ -8,6 +8,7 @@ import {IconTile} from '../../components/IconTile';
 import {Text} from '../../components/Text';
 import {spacing} from '../../theme';
 import {formatLongDate, formatRecentDate, getUkMoment} from '../../utils/dates';
+import {AccountList} from './AccountList';
 import {ConnectionActions} from './ConnectionActions';
 import {ReconfirmationPrompt} from './ReconfirmationPrompt';
 
@@ -48,13 +49,8 @@ export function ConnectionCard({connection, onDisconnect}) {
           <Badge {...getBadgeProps(connection)} />
         </View>
       </View>
+      {lastSyncedAt && <AccountList accountNames={accountNames} />}
       <View style={styles.details}>
-        {accountNames.length > 0 && (
-          <DetailRow
-            label={accountNames.length === 1 ? 'Account' : 'Accounts'}
-            value={accountNames.join('\n')}
-          />
-        )}
         <DetailRow label="Last synced" value={formatSyncTime(lastSyncedAt)} />
         {!isExpired && (
           <DetailRow

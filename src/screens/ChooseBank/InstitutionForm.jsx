@@ -44,7 +44,7 @@ export function InstitutionForm({institutions}) {
       }>
       <Headline
         title="Who do you bank with?"
-        subtitle="You’ll approve access on your bank’s own site or app, then come back here. It lasts 90 days, and you can disconnect at any time."
+        subtitle="Your bank will ask you to share your account details and transactions. We read them for 90 days, or until you disconnect."
       />
       <TextField
         label="Search banks"

@@ -21,6 +21,6 @@
   <button name="is_allowed" value="true">Allow access</button>
   <button name="is_allowed" value="false" class="secondary">Don’t allow</button>
 </form>
-<p class="footnote">An invented bank with invented payments. <a href="{{ url_for('get_consents_page') }}">Manage access</a></p>
+<p class="footnote">An invented bank with invented payments.<br><a href="{{ url_for('get_consents_page') }}">Manage access</a></p>
 {% endif %}
 {% endblock %}

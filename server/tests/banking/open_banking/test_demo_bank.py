@@ -6,6 +6,7 @@ import httpx2
 import pytest
 import time_machine
 
+from dev.bank.consents import DemoConsent
 from dev.bank.definitions import CURRENT_ACCOUNT, MAIN_BANK
 from dev.bank.history import build_history
 from dev.seed.banking import add_synced_connection
@@ -14,6 +15,7 @@ from tests.support.demo_bank import authorize_demo_bank, expire_newest_consent
 from tests.support.jobs import run_due_jobs
 from tests.support.records import list_records
 from tests.support.transactions import fetch_alerts
+from tuppence.banking.connections.sync import sync_connection
 from tuppence.banking.flags import compute_flags
 from tuppence.banking.models import Transaction
 from tuppence.banking.transactions import Flag
@@ -121,6 +123,41 @@ def test_rotated_refresh_token_survives_a_failed_read(demo_bank, client, runtime
 
     connection = fetch_connection(client)
     assert (connection["status"], connection["syncStatus"]) == ("active", "idle")
+
+
+def test_account_missing_from_last_sync_gets_its_whole_history(demo_bank, client, runtime, session):
+    demo_bank.responses_by_substring["/accounts"] = httpx2.Response(200, json={"Data": {}})
+    connect_bank(client, runtime)
+    demo_bank.responses_by_substring.clear()
+
+    run_manual_sync(client, runtime)
+
+    assert_ledger_matches_bank(session, get_today())
+
+
+def test_overlapping_job_does_not_reuse_a_refresh_token(demo_bank, client, runtime):
+    connect_bank(client, runtime)
+    connection_id = fetch_connection(client)["id"]
+
+    def run_second_job_then_respond(request):
+        del demo_bank.handle_request
+        sync_connection(runtime, connection_id)
+        return demo_bank.handle_request(request)
+
+    demo_bank.handle_request = run_second_job_then_respond
+    with time_machine.travel(get_now() + timedelta(hours=1)):
+        run_manual_sync(client, runtime)
+
+    assert fetch_connection(client)["status"] == "active"
+
+
+def test_disconnecting_cancels_the_consent_at_the_bank(demo_bank, client, runtime, session):
+    connection = client.post("/bank-connections", json=authorize_demo_bank(client)).json()
+
+    client.delete(f"/bank-connections/{connection['id']}")
+    run_due_jobs(runtime)
+
+    assert [consent.status for consent in list_records(session, DemoConsent)] == ["CANC"]
 
 
 def test_consent_expired_at_bank_expires_connection_and_keeps_alerts(demo_bank, client, runtime):

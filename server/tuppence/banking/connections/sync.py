@@ -6,6 +6,7 @@ from datetime import date, datetime, timedelta
 from uuid import UUID
 
 from dateutil.relativedelta import relativedelta
+from sqlalchemy import and_, exists, select, update
 from sqlalchemy.orm import Session
 
 from tuppence.banking import ledger
@@ -22,6 +23,7 @@ from tuppence.banking.provider import (
     BankError,
     BankProvider,
     BankRateLimitError,
+    BankTokens,
     ConnectedAccount,
     ConsentExpiredError,
 )
@@ -108,34 +110,44 @@ def _read_with_token_refresh(
     runtime: Runtime, connection: BankConnection, access: BankAccess
 ) -> TransactionsByAccount:
     provider = get_bank_provider(runtime)
-    since = _calculate_start_date(connection)
     try:
-        return _read_accounts(provider, access, since)
+        return _read_accounts(provider, connection, access)
     except AccessTokenExpiredError:
-        tokens = provider.refresh_tokens(access)
+        tokens = _refresh_tokens(runtime, connection, access)
+    return _read_accounts(provider, connection, replace(access, tokens=tokens))
 
-    # A refresh token can be single-use, so its successor is committed before the read can fail.
+
+def _refresh_tokens(runtime: Runtime, connection: BankConnection, access: BankAccess) -> BankTokens:
+    """A refresh token can be single-use, so its successor is committed before a read can fail."""
+    has_same_tokens = and_(
+        BankConnection.id == connection.id,
+        BankConnection.encrypted_tokens == connection.encrypted_tokens,
+    )
     with runtime.open_transaction() as session:
-        current = lock_connection(session, connection.id, ConnectionStatus.ACTIVE)
-        if current is None:
-            raise BankError("the connection was deactivated during the token refresh")
-        current.encrypted_tokens = encrypt_tokens(runtime.settings, tokens)
-    return _read_accounts(provider, replace(access, tokens=tokens), since)
+        if not session.scalar(select(exists().where(has_same_tokens))):
+            raise BankError("the tokens were replaced or erased during the read")
 
+    tokens = get_bank_provider(runtime).refresh_tokens(access)
 
-def _calculate_start_date(connection: BankConnection) -> date:
-    if connection.last_synced_at is None:
-        return get_today() - INITIAL_HISTORY
-    return get_uk_date(connection.last_synced_at) - SYNC_OVERLAP
+    with runtime.open_transaction() as session:
+        statement = update(BankConnection).where(has_same_tokens)
+        session.execute(statement.values(encrypted_tokens=encrypt_tokens(runtime.settings, tokens)))
+    return tokens
 
 
 def _read_accounts(
-    provider: BankProvider, access: BankAccess, since: date
+    provider: BankProvider, connection: BankConnection, access: BankAccess
 ) -> TransactionsByAccount:
     return {
-        account: provider.get_transactions(access, account.id, since)
+        account: provider.get_transactions(access, account.id, _get_start_date(connection, account))
         for account in provider.list_accounts(access)
     }
+
+
+def _get_start_date(connection: BankConnection, account: ConnectedAccount) -> date:
+    if connection.last_synced_at is None or account.name not in connection.account_names:
+        return get_today() - INITIAL_HISTORY
+    return get_uk_date(connection.last_synced_at) - SYNC_OVERLAP
 
 
 def _record_failure(session: Session, connection: BankConnection, error: BankError) -> None:
