@@ -3,6 +3,7 @@ import {createAccount} from '../../test/support/stack';
 import {
   captureBothSizes,
   captureScreen,
+  captureWithText,
   failRequests,
   stallRequests,
 } from './capture';
@@ -11,13 +12,6 @@ const ALERTS_PATH = 'savings?tab=alerts';
 
 function pressFirstButton(page, name) {
   return page.getByRole('button', {name, exact: true}).first().click();
-}
-
-async function captureWithText(page, text, name, capture = captureScreen) {
-  await expect(
-    page.getByText(text).filter({visible: true}).first(),
-  ).toBeVisible();
-  await capture(page, name);
 }
 
 async function chooseFile(page, file) {
