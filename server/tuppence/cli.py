@@ -11,10 +11,16 @@ from tuppence.providers.directory import sync_provider_directory
 from tuppence.reviews import commands as review_commands
 from tuppence.runtime import Runtime
 from tuppence.settings import load_settings
+from tuppence.system import commands as system_commands
 
 
 @click.group(
-    commands=[*catalog_commands.COMMANDS, *review_commands.COMMANDS, *console_commands.COMMANDS]
+    commands=[
+        *catalog_commands.COMMANDS,
+        *review_commands.COMMANDS,
+        *console_commands.COMMANDS,
+        *system_commands.COMMANDS,
+    ]
 )
 @click.pass_context
 def cli(context: click.Context) -> None:

@@ -1,10 +1,13 @@
 """Runs outbox jobs and scheduled jobs in a Celery worker."""
 
 import logging
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
 from datetime import timedelta
 from uuid import UUID
 
 from celery import Celery
+from celery.schedules import crontab
 
 from tuppence.alerts import jobs as alerts_jobs
 from tuppence.auth import jobs as auth_jobs
@@ -14,6 +17,7 @@ from tuppence.catalog import jobs as catalog_jobs
 from tuppence.checkouts import jobs as checkouts_jobs
 from tuppence.core import outbox
 from tuppence.core.job_queue import RUN_JOB_TASK_NAME, create_celery_app
+from tuppence.core.locks import try_lock
 from tuppence.deals import jobs as deals_jobs
 from tuppence.fees import jobs as fees_jobs
 from tuppence.notifications import jobs as notifications_jobs
@@ -23,6 +27,9 @@ from tuppence.runtime import JobHandlers, JobSchedules, Runtime
 from tuppence.store_picks import jobs as store_picks_jobs
 from tuppence.tasks import jobs as tasks_jobs
 from tuppence.uploads import jobs as uploads_jobs
+
+SCHEDULED_JOB_TASK_NAME = "run_scheduled_job"
+MIN_MESSAGE_LIFETIME = timedelta(minutes=1)
 
 logger = logging.getLogger(__name__)
 
@@ -70,12 +77,19 @@ SCHEDULES: JobSchedules = {
 
 
 def run_job(runtime: Runtime, job_id: UUID, handlers: JobHandlers = HANDLERS) -> None:
-    """Run the job unless it is finished or leased. A handler's exception schedules a retry."""
+    """Run the job unless it is finished or running. A handler's exception schedules a retry."""
     with runtime.open_transaction() as session:
         job = outbox.lease_job(session, job_id)
     if job is None:
         return
 
+    # A job that outlasts its lease is sent again while its first worker still holds the lock.
+    with try_lock(runtime.engine, f"job {job_id}") as is_acquired:
+        if is_acquired:
+            _run_attempt(runtime, job, handlers)
+
+
+def _run_attempt(runtime: Runtime, job: outbox.OutboxJob, handlers: JobHandlers) -> None:
     try:
         handlers[job.name](runtime, job.record_id)
     except Exception:
@@ -90,20 +104,54 @@ def run_job(runtime: Runtime, job_id: UUID, handlers: JobHandlers = HANDLERS) ->
         outbox.delete_job(session, job)
 
 
+def run_scheduled_job(runtime: Runtime, job: Callable[[Runtime], None]) -> None:
+    """Skip `job` while its last run continues, so that one slow job cannot fill every worker."""
+    with try_lock(runtime.engine, _get_job_name(job)) as is_acquired:
+        if is_acquired:
+            job(runtime)
+
+
 def create_worker(runtime: Runtime) -> Celery:
     celery_app = create_celery_app(runtime.settings.redis_url, runtime.settings.redis_namespace)
-    scheduled_jobs = {f"{job.__module__}.{job.__name__}": job for job in SCHEDULES}
+    scheduled_jobs = {_get_job_name(job): job for job in SCHEDULES}
 
     @celery_app.task(name=RUN_JOB_TASK_NAME, shared=False)
-    def run_outbox_job(job_id: str) -> None:
-        run_job(runtime, UUID(job_id))
+    def run_outbox_task(job_id: str) -> None:
+        with _log_failure(job_id):
+            run_job(runtime, UUID(job_id))
 
-    @celery_app.task(name="run_scheduled_job", shared=False)
-    def run_scheduled_job(name: str) -> None:
-        scheduled_jobs[name](runtime)
+    @celery_app.task(name=SCHEDULED_JOB_TASK_NAME, shared=False)
+    def run_scheduled_task(name: str) -> None:
+        with _log_failure(name):
+            run_scheduled_job(runtime, scheduled_jobs[name])
 
     celery_app.conf.beat_schedule = {
-        name: {"task": "run_scheduled_job", "args": [name], "schedule": SCHEDULES[job]}
+        name: {
+            "task": SCHEDULED_JOB_TASK_NAME,
+            "args": [name],
+            "schedule": SCHEDULES[job],
+            "options": {"expires": _calculate_expiry_seconds(SCHEDULES[job])},
+        }
         for name, job in scheduled_jobs.items()
     }
     return celery_app
+
+
+def _get_job_name(job: Callable[[Runtime], None]) -> str:
+    return f"{job.__module__}.{job.__name__}"
+
+
+def _calculate_expiry_seconds(schedule: crontab | timedelta) -> float | None:
+    """After an outage, workers discard the backlog of a frequent job and run the others late."""
+    if isinstance(schedule, timedelta):
+        return max(schedule, MIN_MESSAGE_LIFETIME).total_seconds()
+    return None
+
+
+@contextmanager
+def _log_failure(job_label: str) -> Iterator[None]:
+    """Keep the exception from Celery, which would log its unredacted message."""
+    try:
+        yield
+    except Exception:
+        logger.exception("job %s raised an exception", job_label)

@@ -13,6 +13,7 @@ from tests.support.records import list_records
 from tuppence.catalog import feed_refresh
 from tuppence.catalog.models import FeedImport, Offer
 from tuppence.core.clock import get_now
+from tuppence.core.locks import try_lock
 
 FEED_URL = "https://feeds.example/apikey/secret"
 
@@ -91,3 +92,15 @@ def test_oversized_download_is_refused(session, run_schedule, feed_response, mon
     run_schedule(feed_response)
 
     assert "exceeds 10 bytes" in list_records(session, FeedImport)[0].failure_reason
+
+
+def test_refresh_is_postponed_while_another_feed_refreshes(
+    runtime, session, run_schedule, feed_response
+):
+    with try_lock(runtime.engine, feed_refresh.REFRESH_FEED_JOB):
+        run_schedule(feed_response)
+    assert list_records(session, FeedImport) == []
+
+    run_schedule(feed_response, elapsed_hours=1)
+
+    assert len(list_records(session, FeedImport)) == 1

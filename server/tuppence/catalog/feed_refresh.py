@@ -7,12 +7,13 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import update
 
 from tuppence.catalog.importer import import_feed
 from tuppence.catalog.models import FeedImport, Retailer
 from tuppence.core.clock import get_now
 from tuppence.core.http_client import FetchError, PublicHttpClient
+from tuppence.core.locks import try_lock
 from tuppence.core.outbox import enqueue_job
 from tuppence.runtime import Runtime
 
@@ -21,6 +22,7 @@ logger = logging.getLogger(__name__)
 REFRESH_FEED_JOB = "refresh_feed"
 # Allows three attempts before the last import's offers become stale.
 REFRESH_INTERVAL = timedelta(hours=6)
+LOCK_RETRY_DELAY = timedelta(seconds=30)
 DOWNLOAD_TIMEOUT_SECONDS = 240
 MAX_FEED_BYTES = 4 * 1024**3
 
@@ -41,6 +43,16 @@ def enqueue_feed_refreshes(runtime: Runtime) -> None:
 
 
 def refresh_feed(runtime: Runtime, retailer_id: UUID) -> None:
+    """Refresh one feed at a time, so that large feeds cannot fill every worker."""
+    with try_lock(runtime.engine, REFRESH_FEED_JOB) as is_acquired:
+        if is_acquired:
+            download_and_import_feed(runtime, retailer_id)
+            return
+    with runtime.open_transaction() as session:
+        enqueue_job(session, REFRESH_FEED_JOB, retailer_id, due_at=get_now() + LOCK_RETRY_DELAY)
+
+
+def download_and_import_feed(runtime: Runtime, retailer_id: UUID) -> None:
     """A failed download or a refused feed is recorded, and waits for the next refresh."""
     with runtime.open_transaction() as session:
         feed_url = session.get_one(Retailer, retailer_id).feed_url
@@ -65,10 +77,6 @@ def refresh_feed(runtime: Runtime, retailer_id: UUID) -> None:
 def import_download(runtime: Runtime, retailer_id: UUID, path: Path) -> str | None:
     """Return the reason if the feed is refused."""
     with runtime.open_transaction() as session:
-        # A large import outlasts its job's lease, so a second worker can receive the same job.
-        lock_key = func.hashtext(f"{REFRESH_FEED_JOB} {retailer_id}")
-        if not session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
-            return None
         return import_feed(session, session.get_one(Retailer, retailer_id), path).failure_reason
 
 

@@ -63,7 +63,12 @@ def update_provider(
         announce_change(session, provider.suggested_by_id, Tag.PROVIDERS, Tag.TASKS)
         provider.suggested_by_id = None
 
-    logger.info("Operator %s saved provider %s: %s", operator.id, provider.id, fields)
+    logger.info(
+        "operator %s saved provider %s with reply_domains=%s",
+        operator.id,
+        provider.id,
+        provider.reply_domains,
+    )
     announce_operator_change(session, Tag.PROVIDERS, Tag.OPERATOR_TASKS)
     return release_held_letters(session, provider, operator)
 

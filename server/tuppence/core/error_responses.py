@@ -6,7 +6,8 @@ from http import HTTPStatus
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import DataError, OperationalError
+from sqlalchemy.exc import DataError, OperationalError, SQLAlchemyError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from tuppence.core.errors import ApiError, InvalidInputError, ServiceUnavailableError
@@ -39,7 +40,8 @@ def add_error_handlers(app: FastAPI) -> None:
         return create_error_response(InvalidInputError("invalid_request", detail))
 
     @app.exception_handler(OperationalError)
-    async def handle_database_error(_request: Request, error: OperationalError) -> JSONResponse:
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_database_error(_request: Request, error: SQLAlchemyError) -> JSONResponse:
         logger.error("database operation failed", exc_info=error)
         return create_error_response(
             ServiceUnavailableError("database_unavailable", "the database operation failed")

@@ -1,20 +1,18 @@
 """Sends outbox job ids to the Celery workers."""
 
-import logging
 from collections.abc import Sequence
+from functools import partial
 from typing import Protocol
 from uuid import UUID
 
 from celery import Celery
-from kombu.exceptions import OperationalError
-from redis import RedisError
 
 from tuppence.core.clock import UK_TIME_ZONE
+from tuppence.core.redis_sender import REDIS_TIMEOUT_SECONDS, RedisSender
 
 RUN_JOB_TASK_NAME = "run_outbox_job"
-REDIS_TIMEOUT_SECONDS = 2
-
-logger = logging.getLogger(__name__)
+# A job that hangs for this long has its process killed, and is retried.
+JOB_TIMEOUT_SECONDS = 3600
 
 
 class JobQueue(Protocol):
@@ -27,6 +25,7 @@ def create_celery_app(redis_url: str, namespace: str) -> Celery:
         timezone=UK_TIME_ZONE.key,
         task_ignore_result=True,
         task_publish_retry=False,
+        task_time_limit=JOB_TIMEOUT_SECONDS,
         worker_enable_remote_control=False,
         worker_hijack_root_logger=False,
         worker_prefetch_multiplier=1,
@@ -42,12 +41,16 @@ def create_celery_app(redis_url: str, namespace: str) -> Celery:
 
 
 class CeleryJobQueue:
+    """A job that does not reach the broker stays in the outbox, and beat sends it again."""
+
     def __init__(self, redis_url: str, namespace: str) -> None:
         self._celery_app = create_celery_app(redis_url, namespace)
+        self._sender = RedisSender()
 
     def send_jobs(self, job_ids: Sequence[UUID]) -> None:
-        try:
-            for job_id in job_ids:
-                self._celery_app.send_task(RUN_JOB_TASK_NAME, args=[str(job_id)])
-        except (OperationalError, RedisError) as error:
-            logger.warning("broker is unreachable; beat will re-send the jobs: %s", error)
+        if job_ids:
+            self._sender.submit_write(partial(self._send_tasks, job_ids))
+
+    def _send_tasks(self, job_ids: Sequence[UUID]) -> None:
+        for job_id in job_ids:
+            self._celery_app.send_task(RUN_JOB_TASK_NAME, args=[str(job_id)])

@@ -5,8 +5,8 @@ loses nothing.
 """
 
 import json
-import logging
 from collections import defaultdict
+from functools import partial
 from uuid import UUID
 
 from redis import Redis, RedisError
@@ -14,12 +14,10 @@ from redis.backoff import NoBackoff
 from redis.retry import Retry
 from sqlalchemy.orm import Session
 
-from tuppence.core.job_queue import REDIS_TIMEOUT_SECONDS
+from tuppence.core.redis_sender import REDIS_TIMEOUT_SECONDS, RedisSender
 from tuppence.core.tags import Tag
 
 OPERATORS_AUDIENCE = "operators"
-
-logger = logging.getLogger(__name__)
 
 
 def announce_change(session: Session, user_id: UUID, *tags: Tag) -> None:
@@ -52,17 +50,19 @@ class ChangePublisher:
             socket_timeout=REDIS_TIMEOUT_SECONDS,
             retry=Retry(NoBackoff(), retries=1),
         )
+        self._sender = RedisSender()
 
     def publish_changes(self, tags_by_audience: dict[str, set[Tag]]) -> None:
-        try:
-            for audience, tags in tags_by_audience.items():
-                message = json.dumps({"type": "changed", "tags": sorted(tags)})
-                self._redis.publish(get_channel_name(self._namespace, audience), message)
-        except RedisError as error:
-            logger.warning("Redis is unreachable; a live update was dropped: %s", error)
+        if tags_by_audience:
+            self._sender.submit_write(partial(self._publish_messages, tags_by_audience))
 
     def is_reachable(self) -> bool:
         try:
             return bool(self._redis.ping())
         except RedisError:
             return False
+
+    def _publish_messages(self, tags_by_audience: dict[str, set[Tag]]) -> None:
+        for audience, tags in tags_by_audience.items():
+            message = json.dumps({"type": "changed", "tags": sorted(tags)})
+            self._redis.publish(get_channel_name(self._namespace, audience), message)

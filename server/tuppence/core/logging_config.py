@@ -1,8 +1,21 @@
-"""Keeps URLs that can hold a token, a key or an address out of the logs."""
+"""Keeps tokens, addresses and bank data out of the logs."""
 
 import logging
+from typing import Any
+
+from tuppence.core.tracebacks import format_redacted_traceback
 
 ACCESS_LOG_PATH_INDEX = 2
+
+
+class RedactedLogRecord(logging.LogRecord):
+    """Formats its own traceback, so that the handlers of libraries print it redacted too."""
+
+    def __init__(self, *args: Any, **kwargs: Any) -> None:  # noqa: ANN401
+        super().__init__(*args, **kwargs)
+        if self.exc_info and self.exc_info[1] is not None:
+            self.exc_text = format_redacted_traceback(self.exc_info[1])
+            self.exc_info = None
 
 
 def remove_query_string(record: logging.LogRecord) -> bool:
@@ -15,6 +28,7 @@ def remove_query_string(record: logging.LogRecord) -> bool:
 
 
 def configure_logging() -> None:
+    logging.setLogRecordFactory(RedactedLogRecord)
     # Libraries stay at WARNING: the HTTP client logs whole URLs at INFO.
     logging.basicConfig(level=logging.WARNING, format="%(levelname)s %(name)s: %(message)s")
     logging.getLogger("tuppence").setLevel(logging.INFO)

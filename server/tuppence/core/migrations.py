@@ -5,13 +5,20 @@ from pathlib import Path
 from alembic import command
 from alembic.config import Config
 
-# The wheel installs the migrations beside the package, as they are in the repository.
-MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
+PACKAGE_DIRECTORY = Path(__file__).parents[1]
+
+
+def find_migrations_directory() -> Path:
+    """The migrations are inside the package in a wheel, and beside it in the repository."""
+    installed_directory = PACKAGE_DIRECTORY / "migrations"
+    if installed_directory.is_dir():
+        return installed_directory
+    return PACKAGE_DIRECTORY.parent / "migrations"
 
 
 def create_alembic_config(database_url: str) -> Config:
     config = Config(attributes={"database_url": database_url})
-    config.set_main_option("script_location", str(MIGRATIONS_DIRECTORY))
+    config.set_main_option("script_location", str(find_migrations_directory()))
     return config
 
 

@@ -8,13 +8,13 @@ run more than once, so its handler must be idempotent.
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, exists, select, update
 from sqlalchemy.orm import Mapped, Session, mapped_column
 
 from tuppence.core.clock import get_now
 from tuppence.core.database import Base, CreatedAt, PrimaryKey
 
-LEASE_DURATION = timedelta(minutes=5)
+LEASE_DURATION = timedelta(minutes=1)
 FIRST_RETRY_DELAY = timedelta(seconds=10)
 MAX_RETRY_DELAY = timedelta(hours=6)
 MAX_RETRY_DOUBLINGS = 12
@@ -57,12 +57,16 @@ def list_due_job_ids(session: Session) -> list[UUID]:
 def lease_job(session: Session, job_id: UUID) -> OutboxJob | None:
     """Return the job, or None if it has finished, is leased or is not yet due."""
     now = get_now()
-    return session.scalar(
+    job = session.scalar(
         update(OutboxJob)
         .where(OutboxJob.id == job_id, OutboxJob.due_at <= now)
-        .values(due_at=now + LEASE_DURATION, attempt_count=OutboxJob.attempt_count + 1)
+        .values(attempt_count=OutboxJob.attempt_count + 1)
         .returning(OutboxJob)
     )
+    if job is not None:
+        # A job that kills its worker schedules no retry, so the lease backs off as well.
+        job.due_at = now + max(LEASE_DURATION, calculate_retry_delay(job.attempt_count))
+    return job
 
 
 def calculate_retry_delay(attempt_count: int) -> timedelta:
@@ -77,3 +81,18 @@ def schedule_retry(session: Session, job: OutboxJob) -> None:
 
 def delete_job(session: Session, job: OutboxJob) -> None:
     session.execute(delete(OutboxJob).where(OutboxJob.id == job.id))
+
+
+def has_overdue_job(session: Session, max_delay: timedelta) -> bool:
+    return bool(session.scalar(select(exists().where(OutboxJob.due_at < get_now() - max_delay))))
+
+
+def list_failing_jobs(session: Session) -> list[OutboxJob]:
+    statement = select(OutboxJob).where(OutboxJob.attempt_count > 1)
+    return list(session.scalars(statement.order_by(OutboxJob.created_at)))
+
+
+def clear_retry_delays(session: Session) -> int:
+    """Make every failing job due, and return their count."""
+    statement = update(OutboxJob).where(OutboxJob.attempt_count > 1).values(due_at=get_now())
+    return len(session.scalars(statement.returning(OutboxJob.id)).all())

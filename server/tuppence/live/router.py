@@ -9,6 +9,8 @@ from pydantic import ValidationError
 from redis import RedisError
 from redis.asyncio import Redis
 from redis.asyncio.client import PubSub
+from sqlalchemy.exc import SQLAlchemyError
+from sqlalchemy.orm import Session
 
 from tuppence.core.errors import UnauthorizedError
 from tuppence.core.live_updates import OPERATORS_AUDIENCE, get_channel_name
@@ -19,6 +21,7 @@ from tuppence.users.models import Role
 from tuppence.users.sessions import authenticate_session
 
 HANDSHAKE_TIMEOUT_SECONDS = 10
+SESSION_CHECK_INTERVAL_SECONDS = 60
 UNAUTHORIZED_CLOSE_CODE = 4401
 
 router = APIRouter()
@@ -38,7 +41,7 @@ async def stream_changes(websocket: WebSocket, runtime: AppRuntime) -> None:
             await websocket.close(UNAUTHORIZED_CLOSE_CODE)
         except (TimeoutError, ValidationError):
             await websocket.close(status.WS_1008_POLICY_VIOLATION)
-        except RedisError:
+        except (RedisError, SQLAlchemyError):
             await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
 
 
@@ -52,7 +55,7 @@ async def _serve_client(websocket: WebSocket, runtime: Runtime) -> None:
         # The client sends nothing after the handshake, so the next read ends the connection.
         tasks = [
             asyncio.create_task(_receive_text(websocket)),
-            asyncio.create_task(_forward_messages(pubsub, websocket, len(channels))),
+            asyncio.create_task(_forward_messages(pubsub, websocket, runtime, token)),
         ]
         try:
             await next(asyncio.as_completed(tasks))
@@ -69,17 +72,24 @@ async def _receive_text(websocket: WebSocket) -> str:
 
 
 def _authorize_channels(runtime: Runtime, token: str) -> list[str]:
-    with runtime.open_transaction() as session:
+    # Never committed, so that an open socket does not keep an idle session alive.
+    with Session(runtime.engine) as session:
         user = authenticate_session(session, token).user
-    audiences = [str(user.id)]
-    if user.role is Role.OPERATOR:
-        audiences.append(OPERATORS_AUDIENCE)
+        audiences = [str(user.id)]
+        if user.role is Role.OPERATOR:
+            audiences.append(OPERATORS_AUDIENCE)
     return [get_channel_name(runtime.settings.redis_namespace, name) for name in audiences]
 
 
-async def _forward_messages(pubsub: PubSub, websocket: WebSocket, channel_count: int) -> None:
-    async for message in pubsub.listen():
-        if message["type"] == "message":
-            await websocket.send_text(message["data"].decode())
-        elif message["type"] == "subscribe" and message["data"] == channel_count:
-            await websocket.send_json({"type": "ready"})
+async def _forward_messages(
+    pubsub: PubSub, websocket: WebSocket, runtime: Runtime, token: str
+) -> None:
+    """Run until the session ends, which raises UnauthorizedError."""
+    while True:
+        message = await pubsub.get_message(timeout=SESSION_CHECK_INTERVAL_SECONDS)
+        await run_in_threadpool(_authorize_channels, runtime, token)
+        match message:
+            case {"type": "message", "data": payload}:
+                await websocket.send_text(payload.decode())
+            case {"type": "subscribe", "data": count} if count == len(pubsub.channels):
+                await websocket.send_json({"type": "ready"})
