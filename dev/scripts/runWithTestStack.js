@@ -35,10 +35,18 @@ async function runWithTestStack(command) {
   };
   runPythonModule(['dev.manage_database', 'prepare'], env);
 
-  const services = concurrently(listServices(addresses, env), {raw: true});
+  const services = concurrently(listServices(addresses, env), {
+    raw: true,
+    killOthersOn: ['failure', 'success'],
+  });
   const servicesExited = Promise.allSettled([services.result]);
   try {
-    await waitForServices(addresses);
+    await Promise.race([
+      waitForServices(addresses),
+      servicesExited.then(() =>
+        Promise.reject(new Error('A service exited during start-up.')),
+      ),
+    ]);
     const [{status}] = await Promise.allSettled([
       concurrently([{command, env}], {raw: true}).result,
     ]);

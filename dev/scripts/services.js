@@ -18,6 +18,16 @@ function getServerEnvironment({ports, urls}) {
   };
 }
 
+/** Without reloading, a development build is served whole, so that each test's page loads quickly. */
+function getViteCommand(name, port, shouldReload) {
+  const config = `--config dev/${name}/vite.config.mjs`;
+  if (shouldReload) {
+    return `vite ${config}`;
+  }
+  const options = `${config} --logLevel error --outDir "${path.join(os.tmpdir(), `tuppence-${name}-${port}`)}"`;
+  return `NODE_ENV=development vite build ${options} --mode development --minify false --emptyOutDir && vite preview ${options} --port ${port}`;
+}
+
 /** Returns the commands, for `concurrently`, of every service except Metro. */
 function listServices({ports}, env, {shouldReload = false} = {}) {
   const uvicornOptions = shouldReload
@@ -42,7 +52,7 @@ function listServices({ports}, env, {shouldReload = false} = {}) {
     },
     ...['preview', 'console'].map(name => ({
       name,
-      command: `vite --config dev/${name}/vite.config.mjs`,
+      command: getViteCommand(name, ports[name], shouldReload),
       env,
     })),
   ];
@@ -53,7 +63,7 @@ function waitForServices({ports}) {
     resources: ['api', 'sites', 'mailbox', 'preview', 'console'].map(
       name => `tcp:127.0.0.1:${ports[name]}`,
     ),
-    timeout: 120_000,
+    timeout: 300_000,
   });
 }
 
