@@ -43,6 +43,21 @@ def enqueue_job(
         get_enqueued_job_ids(session).append(job.id)
 
 
+def release_delayed_jobs(session: Session, name: str, job_count: int) -> None:
+    """Run the next `job_count` delayed jobs for `name` after the commit. Retries keep waiting."""
+    now = get_now()
+    jobs = session.scalars(
+        select(OutboxJob)
+        .where(OutboxJob.name == name, OutboxJob.due_at > now, OutboxJob.attempt_count == 0)
+        .order_by(OutboxJob.due_at)
+        .limit(job_count)
+        .with_for_update(skip_locked=True)
+    )
+    for job in jobs:
+        job.due_at = now
+        get_enqueued_job_ids(session).append(job.id)
+
+
 def get_enqueued_job_ids(session: Session) -> list[UUID]:
     """Return the ids of the jobs to send once `session` has committed."""
     job_ids: list[UUID] = session.info.setdefault("enqueued_job_ids", [])
