@@ -10,6 +10,7 @@ from dev.seed.price_history import backfill_price_history
 from tuppence.catalog.importer import import_feed
 from tuppence.catalog.models import Retailer
 from tuppence.catalog.retailers import create_retailer
+from tuppence.catalog.search_index import refresh_search_index
 from tuppence.core.clock import get_now
 from tuppence.reviews.importer import import_reviews
 
@@ -21,6 +22,7 @@ def seed_catalog(session: Session) -> None:
             seed_retailer(session, definition, Path(directory))
         _seed_reviews(session, Path(directory))
     backfill_price_history(session)
+    refresh_search_index(session)
 
 
 def seed_retailer(session: Session, definition: DemoRetailer, feed_directory: Path) -> None:

@@ -5,6 +5,7 @@ from tests.support.feeds import build_item, write_feed
 from tests.support.records import list_records
 from tuppence.catalog.commands import COMMANDS
 from tuppence.catalog.models import CheckoutRoute, Offer, Retailer
+from tuppence.catalog.search_index import LexemeFrequency
 
 CREATE_COMMAND = (
     "create-retailer alder --name Alder --website-url https://alder.example/"
@@ -89,3 +90,11 @@ def test_commands_never_print_feed_url(run_command):
 
     assert "scheduled imports" in output
     assert "secret" not in output
+
+
+def test_import_feed_rebuilds_search_statistics(session, run_command, tmp_path):
+    run_command(CREATE_COMMAND)
+
+    run_command(f"import-feed alder {write_feed(tmp_path, [build_item()])}")
+
+    assert list_records(session, LexemeFrequency, lexeme="lamp")

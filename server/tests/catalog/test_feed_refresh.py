@@ -12,6 +12,7 @@ from tests.support.jobs import run_due_jobs
 from tests.support.records import list_records
 from tuppence.catalog import feed_refresh
 from tuppence.catalog.models import FeedImport, Offer
+from tuppence.catalog.search_index import LexemeFrequency
 from tuppence.core.clock import get_now
 from tuppence.core.locks import try_lock
 
@@ -46,6 +47,12 @@ def test_schedule_imports_feed(session, run_schedule, feed_response):
     run_schedule(feed_response)
 
     assert [offer.sku for offer in list_records(session, Offer)] == ["LAMP-1"]
+
+
+def test_schedule_rebuilds_search_statistics(session, run_schedule, feed_response):
+    run_schedule(feed_response)
+
+    assert list_records(session, LexemeFrequency, lexeme="lamp")
 
 
 @pytest.mark.parametrize(("elapsed_hours", "expected_count"), [(5, 1), (7, 2)])

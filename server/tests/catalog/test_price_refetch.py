@@ -5,11 +5,15 @@ from uuid import uuid4
 
 import httpx2
 import pytest
+from sqlalchemy import true
 
 from tests.support.catalog import create_offer
 from tests.support.feeds import GTIN, OTHER_GTIN
 from tests.support.http import create_fake_http_client
+from tests.support.jobs import run_due_jobs
+from tests.support.records import list_records
 from tuppence.catalog import price_refetch
+from tuppence.catalog.locks import lock_rows
 from tuppence.catalog.models import Condition, Offer, Product
 from tuppence.catalog.price_refetch import (
     FetchedPrice,
@@ -170,3 +174,28 @@ def test_apply_leaves_unreachable_offer_in_stock_and_stale(session, stale_offer)
 
     assert stale_offer.in_stock
     assert is_offer_stale(stale_offer)
+
+
+def test_apply_skips_only_the_offer_that_an_import_has_locked(runtime, session, stale_offer):
+    other_offer = create_offer(session)
+    results = dict.fromkeys([stale_offer.id, other_offer.id], FetchedPrice(5000, in_stock=True))
+
+    with runtime.open_transaction() as import_session:
+        lock_rows(import_session, Offer, Offer.id == stale_offer.id)
+        apply_fetched_prices(session, results)
+
+    assert (stale_offer.price_pence, other_offer.price_pence) == (4000, 5000)
+    assert is_offer_stale(stale_offer)
+
+
+def test_apply_defers_the_summary_of_a_product_that_an_import_has_locked(
+    runtime, session, stale_offer
+):
+    with runtime.open_transaction() as import_session:
+        lock_rows(import_session, Product, true())
+        apply_fetched_prices(session, {stale_offer.id: FetchedPrice(5000, in_stock=True)})
+        session.commit()
+
+    run_due_jobs(runtime)
+
+    assert [product.best_total_pence for product in list_records(session, Product)] == [5250]

@@ -14,14 +14,16 @@ from sqlalchemy.orm import Session
 
 from tuppence.catalog.feeds.values import parse_condition
 from tuppence.catalog.json_ld import PageOffer, parse_page_offers
-from tuppence.catalog.locks import lock_rows
-from tuppence.catalog.models import Condition, Offer
+from tuppence.catalog.locks import lock_available_rows
+from tuppence.catalog.models import Condition, Offer, Product
 from tuppence.catalog.offers import refresh_product_summaries
 from tuppence.core.clock import get_now
 from tuppence.core.http_client import FetchError, PublicHttpClient
+from tuppence.core.outbox import enqueue_job
 
 logger = logging.getLogger(__name__)
 
+REFRESH_SUMMARY_JOB = "refresh_product_summary"
 OFFER_LIFETIME = timedelta(hours=24)
 # Covers parsing as well as the request, and leaves time within the app's 10-second timeout.
 REFETCH_TIMEOUT_SECONDS = 6.0
@@ -105,18 +107,22 @@ def find_gtin_matches(offer: Offer, page_offers: list[PageOffer]) -> list[PageOf
 
 
 def apply_fetched_prices(session: Session, results: Mapping[UUID, FetchedPrice | None]) -> None:
-    """Store each fetched price. An offer without one stays stale, since the fault may be brief."""
+    """Store each fetched price, without waiting for an import.
+
+    An offer without a price stays stale, since the fault may be brief. So does one that an import
+    has locked, until that import commits the feed's price.
+    """
     prices = {offer_id: price for offer_id, price in results.items() if price is not None}
-    if not prices:
+    offer_ids = lock_available_rows(session, Offer, prices)
+    if not offer_ids:
         return
-    lock_rows(session, Offer, Offer.id.in_(prices))
     now = get_now()
     session.execute(
         update(Offer),
-        [
-            {"id": offer_id, "fetched_at": now, **asdict(price)}
-            for offer_id, price in prices.items()
-        ],
+        [{"id": offer_id, "fetched_at": now, **asdict(prices[offer_id])} for offer_id in offer_ids],
     )
-    product_ids = session.scalars(select(Offer.product_id).where(Offer.id.in_(prices))).all()
-    refresh_product_summaries(session, product_ids)
+    product_ids = set(session.scalars(select(Offer.product_id).where(Offer.id.in_(offer_ids))))
+    available_ids = lock_available_rows(session, Product, product_ids)
+    refresh_product_summaries(session, available_ids)
+    for product_id in product_ids - available_ids:
+        enqueue_job(session, REFRESH_SUMMARY_JOB, product_id)

@@ -93,7 +93,10 @@ _REFRESH_STATEMENTS = (
 
 
 def refresh_search_index(session: Session) -> None:
-    """Rebuild the statistics. Call it after products are added or their text changes."""
+    """Rebuild the statistics, after products are added or their text changes.
+
+    It reads every product, so its transaction must not hold locks on offers or products.
+    """
     session.flush()
     for statement in _REFRESH_STATEMENTS:
         session.execute(text(statement))

@@ -11,7 +11,6 @@ from tuppence.catalog.importer import staging, upserts
 from tuppence.catalog.importer.matching import match_products
 from tuppence.catalog.locks import lock_catalog
 from tuppence.catalog.models import FeedImport, Retailer
-from tuppence.catalog.search_index import refresh_search_index
 
 PROGRESS_INTERVAL_ROW_COUNT = 10_000
 MAX_LEADING_REJECTED_COUNT = 1000
@@ -67,7 +66,7 @@ def import_feed(
     on_progress: Callable[[int], object] | None = None,
     on_rejected_row: Callable[[FeedRowError], object] | None = None,
 ) -> FeedImport:
-    """Make `retailer`'s offers match its feed.
+    """Make `retailer`'s offers match its feed. After the commit, call `refresh_search_index`.
 
     A refused feed changes nothing. Its report, which has a `failure_reason`, is returned rather
     than raised so that the caller's transaction stores it.
@@ -122,7 +121,6 @@ def apply_staged_rows(session: Session, retailer: Retailer, row_count: int) -> F
     lock_catalog(session)
     match_products(session, retailer.id)
     counts = upserts.write_catalog(session, retailer.id)
-    refresh_search_index(session)
     return FeedImport(
         retailer_id=retailer.id,
         imported_count=row_count,
