@@ -5,8 +5,12 @@ import {Text} from '../../src/components/Text';
 
 export function FakeStatusBar({height}) {
   return (
-    <View aria-hidden style={[styles.bar, {height}]}>
-      <Text variant="subheading" color="textInverse" style={styles.time}>
+    <View aria-hidden id="status-bar" style={[styles.bar, {height}]}>
+      <Text
+        variant="subheading"
+        color="textInverse"
+        allowFontScaling={false}
+        style={styles.time}>
         9:41
       </Text>
       {['signal-cellular-3', 'wifi', 'battery'].map(name => (

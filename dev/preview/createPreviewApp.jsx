@@ -8,6 +8,7 @@ import {waitForRehydration} from '../waitForRehydration';
 import {createBrowserDevice} from './createBrowserDevice';
 import {createDemoSession} from './demoLogins';
 import {FakeStatusBar} from './FakeStatusBar';
+import {simulateFontScale} from './simulateFontScale';
 
 /** The workbench's frame and the screenshot script name their window "phone". */
 const hasPhoneFrame = window.name === 'phone';
@@ -34,6 +35,7 @@ export async function createPreviewApp() {
   // The workbench and the Chromium tests control the app through this object.
   window.preview = {
     device,
+    simulateFontScale,
     startSession: session => store.dispatch(sessionStarted(session)),
   };
 

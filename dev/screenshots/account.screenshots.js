@@ -6,7 +6,7 @@ import {
   createUniquePhone,
 } from '../../test/support/stack';
 import {
-  captureBothSizes,
+  captureAllSizes,
   captureScreen,
   failRequests,
   stallRequests,
@@ -14,7 +14,7 @@ import {
 
 test('welcome', async ({page, context}) => {
   await openApp(page);
-  await captureBothSizes(page, 'welcome');
+  await captureAllSizes(page, 'welcome');
 
   await page.getByRole('button', {name: 'Email me a sign-in link'}).click();
   await captureScreen(page, 'welcome-invalid');
@@ -57,7 +57,7 @@ test('profile setup', async ({page}) => {
   await page.getByRole('button', {name: 'Continue'}).click();
   await page.getByRole('radio', {name: '£25 to £75'}).click();
   await page.getByRole('checkbox', {name: 'Oak'}).click();
-  await captureBothSizes(page, 'profile-taste');
+  await captureAllSizes(page, 'profile-taste');
 
   await page.getByRole('button', {name: 'Continue'}).click();
   await page.getByLabel('Address line 1').fill('2 Mill Lane');

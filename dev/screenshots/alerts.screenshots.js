@@ -1,7 +1,7 @@
 import {expect, openApp, openLink, test} from '../../test/support/browser';
 import {createAccount} from '../../test/support/stack';
 import {
-  captureBothSizes,
+  captureAllSizes,
   captureScreen,
   captureWithText,
   failRequests,
@@ -28,7 +28,7 @@ function buildCsvFile(rows) {
 test('alerts', async ({page}) => {
   const session = await createAccount('statement_alerts');
   await openApp(page, {session, path: ALERTS_PATH});
-  await captureWithText(page, 'Charged twice?', 'alerts', captureBothSizes);
+  await captureWithText(page, 'Charged twice?', 'alerts', captureAllSizes);
   await page.getByText('That comes to').first().scrollIntoViewIfNeeded();
   await captureScreen(page, 'alerts-scrolled');
 
@@ -59,7 +59,7 @@ test('subscriptions', async ({page}) => {
   await openApp(page, {session, path: 'savings?tab=subscriptions'});
   await captureWithText(page, '3 regular payments', 'subscriptions-summary');
   await pressFirstButton(page, /regular payments/);
-  await captureWithText(page, 'Every month', 'subscriptions', captureBothSizes);
+  await captureWithText(page, 'Every month', 'subscriptions', captureAllSizes);
   await pressFirstButton(page, /Kestrel/);
   await captureScreen(page, 'subscriptions-detail');
 });
@@ -71,7 +71,7 @@ test('alerts with hard content', async ({page}) => {
   );
   await openApp(page, {session, path: ALERTS_PATH});
   await page.getByText('Cancelled', {exact: true}).scrollIntoViewIfNeeded();
-  await captureBothSizes(page, 'alerts-after-cancellation');
+  await captureAllSizes(page, 'alerts-after-cancellation');
   await page
     .getByRole('button', {name: 'Start task'})
     .last()
@@ -79,19 +79,14 @@ test('alerts with hard content', async ({page}) => {
   await captureScreen(page, 'alerts-hard');
   await openLink(page, 'subscriptions');
   await pressFirstButton(page, /North Wessex/);
-  await captureBothSizes(page, 'subscriptions-hard');
+  await captureAllSizes(page, 'subscriptions-hard');
 });
 
 test('statement import', async ({page}) => {
   await openApp(page, {session: await createAccount(), path: ALERTS_PATH});
-  await captureWithText(
-    page,
-    'No alerts yet',
-    'alerts-empty',
-    captureBothSizes,
-  );
+  await captureWithText(page, 'No alerts yet', 'alerts-empty', captureAllSizes);
   await pressFirstButton(page, 'Import a statement');
-  await captureBothSizes(page, 'import');
+  await captureAllSizes(page, 'import');
 
   await chooseFile(page, buildCsvFile(['31/02/2026,BUS,-2.00']));
   await captureWithText(page, 'Check row 2', 'import-unreadable');
@@ -111,7 +106,7 @@ test('statement import', async ({page}) => {
   await pressFirstButton(page, 'Change');
   await chooseFile(page, 'dev/samples/joint-account.csv');
   await page.getByLabel('Which account is it from?').fill('Joint account');
-  await captureBothSizes(page, 'import-preview');
+  await captureAllSizes(page, 'import-preview');
   await pressFirstButton(page, /Import \d+/);
   await captureWithText(page, 'Lantern Bistro', 'import-done');
 
@@ -120,7 +115,7 @@ test('statement import', async ({page}) => {
     page,
     'joint-account.csv',
     'statements',
-    captureBothSizes,
+    captureAllSizes,
   );
   await pressFirstButton(page, 'Delete joint-account.csv');
   await captureScreen(page, 'statements-delete');

@@ -7,7 +7,7 @@ import {buildBankConnection} from '../../test/support/fixtures/banking';
 import {createAccount} from '../../test/support/stack';
 import {urls} from '../scripts/addresses';
 import {
-  captureBothSizes,
+  captureAllSizes,
   captureScreen,
   captureWithText,
   failRequests,
@@ -24,18 +24,13 @@ async function openBanks(page, ...scenarios) {
 
 test('connecting a bank', async ({page}) => {
   await openBanks(page);
-  await captureWithText(
-    page,
-    'Double charges',
-    'banks-empty',
-    captureBothSizes,
-  );
+  await captureWithText(page, 'Double charges', 'banks-empty', captureAllSizes);
   await page.getByRole('button', {name: 'Choose your bank'}).click();
   await page.getByLabel('Search banks').fill('Other');
   await captureScreen(page, 'bank-choose-no-match');
   await page.getByLabel('Search banks').clear();
   await page.getByRole('radio', {name: 'Thornbury Bank'}).click();
-  await captureBothSizes(page, 'bank-choose');
+  await captureAllSizes(page, 'bank-choose');
 
   const tab = await openConsentTab(page, 'Continue to your bank');
   await captureWithText(tab, 'Allow access', 'bank-consent-page');
@@ -47,7 +42,7 @@ test('connecting a bank', async ({page}) => {
   await captureScreen(tab, 'bank-manage-page');
   await tab.close();
 
-  await captureWithText(page, 'Sync now', 'banks', captureBothSizes);
+  await captureWithText(page, 'Sync now', 'banks', captureAllSizes);
   await page.getByRole('button', {name: 'Disconnect'}).click();
   await captureWithText(page, 'Stay connected', 'banks-disconnect');
 });
@@ -80,7 +75,7 @@ test('bank sync states', async ({page}) => {
     buildBankConnection({syncStatus: 'failed'}),
   ]);
   await openBanks(page);
-  await captureWithText(page, 'Sync failed', 'banks-syncing', captureBothSizes);
+  await captureWithText(page, 'Sync failed', 'banks-syncing', captureAllSizes);
 });
 
 test('no bank configured', async ({page}) => {

@@ -3,7 +3,7 @@ import {chooseFile, SAMPLE_BILL_PATH} from '../../test/support/files';
 import {pressButton, waitForText} from '../../test/support/journeys';
 import {createAccount} from '../../test/support/stack';
 import {
-  captureBothSizes,
+  captureAllSizes,
   captureScreen,
   failRequests,
   stallRequests,
@@ -23,7 +23,7 @@ async function openAddBill(page) {
 
 test('bill upload', async ({page}) => {
   await openAddBill(page);
-  await captureBothSizes(page, 'bill-add');
+  await captureAllSizes(page, 'bill-add');
   await chooseFile(page, /^Choose a file/, {
     name: 'a very long name for a scan of the January bill.pdf',
     mimeType: 'application/pdf',
@@ -42,7 +42,7 @@ test('bill upload', async ({page}) => {
   await page.unrouteAll();
   await pressButton(page, 'Retry');
   await waitForText(page, 'Similar plans');
-  await captureBothSizes(page, 'bill-review');
+  await captureAllSizes(page, 'bill-review');
   await pressButton(page, 'View january-bill.pdf');
   await page.getByAltText('Page 1 of 2').waitFor({state: 'attached'});
   await captureScreen(page, 'bill-viewer');
@@ -66,7 +66,7 @@ test('bill camera', async ({page}) => {
   await pressButton(page, 'Take the photo');
   await pressButton(page, 'Add page');
   await pressButton(page, 'Take the photo');
-  await captureBothSizes(page, 'bill-camera-review');
+  await captureAllSizes(page, 'bill-camera-review');
   await pressButton(page, 'Use 2 pages');
   await waitForText(page, 'Reading your bill');
   await captureScreen(page, 'bill-reading');
@@ -94,7 +94,7 @@ test('bill text', async ({page}) => {
   await captureScreen(page, 'bill-paste');
   await pressButton(page, 'Read my bill');
   await waitForText(page, 'Please check');
-  await captureBothSizes(page, 'bill-review-long');
+  await captureAllSizes(page, 'bill-review-long');
   await pressButton(page, 'Continue');
   await waitForText(page, 'Who’s the bill from?');
   await captureScreen(page, 'bill-review-provider');

@@ -1,10 +1,14 @@
 // Helpers for the *.screenshots.js files, which write to the ignored screenshots/ directory.
+import {listAccessibilityViolations} from '../../test/support/accessibility';
 import {expect} from '../../test/support/browser';
 import {urls} from '../scripts/addresses';
+import {setFontScale} from './fontScale';
 
 const SMALL_PHONE = {width: 320, height: 568};
 const LAYOUT_DELAY_MS = 400;
+const LARGE_FONT_SCALE = 2;
 
+/** Also fails the test, at its end, if axe-core finds anything serious. */
 export async function captureScreen(page, name) {
   await page.waitForFunction(() =>
     [...document.images].every(image => image.complete),
@@ -12,15 +16,29 @@ export async function captureScreen(page, name) {
   await page.evaluate(() => document.fonts.ready);
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   await page.screenshot({path: `screenshots/${name}.png`});
+  expect
+    .soft(
+      await listAccessibilityViolations(page, ['serious', 'critical']),
+      name,
+    )
+    .toEqual([]);
 }
 
-/** Captures at the configured size, and again as `<name>-small` on a small phone. */
-export async function captureBothSizes(page, name) {
+/** Captures `<name>-large-text`, at 200% text size. */
+export async function captureLargeText(page, name) {
+  await setFontScale(page, LARGE_FONT_SCALE);
+  await captureScreen(page, `${name}-large-text`);
+  await setFontScale(page, 1);
+}
+
+/** Captures at the configured size, as `<name>-small` on a small phone, and with large text. */
+export async function captureAllSizes(page, name) {
   const viewport = page.viewportSize();
   await captureScreen(page, name);
   await page.setViewportSize(SMALL_PHONE);
   await captureScreen(page, `${name}-small`);
   await page.setViewportSize(viewport);
+  await captureLargeText(page, name);
 }
 
 function matchApiPath(path) {

@@ -1,7 +1,7 @@
 import {expect, openApp, openLink, test} from '../../test/support/browser';
 import {createAccount} from '../../test/support/stack';
 import {
-  captureBothSizes,
+  captureAllSizes,
   captureScreen,
   failRequests,
   stallRequests,
@@ -19,14 +19,14 @@ test('chat', async ({page}) => {
     path: 'chat',
   });
   await expect(page.getByText('What are you after?')).toBeVisible();
-  await captureBothSizes(page, 'chat-empty');
+  await captureAllSizes(page, 'chat-empty');
 
   await sendMessage(
     page,
     'A bedside lamp for my sister, under £80. Nothing too shiny.',
     'Best match',
   );
-  await captureBothSizes(page, 'chat');
+  await captureAllSizes(page, 'chat');
 
   await sendMessage(page, 'In green', 'Go up to');
   await captureScreen(page, 'chat-no-match');

@@ -14,7 +14,7 @@ import {
 } from '../../test/support/fixtures/providers';
 import {createAccount} from '../../test/support/stack';
 import {
-  captureBothSizes,
+  captureAllSizes,
   captureScreen,
   captureWithText,
   failRequests,
@@ -31,7 +31,7 @@ function selectChip(page, name) {
 
 test('compare deals', async ({page}) => {
   await openApp(page, {session: await createAccount(), path: BROADBAND_PATH});
-  await captureWithText(page, 'Cheapest', 'deals', captureBothSizes);
+  await captureWithText(page, 'Cheapest', 'deals', captureAllSizes);
   await page.getByText('Ranked by average').scrollIntoViewIfNeeded();
   await captureScreen(page, 'deals-scrolled');
 
@@ -62,7 +62,7 @@ test('compare deals states', async ({page}) => {
     buildComparison({results: [{deal, yearlySavingPence: 9252}]}),
   );
   await openApp(page, {session: await createAccount(), path: BROADBAND_PATH});
-  await captureWithText(page, 'Cheapest', 'deals-long', captureBothSizes);
+  await captureWithText(page, 'Cheapest', 'deals-long', captureAllSizes);
 
   await failRequests(page, '/deals');
   await selectChip(page, '67 Mbps');
@@ -83,7 +83,7 @@ test('contract reminders', async ({page}) => {
     ],
   });
   await openApp(page, {session: await createAccount(), path: 'reminders'});
-  await captureWithText(page, 'Lower this bill', 'reminders', captureBothSizes);
+  await captureWithText(page, 'Lower this bill', 'reminders', captureAllSizes);
 });
 
 test('no contract reminders', async ({page}) => {
@@ -100,12 +100,7 @@ test('provider field', async ({page}) => {
   await field.fill('bri');
   await captureWithText(page, 'Brightline', 'provider-search');
   await clickButton(page, /Brightline/);
-  await captureWithText(
-    page,
-    'Switching?',
-    'provider-advice',
-    captureBothSizes,
-  );
+  await captureWithText(page, 'Switching?', 'provider-advice', captureAllSizes);
 
   await clickButton(page, /Brightline/);
   await field.fill('Manx Telecom');
@@ -115,7 +110,7 @@ test('provider field', async ({page}) => {
   await clickButton(page, /Outside the UK/);
   await field.fill('Acme Climbing');
   await clickButton(page, /^Add “/);
-  await captureBothSizes(page, 'provider-add');
+  await captureAllSizes(page, 'provider-add');
   await clickButton(page, 'Add company');
   await captureScreen(page, 'provider-add-invalid');
 });

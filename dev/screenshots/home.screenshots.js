@@ -1,7 +1,7 @@
 import {expect, openApp, test} from '../../test/support/browser';
 import {createAccount} from '../../test/support/stack';
 import {
-  captureBothSizes,
+  captureAllSizes,
   captureScreen,
   failRequests,
   stallRequests,
@@ -10,14 +10,14 @@ import {
 test('home for a new account', async ({page}) => {
   await openApp(page, {session: await createAccount()});
   await expect(page.getByText('What’s your style?')).toBeVisible();
-  await captureBothSizes(page, 'home-new');
+  await captureAllSizes(page, 'home-new');
 
   await page.getByText('Price alerts').scrollIntoViewIfNeeded();
-  await captureBothSizes(page, 'home-new-scrolled');
+  await captureAllSizes(page, 'home-new-scrolled');
 
   await page.getByRole('button', {name: /playful mug/}).click();
   await expect(
-    page.getByRole('button', {name: /mug, £/}).first(),
+    page.getByRole('button', {name: /mug .*£/}).first(),
   ).toBeVisible();
   await captureScreen(page, 'home-example-search');
 });
@@ -25,7 +25,7 @@ test('home for a new account', async ({page}) => {
 test('home for a lived-in account', async ({page, context}) => {
   await openApp(page, {session: await createAccount('lived_in')});
   await expect(page.getByText('Your Friday picks')).toBeVisible();
-  await captureBothSizes(page, 'home');
+  await captureAllSizes(page, 'home');
 
   await context.setOffline(true);
   await captureScreen(page, 'home-offline');

@@ -4,7 +4,7 @@ import {pressButton, waitForText} from '../../test/support/journeys';
 import {callApi, createAccount} from '../../test/support/stack';
 import {urls} from '../scripts/addresses';
 import {
-  captureBothSizes,
+  captureAllSizes,
   captureScreen,
   failRequests,
   stallRequests,
@@ -14,10 +14,10 @@ test('orders', async ({page}) => {
   const session = await createAccount('past_orders', 'problem_order');
   await openApp(page, {session, path: 'orders'});
   await waitForText(page, 'Has it arrived?');
-  await captureBothSizes(page, 'orders');
+  await captureAllSizes(page, 'orders');
 
   await pressButton(page, /Harbour Home/);
-  await captureBothSizes(page, 'order-delivered');
+  await captureAllSizes(page, 'order-delivered');
   await page.getByText('Close this order').scrollIntoViewIfNeeded();
   await captureScreen(page, 'order-delivered-scrolled');
   await pressButton(page, 'What the law says');
@@ -56,9 +56,9 @@ test('order arrival', async ({page}) => {
   await pressButton(page, 'Back');
 
   await pressButton(page, /Has it arrived/);
-  await captureBothSizes(page, 'order-due');
+  await captureAllSizes(page, 'order-due');
   await pressButton(page, 'Yes, it has');
-  await captureBothSizes(page, 'order-delivery-date');
+  await captureAllSizes(page, 'order-delivery-date');
   await stallRequests(page, '/orders');
   await pressButton(page, /It arrived/);
   await captureScreen(page, 'order-delivery-date-submitting');
@@ -94,9 +94,9 @@ test('order with hard content', async ({page}) => {
   );
   await openApp(page, {session, path: 'orders'});
   await waitForText(page, 'Alnwick');
-  await captureBothSizes(page, 'orders-hard-content');
+  await captureAllSizes(page, 'orders-hard-content');
   await pressButton(page, /Alnwick/);
-  await captureBothSizes(page, 'order-hard-content');
+  await captureAllSizes(page, 'order-hard-content');
 });
 
 test('declined fee and a new card', async ({page}) => {
@@ -115,13 +115,13 @@ test('declined fee and a new card', async ({page}) => {
   await pressButton(page, /was declined/);
   const cardPage = page.getByTitle('Web page').contentFrame();
   await cardPage.getByText('Mastercard ending 4444').click();
-  await captureBothSizes(page, 'add-card');
+  await captureAllSizes(page, 'add-card');
   await pressButton(cardPage, 'Save card');
   await waitForText(page, 'less £2.80 refunded');
-  await captureBothSizes(page, 'fee-history');
+  await captureAllSizes(page, 'fee-history');
 
   await pressButton(page, 'Back');
-  await captureBothSizes(page, 'payment-method');
+  await captureAllSizes(page, 'payment-method');
   await pressButton(page, 'Remove card');
   await captureScreen(page, 'payment-method-remove');
   await pressButton(page, 'Remove');
@@ -130,7 +130,7 @@ test('declined fee and a new card', async ({page}) => {
 
   await pressButton(page, 'How fees work');
   await waitForText(page, 'No subscription');
-  await captureBothSizes(page, 'how-fees-work');
+  await captureAllSizes(page, 'how-fees-work');
 });
 
 test('no orders or fees', async ({page}) => {

@@ -2,7 +2,7 @@ import {expect, openApp, openLink, test} from '../../test/support/browser';
 import {callApi, createAccount} from '../../test/support/stack';
 import {urls} from '../scripts/addresses';
 import {
-  captureBothSizes,
+  captureAllSizes,
   captureScreen,
   failRequests,
   stallRequests,
@@ -38,20 +38,20 @@ test('product detail', async ({page, context}) => {
   await openApp(page, {session, path: 'categories/Lighting'});
   const card = page.getByRole('button', {name: /^Linden oak table lamp/});
   await card.waitFor();
-  await captureBothSizes(page, 'category');
+  await captureAllSizes(page, 'category');
 
   await card.click();
   await page.getByText('Most praised').waitFor();
-  await captureBothSizes(page, 'product');
+  await captureAllSizes(page, 'product');
 
   await scrollToHeading(page, /^Compare/);
   await page.getByRole('button', {name: /^Add to basket/}).click();
   await expect(page.getByText('View basket')).toBeVisible();
-  await captureBothSizes(page, 'product-added');
+  await captureAllSizes(page, 'product-added');
   await page.getByText('View basket').waitFor({state: 'hidden'});
 
   await scrollToHeading(page, 'Price history');
-  await captureBothSizes(page, 'product-price-history');
+  await captureAllSizes(page, 'product-price-history');
 
   await stallRequests(page, '/basket/items');
   await scrollToHeading(page, 'More like this');
@@ -143,7 +143,7 @@ test('product edge cases', async ({page}) => {
   }));
   await openLink(page, `products/${longTitled.id}`);
   await page.getByText('Refurbished').waitFor();
-  await captureBothSizes(page, 'product-hard-content');
+  await captureAllSizes(page, 'product-hard-content');
 
   await page.getByRole('button', {name: /^Extra large/}).click();
   await captureScreen(page, 'product-variant-sheet');
@@ -169,7 +169,7 @@ test('price alerts', async ({page, context}) => {
     .getByText(/^Down £/)
     .first()
     .waitFor();
-  await captureBothSizes(page, 'price-alerts');
+  await captureAllSizes(page, 'price-alerts');
 
   await context.setOffline(true);
   await captureScreen(page, 'price-alerts-offline');

@@ -3,7 +3,7 @@ import {pressButton, waitForText} from '../../test/support/journeys';
 import {callApi, createAccount} from '../../test/support/stack';
 import {urls} from '../scripts/addresses';
 import {
-  captureBothSizes,
+  captureAllSizes,
   captureScreen,
   failRequests,
   stallRequests,
@@ -47,11 +47,11 @@ test('savings tabs', async ({page}) => {
   await captureScreen(page, 'savings-home-banner');
   await selectTab(page, 'Savings');
   await waitForText(page, 'Needs you');
-  await captureBothSizes(page, 'savings');
+  await captureAllSizes(page, 'savings');
   await selectTab(page, 'Subscriptions');
   await captureScreen(page, 'savings-subscriptions');
   await pressButton(page, /Saved so far/);
-  await captureBothSizes(page, 'savings-breakdown');
+  await captureAllSizes(page, 'savings-breakdown');
   await pressButton(page, 'Back');
   await page.context().setOffline(true);
   await selectTab(page, 'Disputes');
@@ -61,7 +61,7 @@ test('savings tabs', async ({page}) => {
 test('savings empty', async ({page}) => {
   await openApp(page, {session: await createAccount(), path: 'savings'});
   await waitForText(page, 'Paying too much?');
-  await captureBothSizes(page, 'savings-empty');
+  await captureAllSizes(page, 'savings-empty');
   await selectTab(page, 'Subscriptions');
   await captureScreen(page, 'savings-empty-subscriptions');
   await pressButton(page, /Saved so far/);
@@ -112,7 +112,7 @@ test('savings hard content', async ({page}) => {
   }
   await openApp(page, {session, path: 'savings'});
   await waitForText(page, 'Needs you');
-  await captureBothSizes(page, 'savings-hard');
+  await captureAllSizes(page, 'savings-hard');
   await page.mouse.move(200, 500);
   await page.mouse.wheel(0, 600);
   await captureScreen(page, 'savings-collapsed');
@@ -127,7 +127,7 @@ test('new task', async ({page}) => {
   });
   await pressButton(page, 'New task');
   await waitForText(page, '10%');
-  await captureBothSizes(page, 'new-task');
+  await captureAllSizes(page, 'new-task');
   await pressButton(page, /^Lower a bill We/);
   await captureScreen(page, 'new-task-source');
   await pressButton(page, /^Type the details/);
@@ -146,16 +146,16 @@ test('new task', async ({page}) => {
   await pressButton(page, /^Kestrel Mobile/);
   await page.getByLabel('Account number').fill('KM-5521');
   await page.getByLabel('Your plan').fill('20 GB');
-  await captureBothSizes(page, 'task-form-resumed');
+  await captureAllSizes(page, 'task-form-resumed');
   await pressButton(page, 'Continue');
   await waitForText(page, 'What you’re allowing');
-  await captureBothSizes(page, 'task-approval');
+  await captureAllSizes(page, 'task-approval');
   await pressButton(page, 'Read the email before it goes');
   await captureScreen(page, 'task-email-preview');
   await pressButton(page, 'Back');
   await pressButton(page, 'Approve and start now');
   await waitForText(page, 'We’ll chase');
-  await captureBothSizes(page, 'task-in-progress');
+  await captureAllSizes(page, 'task-in-progress');
   await pressButton(page, 'More options');
   await captureScreen(page, 'task-menu');
   await pressButton(page, 'Cancel this task');
@@ -172,7 +172,7 @@ test('dispute forms', async ({page}) => {
   await pressButton(page, /Harbour Home/);
   await pressButton(page, 'Report a problem');
   await page.getByRole('radio', {name: 'Damaged item'}).click();
-  await captureBothSizes(page, 'report-problem');
+  await captureAllSizes(page, 'report-problem');
   await page.getByLabel('Amount to claim').fill('300');
   await pressButton(page, 'Continue');
   await captureScreen(page, 'report-problem-invalid');
@@ -194,7 +194,7 @@ test('dispute forms', async ({page}) => {
 
 test('price offer', async ({page}) => {
   await openScenarioTask(page, 'price_offer');
-  await captureBothSizes(page, 'task-price-offer');
+  await captureAllSizes(page, 'task-price-offer');
   await failRequests(page, '/tasks', 409, 'decision_superseded');
   await pressButton(page, 'Accept offer');
   await captureScreen(page, 'task-superseded');

@@ -2,7 +2,7 @@ import {expect, openApp, openLink, test} from '../../test/support/browser';
 import {callApi, createAccount} from '../../test/support/stack';
 import {urls} from '../scripts/addresses';
 import {
-  captureBothSizes,
+  captureAllSizes,
   captureScreen,
   failRequests,
   stallRequests,
@@ -43,7 +43,7 @@ async function approveBasket(page) {
 
 test('basket and saving', async ({page, context}) => {
   await openBasket(page, 'two_retailer_basket');
-  await captureBothSizes(page, 'basket');
+  await captureAllSizes(page, 'basket');
 
   await pressButton(page, /on the same things/);
   await captureScreen(page, 'basket-saving');
@@ -63,7 +63,7 @@ test('approval sheet', async ({page, context}) => {
   await pressButton(page, 'Add a card to continue');
   await pressButton(page.frameLocator('iframe[title="Web page"]'), 'Save card');
   await expect(page.getByText(/^Approve and pay/)).toBeVisible();
-  await captureBothSizes(page, 'approval');
+  await captureAllSizes(page, 'approval');
 
   await pressButton(page, /1 Example Street/);
   await page.getByRole('radio', {name: 'Northlight'}).click();
@@ -86,15 +86,15 @@ test('approval sheet', async ({page, context}) => {
 
 test('basket edge cases', async ({page}) => {
   await openBasket(page, 'saved_card', 'edge_case_basket', 'stale_offer');
-  await captureBothSizes(page, 'basket-edge-cases');
+  await captureAllSizes(page, 'basket-edge-cases');
 
   await approveBasket(page);
   await expect(page.getByText(/^Your total is now/)).toBeVisible();
-  await captureBothSizes(page, 'approval-price-changed');
+  await captureAllSizes(page, 'approval-price-changed');
 
   await pressButton(page, /^Approve and pay/);
   await expect(page.getByText('Ready', {exact: true})).toHaveCount(2);
-  await captureBothSizes(page, 'checkouts-edge-cases');
+  await captureAllSizes(page, 'checkouts-edge-cases');
 });
 
 test('checkout list', async ({page, context}) => {
@@ -112,14 +112,14 @@ test('checkout list', async ({page, context}) => {
 
   await pressButton(page, 'Close');
   await expect(page.getByText('Did you pay?')).toBeVisible();
-  await captureBothSizes(page, 'checkout-payment');
+  await captureAllSizes(page, 'checkout-payment');
   await page.getByLabel('Amount paid').fill('');
   await pressButton(page, 'Yes, I paid');
   await captureScreen(page, 'checkout-payment-invalid');
   await page.getByLabel('Amount paid').fill('56');
   await pressButton(page, 'Yes, I paid');
   await expect(page.getByText('One left to pay')).toBeVisible();
-  await captureBothSizes(page, 'checkouts');
+  await captureAllSizes(page, 'checkouts');
 
   await pressButton(getCard(page, 'Harbour Home'), 'Couldn’t buy it');
   await page.getByRole('radio', {name: 'It had sold out'}).click();
@@ -146,7 +146,7 @@ test('product page checkout', async ({page}) => {
 
   await pressButton(getCard(page, 'Marlowe & Finch'), 'Open');
   await expect(page.getByText('Next item')).toBeVisible();
-  await captureBothSizes(page, 'retailer-product-page');
+  await captureAllSizes(page, 'retailer-product-page');
 });
 
 test('preparing checkouts', async ({page}) => {

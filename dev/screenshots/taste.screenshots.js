@@ -3,7 +3,7 @@ import {buildPick, buildStore} from '../../test/support/fixtures/taste';
 import {createAccount} from '../../test/support/stack';
 import {urls} from '../scripts/addresses';
 import {
-  captureBothSizes,
+  captureAllSizes,
   captureScreen,
   failRequests,
   stallRequests,
@@ -37,13 +37,13 @@ test('taste test', async ({page}) => {
 
   await pressButton(page, 'Take the taste test');
   await chooseFirstProduct(page, 1);
-  await captureBothSizes(page, 'taste-test');
+  await captureAllSizes(page, 'taste-test');
 
   for (let pairNumber = 2; pairNumber <= 12; pairNumber += 1) {
     await chooseFirstProduct(page, pairNumber);
   }
   await expect(page.getByText('Your style is')).toBeVisible();
-  await captureBothSizes(page, 'taste-result');
+  await captureAllSizes(page, 'taste-result');
 
   await pressButton(page, 'See your store');
   await expect(page.getByText(/^24 picks/)).toBeVisible();
@@ -61,7 +61,7 @@ test('your store and your taste', async ({page, context}) => {
     path: 'store',
   });
   await expect(page.getByText(/^24 picks/)).toBeVisible();
-  await captureBothSizes(page, 'store');
+  await captureAllSizes(page, 'store');
 
   await context.setOffline(true);
   await captureScreen(page, 'store-offline');
@@ -80,7 +80,7 @@ test('your store and your taste', async ({page, context}) => {
 
   await pressButton(page, 'Your taste');
   await expect(page.getByRole('alert')).toBeHidden();
-  await captureBothSizes(page, 'your-taste');
+  await captureAllSizes(page, 'your-taste');
 
   await page.getByText('Hidden products').click();
   await expect(page.getByText('Unhide')).toBeVisible();
@@ -109,7 +109,7 @@ test('store with hard content', async ({page}) => {
   await stubResponse(page, '/store', buildStore({picks}));
   await openApp(page, {session: await createAccount(), path: 'store'});
   await expect(page.getByText(/^3 picks/)).toBeVisible();
-  await captureBothSizes(page, 'store-hard-content');
+  await captureAllSizes(page, 'store-hard-content');
 });
 
 test('taste on an empty catalogue', async ({page}) => {

@@ -13,11 +13,27 @@ import {Touchable} from './Touchable';
 
 function RatingPill({score}) {
   return (
-    <View style={styles.rating}>
+    <View
+      role="img"
+      aria-label={`Rated ${score.toFixed(1)} out of 5`}
+      style={styles.rating}>
       <Text variant="caption" weight="semiBold" maxFontSizeMultiplier={1.3}>
         {score.toFixed(1)}
       </Text>
       <Icon name="star" size={13} color="primary" />
+    </View>
+  );
+}
+
+function PriceRow({product, children}) {
+  return (
+    <View style={styles.priceRow}>
+      <Text variant="subheading" weight="bold">
+        {product.totalPence === null
+          ? 'Sold out'
+          : formatPence(product.totalPence)}
+      </Text>
+      {children}
     </View>
   );
 }
@@ -36,8 +52,6 @@ export const ProductCard = memo(function ProductCardContent({
   style,
 }) {
   const navigation = useNavigation();
-  const price =
-    product.totalPence === null ? 'Sold out' : formatPence(product.totalPence);
   const caption = reason || product.brand;
 
   function openProduct() {
@@ -50,11 +64,26 @@ export const ProductCard = memo(function ProductCardContent({
 
   return (
     <View style={[styles.card, style]}>
-      <Touchable
-        aria-label={[product.title, price, ribbon, caption]
-          .filter(Boolean)
-          .join(', ')}
-        onPress={openProduct}>
+      <Touchable onPress={openProduct} style={styles.button}>
+        <View style={styles.details}>
+          <Text variant="label" numberOfLines={2}>
+            {product.title}
+          </Text>
+          {Boolean(caption) && (
+            <Text variant="caption" color="textMuted" numberOfLines={2}>
+              {caption}
+            </Text>
+          )}
+          {!accessory && (
+            <PriceRow product={product}>
+              {product.offerCount > 0 && (
+                <Text variant="caption" color="textMuted">
+                  {formatCount(product.offerCount, 'shop')}
+                </Text>
+              )}
+            </PriceRow>
+          )}
+        </View>
         <ProductImage
           url={product.imageUrl}
           style={[styles.image, isDimmed && styles.dimmed]}>
@@ -63,32 +92,17 @@ export const ProductCard = memo(function ProductCardContent({
             <RatingPill score={product.reviewScore} />
           )}
         </ProductImage>
-        <Text variant="label" numberOfLines={2}>
-          {product.title}
-        </Text>
-        {Boolean(caption) && (
-          <Text variant="caption" color="textMuted" numberOfLines={2}>
-            {caption}
-          </Text>
-        )}
       </Touchable>
-      <View style={styles.footer}>
-        <Text variant="subheading" weight="bold">
-          {price}
-        </Text>
-        {accessory ??
-          (product.offerCount > 0 && (
-            <Text variant="caption" color="textMuted">
-              {formatCount(product.offerCount, 'shop')}
-            </Text>
-          ))}
-      </View>
+      {accessory && <PriceRow product={product}>{accessory}</PriceRow>}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  card: {flexGrow: 1, justifyContent: 'space-between', gap: 2},
+  card: {flexGrow: 1},
+  // The title precedes the picture's labels in reading order.
+  button: {flexGrow: 1, flexDirection: 'column-reverse'},
+  details: {flexGrow: 1},
   image: {marginBottom: spacing.sm},
   dimmed: {opacity: 0.35},
   rating: {
@@ -103,7 +117,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.background,
   },
-  footer: {
+  priceRow: {
+    marginTop: 'auto',
+    paddingTop: 2,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

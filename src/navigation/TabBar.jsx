@@ -21,6 +21,14 @@ function TabButton({tab, isSelected, itemCount, onPress}) {
       }
       onPress={onPress}
       style={styles.tab}>
+      <Text
+        variant="caption"
+        weight={isSelected ? 'semiBold' : 'medium'}
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}>
+        {tab.label}
+      </Text>
       <View>
         <Icon
           name={isSelected ? tab.icon : `${tab.icon}-outline`}
@@ -35,14 +43,6 @@ function TabButton({tab, isSelected, itemCount, onPress}) {
           </View>
         )}
       </View>
-      <Text
-        variant="caption"
-        weight={isSelected ? 'semiBold' : 'medium'}
-        color={color}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.1}>
-        {tab.label}
-      </Text>
     </Touchable>
   );
 }
@@ -84,6 +84,8 @@ const styles = StyleSheet.create({
   tab: {
     flex: 1,
     minHeight: 54,
+    // The label precedes the count in reading order.
+    flexDirection: 'column-reverse',
     alignItems: 'center',
     justifyContent: 'center',
     paddingTop: spacing.xs,

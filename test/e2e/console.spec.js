@@ -1,10 +1,10 @@
 import {failRequests} from '../../dev/screenshots/capture';
+import {listAccessibilityViolations} from '../support/accessibility';
 import {expect, test, waitForEmailText} from '../support/browser';
 import {
   clickButton,
   CONSOLE_OPTIONS,
   createTask,
-  listAccessibilityViolations,
   openConsole,
   openSection,
   openTask,

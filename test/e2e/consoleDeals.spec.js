@@ -2,13 +2,9 @@
 import {Buffer} from 'node:buffer';
 import {randomUUID} from 'node:crypto';
 
+import {listAccessibilityViolations} from '../support/accessibility';
 import {expect, test} from '../support/browser';
-import {
-  clickButton,
-  CONSOLE_OPTIONS,
-  listAccessibilityViolations,
-  openConsole,
-} from '../support/console';
+import {clickButton, CONSOLE_OPTIONS, openConsole} from '../support/console';
 
 test.use(CONSOLE_OPTIONS);
 

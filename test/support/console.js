@@ -1,6 +1,4 @@
 // Helpers for the operator console, in Chromium tests and screenshots.
-import axe from 'axe-core';
-
 import {urls} from '../../dev/scripts/addresses';
 import {expect} from './browser';
 import {callApi, createAccount} from './stack';
@@ -39,13 +37,4 @@ export function clickButton(scope, name) {
 
 export function openSection(page, name) {
   return page.getByRole('navigation').getByRole('link', {name}).click();
-}
-
-/** Returns axe-core's violations, each as its rule and elements. */
-export async function listAccessibilityViolations(page) {
-  await page.evaluate(axe.source);
-  const {violations} = await page.evaluate(() => window.axe.run());
-  return violations.map(
-    ({id, nodes}) => `${id}: ${nodes.map(node => node.html).join(', ')}`,
-  );
 }
