@@ -1,21 +1,24 @@
-import {createAsyncStorage} from '@react-native-async-storage/async-storage';
-import {AppRegistry, Platform} from 'react-native';
+import {AppRegistry} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
 import {name as appName} from './app.json';
 import {App} from './src/App';
 import {createDevice} from './src/device/createDevice';
+import {createStorage} from './src/device/storage';
 import {createAppStore} from './src/store/createAppStore';
 
-const developmentHost = Platform.OS === 'android' ? '10.0.2.2' : 'localhost';
-const apiUrl = __DEV__
-  ? `http://${developmentHost}:8000`
-  : process.env.TUPPENCE_API_URL;
+// babel.config.js inlines this variable, and requires it in a release bundle.
+const apiUrl = process.env.TUPPENCE_API_URL || 'http://localhost:8000';
+// Any app can claim a custom scheme, so a release accepts only the API's links.
+const linkPrefixes = [
+  `${apiUrl}/app/`,
+  ...(__DEV__ ? ['tuppence://app/'] : []),
+];
 
-const device = createDevice({apiUrl});
+const device = createDevice({apiUrl, linkPrefixes});
 const {store, persistor} = createAppStore({
   apiUrl,
-  storage: createAsyncStorage('tuppence'),
+  storage: createStorage(),
 });
 
 function Root() {

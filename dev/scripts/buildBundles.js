@@ -4,6 +4,7 @@ const fs = require('node:fs');
 const path = require('node:path');
 
 const DEVELOPMENT_PATH_PATTERN = /^(dev|test)\/|^src\/.*\.test\.jsx?$/;
+const EXAMPLE_API_URL = 'https://api.tuppence.example';
 
 function buildBundle(platform) {
   const outputDirectory = path.join('build', platform);
@@ -20,7 +21,10 @@ function buildBundle(platform) {
       `--sourcemap-output=${bundlePath}.map`,
       `--assets-dest=${outputDirectory}`,
     ],
-    {stdio: 'inherit'},
+    {
+      stdio: 'inherit',
+      env: {TUPPENCE_API_URL: EXAMPLE_API_URL, ...process.env},
+    },
   );
   return bundlePath;
 }

@@ -29,14 +29,14 @@ function getViteCommand(name, port, shouldReload) {
 }
 
 /** Returns the commands, for `concurrently`, of every service except Metro. */
-function listServices({ports}, env, {shouldReload = false} = {}) {
+function listServices({ports, listenHost}, env, {shouldReload = false} = {}) {
   const uvicornOptions = shouldReload
     ? '--log-level warning --reload --reload-dir tuppence --reload-dir dev'
     : '--log-level warning';
   const schedulePath = path.join(os.tmpdir(), `tuppence-beat-${ports.api}`);
   const pythonCommands = {
-    api: `uvicorn dev.api:app --port ${ports.api} ${uvicornOptions}`,
-    sites: `uvicorn dev.sites:app --port ${ports.sites} ${uvicornOptions}`,
+    api: `uvicorn dev.api:app --host ${listenHost} --port ${ports.api} ${uvicornOptions}`,
+    sites: `uvicorn dev.sites:app --host ${listenHost} --port ${ports.sites} ${uvicornOptions}`,
     worker: `celery --quiet --app dev.worker worker --concurrency 2 --beat --schedule "${schedulePath}"`,
   };
   return [
@@ -48,7 +48,7 @@ function listServices({ports}, env, {shouldReload = false} = {}) {
     })),
     {
       name: 'mailbox',
-      command: `maildev --silent --ip 127.0.0.1 --smtp ${ports.smtp} --web-ip 127.0.0.1 --web ${ports.mailbox}`,
+      command: `maildev --silent --ip 127.0.0.1 --smtp ${ports.smtp} --web-ip ${listenHost} --web ${ports.mailbox}`,
     },
     ...['preview', 'console'].map(name => ({
       name,

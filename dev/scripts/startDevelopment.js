@@ -1,7 +1,7 @@
 // `npm run dev`: prepares the database, then runs every service until Ctrl-C.
 const {concurrently} = require('concurrently');
 
-const addresses = require('./addresses');
+const {getAddresses, portOffset} = require('./addresses');
 const {runPythonModule} = require('./python');
 const {
   findBusyPort,
@@ -9,6 +9,22 @@ const {
   listServices,
   waitForServices,
 } = require('./services');
+
+const networkHost = process.env.DEV_HOST;
+const addresses = getAddresses(portOffset, networkHost);
+
+function getEnvironment() {
+  const env = {
+    ...getServerEnvironment(addresses),
+    TUPPENCE_API_URL: addresses.urls.api,
+    ...process.env,
+  };
+  if (networkHost) {
+    // Seeded pictures and links contain the host, so each host has its own database.
+    env.DATABASE_URL ??= `postgresql:///tuppence_dev_${networkHost.replace(/\W/g, '_')}`;
+  }
+  return env;
+}
 
 function printAddresses({urls}) {
   console.log(`
@@ -34,13 +50,13 @@ async function startDevelopment() {
     process.exit(1);
   }
 
-  const env = {...getServerEnvironment(addresses), ...process.env};
+  const env = getEnvironment();
   console.log('Preparing the database…');
   runPythonModule(['dev.manage_database', 'prepare'], env);
 
   const metro = {
     name: 'metro',
-    command: `react-native start --no-interactive --port ${addresses.ports.metro}`,
+    command: `react-native start --no-interactive --host ${addresses.listenHost} --port ${addresses.ports.metro}`,
   };
   const {result} = concurrently(
     [...listServices(addresses, env, {shouldReload: true}), metro],

@@ -8,13 +8,13 @@ import {createLinks} from './links';
 import {createNetwork} from './network';
 
 /** Returns the phone's adapters. Only the entry point imports this module. */
-export function createDevice({apiUrl}) {
+export function createDevice({apiUrl, linkPrefixes}) {
   return {
     camera,
     clipboard,
     filePicker,
     haptics,
-    links: createLinks([`${apiUrl}/app/`, 'tuppence://app/']),
+    links: createLinks(linkPrefixes),
     network: createNetwork(apiUrl),
     WebView,
   };

@@ -17,8 +17,10 @@ const PICKER_TYPES_BY_FORMAT = {
 };
 
 /** Access to a picked or shared file is temporary, so it is copied to the app's cache. */
-async function importFile(uri, name) {
-  const fileName = (name ?? decodeURIComponent(uri)).split('/').pop();
+async function importFile(url, name) {
+  // LinkIntents.kt puts the name of a file shared on Android in the fragment.
+  const [uri, encodedName = uri] = url.split('#');
+  const fileName = (name ?? decodeURIComponent(encodedName)).split('/').pop();
   const [copy] = await keepLocalCopy({
     files: [{uri, fileName}],
     destination: 'cachesDirectory',
