@@ -1,7 +1,7 @@
 """Builds the FastAPI application."""
 
 from anyio import Semaphore
-from fastapi import FastAPI
+from fastapi import Depends, FastAPI, Response
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
@@ -76,9 +76,15 @@ def list_allowed_origins(settings: Settings) -> list[str]:
     return [origin for origin in (settings.console_url, *settings.cors_origins) if origin]
 
 
+async def disable_caching(response: Response) -> None:
+    """A phone's HTTP cache would otherwise keep personal data on disk after sign-out."""
+    response.headers["Cache-Control"] = "no-store"
+
+
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app = FastAPI(
         title="Tuppence API",
+        dependencies=[Depends(disable_caching)],
         generate_unique_id_function=get_operation_id,
         separate_input_output_schemas=False,
         responses={"4XX": {"model": ErrorBody}},

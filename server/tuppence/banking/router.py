@@ -1,9 +1,10 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 from fastapi.responses import HTMLResponse
 
+from tuppence.auth.app_links import render_app_link_page
 from tuppence.banking.configuration import CALLBACK_PATH
 from tuppence.banking.connections import authorization, service
 from tuppence.banking.connections.schemas import (
@@ -14,12 +15,8 @@ from tuppence.banking.connections.schemas import (
     InstitutionView,
 )
 from tuppence.core.tags import Tag
-from tuppence.core.templating import render_template
 from tuppence.dependencies import AppRuntime, ClientAddress, DatabaseSession
 from tuppence.users.dependencies import CurrentUser, CurrentUserId
-
-# Another app can claim this scheme, but a code is useless without our keys and the user's session.
-NATIVE_LAUNCH_URL = "tuppence://app"
 
 router = APIRouter()
 
@@ -85,11 +82,8 @@ def delete_bank_connection(
 
 
 @router.get(f"/app/{CALLBACK_PATH}", include_in_schema=False)
-async def get_bank_callback_page(runtime: AppRuntime) -> HTMLResponse:
+async def get_bank_callback_page(request: Request, runtime: AppRuntime) -> HTMLResponse:
     """Hand the bank's response to the app, when its redirect opens in a browser instead."""
-    page = render_template(
-        "banking/connections/templates/callback.html",
-        launch_url=f"{runtime.settings.app_launch_url or NATIVE_LAUNCH_URL}/{CALLBACK_PATH}",
-        native_url=f"{NATIVE_LAUNCH_URL}/{CALLBACK_PATH}",
+    return render_app_link_page(
+        "banking/connections/templates/callback.html", CALLBACK_PATH, request, runtime.settings
     )
-    return HTMLResponse(page)
