@@ -2,6 +2,8 @@ const reactNativeConfig = require('@react-native/eslint-config/flat');
 const importSort = require('eslint-plugin-simple-import-sort');
 const globals = require('globals');
 
+const phoneLintRules = require('./dev/phoneLintRules');
+
 const DEVELOPMENT_IMPORTS = {
   regex: '^\\.{1,2}/(.*/)?(dev|test)/',
   message: 'Production code must not import from dev/ or test/.',
@@ -32,11 +34,11 @@ module.exports = [
   {
     files: ['src/**'],
     rules: {
-      'no-restricted-globals': ['error', '__DEV__', 'document', 'window'],
       'react-native/no-color-literals': 'error',
       'react-native/no-unused-styles': 'error',
     },
   },
+  {files: ['src/**'], ignores: ['**/*.test.{js,jsx}'], rules: phoneLintRules},
   {
     files: ['*.js', 'console/**', 'dev/**', 'test/**'],
     languageOptions: {globals: {...globals.browser, ...globals.node}},

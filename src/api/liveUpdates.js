@@ -54,6 +54,8 @@ export function connectLiveUpdates({
   openSocket();
   return function disconnect() {
     clearTimeout(retryTimer);
+    // Android ignores `close` while the socket is connecting.
+    socket.onopen = () => socket.close();
     socket.onmessage = null;
     socket.onclose = null;
     socket.close();

@@ -9,12 +9,12 @@ function connectWithFakeTimers() {
     onDrop: jest.fn(),
     onUnauthorized: jest.fn(),
   };
-  connectLiveUpdates({
+  const disconnect = connectLiveUpdates({
     apiUrl: 'https://api.example',
     token: 'secret',
     ...callbacks,
   });
-  return callbacks;
+  return {...callbacks, disconnect};
 }
 
 function closeLastSocket(code) {
@@ -54,4 +54,14 @@ it('stops reconnecting when the session is refused', () => {
 
   expect(onUnauthorized).toHaveBeenCalledTimes(1);
   expect(FakeWebSocket.instances).toHaveLength(1);
+});
+
+it('closes a socket that opens after the disconnection', () => {
+  connectWithFakeTimers().disconnect();
+  const [socket] = FakeWebSocket.instances;
+  socket.isClosed = false;
+
+  socket.onopen();
+
+  expect(socket).toMatchObject({isClosed: true, sentMessages: []});
 });

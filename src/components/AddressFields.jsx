@@ -1,8 +1,25 @@
+import {Platform} from 'react-native';
+
 import {maxLengths} from '../api';
 import {createRequiredRules, postcodeRules} from '../utils/validation';
 import {FormField} from './FormField';
 
 export const ADDRESS_FIELD_BY_ERROR_CODE = {invalid_postcode: 'postcode'};
+
+// On Android, React Native maps `address-line1` to the region and `address-line2` to the town.
+const AUTOFILL_HINTS = Platform.select({
+  android: {
+    line1: 'street-address',
+    line2: 'postal-address-extended',
+    city: 'postal-address-locality',
+    postcode: 'postal-code',
+  },
+  default: {
+    line1: 'address-line1',
+    line2: 'address-line2',
+    postcode: 'postal-code',
+  },
+});
 
 export function getAddressFormValues(address) {
   return {
@@ -28,6 +45,7 @@ export function AddressFields({form, onSubmit}) {
       name,
       maxLength: maxLengths.AddressInput[name],
       autoCapitalize: 'words',
+      autoComplete: AUTOFILL_HINTS[name],
       enterKeyHint: nextName ? 'next' : 'done',
       onSubmitEditing: nextName ? () => form.setFocus(nextName) : onSubmit,
     };
@@ -38,13 +56,11 @@ export function AddressFields({form, onSubmit}) {
       <FormField
         {...getFieldProps('line1', 'line2')}
         label="Address line 1"
-        autoComplete="address-line1"
         rules={createRequiredRules('Enter the house number and street.')}
       />
       <FormField
         {...getFieldProps('line2', 'city')}
         label="Address line 2 (optional)"
-        autoComplete="address-line2"
       />
       <FormField
         {...getFieldProps('city', 'postcode')}
@@ -55,7 +71,6 @@ export function AddressFields({form, onSubmit}) {
       <FormField
         {...getFieldProps('postcode')}
         label="Postcode"
-        autoComplete="postal-code"
         autoCapitalize="characters"
         autoCorrect={false}
         rules={postcodeRules}

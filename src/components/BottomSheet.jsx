@@ -3,8 +3,9 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -43,19 +44,25 @@ export function BottomSheet({isOpen, onClose, title, children}) {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(state => state.height);
   const paddingBottom = spacing.lg + Math.max(insets.bottom, keyboardHeight);
+  // A sheet would cover a screen that is pushed over its own.
+  const isVisible = useIsFocused() && isOpen;
 
   useHardwareBack(isOpen, onClose);
 
   useEffect(() => {
-    if (isOpen) {
+    if (isVisible === isPresentedRef.current) {
+      return;
+    }
+    isPresentedRef.current = isVisible;
+    Keyboard.dismiss();
+    if (isVisible) {
       // An earlier toast would cover the sheet's buttons.
       showToast(null);
       sheetRef.current.present();
-    } else if (isPresentedRef.current) {
+    } else {
       sheetRef.current.dismiss();
     }
-    isPresentedRef.current = isOpen;
-  }, [isOpen, showToast]);
+  }, [isVisible, showToast]);
 
   /** Reports a dismissal that the user started; the owner knows of the others. */
   function handleDismiss() {

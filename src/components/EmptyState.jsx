@@ -1,15 +1,18 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 
+import {useBottomInset} from '../hooks/useBottomInset';
 import {spacing} from '../theme';
 import {Illustration} from './Illustration';
 import {Text} from './Text';
 
 /** An illustration, one sentence and, as children, the buttons for the next step. */
 export function EmptyState({icon, sideIcons, title, message, children}) {
+  const paddingBottom = spacing.gutter + useBottomInset();
   return (
     <ScrollView
+      keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
-      contentContainerStyle={styles.content}>
+      contentContainerStyle={[styles.content, {paddingBottom}]}>
       <Illustration icon={icon} sideIcons={sideIcons} />
       <Text
         role="heading"

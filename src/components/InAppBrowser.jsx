@@ -1,6 +1,10 @@
-import {useRef, useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useRef, useState} from 'react';
+import {Platform, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 
 import {useDevice} from '../device/DeviceContext';
+import {useBottomInset} from '../hooks/useBottomInset';
 import {useHardwareBack} from '../hooks/useHardwareBack';
 import {isHttpUrl} from '../utils/urls';
 import {Button} from './Button';
@@ -34,13 +38,18 @@ function PageError(props) {
  */
 export function InAppBrowser({url, footer, onLoadEnd, onClose}) {
   const {WebView} = useDevice();
+  const navigation = useNavigation();
+  const bottomInset = useBottomInset();
   const webViewRef = useRef(null);
   const [page, setPage] = useState({url, loading: true, canGoBack: false});
   const [hasFailed, setHasFailed] = useState(false);
+  const hasPreviousPage = page.canGoBack && !hasFailed;
 
-  useHardwareBack(page.canGoBack && !hasFailed, () =>
-    webViewRef.current.goBack(),
-  );
+  // Android Back and the iOS swipe return to the previous page before they close the screen.
+  useHardwareBack(hasPreviousPage, () => webViewRef.current.goBack());
+  useEffect(() => {
+    navigation.setOptions({gestureEnabled: !hasPreviousPage});
+  }, [hasPreviousPage, navigation]);
 
   function handleNavigation(navigationState) {
     if (isHttpUrl(navigationState.url)) {
@@ -79,28 +88,37 @@ export function InAppBrowser({url, footer, onLoadEnd, onClose}) {
   );
   return (
     <Screen header={header}>
-      {hasFailed ? (
-        <PageError
-          title="This page didn’t load"
-          message="Check your connection and try again, or open it in your browser.">
-          <Button label="Retry" onPress={retryLoading} />
-        </PageError>
-      ) : (
-        <WebView
-          ref={webViewRef}
-          testID="web-view"
-          source={{uri: url}}
-          originWhitelist={ORIGIN_WHITELIST}
-          allowsBackForwardNavigationGestures
-          onShouldStartLoadWithRequest={isRequestAllowed}
-          onNavigationStateChange={handleNavigation}
-          onLoadEnd={onLoadEnd}
-          onError={handleFailure}
-          onRenderProcessGone={handleFailure}
-          onContentProcessDidTerminate={handleFailure}
-        />
-      )}
-      {footer}
+      {/* The iOS web view avoids the keyboard itself. */}
+      <KeyboardAvoidingView
+        enabled={Platform.OS === 'android'}
+        behavior="padding"
+        keyboardVerticalOffset={-bottomInset}
+        style={styles.fill}>
+        {hasFailed ? (
+          <PageError
+            title="This page didn’t load"
+            message="Check your connection and try again, or open it in your browser.">
+            <Button label="Retry" onPress={retryLoading} />
+          </PageError>
+        ) : (
+          <WebView
+            ref={webViewRef}
+            testID="web-view"
+            source={{uri: url}}
+            originWhitelist={ORIGIN_WHITELIST}
+            allowsBackForwardNavigationGestures
+            onShouldStartLoadWithRequest={isRequestAllowed}
+            onNavigationStateChange={handleNavigation}
+            onLoadEnd={onLoadEnd}
+            onError={handleFailure}
+            onRenderProcessGone={handleFailure}
+            onContentProcessDidTerminate={handleFailure}
+          />
+        )}
+        {footer || <View style={{height: bottomInset}} />}
+      </KeyboardAvoidingView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({fill: {flex: 1}});

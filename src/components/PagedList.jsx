@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 import {ActivityIndicator, FlatList, StyleSheet} from 'react-native';
 
 import {flattenPages} from '../api';
+import {useBottomInset} from '../hooks/useBottomInset';
 import {useRefreshControl} from '../hooks/useRefreshControl';
 import {colors, spacing} from '../theme';
 import {Button} from './Button';
@@ -39,6 +40,7 @@ export function PagedList({
     () => flattenPages(query.currentData),
     [query.currentData],
   );
+  const paddingBottom = spacing.xl + useBottomInset();
   const refreshControl = useRefreshControl(query.refetch, progressViewOffset);
 
   function loadNextPage() {
@@ -60,7 +62,11 @@ export function PagedList({
         windowSize={7}
         refreshControl={refreshControl}
         ListFooterComponent={<NextPageFooter query={query} />}
-        contentContainerStyle={[styles.content, contentContainerStyle]}
+        contentContainerStyle={[
+          styles.content,
+          {paddingBottom},
+          contentContainerStyle,
+        ]}
         {...listProps}
       />
     );
@@ -74,9 +80,5 @@ export function PagedList({
 }
 
 const styles = StyleSheet.create({
-  content: {
-    gap: spacing.md,
-    padding: spacing.gutter,
-    paddingBottom: spacing.xxl,
-  },
+  content: {gap: spacing.md, padding: spacing.gutter},
 });

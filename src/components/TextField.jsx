@@ -50,6 +50,10 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
+          // Blurring before the next field's focus would make the keyboard flicker.
+          submitBehavior={
+            inputProps.enterKeyHint === 'next' ? 'submit' : undefined
+          }
           onFocus={handleFocus}
           onBlur={handleBlur}
           style={[styles.input, inputProps.multiline && styles.multiline]}

@@ -1,5 +1,6 @@
 import {createContext, useContext, useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import Animated, {FadeInDown} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -22,6 +23,8 @@ export function useToast() {
 export function ToastProvider({children}) {
   const [toast, setToast] = useState(null);
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(state => state.height);
+  const bottom = Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET;
 
   useAnnouncement(toast?.message);
 
@@ -44,7 +47,7 @@ export function ToastProvider({children}) {
       {toast && (
         <Animated.View
           entering={FadeInDown.duration(200)}
-          style={[styles.toast, {bottom: insets.bottom + BOTTOM_OFFSET}]}>
+          style={[styles.toast, {bottom}]}>
           <Text role="alert" color="textInverse" style={styles.message}>
             {toast.message}
           </Text>

@@ -1,12 +1,14 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
 import {BackHandler, Platform} from 'react-native';
 
-/** While `isEnabled`, Android Back calls `onBack` instead of leaving the screen. */
+/** While `isEnabled` on the focused screen, Android Back calls `onBack` instead of leaving it. */
 export function useHardwareBack(isEnabled, onBack) {
   const handleBack = useEffectEvent(onBack);
+  const isActive = useIsFocused() && isEnabled;
 
   useEffect(() => {
-    if (!isEnabled || Platform.OS !== 'android') {
+    if (!isActive || Platform.OS !== 'android') {
       return undefined;
     }
     const subscription = BackHandler.addEventListener(
@@ -17,5 +19,5 @@ export function useHardwareBack(isEnabled, onBack) {
       },
     );
     return () => subscription.remove();
-  }, [isEnabled]);
+  }, [isActive]);
 }

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {Keyboard} from 'react-native';
 
 import {useCreateBillMutation} from '../api';
 
@@ -10,6 +11,7 @@ export function useSubmitBill(type) {
   return async billInput => {
     const bill = await createBill({billInput}).unwrap();
     if (navigation.isFocused()) {
+      Keyboard.dismiss();
       navigation.navigate('BillReview', {billId: bill.id, type});
     }
   };

@@ -1,6 +1,9 @@
+// On Hermes, `toLocaleString` constructs a platform formatter on every call.
+const countFormat = new Intl.NumberFormat('en-GB');
+
 /** "1 shop", "3 shops" */
 export function formatCount(count, singular, plural = `${singular}s`) {
-  return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+  return `${countFormat.format(count)} ${count === 1 ? singular : plural}`;
 }
 
 export function capitalizeFirstLetter(text) {

@@ -1,4 +1,4 @@
-import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 
 import {ActionBar} from '../../components/ActionBar';
@@ -13,7 +13,6 @@ import {useDeliveries} from './useDeliveries';
 /** The Prepare checkouts button, and the approval sheet that it opens. */
 export function PrepareCheckoutsBar({basket}) {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const isOffline = useIsOffline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [isPickingAddress, setIsPickingAddress] = useState(false);
@@ -38,9 +37,8 @@ export function PrepareCheckoutsBar({basket}) {
         isDisabled={isOffline || deliveries.length === 0}
         onPress={openSheet}
       />
-      {/* A sheet covers pushed screens, so it hides while a card or an address is added. */}
       <BottomSheet
-        isOpen={isSheetOpen && isFocused}
+        isOpen={isSheetOpen}
         title={
           isPickingAddress ? 'Where should it go?' : 'Approve your checkouts'
         }

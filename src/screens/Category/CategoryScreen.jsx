@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useListProductsPagesQuery} from '../../api';
 import {Button} from '../../components/Button';
@@ -31,7 +30,6 @@ function renderProduct({item}) {
 
 export function CategoryScreen({navigation, route}) {
   const {category} = route.params;
-  const insets = useSafeAreaInsets();
   const [sort, setSort] = useState('top_rated');
   const query = useListProductsPagesQuery({category, sort});
 
@@ -58,10 +56,7 @@ export function CategoryScreen({navigation, route}) {
         initialNumToRender={3}
         renderItem={renderProduct}
         columnWrapperStyle={styles.row}
-        contentContainerStyle={[
-          styles.grid,
-          {paddingBottom: insets.bottom + spacing.lg},
-        ]}
+        contentContainerStyle={styles.grid}
         skeleton={
           <View style={styles.skeleton}>
             <ProductGridSkeleton cardCount={6} />

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 
 import {maxLengths} from '../../api';
 import {IconButton} from '../../components/IconButton';
@@ -22,6 +22,7 @@ export function SearchField() {
     if (isTooLong) {
       return;
     }
+    Keyboard.dismiss();
     navigation.navigate('Chat', message ? {message} : {});
     setText('');
   }

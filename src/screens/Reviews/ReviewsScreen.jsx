@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useListReviewsPagesQuery} from '../../api';
 import {Button} from '../../components/Button';
@@ -10,14 +9,12 @@ import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {CardListSkeleton} from '../../components/skeleton/CardListSkeleton';
-import {spacing} from '../../theme';
 import {formatCount} from '../../utils/text';
 import {ReviewCard} from './ReviewCard';
 
 const STAR_FILTERS = [undefined, 5, 4, 3, 2, 1];
 
 export function ReviewsScreen({navigation, route}) {
-  const insets = useSafeAreaInsets();
   const [stars, setStars] = useState(undefined);
   const query = useListReviewsPagesQuery({
     productId: route.params.productId,
@@ -41,7 +38,6 @@ export function ReviewsScreen({navigation, route}) {
         key={stars}
         query={query}
         renderItem={({item}) => <ReviewCard review={item} />}
-        contentContainerStyle={{paddingBottom: insets.bottom + spacing.lg}}
         skeleton={<CardListSkeleton cardCount={4} bodyHeight={40} />}
         emptyState={
           <EmptyState

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
@@ -32,6 +32,7 @@ export function WelcomeScreen({navigation, route}) {
 
   async function sendLink(email) {
     await requestSignInLink({emailInput: {email}}).unwrap();
+    Keyboard.dismiss();
     navigation.navigate('CheckEmail', {email});
   }
 
