@@ -8,6 +8,7 @@ from dev.seed.banking import seed_banking
 from dev.seed.catalog import seed_catalog
 from dev.seed.conversations import seed_conversations
 from dev.seed.deals import seed_deals
+from dev.seed.notifications import seed_notifications
 from dev.seed.operator import seed_operator
 from dev.seed.orders import seed_orders
 from dev.seed.payment_method import seed_payment_method
@@ -45,3 +46,4 @@ def seed_account_history(session: Session, user: User) -> None:
     seed_shopping(session, user)
     seed_tasks(session, user)
     seed_banking(session, user)
+    seed_notifications(session, user)

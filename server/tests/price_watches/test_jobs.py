@@ -90,17 +90,11 @@ def test_notify_price_drop_is_idempotent(adapters, runtime, watch, apply_totals)
     assert len(adapters.mailer.messages) == 1
 
 
-def test_notify_price_drop_sends_on_retry_after_mail_failure(
-    adapters, runtime, watch, apply_totals
-):
-    adapters.mailer.error = ConnectionError()
-    with pytest.raises(ConnectionError):
-        apply_totals(5000)
-    adapters.mailer.error = None
+def test_price_drop_creates_phone_notification(client, watch, apply_totals):
+    apply_totals(5000)
 
-    notify_price_drop(runtime, watch.id)
-
-    assert len(adapters.mailer.messages) == 1
+    [notification] = client.post("/notifications/claim").json()
+    assert notification["path"] == f"products/{watch.product_id}"
 
 
 def test_notify_price_drop_discards_drop_that_has_ended(adapters, runtime, session, watch):

@@ -60,18 +60,23 @@ def close_fee_account(runtime: Runtime, user_id: UUID) -> None:
             _attempt_payment(runtime, fee_payer, charge, notifies_user=False)
         fee_payer.delete_customer(user_id)
 
+    with runtime.open_transaction() as session:
+        anonymize_fee_charges(session, user_id)
+
+
+def anonymize_fee_charges(session: Session, user_id: UUID) -> None:
+    """Write off the user's unpaid fees and unlink every row, without calling the gateway."""
+    lock_user(session, user_id)
     unpaid_fee_ids = select(FeeCharge.id).filter_by(
         user_id=user_id, status=FeeStatus.PENDING, original_charge_id=None
     )
-    with runtime.open_transaction() as session:
-        lock_user(session, user_id)
-        user_charges = update(FeeCharge).filter_by(user_id=user_id)
-        session.execute(
-            user_charges.where(
-                FeeCharge.id.in_(unpaid_fee_ids) | FeeCharge.original_charge_id.in_(unpaid_fee_ids)
-            ).values(status=FeeStatus.FAILED)
-        )
-        session.execute(user_charges.values(user_id=None, description=""))
+    user_charges = update(FeeCharge).filter_by(user_id=user_id)
+    session.execute(
+        user_charges.where(
+            FeeCharge.id.in_(unpaid_fee_ids) | FeeCharge.original_charge_id.in_(unpaid_fee_ids)
+        ).values(status=FeeStatus.FAILED)
+    )
+    session.execute(user_charges.values(user_id=None, description=""))
 
 
 def calculate_decline_delay(decline_count: int) -> timedelta:

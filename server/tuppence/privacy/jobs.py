@@ -1,4 +1,5 @@
+from tuppence.privacy.purge import PURGE_ACCOUNT_JOB, purge_account
 from tuppence.runtime import JobHandlers, JobSchedules
 
-HANDLERS: JobHandlers = {}
+HANDLERS: JobHandlers = {PURGE_ACCOUNT_JOB: purge_account}
 SCHEDULES: JobSchedules = {}
