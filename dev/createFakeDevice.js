@@ -2,6 +2,7 @@ import {View} from 'react-native';
 
 import {createFakeCamera} from './createFakeCamera';
 import {createFakeFilePicker} from './createFakeFilePicker';
+import {createFakeNotifications} from './createFakeNotifications';
 
 function createEmitter() {
   const listeners = new Set();
@@ -28,6 +29,15 @@ export function createFakeDevice({
   const openedUrls = [];
   let hasNetwork = true;
 
+  const fileSharing = {
+    downloads: [],
+    responseStatus: 200,
+    async shareDownload(download) {
+      fileSharing.downloads.push(download);
+      return fileSharing.responseStatus;
+    },
+  };
+
   const haptics = {
     impactCount: 0,
     playLightImpact() {
@@ -39,6 +49,7 @@ export function createFakeDevice({
     camera: createFakeCamera(),
     clipboard: {copiedTexts, copyText: text => copiedTexts.push(text)},
     filePicker: createFakeFilePicker(),
+    fileSharing,
     haptics,
     links: {
       prefixes: [linkPrefix],
@@ -59,6 +70,7 @@ export function createFakeDevice({
         networkEmitter.emit(isConnected);
       },
     },
+    notifications: createFakeNotifications(),
     WebView: View,
   };
 }

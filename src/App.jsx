@@ -1,5 +1,6 @@
 import {StatusBar} from 'react-native';
 
+import {AccountSync} from './AccountSync';
 import {AppProviders} from './AppProviders';
 import {BackgroundSync} from './BackgroundSync';
 import {RootNavigator} from './navigation/RootNavigator';
@@ -9,6 +10,7 @@ export function App({device, store, persistor}) {
     <AppProviders device={device} store={store} persistor={persistor}>
       <StatusBar barStyle="dark-content" />
       <BackgroundSync />
+      <AccountSync />
       <RootNavigator />
     </AppProviders>
   );

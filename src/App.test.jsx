@@ -5,6 +5,7 @@ import {
   mockApi,
   neverRespond,
   respondWithError,
+  respondWithProxyError,
 } from '../test/support/fakeApi';
 import {FakeWebSocket} from '../test/support/FakeWebSocket';
 import {
@@ -48,6 +49,15 @@ it('shows the offline notice when the phone loses its connection', async () => {
 it('shows the offline notice when the server is unreachable', async () => {
   await openAddresses();
   global.fetch = failToConnect;
+
+  await act(async () => FakeWebSocket.instances.at(-1).onclose({code: 1006}));
+
+  expect(await screen.findByText(/You’re offline/)).toBeVisible();
+});
+
+it('shows the offline notice when a proxy cannot reach the server', async () => {
+  await openAddresses();
+  global.fetch = respondWithProxyError;
 
   await act(async () => FakeWebSocket.instances.at(-1).onclose({code: 1006}));
 

@@ -2,6 +2,7 @@ import {createFakeCamera} from '../createFakeCamera';
 import {createFakeDevice} from '../createFakeDevice';
 import samplePhotoUrl from '../samples/january-bill.jpg';
 import {browserFilePicker, fetchFile} from './browserFilePicker';
+import {browserFileSharing} from './browserFileSharing';
 import {FakeWebView} from './FakeWebView';
 
 /** The fake device, connected to the browser wherever it has an equivalent. */
@@ -25,6 +26,7 @@ export function createBrowserDevice(initialUrl) {
     }),
     clipboard: {copyText: text => navigator.clipboard.writeText(text)},
     filePicker: browserFilePicker,
+    fileSharing: browserFileSharing,
     links: {
       ...device.links,
       openUrl: async url => window.open(url, '_blank', 'noopener'),

@@ -5,6 +5,22 @@ import {reachabilityChanged} from '../store/connectivitySlice';
 import {selectSessionToken, sessionExpired} from '../store/sessionSlice';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
+const PROXY_ERROR_STATUSES = [502, 503, 504];
+
+/** React Native's fetch discards the abort reason, by which RTK Query recognizes a timeout. */
+function fetchWithAbortReason(request) {
+  return fetch(request).catch(error => {
+    throw request.signal.reason ?? error;
+  });
+}
+
+/** Behind a proxy, an unreachable API yields an error status without an API error code. */
+function normalizeProxyError(result) {
+  const isProxyError =
+    PROXY_ERROR_STATUSES.includes(result.meta?.response?.status) &&
+    !result.error.data?.code;
+  return isProxyError ? {...result, error: {status: 'FETCH_ERROR'}} : result;
+}
 
 /** Sends a request with the session's token, and reports reachability and 401s to the store. */
 export async function baseQuery(request, queryApi, extraOptions) {
@@ -13,7 +29,7 @@ export async function baseQuery(request, queryApi, extraOptions) {
   const sendRequest = fetchBaseQuery({
     baseUrl: selectApiUrl(getState()),
     timeout: REQUEST_TIMEOUT_MS,
-    fetchFn: extraOptions?.fetchFn,
+    fetchFn: extraOptions?.fetchFn ?? fetchWithAbortReason,
     prepareHeaders(headers) {
       if (token) {
         headers.set('Authorization', `Bearer ${token}`);
@@ -21,7 +37,9 @@ export async function baseQuery(request, queryApi, extraOptions) {
     },
   });
 
-  const result = await sendRequest(request, queryApi, extraOptions);
+  const result = normalizeProxyError(
+    await sendRequest(request, queryApi, extraOptions),
+  );
 
   const status = result.error?.status;
   if (status !== 'TIMEOUT_ERROR' && !signal.aborted) {

@@ -3,9 +3,11 @@ import {WebView} from 'react-native-webview';
 import {camera} from './camera';
 import {clipboard} from './clipboard';
 import {filePicker} from './filePicker';
+import {fileSharing} from './fileSharing';
 import {haptics} from './haptics';
 import {createLinks} from './links';
 import {createNetwork} from './network';
+import {createNotifications} from './notifications';
 
 /** Returns the phone's adapters. Only the entry point imports this module. */
 export function createDevice({apiUrl, linkPrefixes}) {
@@ -13,9 +15,11 @@ export function createDevice({apiUrl, linkPrefixes}) {
     camera,
     clipboard,
     filePicker,
+    fileSharing,
     haptics,
     links: createLinks(linkPrefixes),
     network: createNetwork(apiUrl),
+    notifications: createNotifications(),
     WebView,
   };
 }

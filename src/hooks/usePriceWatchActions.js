@@ -12,11 +12,11 @@ import {useToast} from '../components/Toast';
 
 function describeNewWatch(product, hasVerifiedEmail) {
   if (!hasVerifiedEmail) {
-    return 'We’re watching it. Confirm your email in Settings to hear from us.';
+    return 'We’re watching it. Confirm your email in Settings so you don’t miss a drop.';
   }
   return product.totalPence === null
-    ? 'We’ll email you when it’s back.'
-    : 'We’ll email you if the price drops.';
+    ? 'We’ll tell you when it’s back.'
+    : 'We’ll tell you if the price drops.';
 }
 
 /** Each action updates the cached watches at once, and rolls back with a toast if it fails. */

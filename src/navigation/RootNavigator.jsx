@@ -3,6 +3,7 @@ import {useSelector} from 'react-redux';
 
 import {useGetAccountQuery} from '../api';
 import {selectSessionToken} from '../store/sessionSlice';
+import {OpenPathContext} from './OpenPathContext';
 import {routesByStage} from './routes';
 import {useIncomingLinks} from './useIncomingLinks';
 
@@ -25,22 +26,24 @@ export function RootNavigator() {
   });
   const stage = getStage(sessionToken, account);
 
-  useIncomingLinks();
+  const openPath = useIncomingLinks();
 
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
-      {/* A new key closes every screen, including those that two stages share. */}
-      <Stack.Group navigationKey={stage}>
-        {routesByStage[stage].map(({name, component, options, getId}) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={component}
-            options={options}
-            getId={getId}
-          />
-        ))}
-      </Stack.Group>
-    </Stack.Navigator>
+    <OpenPathContext value={openPath}>
+      <Stack.Navigator screenOptions={{headerShown: false}}>
+        {/* A new key closes every screen, including those that two stages share. */}
+        <Stack.Group navigationKey={stage}>
+          {routesByStage[stage].map(({name, component, options, getId}) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component}
+              options={options}
+              getId={getId}
+            />
+          ))}
+        </Stack.Group>
+      </Stack.Navigator>
+    </OpenPathContext>
   );
 }

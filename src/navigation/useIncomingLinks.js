@@ -1,51 +1,62 @@
 import {NavigationContainerRefContext} from '@react-navigation/native';
-import {useContext, useEffect} from 'react';
+import {useContext, useEffect, useState} from 'react';
 
 import {useDevice} from '../device/DeviceContext';
 import {parseLink} from './parseLink';
 
-/** Opens each link's screen as soon as it exists, which may be after sign-in. */
+function createLinkOpener(navigation, prefixes) {
+  let pendingRoute = null;
+
+  function canOpen(route) {
+    return navigation.getRootState()?.routeNames.includes(route.name);
+  }
+
+  function openRoute({name, params}) {
+    navigation.navigate(name, params, {pop: true});
+  }
+
+  function openPendingRoute() {
+    const route = pendingRoute;
+    if (route && canOpen(route)) {
+      pendingRoute = null;
+      openRoute(route);
+    }
+  }
+
+  function openUrl(url) {
+    const route = url && parseLink(url, prefixes);
+    if (route && canOpen(route)) {
+      openRoute(route);
+    } else if (route) {
+      pendingRoute = route;
+    }
+  }
+
+  return {
+    openPendingRoute,
+    openUrl,
+    openPath: path => openUrl(prefixes[0] + path),
+  };
+}
+
+/**
+ * Opens the screen of each link and pressed notification as soon as it exists, which may be
+ * after sign-in. Returns `openPath(path)`, which does the same for a link path.
+ */
 export function useIncomingLinks() {
   const navigation = useContext(NavigationContainerRefContext);
-  const {links} = useDevice();
+  const {links, notifications} = useDevice();
+  const [opener] = useState(() => createLinkOpener(navigation, links.prefixes));
 
   useEffect(() => {
-    let pendingRoute = null;
+    links.getInitialUrl().then(opener.openUrl);
+    const unsubscribers = [
+      links.subscribe(opener.openUrl),
+      navigation.addListener('state', opener.openPendingRoute),
+      notifications.subscribe(opener.openPath),
+    ];
+    return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+  }, [links, navigation, notifications, opener]);
 
-    function canOpen(route) {
-      return navigation.getRootState()?.routeNames.includes(route.name);
-    }
-
-    function openRoute({name, params}) {
-      navigation.navigate(name, params, {pop: true});
-    }
-
-    function openPendingRoute() {
-      const route = pendingRoute;
-      if (route && canOpen(route)) {
-        pendingRoute = null;
-        openRoute(route);
-      }
-    }
-
-    function handleUrl(url) {
-      const route = url && parseLink(url, links.prefixes);
-      if (route && canOpen(route)) {
-        openRoute(route);
-      } else if (route) {
-        pendingRoute = route;
-      }
-    }
-
-    links.getInitialUrl().then(handleUrl);
-    const unsubscribeFromLinks = links.subscribe(handleUrl);
-    const unsubscribeFromState = navigation.addListener(
-      'state',
-      openPendingRoute,
-    );
-    return () => {
-      unsubscribeFromLinks();
-      unsubscribeFromState();
-    };
-  }, [links, navigation]);
+  return opener.openPath;
 }

@@ -5,6 +5,7 @@ import {api} from '../api';
 import {configSlice} from './configSlice';
 import {connectivitySlice} from './connectivitySlice';
 import {messageQueueSlice} from './messageQueueSlice';
+import {notificationPermissionSlice} from './notificationPermissionSlice';
 import {createPersistConfig} from './persistence';
 import {sessionMiddleware} from './sessionMiddleware';
 import {sessionSlice} from './sessionSlice';
@@ -14,6 +15,7 @@ const rootReducer = combineSlices(
   configSlice,
   connectivitySlice,
   messageQueueSlice,
+  notificationPermissionSlice,
   sessionSlice,
 );
 

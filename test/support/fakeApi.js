@@ -18,10 +18,17 @@ export function failToConnect() {
   throw new TypeError('Network request failed');
 }
 
+/** A route handler for a proxy whose server is unreachable. */
+export async function respondWithProxyError() {
+  return new Response('<h1>Bad Gateway</h1>', {status: 502});
+}
+
 /** A route handler that stays pending until its request is aborted. */
 export function neverRespond({signal}) {
   return new Promise((_resolve, reject) => {
-    signal.addEventListener('abort', () => reject(signal.reason));
+    signal.addEventListener('abort', () =>
+      reject(new DOMException('Aborted', 'AbortError')),
+    );
   });
 }
 

@@ -151,6 +151,15 @@ def upgrade() -> None:
         sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
     )
     op.create_table(
+        "account_deletions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_account_deletions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_account_deletions")),
+    )
+    op.create_table(
         "addresses",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -384,12 +393,49 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "merchant_key", name=op.f("pk_ignored_merchants")),
     )
     op.create_table(
+        "notification_preferences",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "store_picks",
+                "task_update",
+                "task_decision",
+                "task_outcome",
+                "price_drop",
+                "reminder",
+                "bank_alert",
+                "account_action",
+                name="notificationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "channel",
+            sa.Enum("phone", "email", name="notificationchannel", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("is_enabled", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_notification_preferences_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "user_id", "kind", "channel", name=op.f("pk_notification_preferences")
+        ),
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
             "kind",
             sa.Enum(
+                "store_picks",
                 "task_update",
                 "task_decision",
                 "task_outcome",
@@ -406,13 +452,23 @@ def upgrade() -> None:
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("body", sa.Text(), nullable=False),
         sa.Column("path", sa.Text(), nullable=False),
+        sa.Column("is_claimable", sa.Boolean(), nullable=False),
+        sa.Column("is_read", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
     )
-    op.create_index(op.f("ix_notifications_user_id"), "notifications", ["user_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at_id"),
+        "notifications",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "orders",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1784,8 +1840,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_orders_user_id_status_placed_at_id"), table_name="orders")
     op.drop_index(op.f("ix_orders_user_id_placed_at_id"), table_name="orders")
     op.drop_table("orders")
-    op.drop_index(op.f("ix_notifications_user_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_created_at"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_table("notification_preferences")
     op.drop_table("ignored_merchants")
     op.drop_index(op.f("ix_feed_imports_retailer_id_created_at"), table_name="feed_imports")
     op.drop_table("feed_imports")
@@ -1812,6 +1870,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_addresses_user_id"), table_name="addresses")
     op.drop_table("addresses")
+    op.drop_table("account_deletions")
     op.drop_table("users")
     op.drop_table("spelling_words")
     op.drop_table("retailers")

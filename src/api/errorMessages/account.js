@@ -8,6 +8,7 @@ export const accountErrorMessages = {
   email_already_verified: 'Your email address is already confirmed.',
   email_in_use:
     'That email already has its own Tuppence account. Sign in with it, or add a different address in Settings.',
+  export_failed: 'We couldn’t get your file. Please try again.',
   invalid_email: 'Enter an email address like name@example.com.',
   invalid_phone: 'Enter a UK mobile number, like 07700 900123.',
   invalid_postcode: 'Enter a full postcode, like BS1 4DJ.',

@@ -15,6 +15,7 @@ import {spacing} from '../../theme';
 import {CategoryTiles} from './CategoryTiles';
 import {FirstSearchPrompt} from './FirstSearchPrompt';
 import {HomeBanners} from './HomeBanners';
+import {NotificationsButton} from './NotificationsButton';
 import {SearchChips} from './SearchChips';
 import {SearchField} from './SearchField';
 import {Shortcuts} from './Shortcuts';
@@ -43,12 +44,15 @@ export function HomeScreen({navigation}) {
   const header = (
     <View style={styles.header}>
       <Logo />
-      <IconButton
-        icon="account-outline"
-        label="Settings"
-        fill="surface"
-        onPress={() => navigation.navigate('Settings')}
-      />
+      <View style={styles.headerActions}>
+        <NotificationsButton />
+        <IconButton
+          icon="account-outline"
+          label="Settings"
+          fill="surface"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </View>
     </View>
   );
 
@@ -82,6 +86,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingHorizontal: spacing.gutter,
   },
+  headerActions: {flexDirection: 'row', gap: spacing.sm},
   content: {gap: spacing.lg, paddingBottom: spacing.xl},
   prompts: {gap: spacing.md, paddingHorizontal: spacing.gutter},
 });

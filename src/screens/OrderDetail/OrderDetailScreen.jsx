@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
-import {flattenPages, useListTasksPagesQuery} from '../../api';
 import {Divider} from '../../components/Divider';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
@@ -21,13 +20,12 @@ import {OrderProgress} from './OrderProgress';
 import {OrderRights} from './OrderRights';
 import {OrderSkeleton} from './OrderSkeleton';
 import {ReportProblemBar} from './ReportProblemBar';
+import {useOrderDisputes} from './useOrderDisputes';
 
 function OrderDetails({order, onRefresh}) {
   const [openSheetName, setOpenSheetName] = useState(null);
   const refreshControl = useRefreshControl(onRefresh);
-  const disputes = flattenPages(
-    useListTasksPagesQuery({orderId: order.id}).currentData,
-  );
+  const disputes = useOrderDisputes(order.id);
 
   function getSheetProps(sheetName) {
     return {

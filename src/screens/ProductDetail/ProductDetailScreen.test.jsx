@@ -228,7 +228,7 @@ describe('price watch', () => {
     await user.press(button);
 
     expect(
-      await screen.findByText('We’ll email you if the price drops.'),
+      await screen.findByText('We’ll tell you if the price drops.'),
     ).toBeVisible();
     expect(screen.getByRole('switch', {name: 'Price alert'})).toBeChecked();
   });

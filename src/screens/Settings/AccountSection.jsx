@@ -6,7 +6,6 @@ import {
   useRequestEmailVerificationMutation,
   useUpdateAccountMutation,
 } from '../../api';
-import {Badge} from '../../components/Badge';
 import {EditFieldSheet} from '../../components/EditFieldSheet';
 import {ListRow} from '../../components/ListRow';
 import {useToast} from '../../components/Toast';
@@ -38,10 +37,10 @@ export function AccountSection({account}) {
         <ListRow icon="email-outline" title="Email" subtitle={account.email} />
       ) : (
         <ListRow
-          icon="email-outline"
-          title="Email"
+          icon="email-alert-outline"
+          tone="warning"
+          title="Email not confirmed"
           subtitle={account.pendingEmail}
-          trailing={<Badge tone="warning" label="Not confirmed" />}
           onPress={() => setEditedField('email')}
         />
       )}
@@ -53,6 +52,11 @@ export function AccountSection({account}) {
         title="Addresses"
         subtitle={formatAddress(account.defaultAddress)}
         onPress={() => navigation.navigate('Addresses')}
+      />
+      <ListRow
+        icon="bell-outline"
+        title="Notification choices"
+        onPress={() => navigation.navigate('NotificationSettings')}
       />
       <EditFieldSheet
         isOpen={editedField === 'name'}

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
 
 import {useGetAccountQuery} from '../../api';
 import {Button} from '../../components/Button';
@@ -8,60 +7,57 @@ import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {SignOutSheet} from '../../components/SignOutSheet';
-import {CardListSkeleton} from '../../components/skeleton/CardListSkeleton';
-import {spacing} from '../../theme';
 import {AccountSection} from './AccountSection';
-import {Section} from './Section';
+import {ExportSheet} from './ExportSheet';
+import {LinkSections} from './LinkSections';
+import {ProfileHeader} from './ProfileHeader';
+import {Section, SectionScrollView, SectionSkeleton} from './Section';
 
 export function SettingsScreen({navigation}) {
   const accountQuery = useGetAccountQuery();
-  const [isSigningOut, setIsSigningOut] = useState(false);
+  const [openSheetName, setOpenSheetName] = useState(null);
+
+  function closeSheet() {
+    setOpenSheetName(null);
+  }
+
   return (
-    <Screen header={<ScreenHeader title="Settings" />}>
-      <QueryBoundary query={accountQuery} skeleton={<CardListSkeleton />}>
+    <Screen
+      header={<ScreenHeader title="Settings" />}
+      offlineMessage="You’re offline. Reconnect to make changes.">
+      <QueryBoundary
+        query={accountQuery}
+        skeleton={<SectionSkeleton rowCount={6} />}>
         {account => (
-          <ScrollView contentContainerStyle={styles.content}>
+          <SectionScrollView>
+            <ProfileHeader account={account} />
             <AccountSection account={account} />
-            <Section title="Shopping">
+            <LinkSections />
+            <Section title="Your data">
               <ListRow
-                icon="bell-outline"
-                title="Price alerts"
-                onPress={() => navigation.navigate('PriceWatches')}
-              />
-            </Section>
-            <Section title="Fees">
-              <ListRow
-                icon="credit-card-outline"
-                title="Payment method"
-                onPress={() => navigation.navigate('PaymentMethod')}
+                icon="tray-arrow-down"
+                tone="neutral"
+                title="Export my data"
+                onPress={() => setOpenSheetName('export')}
               />
               <ListRow
-                icon="receipt-text-outline"
-                title="Fee history"
-                onPress={() => navigation.navigate('FeeHistory')}
-              />
-              <ListRow
-                icon="percent-outline"
-                title="How fees work"
-                onPress={() => navigation.navigate('HowFeesWork')}
+                icon="trash-can-outline"
+                tone="error"
+                title="Delete account"
+                onPress={() => navigation.navigate('DeleteAccount')}
               />
             </Section>
             <Button
               variant="secondary"
+              icon="logout"
               label="Sign out"
-              onPress={() => setIsSigningOut(true)}
+              onPress={() => setOpenSheetName('signOut')}
             />
-          </ScrollView>
+          </SectionScrollView>
         )}
       </QueryBoundary>
-      <SignOutSheet
-        isOpen={isSigningOut}
-        onClose={() => setIsSigningOut(false)}
-      />
+      <ExportSheet isOpen={openSheetName === 'export'} onClose={closeSheet} />
+      <SignOutSheet isOpen={openSheetName === 'signOut'} onClose={closeSheet} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {gap: spacing.xl, padding: spacing.gutter},
-});

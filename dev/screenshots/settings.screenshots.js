@@ -1,0 +1,145 @@
+import {expect, openApp, openLink, test} from '../../test/support/browser';
+import {clickButton} from '../../test/support/console';
+import {buildAccount} from '../../test/support/fixtures/account';
+import {
+  buildNotification,
+  buildNotificationPage,
+} from '../../test/support/fixtures/notifications';
+import {createAccount} from '../../test/support/stack';
+import {
+  captureBothSizes,
+  captureScreen,
+  captureWithText,
+  failRequests,
+  stallRequests,
+  stubResponse,
+} from './capture';
+
+test('settings and export', async ({page}) => {
+  await openApp(page, {
+    session: await createAccount('lived_in'),
+    path: 'settings',
+  });
+  await captureWithText(
+    page,
+    'Saved so far, after fees',
+    'settings',
+    captureBothSizes,
+  );
+  await page.getByRole('button', {name: 'Sign out'}).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-scrolled');
+
+  await clickButton(page, 'Export my data');
+  await captureWithText(page, 'Get my file', 'export', captureBothSizes);
+  const download = page.waitForEvent('download');
+  await clickButton(page, 'Get my file');
+  await (await download).saveAs('screenshots/export.zip');
+
+  await expect(page.getByText('Get my file')).toBeHidden();
+  await failRequests(page, '/me/export');
+  await clickButton(page, 'Export my data');
+  await clickButton(page, 'Get my file');
+  await captureWithText(page, 'couldn’t get your file', 'export-error');
+  await stallRequests(page, '/me/export');
+  await clickButton(page, 'Get my file');
+  await captureScreen(page, 'export-submitting');
+});
+
+test('notifications and choices', async ({page}) => {
+  await openApp(page, {session: await createAccount('lived_in')});
+  await expect(
+    page.getByRole('button', {name: /Notifications, \d/}),
+  ).toBeVisible();
+  await captureScreen(page, 'home-unread');
+  await clickButton(page, /Notifications, \d/);
+  await captureBothSizes(page, 'notifications');
+
+  await clickButton(page, 'Notification choices');
+  await captureWithText(
+    page,
+    'Turn on notifications',
+    'notification-choices',
+    captureBothSizes,
+  );
+  await page.evaluate(() => {
+    window.preview.device.notifications.grantsRequest = false;
+  });
+  await clickButton(page, /Turn on notifications/);
+  await captureWithText(page, 'are blocked', 'notification-choices-blocked');
+  await page.getByLabel('Spending alerts by email').click();
+  await captureScreen(page, 'notification-choices-email');
+  await page.context().setOffline(true);
+  await captureScreen(page, 'notification-choices-offline');
+});
+
+test('delete account', async ({page}) => {
+  await openApp(page, {
+    session: await createAccount('lived_in'),
+    path: 'settings/delete-account',
+  });
+  await captureWithText(
+    page,
+    'Before you go',
+    'delete-account',
+    captureBothSizes,
+  );
+  await page.context().setOffline(true);
+  await captureScreen(page, 'delete-account-offline');
+  await page.context().setOffline(false);
+  await clickButton(page, 'Delete my account');
+  await captureWithText(page, 'Keep my account', 'delete-account-confirm');
+  await clickButton(page, 'Yes, delete it');
+  await captureWithText(page, 'has been deleted', 'delete-account-done');
+});
+
+test('settings empty, loading and error states', async ({page}) => {
+  await stallRequests(page, '/me/deletion-preview');
+  await failRequests(page, '/notification-preferences');
+  await openApp(page, {session: await createAccount(), path: 'notifications'});
+  await captureWithText(page, 'Nothing new yet', 'notifications-empty');
+  await openLink(page, 'settings/notifications');
+  await captureWithText(page, 'Retry', 'notification-choices-error');
+  await openLink(page, 'settings/delete-account');
+  await captureScreen(page, 'delete-account-loading');
+});
+
+test('settings with long content', async ({page}) => {
+  const notifications = Array.from({length: 200}, (_, index) =>
+    buildNotification({
+      id: `notification-${index}`,
+      kind: 'price_drop',
+      title:
+        'Price drop: Hand-finished solid oak extending dining table with eight chairs',
+      body: 'It’s down to £1,234.56, from £1,499.00. That includes delivery and our fee.',
+    }),
+  );
+  await stubResponse(
+    page,
+    '/notifications',
+    buildNotificationPage(notifications),
+  );
+  await stubResponse(
+    page,
+    '/me',
+    buildAccount({
+      name: 'Alexandria Featherstonehaugh-Cholmondeley',
+      email: null,
+      pendingEmail: 'alexandria.featherstonehaugh@example.com',
+      phone: '+447700900123',
+    }),
+  );
+  await openApp(page, {session: await createAccount(), path: 'settings'});
+  await captureWithText(
+    page,
+    'Email not confirmed',
+    'settings-long',
+    captureBothSizes,
+  );
+  await openLink(page, 'notifications');
+  await captureWithText(
+    page,
+    'Hand-finished',
+    'notifications-long',
+    captureBothSizes,
+  );
+});
