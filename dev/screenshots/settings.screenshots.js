@@ -7,7 +7,7 @@ import {
 } from '../../test/support/fixtures/notifications';
 import {createAccount} from '../../test/support/stack';
 import {
-  captureBothSizes,
+  captureAllSizes,
   captureScreen,
   captureWithText,
   failRequests,
@@ -24,13 +24,13 @@ test('settings and export', async ({page}) => {
     page,
     'Saved so far, after fees',
     'settings',
-    captureBothSizes,
+    captureAllSizes,
   );
   await page.getByRole('button', {name: 'Sign out'}).scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-scrolled');
 
   await clickButton(page, 'Export my data');
-  await captureWithText(page, 'Get my file', 'export', captureBothSizes);
+  await captureWithText(page, 'Get my file', 'export', captureAllSizes);
   const download = page.waitForEvent('download');
   await clickButton(page, 'Get my file');
   await (await download).saveAs('screenshots/export.zip');
@@ -52,14 +52,14 @@ test('notifications and choices', async ({page}) => {
   ).toBeVisible();
   await captureScreen(page, 'home-unread');
   await clickButton(page, /Notifications, \d/);
-  await captureBothSizes(page, 'notifications');
+  await captureAllSizes(page, 'notifications');
 
   await clickButton(page, 'Notification choices');
   await captureWithText(
     page,
     'Turn on notifications',
     'notification-choices',
-    captureBothSizes,
+    captureAllSizes,
   );
   await page.evaluate(() => {
     window.preview.device.notifications.grantsRequest = false;
@@ -81,7 +81,7 @@ test('delete account', async ({page}) => {
     page,
     'Before you go',
     'delete-account',
-    captureBothSizes,
+    captureAllSizes,
   );
   await page.context().setOffline(true);
   await captureScreen(page, 'delete-account-offline');
@@ -133,13 +133,13 @@ test('settings with long content', async ({page}) => {
     page,
     'Email not confirmed',
     'settings-long',
-    captureBothSizes,
+    captureAllSizes,
   );
   await openLink(page, 'notifications');
   await captureWithText(
     page,
     'Hand-finished',
     'notifications-long',
-    captureBothSizes,
+    captureAllSizes,
   );
 });

@@ -1,13 +1,13 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Card} from '../../components/Card';
 import {RowSkeleton} from '../../components/skeleton/RowSkeleton';
 import {Text} from '../../components/Text';
+import {useBottomInset} from '../../hooks/useBottomInset';
 import {spacing} from '../../theme';
 
 export function SectionScrollView({children}) {
-  const paddingBottom = spacing.gutter + useSafeAreaInsets().bottom;
+  const paddingBottom = spacing.gutter + useBottomInset();
   return (
     <ScrollView contentContainerStyle={[styles.list, {paddingBottom}]}>
       {children}
