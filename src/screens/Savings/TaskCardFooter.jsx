@@ -21,10 +21,10 @@ function DecisionSummary({decision: {offer, title}}) {
     return title;
   }
   return (
-    <>
+    <Text>
       {prefix} <Text weight="bold">{formatPence(offer.amountPence)}</Text>{' '}
       {suffix}
-    </>
+    </Text>
   );
 }
 
