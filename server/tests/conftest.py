@@ -53,15 +53,26 @@ def adapters():
     return create_test_adapters()
 
 
+@pytest.fixture(scope="session")
+def apps_by_settings():
+    """Tests with equal settings share an app, so its routes and SQL are compiled only once."""
+    return {}
+
+
 @pytest.fixture
-def app(settings, adapters):
-    app = create_app(settings, adapters)
-    yield app
-    engine = app.state.runtime.engine
+def app(apps_by_settings, settings, adapters):
+    key = settings.model_dump_json()
+    if key not in apps_by_settings:
+        apps_by_settings[key] = create_app(settings, adapters)
+    runtime = apps_by_settings[key].state.runtime
+    runtime.settings = settings
+    runtime.adapters = adapters
+
+    yield apps_by_settings[key]
+
     tables = reversed(Base.metadata.sorted_tables)
-    with engine.begin() as connection:
+    with runtime.engine.begin() as connection:
         connection.execute(text("".join(f"DELETE FROM {table.name};" for table in tables)))
-    engine.dispose()
 
 
 @pytest.fixture
