@@ -73,6 +73,7 @@ def app(apps_by_settings, settings, adapters):
     tables = reversed(Base.metadata.sorted_tables)
     with runtime.engine.begin() as connection:
         connection.execute(text("".join(f"DELETE FROM {table.name};" for table in tables)))
+    runtime.engine.dispose()
 
 
 @pytest.fixture
