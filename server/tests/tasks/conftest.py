@@ -6,6 +6,7 @@ from tests.support.fees import create_payment_method
 from tests.support.jobs import run_due_jobs
 from tests.support.tasks import create_approved_task, create_operator
 from tests.support.users import create_user
+from tuppence.tasks.letters.release import release_held_letters
 
 MONDAY_4_JANUARY = datetime(2027, 1, 4, 10, tzinfo=UTC)
 
@@ -44,3 +45,17 @@ def start_task(runtime, session, user):
         return task
 
     return start_task
+
+
+@pytest.fixture
+def save_address(runtime, session, operator):
+    """A function that gives a provider a new address and sends the mail that it releases."""
+
+    def save_address(provider, *, is_fca_authorised=True):
+        session.expire_all()
+        provider.contact_email = "complaints@brightline.example"
+        release_held_letters(session, provider, operator, is_fca_authorised=is_fca_authorised)
+        session.commit()
+        run_due_jobs(runtime)
+
+    return save_address

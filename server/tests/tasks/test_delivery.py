@@ -4,21 +4,10 @@ import pytest
 
 from tests.support.jobs import run_due_jobs
 from tests.support.providers import create_provider
-from tests.support.tasks import create_approved_task, fetch_task
+from tests.support.tasks import create_approved_task, enter_offer, fetch_task, post_decision
 from tests.support.uploads import create_upload
+from tuppence.providers.models import Sector
 from tuppence.tasks.letters.delivery import send_letter
-from tuppence.tasks.letters.dispatch import release_held_letters
-
-
-@pytest.fixture
-def save_address(runtime, session, operator):
-    def save_address(provider, address="complaints@brightline.example"):
-        provider.contact_email = address
-        release_held_letters(session, provider, operator)
-        session.commit()
-        run_due_jobs(runtime)
-
-    return save_address
 
 
 def test_letter_has_a_plus_address_and_names_the_account(start_task, sent_messages):
@@ -123,6 +112,34 @@ def test_released_letter_cites_no_expired_right(
     save_address(provider)
 
     assert "This claim is within that time" not in sent_messages[0].get_content()
+
+
+def test_held_cancellation_is_not_sent_after_a_retention_offer_is_accepted(
+    client, session, start_task, save_address, sent_messages
+):
+    task = start_task("cancellation", provider=create_provider(session, contact_email=None))
+    enter_offer(session, task, amount_pence=600)
+    post_decision(client, task)
+
+    save_address(task.provider)
+
+    assert [message["X-Tuppence-Letter"] for message in sent_messages] == ["acceptance"]
+
+
+@pytest.mark.parametrize(
+    ("task_type", "is_fca_authorised", "expected_count"),
+    [("dispute", False, 0), ("dispute", True, 1), ("cancellation", False, 1)],
+)
+def test_claim_stays_held_when_its_provider_proves_to_be_regulated(
+    session, start_task, save_address, sent_messages, task_type, is_fca_authorised, expected_count
+):
+    task = start_task(task_type, provider=create_provider(session, contact_email=None))
+    task.provider.sector = Sector.INSURANCE
+    session.commit()
+
+    save_address(task.provider, is_fca_authorised=is_fca_authorised)
+
+    assert len(sent_messages) == expected_count
 
 
 def test_cancelled_task_releases_nothing(client, session, start_task, save_address, sent_messages):

@@ -8,7 +8,6 @@ from tests.support.tasks import enter_offer, fetch_task, open_locked_task, post_
 from tuppence.mail.reply_parser import ParsedReply, ReplyKind
 from tuppence.providers.models import DisputeScheme
 from tuppence.tasks.enums import EmailStatus
-from tuppence.tasks.letters.dispatch import release_held_letters
 from tuppence.tasks.models import TaskEmail
 from tuppence.tasks.replies.routing import apply_reply
 
@@ -26,6 +25,15 @@ def receive_reply(session):
             apply_reply(session, task, email, reply, REPLY_ADDRESS)
 
     return receive_reply
+
+
+@pytest.fixture
+def retained_task(client, session, start_task):
+    """A cancellation whose user has accepted a retention offer."""
+    task = start_task("cancellation")
+    enter_offer(session, task, amount_pence=600)
+    post_decision(client, task)
+    return task
 
 
 @pytest.mark.parametrize(
@@ -196,6 +204,12 @@ def test_second_account_holder_refusal_goes_to_an_operator(client, start_task, r
     assert (task.status, task.queue_reason) == ("in_progress", "refused")
 
 
+def test_account_holder_refusal_of_an_acceptance_goes_to_an_operator(retained_task, receive_reply):
+    receive_reply(retained_task, "refusal", is_account_holder_only=True)
+
+    assert (retained_task.status, retained_task.queue_reason) == ("in_progress", "refused")
+
+
 def test_deadlock_asks_to_escalate_at_once(session, start_task, receive_reply):
     task = start_task(provider=create_provider(session, dispute_scheme=DisputeScheme.CISAS))
 
@@ -227,14 +241,23 @@ def test_reply_to_a_closed_task_is_only_recorded(client, start_task, receive_rep
 
 
 def test_new_address_resends_a_bounced_letter(
-    runtime, session, operator, start_task, receive_reply, sent_messages
+    start_task, receive_reply, save_address, sent_messages
 ):
     task = start_task()
     receive_reply(task, "bounce")
 
-    task.provider.contact_email = "complaints@brightline.example"
-    release_held_letters(session, task.provider, operator)
-    session.commit()
-    run_due_jobs(runtime)
+    save_address(task.provider)
 
     assert (sent_messages[-1]["To"], task.queue_reason) == ("complaints@brightline.example", None)
+
+
+def test_new_address_resends_a_bounced_acceptance_and_not_the_cancellation(
+    runtime, retained_task, receive_reply, save_address, sent_messages
+):
+    run_due_jobs(runtime)
+    receive_reply(retained_task, "bounce")
+
+    save_address(retained_task.provider)
+
+    letter_kinds = [message["X-Tuppence-Letter"] for message in sent_messages]
+    assert letter_kinds == ["cancellation", "acceptance", "acceptance"]

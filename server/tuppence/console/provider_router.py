@@ -11,7 +11,7 @@ from tuppence.console.schemas import (
     ProviderUpdateView,
 )
 from tuppence.core.tags import Tag
-from tuppence.dependencies import DatabaseSession
+from tuppence.dependencies import AppRuntime, DatabaseSession
 from tuppence.users.dependencies import CurrentOperator
 
 router = APIRouter(tags=[Tag.PROVIDERS])
@@ -32,10 +32,16 @@ def get_operator_provider(provider_id: UUID, session: DatabaseSession) -> Operat
 
 @router.put("/providers/{provider_id}", tags=[Tag.OPERATOR_TASKS])
 def update_provider(
-    provider_id: UUID, body: ProviderInput, session: DatabaseSession, operator: CurrentOperator
+    provider_id: UUID,
+    body: ProviderInput,
+    runtime: AppRuntime,
+    session: DatabaseSession,
+    operator: CurrentOperator,
 ) -> ProviderUpdateView:
     """Also approves a provider that a user suggested, and sends the mail that was held for it."""
-    released_task_count = providers.update_provider(session, provider_id, body, operator)
+    released_task_count = providers.update_provider(
+        session, provider_id, body, operator, is_fca_authorised=runtime.settings.fca_authorised
+    )
     return ProviderUpdateView(released_task_count=released_task_count)
 
 

@@ -20,12 +20,10 @@ from tuppence.core.live_updates import announce_change, announce_operator_change
 from tuppence.core.tags import Tag
 from tuppence.providers.models import Provider
 from tuppence.providers.names import rank_providers
-from tuppence.tasks.enums import ACTIVE_STATUSES, QueueReason
-from tuppence.tasks.letters.dispatch import HOLD_REASONS, release_held_letters
+from tuppence.tasks.enums import ACTIVE_STATUSES
+from tuppence.tasks.letters.release import BLOCKING_REASONS, release_held_letters
 from tuppence.tasks.models import Task
 from tuppence.users.models import User
-
-BLOCKING_REASONS = (*HOLD_REASONS, QueueReason.BOUNCED)
 
 logger = logging.getLogger(__name__)
 
@@ -49,7 +47,12 @@ def get_provider_view(session: Session, provider_id: UUID) -> OperatorProviderVi
 
 
 def update_provider(
-    session: Session, provider_id: UUID, fields: ProviderInput, operator: User
+    session: Session,
+    provider_id: UUID,
+    fields: ProviderInput,
+    operator: User,
+    *,
+    is_fca_authorised: bool,
 ) -> int:
     """Return the number of tasks whose mail the change released."""
     provider = _get_provider(session, provider_id)
@@ -70,7 +73,7 @@ def update_provider(
         provider.reply_domains,
     )
     announce_operator_change(session, Tag.PROVIDERS, Tag.OPERATOR_TASKS)
-    return release_held_letters(session, provider, operator)
+    return release_held_letters(session, provider, operator, is_fca_authorised=is_fca_authorised)
 
 
 def _get_provider(session: Session, provider_id: UUID) -> Provider:

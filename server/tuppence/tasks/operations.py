@@ -28,7 +28,7 @@ from tuppence.tasks.operator_queue import dequeue_task
 from tuppence.tasks.outcomes.closing import complete_task
 from tuppence.tasks.schemas.inputs import OutcomeInput, TaskOfferInput
 from tuppence.tasks.status import announce_task_change, require_status
-from tuppence.tasks.timeline import add_event, notify_owner
+from tuppence.tasks.timeline import add_event, add_internal_note, notify_owner
 from tuppence.tasks.wording import format_weekday_date
 from tuppence.users.models import Role, User
 
@@ -38,7 +38,7 @@ def assign_task(session: Session, task: Task, operator: User, assignee: User | N
         raise InvalidInputError("invalid_assignee", f"user {assignee.id} is not an operator")
     task.assignee = assignee
     title = f"Assigned to {assignee.name or assignee.email}" if assignee else "Unassigned"
-    _log_action(session, task, operator, title)
+    add_internal_note(session, task, operator, title)
 
 
 def snooze_task(session: Session, task: Task, operator: User, ends_at: datetime | None) -> None:
@@ -52,7 +52,7 @@ def snooze_task(session: Session, task: Task, operator: User, ends_at: datetime 
     if ends_at is not None:
         day = format_weekday_date(get_uk_date(ends_at))
         title = f"Snoozed until {day}, {ends_at.astimezone(UK_TIME_ZONE):%H:%M}"
-    _log_action(session, task, operator, title)
+    add_internal_note(session, task, operator, title)
 
 
 def add_note(
@@ -119,7 +119,7 @@ def resume_automation(session: Session, task: Task, operator: User) -> None:
     dequeue_task(session, task)
     if task.follow_up_date is None:
         schedule_follow_up(task)
-    _log_action(session, task, operator, "Returned to waiting")
+    add_internal_note(session, task, operator, "Returned to waiting")
     announce_task_change(session, task)
 
 
@@ -128,14 +128,10 @@ def confirm_outcome(
 ) -> None:
     """`verification` says how the operator knows, and is internal."""
     complete_task(session, task, fields, operator=operator)
-    _log_action(session, task, operator, "How it was verified", verification)
+    add_internal_note(session, task, operator, "How it was verified", verification)
 
 
 def _leave_queue(session: Session, task: Task) -> None:
     """A task with a held letter stays queued, since only an operator can release it."""
     if not has_letter_in_status(task, EmailStatus.HELD):
         dequeue_task(session, task)
-
-
-def _log_action(session: Session, task: Task, operator: User, title: str, body: str = "") -> None:
-    add_event(session, task, EventKind.NOTE, title, body, operator=operator, is_internal=True)

@@ -44,6 +44,12 @@ def add_event(
     return event
 
 
+def add_internal_note(
+    session: Session, task: Task, operator: User, title: str, body: str = ""
+) -> None:
+    add_event(session, task, EventKind.NOTE, title, body, operator=operator, is_internal=True)
+
+
 def notify_owner(
     session: Session, task: Task, kind: NotificationKind, title: str, body: str
 ) -> None:

@@ -15,7 +15,7 @@ const NOTICES_BY_STATUS = {
   held: 'Not sent yet. Our team is checking where it should go.',
   queued: 'We’re sending this now.',
   sending: 'We’re sending this now.',
-  discarded: 'The task ended before this was sent.',
+  discarded: 'This was no longer needed, so we didn’t send it.',
 };
 
 export function EmailContent({email, provider}) {

@@ -1,26 +1,23 @@
-"""Queues, holds, releases and discards letters. `delivery` sends the queued ones."""
+"""Queues, holds and discards letters. `delivery` sends the queued ones."""
 
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tuppence.core.outbox import enqueue_job
 from tuppence.providers.models import Provider
-from tuppence.tasks.enums import ACTIVE_STATUSES, EmailStatus, EventKind, LetterKind, QueueReason
-from tuppence.tasks.letters.composition import OPENING_LETTER_KINDS, compose_opening_letter
+from tuppence.tasks.enums import EmailStatus, EventKind, LetterKind, QueueReason
+from tuppence.tasks.letters.composition import OPENING_LETTER_KINDS
 from tuppence.tasks.models import Task, TaskEmail
-from tuppence.tasks.operator_queue import dequeue_task, queue_task
+from tuppence.tasks.operator_queue import queue_task
 from tuppence.tasks.schemas.outputs import Letter
-from tuppence.tasks.status import announce_task_change, lock_task
 from tuppence.tasks.timeline import add_event
 from tuppence.uploads.models import Upload
 from tuppence.users.models import User
 
 SEND_LETTER_JOB = "send_task_letter"
 UNSENT_STATUSES = (EmailStatus.HELD, EmailStatus.QUEUED, EmailStatus.SENDING)
-HOLD_REASONS = (QueueReason.NO_CONTACT_ADDRESS, QueueReason.UNCHECKED_PROVIDER)
 
 # The title and body of each letter's timeline event.
 EVENT_TEXTS = {
@@ -82,48 +79,3 @@ def discard_unsent_letters(task: Task) -> None:
     for letter in task.letters:
         if letter.status in UNSENT_STATUSES:
             letter.status = EmailStatus.DISCARDED
-
-
-def release_held_letters(session: Session, provider: Provider, operator: User) -> int:
-    """Send what waited for the provider's address or bounced from its previous one.
-
-    Return the number of tasks released.
-    """
-    if get_hold_reason(provider) is not None:
-        return 0
-    statement = select(Task.id).where(Task.provider_id == provider.id, Task.queued_at.is_not(None))
-    # A fixed lock order keeps two simultaneous releases from deadlocking.
-    task_ids = session.scalars(statement.order_by(Task.user_id, Task.id)).all()
-    tasks = [lock_task(session, task_id) for task_id in task_ids]
-    released_tasks = [task for task in tasks if _release_task(session, task)]
-    for task in released_tasks:
-        title = f"Mail released to {provider.contact_email}"
-        add_event(session, task, EventKind.NOTE, title, operator=operator, is_internal=True)
-        announce_task_change(session, task)
-        if task.queue_reason in (*HOLD_REASONS, QueueReason.BOUNCED):
-            dequeue_task(session, task)
-    return len(released_tasks)
-
-
-def _release_task(session: Session, task: Task) -> bool:
-    if _has_bounced_from_previous_address(task):
-        task.follow_up_count = 0
-        queue_opening_letter(session, task, compose_opening_letter(session, task))
-        return True
-
-    held_letters = [letter for letter in task.letters if letter.status is EmailStatus.HELD]
-    for letter in held_letters:
-        if letter.letter_kind is OPENING_LETTER_KINDS[task.type]:
-            # A right or a deal that it cites may have expired while it was held.
-            letter.body = compose_opening_letter(session, task).body
-        letter.status = EmailStatus.QUEUED
-        enqueue_job(session, SEND_LETTER_JOB, letter.event_id)
-    return bool(held_letters)
-
-
-def _has_bounced_from_previous_address(task: Task) -> bool:
-    return (
-        task.status in ACTIVE_STATUSES
-        and task.queue_reason is QueueReason.BOUNCED
-        and task.require_provider().contact_email not in {letter.address for letter in task.letters}
-    )

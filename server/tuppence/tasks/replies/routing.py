@@ -78,13 +78,20 @@ def _ask_user(
     if task.pending_event is not None or reply.requires_phone_call:
         return None
     if reply.is_account_holder_only:
-        if any(event.decision_kind is DecisionKind.ACCOUNT_HOLDER for event in task.events):
+        if not _can_request_own_letter(task):
             return None
         letter = compose_opening_letter(session, task, copy_address=reply_address)
         return requests.request_own_letter(session, task, letter)
     if reply.kind is ReplyKind.INFORMATION_REQUEST:
         return requests.request_answer(session, task)
     return None
+
+
+def _can_request_own_letter(task: Task) -> bool:
+    """It repeats the opening letter, which an accepted offer supersedes. It is requested once."""
+    return task.accepted_offer is None and all(
+        event.decision_kind is not DecisionKind.ACCOUNT_HOLDER for event in task.events
+    )
 
 
 def _apply_refusal(session: Session, task: Task, email: TaskEmail, reply: ParsedReply) -> None:

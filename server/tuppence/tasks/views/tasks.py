@@ -20,7 +20,7 @@ UNSENT_TEXTS = {
     EmailStatus.HELD: ("Not sent yet", "It goes as soon as our team has the right address."),
     EmailStatus.QUEUED: ("Sending our email", ""),
     EmailStatus.SENDING: ("Sending our email", ""),
-    EmailStatus.DISCARDED: ("Not sent", "The task ended before this email went."),
+    EmailStatus.DISCARDED: ("Not sent", "This email was no longer needed."),
 }
 
 
