@@ -1,4 +1,4 @@
-"""Normalises email addresses and phone numbers, so that one person has one account."""
+"""Normalizes email addresses and phone numbers, so that one person has one account."""
 
 import phonenumbers
 from email_validator import EmailNotValidError, validate_email

@@ -52,12 +52,16 @@ def suggest_provider(session: Session, user_id: UUID, name: str, sector: Sector)
 
 
 def get_or_create_retailer_provider(session: Session, retailer: Retailer) -> Provider:
+    statement = select(Provider).filter_by(retailer_id=retailer.id)
+    # The insert would wait for an operator's edit, which may itself await the caller's user lock.
+    if provider := session.scalar(statement):
+        return provider
     session.execute(
         insert(Provider)
         .values(name=retailer.name, sector=Sector.RETAIL, retailer_id=retailer.id)
         .on_conflict_do_nothing(index_elements=[Provider.retailer_id])
     )
-    return session.scalars(select(Provider).filter_by(retailer_id=retailer.id)).one()
+    return session.scalars(statement).one()
 
 
 def load_provider_matcher(session: Session) -> ProviderMatcher[Provider]:

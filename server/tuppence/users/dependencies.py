@@ -9,7 +9,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from tuppence.core.errors import ForbiddenError, UnauthorizedError
 from tuppence.dependencies import AppRuntime, DatabaseSession
 from tuppence.users.models import Role, User, UserSession
-from tuppence.users.sessions import authenticate_session
+from tuppence.users.sessions import authenticate_session, record_session_use
 
 _bearer_scheme = HTTPBearer(auto_error=False)
 
@@ -26,7 +26,9 @@ BearerToken = Annotated[str, Depends(get_bearer_token)]
 
 
 def get_current_session(session: DatabaseSession, token: BearerToken) -> UserSession:
-    return authenticate_session(session, token)
+    user_session = authenticate_session(session, token)
+    record_session_use(session, user_session)
+    return user_session
 
 
 CurrentUserSession = Annotated[UserSession, Depends(get_current_session)]
@@ -50,7 +52,7 @@ CurrentOperator = Annotated[User, Depends(get_current_operator)]
 
 def get_current_user_id(runtime: AppRuntime, token: BearerToken) -> UUID:
     with runtime.open_transaction() as session:
-        return authenticate_session(session, token).user_id
+        return get_current_session(session, token).user_id
 
 
 # For a route that calls the network. It holds no connection or lock; the route opens its own

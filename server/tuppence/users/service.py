@@ -11,7 +11,7 @@ from tuppence.users.models import User
 
 
 def get_or_create_user(session: Session, column: Literal["email", "phone"], value: str) -> User:
-    """Return the user whose verified `column` equals `value`, which must be normalised."""
+    """Return the user whose verified `column` equals `value`, which must be normalized."""
     identity = {column: value}
     session.execute(
         insert(User).values(auth_uid=f"{column}:{value}", **identity).on_conflict_do_nothing()
@@ -20,7 +20,7 @@ def get_or_create_user(session: Session, column: Literal["email", "phone"], valu
 
 
 def lock_user(session: Session, user_id: UUID) -> None:
-    """Serialise one user's writes until the commit. Take this lock before any other."""
+    """Serialize one user's writes until the commit. Take this lock before any other."""
     session.execute(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
 
 

@@ -4,12 +4,13 @@ from datetime import timedelta
 from hashlib import sha256
 
 from authlib.common.security import generate_token
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
 from tuppence.core.clock import get_now
 from tuppence.core.errors import UnauthorizedError
 from tuppence.users.models import Role, User, UserSession
+from tuppence.users.service import lock_user
 
 TOKEN_LENGTH = 48
 IDLE_TIMEOUT_BY_ROLE = {Role.USER: timedelta(days=30), Role.OPERATOR: timedelta(hours=12)}
@@ -28,13 +29,20 @@ def authenticate_session(session: Session, token: str) -> UserSession:
     if user_session is None:
         raise UnauthorizedError("session_invalid", "session token is unknown or revoked")
 
-    now = get_now()
-    idle_time = now - user_session.last_used_at
+    idle_time = get_now() - user_session.last_used_at
     if idle_time >= IDLE_TIMEOUT_BY_ROLE[user_session.user.role]:
         raise UnauthorizedError("session_invalid", f"session expired after {idle_time} idle")
-    if idle_time >= LAST_USED_RESOLUTION:
-        user_session.last_used_at = now
     return user_session
+
+
+def record_session_use(session: Session, user_session: UserSession) -> None:
+    now = get_now()
+    if now - user_session.last_used_at < LAST_USED_RESOLUTION:
+        return
+    # Ending a user's sessions locks the user first, so the opposite order could deadlock.
+    lock_user(session, user_session.user_id)
+    # Unlike an attribute assignment, this statement tolerates a concurrent sign-out.
+    session.execute(update(UserSession).filter_by(id=user_session.id).values(last_used_at=now))
 
 
 def revoke_session(session: Session, user_session: UserSession) -> None:
