@@ -75,11 +75,15 @@ def test_upload_routes_return_404_to_another_user(other_client, session, user, m
     assert other_client.request(method, f"/uploads/{upload.id}{suffix}").status_code == 404
 
 
-def test_get_upload_content_allows_operator(app, session, user):
+@pytest.mark.parametrize(("is_attached", "expected_status"), [(True, 200), (False, 404)])
+def test_get_upload_content_allows_operator_only_once_attached(
+    app, session, user, is_attached, expected_status
+):
     upload = create_upload(session, user)
+    upload.is_attached = is_attached
     operator_client = sign_in(app, session, create_user(session, role=Role.OPERATOR))
 
-    assert operator_client.get(f"/uploads/{upload.id}/content").status_code == 200
+    assert operator_client.get(f"/uploads/{upload.id}/content").status_code == expected_status
 
 
 @pytest.mark.parametrize("build_content", [build_image, build_blank_pdf])

@@ -18,7 +18,8 @@ logger = logging.getLogger(__name__)
 IMAP_TIMEOUT_SECONDS = 30
 LOOPBACK_HOSTS = ("localhost", "127.0.0.1", "::1")
 PROCESSED_MAILBOX = "Processed"
-RETENTION_PERIOD = timedelta(days=30)
+# A deleted account's mail, with any reply to its withdrawals, must be gone within 30 days.
+RETENTION_PERIOD = timedelta(days=14)
 # The response code (RFC 5530) for a message that a concurrent poll has moved.
 ALREADY_MOVED_CODE = "[EXPUNGEISSUED]"
 

@@ -29,9 +29,10 @@ def store_upload(session: Session, user_id: UUID, file: SanitizedFile) -> Upload
 
 
 def get_visible_upload(session: Session, user: User, upload_id: UUID) -> Upload:
-    """Only the owner and operators can see an upload."""
+    """Only the owner can see an upload, and operators once a task holds it."""
     upload = session.get(Upload, upload_id)
-    if upload is None or (upload.user_id != user.id and user.role is not Role.OPERATOR):
+    is_operator = user.role is Role.OPERATOR
+    if upload is None or not (upload.user_id == user.id or (is_operator and upload.is_attached)):
         raise NotFoundError("Upload", upload_id)
     return upload
 
