@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from tuppence.auth.identifiers import normalize_email
@@ -10,8 +10,9 @@ from tuppence.core.errors import InvalidInputError, NotFoundError
 from tuppence.core.live_updates import announce_operator_change
 from tuppence.core.tags import Tag
 from tuppence.tasks.models import Task
-from tuppence.users.models import Role, User, UserSession
+from tuppence.users.models import Role, User
 from tuppence.users.service import get_or_create_user
+from tuppence.users.sessions import delete_user_sessions
 
 
 def list_operators(session: Session) -> list[User]:
@@ -48,5 +49,5 @@ def revoke_operator_role(session: Session, email_text: str) -> User:
 def _change_role(session: Session, user: User, role: Role) -> None:
     """Ends the user's sessions, so that none outlives the role that it started with."""
     user.role = role
-    session.execute(delete(UserSession).filter_by(user_id=user.id))
+    delete_user_sessions(session, user.id)
     announce_operator_change(session, Tag.OPERATOR_TASKS)

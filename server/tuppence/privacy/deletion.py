@@ -17,8 +17,9 @@ from tuppence.privacy.schemas import DeletionPreview
 from tuppence.tasks.enums import ACTIVE_STATUSES
 from tuppence.tasks.models import Task
 from tuppence.tasks.outcomes.closing import cancel_open_tasks
-from tuppence.users.models import Role, User, UserSession
+from tuppence.users.models import Role, User
 from tuppence.users.service import lock_user
+from tuppence.users.sessions import delete_user_sessions
 
 
 def preview_deletion(session: Session, user_id: UUID) -> DeletionPreview:
@@ -38,8 +39,6 @@ def preview_deletion(session: Session, user_id: UUID) -> DeletionPreview:
 
 
 def close_account(session: Session, user: User) -> None:
-    # Before the user's lock, as a concurrent request locks its session row first.
-    session.execute(delete(UserSession).filter_by(user_id=user.id))
     lock_user(session, user.id)
     if session.get(AccountDeletion, user.id) is not None:
         return
@@ -47,6 +46,8 @@ def close_account(session: Session, user: User) -> None:
     cancel_open_tasks(session, user.id)
     revoke_user_connections(session, user.id)
     _release_identifiers(session, user)
+    # After the links and codes, whose deletion waits for a concurrent sign-in to commit.
+    delete_user_sessions(session, user.id)
     user.role = Role.USER
     session.add(AccountDeletion(user_id=user.id))
     schedule_purge(session, user.id)

@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 from hashlib import sha256
+from uuid import UUID
 
 from authlib.common.security import generate_token
 from sqlalchemy import delete, select, update
@@ -47,6 +48,11 @@ def record_session_use(session: Session, user_session: UserSession) -> None:
 
 def revoke_session(session: Session, user_session: UserSession) -> None:
     session.execute(delete(UserSession).where(UserSession.id == user_session.id))
+
+
+def delete_user_sessions(session: Session, user_id: UUID) -> None:
+    lock_user(session, user_id)
+    session.execute(delete(UserSession).filter_by(user_id=user_id))
 
 
 def delete_expired_sessions(session: Session) -> None:
