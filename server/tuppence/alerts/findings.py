@@ -1,4 +1,4 @@
-"""Turns one merchant's flagged charges into the things worth telling the user."""
+"""Turns one merchant's flagged charges into findings, each of which becomes an alert."""
 
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
@@ -17,7 +17,7 @@ from tuppence.banking.merchants import normalize_merchant
 from tuppence.banking.models import Transaction
 from tuppence.banking.series_links import MAX_SKIPPED_GAP_DAYS
 
-# An alert shows this many charges, and a rise is news while it is among them.
+# An alert shows this many charges, and a rise is reported while it is among them.
 RECENT_CHARGE_COUNT = 6
 REFUND_WINDOW = timedelta(days=60)
 SERIES_END_DELAY = timedelta(days=MAX_SKIPPED_GAP_DAYS)

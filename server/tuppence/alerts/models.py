@@ -57,7 +57,7 @@ class Alert(Base):
     cancellation_date: Mapped[date | None]
     # The start of the day of the rise, a series' first payment, or otherwise the latest charge.
     occurred_at: Mapped[datetime]
-    # When it was last news to the user. A further rise raises the same alert again.
+    # A further rise raises the same alert again, which updates this.
     raised_at: Mapped[datetime]
     dismissed: Mapped[bool]
 

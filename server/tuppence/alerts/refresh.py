@@ -27,21 +27,21 @@ Matcher = ProviderMatcher[Provider]
 
 
 def refresh_alerts(session: Session, user_id: UUID) -> list[UUID]:
-    """Return the ids of the alerts that are news to the user."""
+    """Return the ids of the alerts that were created or raised again."""
     lock_user(session, user_id)
     matcher = load_provider_matcher(session)
     cancellations = list_cancellations(session, user_id)
     raised_alerts = []
     for account in session.scalars(select(BankAccount).filter_by(user_id=user_id)).all():
         rows = list_transactions(session, account)
-        account_findings = list(_find_all(rows, cancellations, matcher))
+        account_findings = list(_generate_findings(rows, cancellations, matcher))
         raised_alerts += _save_findings(session, account, account_findings, matcher)
     session.flush()
     announce_change(session, user_id, Tag.ALERTS)
     return [alert.id for alert in raised_alerts]
 
 
-def _find_all(
+def _generate_findings(
     rows: Sequence[Transaction], cancellations: list[Cancellation], matcher: Matcher
 ) -> Iterator[Finding]:
     refund_dates = findings.index_refund_dates(rows)
@@ -77,19 +77,19 @@ def _save_findings(
     statement = select(Alert).filter_by(account_id=account.id).options(selectinload(Alert.charges))
     unmatched_alerts = set(session.scalars(statement))
     alerts_by_charge = {
-        (_get_family(alert.kind), charge): alert
+        (_normalize_kind(alert.kind), charge): alert
         for alert in unmatched_alerts
         for charge in alert.charges
     }
 
     raised_alerts = []
     for finding in account_findings:
-        keys = ((_get_family(finding.kind), charge) for charge in reversed(finding.charges))
+        keys = ((_normalize_kind(finding.kind), charge) for charge in reversed(finding.charges))
         candidates = (alerts_by_charge[key] for key in keys if key in alerts_by_charge)
         stored_alert = next((alert for alert in candidates if alert in unmatched_alerts), None)
         alert = stored_alert or Alert(user_id=account.user_id, account_id=account.id)
         unmatched_alerts.discard(alert)
-        if stored_alert is None or _is_news(finding, stored_alert):
+        if stored_alert is None or _should_raise_again(finding, stored_alert):
             alert.dismissed, alert.raised_at = False, get_now()
             raised_alerts.append(alert)
         _apply_finding(alert, finding, matcher)
@@ -100,12 +100,12 @@ def _save_findings(
     return raised_alerts
 
 
-def _get_family(kind: AlertKind) -> AlertKind:
+def _normalize_kind(kind: AlertKind) -> AlertKind:
     return AlertKind.RECURRING if kind in SERIES_KINDS else kind
 
 
-def _is_news(finding: Finding, alert: Alert) -> bool:
-    """A further rise or charge after a cancellation is news. Another month's payment is not."""
+def _should_raise_again(finding: Finding, alert: Alert) -> bool:
+    """True for a further rise or charge after a cancellation, but not for a regular payment."""
     return (
         finding.kind in (AlertKind.RISING, AlertKind.CHARGED_AFTER_CANCELLATION)
         and finding.occurred_date > alert.charges[-1].date

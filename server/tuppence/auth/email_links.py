@@ -14,7 +14,7 @@ from tuppence.core.errors import BadRequestError
 from tuppence.core.outbox import enqueue_job
 from tuppence.users.models import Role, User
 
-SEND_EMAIL_LINK_JOB = "auth.send_email_link"
+SEND_EMAIL_LINK_JOB = "send_email_link"
 LINK_LIFETIME_MINUTES = 15
 SECRET_LENGTH = 32
 

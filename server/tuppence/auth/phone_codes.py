@@ -13,7 +13,7 @@ from tuppence.core.clock import get_now
 from tuppence.core.errors import ApiError, BadRequestError, RateLimitError
 from tuppence.core.outbox import enqueue_job
 
-SEND_PHONE_CODE_JOB = "auth.send_phone_code"
+SEND_PHONE_CODE_JOB = "send_phone_code"
 CODE_LIFETIME_MINUTES = 10
 CODE_LENGTH = 6
 MAX_ATTEMPT_COUNT = 5

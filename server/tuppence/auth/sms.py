@@ -4,9 +4,8 @@ from typing import Protocol
 
 import httpx2
 
+from tuppence.core.gateway_client import create_gateway_client
 from tuppence.settings import Settings
-
-GATEWAY_TIMEOUT_SECONDS = 10
 
 
 class SmsSender(Protocol):
@@ -24,10 +23,4 @@ class HttpSmsSender:
 def create_sms_sender(settings: Settings) -> SmsSender | None:
     if settings.sms_gateway_url is None:
         return None
-    return HttpSmsSender(
-        httpx2.Client(
-            base_url=settings.sms_gateway_url,
-            headers={"Authorization": f"Bearer {settings.sms_gateway_key.get_secret_value()}"},
-            timeout=GATEWAY_TIMEOUT_SECONDS,
-        )
-    )
+    return HttpSmsSender(create_gateway_client(settings.sms_gateway_url, settings.sms_gateway_key))

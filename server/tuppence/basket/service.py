@@ -16,9 +16,10 @@ from tuppence.basket.models import (
 from tuppence.basket.schemas import BasketMove
 from tuppence.catalog.models import Offer
 from tuppence.core.clock import get_now
-from tuppence.core.errors import ConflictError, InvalidInputError, NotFoundError
+from tuppence.core.errors import ConflictError, InvalidInputError
 from tuppence.core.live_updates import announce_change
 from tuppence.core.ownership import get_owned_record
+from tuppence.core.records import get_record
 from tuppence.core.tags import Tag
 from tuppence.users.service import lock_user
 
@@ -120,9 +121,7 @@ def _begin_change(session: Session, user_id: UUID) -> None:
 
 
 def _get_available_offer(session: Session, offer_id: UUID) -> Offer:
-    offer = session.get(Offer, offer_id)
-    if offer is None:
-        raise NotFoundError("Offer", offer_id)
+    offer = get_record(session, Offer, offer_id)
     if not offer.in_stock:
         raise ConflictError("offer_unavailable", f"offer {offer_id} is out of stock")
     return offer

@@ -11,7 +11,7 @@ from tuppence.catalog.locks import lock_catalog, lock_rows
 from tuppence.catalog.models import CheckoutRoute, FeedImport, Offer, Retailer
 from tuppence.catalog.offers import refresh_product_summaries
 from tuppence.core.errors import ConflictError, NotFoundError
-from tuppence.core.money import MAX_AMOUNT_PENCE
+from tuppence.core.schemas import Pence
 
 MAX_DELIVERY_WORKING_DAYS = 120
 
@@ -23,7 +23,6 @@ def validate_http_url(text: str) -> str:
     return url
 
 
-Pence = Annotated[int, Field(ge=0, le=MAX_AMOUNT_PENCE)]
 HttpUrlText = Annotated[str, AfterValidator(validate_http_url)]
 
 

@@ -15,8 +15,9 @@ from tuppence.console.schemas import (
     ProviderIdentityInput,
     ProviderInput,
 )
-from tuppence.core.errors import InvalidInputError, NotFoundError
+from tuppence.core.errors import InvalidInputError
 from tuppence.core.live_updates import announce_change, announce_operator_change
+from tuppence.core.records import get_record
 from tuppence.core.tags import Tag
 from tuppence.providers.models import Provider
 from tuppence.providers.names import rank_providers
@@ -42,7 +43,7 @@ def list_provider_views(session: Session, search: str) -> list[OperatorProviderV
 
 
 def get_provider_view(session: Session, provider_id: UUID) -> OperatorProviderView:
-    provider = _get_provider(session, provider_id)
+    provider = get_record(session, Provider, provider_id)
     return _build_view(provider, _count_blocked_tasks(session)[provider.id])
 
 
@@ -55,7 +56,7 @@ def update_provider(
     is_fca_authorised: bool,
 ) -> int:
     """Return the number of tasks whose mail the change released."""
-    provider = _get_provider(session, provider_id)
+    provider = get_record(session, Provider, provider_id)
     if fields.identity is not None:
         _apply_identity(provider, fields.identity)
     provider.contact_email = normalize_email(fields.contact_email) if fields.contact_email else None
@@ -74,13 +75,6 @@ def update_provider(
     )
     announce_operator_change(session, Tag.PROVIDERS, Tag.OPERATOR_TASKS)
     return release_held_letters(session, provider, operator, is_fca_authorised=is_fca_authorised)
-
-
-def _get_provider(session: Session, provider_id: UUID) -> Provider:
-    provider = session.get(Provider, provider_id)
-    if provider is None:
-        raise NotFoundError(Provider.__name__, provider_id)
-    return provider
 
 
 def _can_edit_identity(provider: Provider) -> bool:

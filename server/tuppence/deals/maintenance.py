@@ -5,9 +5,10 @@ from uuid import UUID
 from sqlalchemy import select, text
 from sqlalchemy.orm import Session
 
-from tuppence.core.errors import ConflictError, NotFoundError
+from tuppence.core.errors import ConflictError
 from tuppence.core.live_updates import announce_operator_change
 from tuppence.core.pagination import PageRequest, RecordPage, fetch_page
+from tuppence.core.records import get_record
 from tuppence.core.tags import Tag
 from tuppence.deals.models import Deal
 from tuppence.deals.schemas import DealInput
@@ -34,12 +35,12 @@ def create_deal(session: Session, fields: DealInput) -> Deal:
 
 def update_deal(session: Session, deal_id: UUID, fields: DealInput) -> Deal:
     begin_deal_changes(session)
-    return _save_deal(session, _get_deal(session, deal_id), fields)
+    return _save_deal(session, get_record(session, Deal, deal_id), fields)
 
 
 def delete_deal(session: Session, deal_id: UUID) -> None:
     begin_deal_changes(session)
-    session.delete(_get_deal(session, deal_id))
+    session.delete(get_record(session, Deal, deal_id))
 
 
 def begin_deal_changes(session: Session) -> None:
@@ -58,13 +59,6 @@ def apply_fields(deal: Deal, fields: DealInput) -> None:
     deal.identity_key = build_identity_key(fields)
     for name, value in fields:
         setattr(deal, name, value)
-
-
-def _get_deal(session: Session, deal_id: UUID) -> Deal:
-    deal = session.get(Deal, deal_id)
-    if deal is None:
-        raise NotFoundError("Deal", deal_id)
-    return deal
 
 
 def _save_deal(session: Session, deal: Deal, fields: DealInput) -> Deal:

@@ -16,6 +16,7 @@ MAX_PRICE_PENCE = 100_000
 
 SpeedMbps = Annotated[int, Field(ge=1, le=10_000)]
 DataGb = Annotated[int, Field(ge=1, le=UNLIMITED_DATA_GB)]
+TermMonths = Annotated[int, Field(ge=1, le=MAX_TERM_MONTHS)]
 DealPence = Annotated[int, Field(ge=0, le=MAX_PRICE_PENCE)]
 HttpsUrl = Annotated[str, Field(max_length=2000, pattern=r"^https://[^\s/]+\S*$")]
 
@@ -25,7 +26,7 @@ class DealInput(ApiModel):
     plan_name: ShortText
     sector: Sector
     monthly_pence: Annotated[int, Field(ge=1, le=MAX_PRICE_PENCE)]
-    term_months: Annotated[int, Field(ge=1, le=MAX_TERM_MONTHS)]
+    term_months: TermMonths
     setup_pence: DealPence
     annual_rise_pence: DealPence
     speed_mbps: SpeedMbps | None = None

@@ -7,11 +7,9 @@ from uuid import UUID
 import httpx2
 from pydantic import Field, HttpUrl, ValidationError
 
+from tuppence.core.gateway_client import create_gateway_client
 from tuppence.core.schemas import ApiModel, ShortText
 from tuppence.settings import Settings
-
-# Below the app's request timeout, because adding a card waits for the gateway.
-GATEWAY_TIMEOUT_SECONDS = 8
 
 ResponseT = TypeVar("ResponseT", bound=ApiModel)
 
@@ -108,10 +106,4 @@ class HttpFeePayer:
 def create_fee_payer(settings: Settings) -> FeePayer | None:
     if settings.fee_gateway_url is None:
         return None
-    return HttpFeePayer(
-        httpx2.Client(
-            base_url=settings.fee_gateway_url,
-            headers={"Authorization": f"Bearer {settings.fee_gateway_key.get_secret_value()}"},
-            timeout=GATEWAY_TIMEOUT_SECONDS,
-        )
-    )
+    return HttpFeePayer(create_gateway_client(settings.fee_gateway_url, settings.fee_gateway_key))

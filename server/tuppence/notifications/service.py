@@ -12,7 +12,7 @@ from tuppence.notifications.models import Notification, NotificationChannel, Not
 from tuppence.notifications.preferences import ALWAYS_EMAILED_KINDS, get_preferences
 from tuppence.users.service import lock_user
 
-SEND_NOTIFICATION_EMAIL_JOB = "notifications.send_email"
+SEND_NOTIFICATION_EMAIL_JOB = "send_notification_email"
 # After a long absence, older notifications appear in the list only.
 MAX_DISPLAY_COUNT = 5
 

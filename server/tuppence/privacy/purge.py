@@ -22,7 +22,7 @@ from tuppence.tasks.letters.dispatch import UNSENT_STATUSES
 from tuppence.tasks.models import Task, TaskEmail, TaskEvent
 from tuppence.users.models import User
 
-PURGE_ACCOUNT_JOB = "privacy.purge_account"
+PURGE_ACCOUNT_JOB = "purge_account"
 # Also precedes the first attempt, so that requests and jobs in flight can finish.
 POLL_INTERVAL = timedelta(minutes=10)
 # Leaves a margin for retries within the 30 days that users are promised.

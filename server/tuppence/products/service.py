@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session, joinedload
 from tuppence.catalog.models import Offer, Product
 from tuppence.catalog.views import build_product_card
 from tuppence.core.clock import get_today
-from tuppence.core.errors import NotFoundError
+from tuppence.core.records import get_record
 from tuppence.products.offers import compare_offers
 from tuppence.products.price_history import get_price_history
 from tuppence.products.schemas import AttributeView, ProductDetail
@@ -16,10 +16,7 @@ MAX_VARIANT_COUNT = 100
 
 
 def get_product(session: Session, product_id: UUID) -> Product:
-    product = session.get(Product, product_id)
-    if product is None:
-        raise NotFoundError("Product", product_id)
-    return product
+    return get_record(session, Product, product_id)
 
 
 def get_product_detail(session: Session, product_id: UUID) -> ProductDetail:

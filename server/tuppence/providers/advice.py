@@ -92,6 +92,10 @@ def list_sector_advice(
     return advice
 
 
+def is_energy_exit_free(tariff_end_date: date, today: date) -> bool:
+    return (tariff_end_date - today).days < ENERGY_FREE_EXIT_DAYS
+
+
 def _build_contract_advice(end_date: date | None, today: date) -> Advice:
     if end_date is not None and end_date < today:
         message = "Unless it has renewed, you can leave or change plan without an exit fee."
@@ -105,7 +109,7 @@ def _build_energy_advice(end_date: date | None, today: date) -> Advice:
     rule = f"There’s no exit fee once a fixed tariff reaches its last {ENERGY_FREE_EXIT_DAYS} days"
     if end_date is None:
         return Advice(AdviceKind.EXIT_FEE, "Leaving a fixed tariff may cost a fee", f"{rule}.")
-    if (end_date - today).days < ENERGY_FREE_EXIT_DAYS:
+    if is_energy_exit_free(end_date, today):
         return Advice(AdviceKind.NO_EXIT_FEE, "You can leave for free", f"{rule}.")
     # The end date is itself the last of those days.
     free_exit_date = end_date - timedelta(days=ENERGY_FREE_EXIT_DAYS - 1)

@@ -30,12 +30,10 @@ from tuppence.tasks.schemas.inputs import OutcomeInput, TaskOfferInput
 from tuppence.tasks.status import announce_task_change, require_status
 from tuppence.tasks.timeline import add_event, add_internal_note, notify_owner
 from tuppence.tasks.wording import format_weekday_date
-from tuppence.users.models import Role, User
+from tuppence.users.models import User
 
 
 def assign_task(session: Session, task: Task, operator: User, assignee: User | None) -> None:
-    if assignee is not None and assignee.role is not Role.OPERATOR:
-        raise InvalidInputError("invalid_assignee", f"user {assignee.id} is not an operator")
     task.assignee = assignee
     title = f"Assigned to {assignee.name or assignee.email}" if assignee else "Unassigned"
     add_internal_note(session, task, operator, title)

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
@@ -73,7 +74,7 @@ def save_task(
     return build_task_view(task)
 
 
-@router.delete("/tasks/{task_id}", status_code=204, tags=[Tag.ORDERS, Tag.ALERTS])
+@router.delete("/tasks/{task_id}", status_code=HTTPStatus.NO_CONTENT, tags=[Tag.ORDERS, Tag.ALERTS])
 def delete_task(task: LockedTask, session: DatabaseSession) -> None:
     drafts.delete_task(session, task)
 

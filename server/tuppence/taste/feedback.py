@@ -6,9 +6,9 @@ from sqlalchemy import Select, delete, select
 from sqlalchemy.orm import Session, aliased, joinedload
 
 from tuppence.catalog.models import Product
-from tuppence.core.errors import NotFoundError
 from tuppence.core.live_updates import announce_change
 from tuppence.core.pagination import PageRequest, RecordPage, fetch_page
+from tuppence.core.records import get_record
 from tuppence.core.tags import Tag
 from tuppence.taste.models import DislikeReason, Feedback, ProductFeedback
 from tuppence.users.service import lock_user
@@ -33,9 +33,7 @@ def dislike_product(
 def clear_feedback(session: Session, user_id: UUID, product_id: UUID) -> None:
     """Delete the user's feedback on every variant of the product."""
     lock_user(session, user_id)
-    product = session.get(Product, product_id)
-    if product is None:
-        raise NotFoundError(Product.__name__, product_id)
+    product = get_record(session, Product, product_id)
     variant_ids = select(Product.id).filter_by(variant_group_id=product.variant_group_id)
     session.execute(
         delete(ProductFeedback).where(

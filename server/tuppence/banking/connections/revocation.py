@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import delete
 
 from tuppence.banking.connections.models import BankConnection
-from tuppence.banking.connections.service import REVOKE_JOB, get_bank_provider
+from tuppence.banking.connections.service import REVOKE_CONSENT_JOB, get_bank_provider
 from tuppence.banking.provider import BankError, BankRateLimitError
 from tuppence.core.clock import get_now
 from tuppence.core.outbox import enqueue_job
@@ -34,7 +34,7 @@ def revoke_consent(runtime: Runtime, connection_id: UUID) -> None:
         elif isinstance(error, BankRateLimitError):
             with runtime.open_transaction() as session:
                 enqueue_job(
-                    session, REVOKE_JOB, connection_id, due_at=min(error.retry_at, deadline)
+                    session, REVOKE_CONSENT_JOB, connection_id, due_at=min(error.retry_at, deadline)
                 )
             return
         else:

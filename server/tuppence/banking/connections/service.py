@@ -26,8 +26,8 @@ from tuppence.notifications.service import notify_user
 from tuppence.runtime import Runtime
 from tuppence.users.service import lock_user
 
-SYNC_JOB = "sync_bank_connection"
-REVOKE_JOB = "revoke_bank_consent"
+SYNC_CONNECTION_JOB = "sync_connection"
+REVOKE_CONSENT_JOB = "revoke_consent"
 SYNC_LIMIT = RateLimit("bank_sync", max_count=6, window=timedelta(minutes=10))
 
 
@@ -76,7 +76,7 @@ def enqueue_sync(
     connection.sync_status = SyncStatus.SYNCING
     connection.next_sync_at = None
     connection.customer_address = customer_address
-    enqueue_job(session, SYNC_JOB, connection.id)
+    enqueue_job(session, SYNC_CONNECTION_JOB, connection.id)
     announce_change(session, connection.user_id, Tag.BANK_CONNECTIONS)
 
 
@@ -113,7 +113,7 @@ def revoke_connection(session: Session, connection: BankConnection) -> None:
     if connection.status is not ConnectionStatus.REVOKED:
         _deactivate_connection(session, connection, ConnectionStatus.REVOKED)
         connection.revoked_at = get_now()
-        enqueue_job(session, REVOKE_JOB, connection.id)
+        enqueue_job(session, REVOKE_CONSENT_JOB, connection.id)
 
 
 def revoke_user_connections(session: Session, user_id: UUID) -> None:

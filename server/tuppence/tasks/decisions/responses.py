@@ -62,11 +62,11 @@ def respond_to_request(
     accepted_title, rejected_title = RESPONSE_TITLES[event.decision_kind]
     title = accepted_title if fields.is_accepted else rejected_title
     add_event(session, task, EventKind.USER_ACTION, title, fields.answer)
-    _act_on_response(session, task, event, fields)
+    _apply_response(session, task, event, fields)
     return None
 
 
-def _act_on_response(session: Session, task: Task, event: TaskEvent, fields: DecisionInput) -> None:
+def _apply_response(session: Session, task: Task, event: TaskEvent, fields: DecisionInput) -> None:
     if event.offer is not None:
         reset_follow_ups(task)
         respond = _accept_offer if fields.is_accepted else _reject_offer
@@ -74,7 +74,7 @@ def _act_on_response(session: Session, task: Task, event: TaskEvent, fields: Dec
     elif not fields.is_accepted or event.decision_kind is DecisionKind.OPERATOR_REQUEST:
         queue_task(session, task, QueueReason.CUSTOMER_RESPONDED)
     elif event.decision_kind in QUESTION_KINDS:
-        _pass_on_answer(session, task, event, fields)
+        _forward_answer(session, task, event, fields)
     elif event.decision_kind is DecisionKind.ESCALATION:
         _start_escalation(session, task)
     else:
@@ -100,7 +100,7 @@ def _reject_offer(session: Session, task: Task, offer: TaskOffer) -> None:
     queue_letter(session, task, kind, letter)
 
 
-def _pass_on_answer(session: Session, task: Task, event: TaskEvent, fields: DecisionInput) -> None:
+def _forward_answer(session: Session, task: Task, event: TaskEvent, fields: DecisionInput) -> None:
     if not fields.answer and not fields.upload_ids:
         raise InvalidInputError("answer_required", "answer or upload_ids must not be empty")
     uploads = load_attachments(session, task.user_id, fields.upload_ids)

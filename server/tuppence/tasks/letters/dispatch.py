@@ -16,7 +16,7 @@ from tuppence.tasks.timeline import add_event
 from tuppence.uploads.models import Upload
 from tuppence.users.models import User
 
-SEND_LETTER_JOB = "send_task_letter"
+SEND_LETTER_JOB = "send_letter"
 UNSENT_STATUSES = (EmailStatus.HELD, EmailStatus.QUEUED, EmailStatus.SENDING)
 
 # The title and body of each letter's timeline event.

@@ -7,6 +7,7 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 
 from tuppence.core.dates import format_long_date
+from tuppence.providers.advice import ENERGY_FREE_EXIT_DAYS, is_energy_exit_free
 from tuppence.providers.eligibility import REGULATED_SECTORS
 from tuppence.providers.models import Sector
 from tuppence.rights.deadlines import calculate_rights_deadlines
@@ -16,8 +17,6 @@ from tuppence.tasks.enums import DisputeReason, Remedy
 TELECOMS_SECTORS = (Sector.BROADBAND, Sector.MOBILE)
 # Ofcom: counted from the notice of a rise above the agreed one.
 PENALTY_FREE_EXIT_PERIOD = timedelta(days=30)
-# Ofgem: the end of a fixed energy tariff.
-ENERGY_EXIT_WINDOW = timedelta(days=49)
 
 TRANSIT_RISK_GROUND = (
     "Goods are at your risk, not the buyer’s or the courier’s, until the buyer has them "
@@ -63,10 +62,10 @@ def select_free_exit_ground(
     end_text = format_long_date(contract_end_date)
     if contract_end_date < today:
         return f"The minimum term ended on {end_text}, so no exit fee applies."
-    if sector is Sector.ENERGY and contract_end_date - today < ENERGY_EXIT_WINDOW:
+    if sector is Sector.ENERGY and is_energy_exit_free(contract_end_date, today):
         return (
             f"The tariff ends on {end_text}, and Ofgem’s rules allow no exit fee in its last "
-            f"{ENERGY_EXIT_WINDOW.days} days."
+            f"{ENERGY_FREE_EXIT_DAYS} days."
         )
     return None
 

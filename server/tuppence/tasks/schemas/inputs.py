@@ -6,7 +6,7 @@ from pydantic import Field
 
 from tuppence.core.money import MAX_AMOUNT_PENCE
 from tuppence.core.schemas import ApiModel, Pence, ShortText
-from tuppence.deals.schemas import DataGb, SpeedMbps
+from tuppence.deals.schemas import DataGb, SpeedMbps, TermMonths
 from tuppence.tasks.enums import (
     CostPeriod,
     DisputeReason,
@@ -17,7 +17,6 @@ from tuppence.tasks.enums import (
 )
 
 MAX_ATTACHMENT_COUNT = 10
-MAX_TERM_MONTHS = 60
 
 PositivePence = Annotated[int, Field(ge=1, le=MAX_AMOUNT_PENCE)]
 OptionalText = Annotated[str, Field(max_length=2000)]
@@ -70,7 +69,7 @@ class TaskOfferInput(ApiModel):
     kind: OfferKind
     # The monthly price, refund, voucher value or exit fee.
     amount_pence: Pence = 0
-    term_months: Annotated[int, Field(ge=1, le=MAX_TERM_MONTHS)] | None = None
+    term_months: TermMonths | None = None
     setup_pence: Pence = 0
     annual_rise_pence: Pence = 0
     expires_date: date | None = None
