@@ -49,8 +49,6 @@ HANDLERS: JobHandlers = {
     **price_watches_jobs.HANDLERS,
     **store_picks_jobs.HANDLERS,
     **notifications_jobs.HANDLERS,
-    **uploads_jobs.HANDLERS,
-    **deals_jobs.HANDLERS,
     **bills_jobs.HANDLERS,
     **tasks_jobs.HANDLERS,
     **banking_jobs.HANDLERS,
@@ -72,7 +70,6 @@ SCHEDULES: JobSchedules = {
     **bills_jobs.SCHEDULES,
     **tasks_jobs.SCHEDULES,
     **banking_jobs.SCHEDULES,
-    **privacy_jobs.SCHEDULES,
 }
 
 

@@ -21,7 +21,7 @@ TEXTS_BY_KIND = {
 }
 
 
-def refresh_and_notify(runtime: Runtime, user_id: UUID) -> None:
+def refresh_user_alerts(runtime: Runtime, user_id: UUID) -> None:
     """One run covers every account, so a sync of several accounts notifies once."""
     with runtime.open_transaction() as session:
         new_alerts = list_visible_alerts(session, user_id, refresh_alerts(session, user_id))
@@ -41,4 +41,4 @@ def _describe_alerts(alerts: list[Alert]) -> tuple[str, str]:
     return title, body
 
 
-HANDLERS: JobHandlers = {REFRESH_ALERTS_JOB: refresh_and_notify}
+HANDLERS: JobHandlers = {REFRESH_ALERTS_JOB: refresh_user_alerts}

@@ -15,7 +15,7 @@ from tuppence.core.outbox import enqueue_job
 from tuppence.users.service import lock_user
 
 # Handled by the alerts feature, which imports this one.
-REFRESH_ALERTS_JOB = "refresh_alerts"
+REFRESH_ALERTS_JOB = "refresh_user_alerts"
 
 
 def get_or_create_account(

@@ -1,7 +1,7 @@
 from celery.schedules import crontab
 
 from tuppence.deals.reminders import delete_ended_reminders, send_due_reminders
-from tuppence.runtime import JobHandlers, JobSchedules, Runtime
+from tuppence.runtime import JobSchedules, Runtime
 
 
 def send_contract_reminders(runtime: Runtime) -> None:
@@ -10,6 +10,5 @@ def send_contract_reminders(runtime: Runtime) -> None:
         send_due_reminders(session)
 
 
-HANDLERS: JobHandlers = {}
 # Daytime only. The later runs cover a missed one.
 SCHEDULES: JobSchedules = {send_contract_reminders: crontab(minute=0, hour="9-18")}

@@ -72,7 +72,7 @@ async def _receive_text(websocket: WebSocket) -> str:
 
 
 def _authorize_channels(runtime: Runtime, token: str) -> list[str]:
-    # Never committed, so that an open socket does not keep an idle session alive.
+    # The use is not recorded, so that an open socket does not keep an idle session alive.
     with Session(runtime.engine) as session:
         user = authenticate_session(session, token).user
         audiences = [str(user.id)]

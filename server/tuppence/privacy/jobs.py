@@ -1,5 +1,4 @@
 from tuppence.privacy.purge import PURGE_ACCOUNT_JOB, purge_account
-from tuppence.runtime import JobHandlers, JobSchedules
+from tuppence.runtime import JobHandlers
 
 HANDLERS: JobHandlers = {PURGE_ACCOUNT_JOB: purge_account}
-SCHEDULES: JobSchedules = {}

@@ -1,6 +1,6 @@
 from celery.schedules import crontab
 
-from tuppence.runtime import JobHandlers, JobSchedules, Runtime
+from tuppence.runtime import JobSchedules, Runtime
 from tuppence.uploads import service
 
 
@@ -9,5 +9,4 @@ def delete_expired_uploads(runtime: Runtime) -> None:
         service.delete_expired_uploads(session)
 
 
-HANDLERS: JobHandlers = {}
 SCHEDULES: JobSchedules = {delete_expired_uploads: crontab(minute=41)}
