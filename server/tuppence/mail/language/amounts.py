@@ -36,6 +36,9 @@ SETUP_COST = (
     r"(?: fee| cost| charge)?"
 )
 FINAL_PAYMENT = r"(?:final|last|closing|one more) (?:monthly )?(?:payment|bill|charge|direct debit)"
+NON_REFUNDABLE_POSTAGE = (
+    r"(?:postage|delivery|shipping)(?: \w+)? (?:is|are) (?:not |non-)refundable"
+)
 LINK = r"(?::| of| is| was| will be| would be| comes to| at)?(?: just| only| an?| the| your)?"
 
 # The first rule that matches wins: (role, text before the sum, text after it).
@@ -84,7 +87,8 @@ ROLE_RULES = [
             rf"|(?:months?|year),? (?:and )?then|pro[ -]?rata\w*(?: \w+)?{LINK}"
             r"|not(?: the)?(?: full)?"
             r"|start(?:s|ing)? at|over",
-            r"thereafter|afterwards|after that|pro[ -]?rata|a (?:year|week|day|quarter)|per \w+",
+            r"thereafter|afterwards|after that|pro[ -]?rata|a (?:year|week|day|quarter)|per \w+"
+            rf"|{NON_REFUNDABLE_POSTAGE}",
         ),
     )
 ]

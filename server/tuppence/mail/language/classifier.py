@@ -17,6 +17,7 @@ from tuppence.mail.language.outcomes import OUTCOME_PHRASES
 from tuppence.mail.language.refusals import DEADLOCK, REFUSAL, is_refusal
 from tuppence.mail.language.requests import (
     ACCOUNT_HOLDER_ONLY,
+    INDIRECT_REQUEST,
     PHONE_CALL_REQUEST,
     is_information_request,
 )
@@ -140,4 +141,6 @@ def _classify_without_offer(document: Document) -> ReplyKind:
         return ReplyKind.INFORMATION_REQUEST
     if is_refusal(document):
         return ReplyKind.REFUSAL
+    if INDIRECT_REQUEST.search(document.body):
+        return ReplyKind.INFORMATION_REQUEST
     return ReplyKind.UNKNOWN

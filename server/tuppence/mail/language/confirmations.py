@@ -20,9 +20,11 @@ CONDITION = compile_phrases(
     r"should you|in the event|in principle|provisional(?:ly)?|temporar(?:y|ily)|pending",
 )
 TEMPORAL_CONDITION = compile_phrases(
-    r"once(?! again)|when(?:ever)?|where|as soon as|before|by the time|in cases?",
+    r"once(?! again)|when(?:ever)?|where|as soon as|before(?! noon| midday| \d)"
+    r"|by the time|in cases?",
     rf"until(?! (?:the )?(?:\d|end|{MONTH}))",
-    r"after(?! (?:review|look|check|speak|investigat|consider)\w*| (?:a|our|careful) )",
+    r"after(?! (?:review|look|check|speak|investigat|consider)\w*| (?:a|our|careful) "
+    r"| (?:receiving|inspecting) your)",
 )
 REPORTED_SPEECH = compile_phrases(
     r"(?<!as )(?:you|they) (?:say|state|claim|suggest|mention|confirm|report|ask)\w*|says|said"
@@ -46,7 +48,8 @@ HISTORY = compile_phrases(
 OTHER_CASE = compile_phrases(
     r"(?:another|different|other|separate|unrelated|old|second|duplicate|test|someone else's)"
     r" (?:order|account|customer|claim|case|subscription|membership|plan|contract|package)s?",
-    r"to us|to our (?:bank|account)|(?:by|from) (?:the|your) bank",
+    r"(?:friend|partner|neighbour|husband|wife)'s|to us|to our (?:bank|account)|(?:by|from)"
+    r" (?:the|your) bank",
 )
 
 

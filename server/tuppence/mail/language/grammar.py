@@ -3,13 +3,15 @@
 ADVERBS = (
     r"(?:(?:now|just|today|also|all|already|therefore|successfully|fully|duly|officially|personally"
     r"|permanently|immediately|indeed|accordingly|this morning|this afternoon|of course"
-    r"|gone ahead and|went ahead and) )*"
+    r"|this day|both|finally|manually|promptly|formally|instead|gone ahead and|went ahead and) )*"
 )
 # "I have", "we", "... and have", or a note that starts with its verb.
 WE_HAVE = (
-    r"(?:(?:i|we|(?:our|the(?= warehouse)) (?:\w+ )?(?:team|department|warehouse))"
+    r"(?:(?:i|we|(?:our|the(?= warehouse)) (?:\w+ )?(?:team|department|warehouse)"
+    r"|the company|my (?:colleague|manager))"
     rf" {ADVERBS}(?:have |has )?"
-    rf"|^|(?<=^hi, )|(?:^|(?<=and )|(?<=so ))have |(?:i|we) have [^,]{{3,60}}? and ){ADVERBS}"
+    rf"|^|(?<=^hi, )|(?<=^sorted, )|(?<=^done, )"
+    rf"|(?:^|(?<=and )|(?<=so ))have |(?:i|we) have [^,]{{3,60}}? and ){ADVERBS}"
 )
 HAS_BEEN = rf"(?:(?:has|have) {ADVERBS}been|was|were) {ADVERBS}(?:\w+ed and )?"
 IS = rf"(?:is|are) {ADVERBS}"
@@ -31,11 +33,19 @@ PHRASE_WORD = (
 MODIFIERS = (
     rf"(?:(?!(?:for|to|of|on|in|from|with|about|regarding) |{PAPERWORK}){PHRASE_WORD} ){{0,4}}?"
 )
-# What can follow a noun: "of £30", "for order 123", "(£30)" or a reference.
+# Identifies a noun and casts no doubt on it, unlike "that you say".
+RELATIVE_CLAUSE = (
+    r" (?:(?:that |which )?(?:you|we|i)(?: were| had)?|(?:that|which) (?:was|were))"
+    r" (?:paid|spent|asked for|requested|ordered|claimed|(?:over)?charged|billed|took|taken"
+    r"|promised|agreed|discussed|accepted|owed?)(?: twice| on (?:the )?\w+(?: \w+)??)??"
+)
+# What can follow a noun: "of £30", "for order 123", "(£30)", "you paid" or a reference.
 COMPLEMENT = (
-    r"(?: (?:(?:in the (?:sum|amount) )?of|for|to|with|ending|number|totalling)"
+    r"(?: (?:(?:in the (?:sum|amount) )?of|for|to|with|ending|number|ref(?:erence)?"
+    r"|totalling)"
     rf"(?: (?!{PAPERWORK}\w* ha){PHRASE_WORD}){{1,9}}?"
     r"(?: \(.{1,30}?\))?"
+    rf"|{RELATIVE_CLAUSE}"
     r"| \(.{1,30}?\)| [a-z#-]{0,9}\d[\w-]{0,20})?"
 )
 NOUN_PHRASE = rf"{DETERMINER} {MODIFIERS}(?!{PAPERWORK}){PHRASE_WORD}"

@@ -25,7 +25,7 @@ SUBSTITUTIONS = [
         (r"\bi'?m\b", "i am"),
         (r"'s(?= (?:now |just |all |already )?(?:been|gone)\b)", " has"),
         (r"\b(it|that|there|what|here|everything)'s\b|\b(that)s\b", r"\1\2 is"),
-        (r"'s(?= (?:now|all|on its|done|cancelled)\b)", " is"),
+        (r"'s(?= (?:now|all|on its|on the way|in the post|back|done|cancelled|closed)\b)", " is"),
         (r"\bcanceled\b", "cancelled"),
         (r"\bdespatch", "dispatch"),
         (r"\be-mail", "email"),

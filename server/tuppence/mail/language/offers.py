@@ -31,7 +31,8 @@ PROPOSAL = compile_phrases(
     r"|(?:can|could|may) i)(?:,? \w+,?)?"
     r" (?:offer|do|give|reduce|lower|drop|bring|take|knock|move|switch|put|pay|refund|match|go|pop"
     r"|apply|cut|send|replace|stretch|meet|get|keep|issue|add|credit|settle|extend|come|arrange"
-    r"|contribute|manage|tempt|cover|make)",
+    r"|contribute|manage|tempt|cover|make|let you have|reimburse|return|discount|hold|fix|freeze"
+    r"|pause|waive|halve|lock|set|provide|award|compensate|swap|exchange|throw in|renew)",
     r"(?:i|we) (?:are offering|am offering|offer|propose|suggest)|to offer|on offer|an idea"
     r"|\d+% off",
     r"(?:our|my|best|final|revised|an|this) (?:\w+ )?(?:offer|proposal)",
@@ -44,13 +45,26 @@ PROPOSAL = compile_phrases(
 )
 ACCEPTANCE_REQUEST = compile_phrases(
     r"(?:shall|should) (?:i|we)|(?:like|want) (?:me|us) to|say (?:the word|yes)",
-    r"reply (?:with )?\W?(?:yes|accept)|(?<!following )your (?:acceptance|go-ahead|ok|say-so)",
+    r"reply (?:with )?\W?(?:yes|accept)|reply (?:\w+ )?to (?:claim|move|switch|take|get)",
+    r"(?<!following )(?<!you for )your (?:acceptance|go-ahead|ok|say-so)",
     r"(?<!have )to (?:accept|go ahead|proceed|take (?:it|this) up)|do you accept|acceptable\?",
     r"(?:are you|you are|would you be) interested|interested\?|what do you (?:think|say)",
     r"(?:if|does|would) (?:that|this) (?:works?|suits?|helps?|sounds?|be ok\w*|is ok\w*)",
-    r"if you (?:accept|agree|are happy|would like (?:it|this|that)|want it)|which you would prefer",
+    r"if you (?:accept|agree|are happy|would like (?:to take )?(?:it|this|that)|want it)",
+    r"which (?:\w+ )?(?:you would|would you|do you|you) (?:prefer|rather|like|choose)",
+    r"need (?:is )?(?:a|your) (?:yes|nod|agreement|approval)",
+    r"(?:unless|until) you (?:confirm|accept|agree)(?! your| the)",
 )
-# Weaker than a proposal, so it counts only beside a monthly price.
+# Weaker than a proposal, so it counts only beside a sum.
+CONCESSION = compile_phrases(
+    r"(?:ok|okay|happy|alright|content) with|acceptable|agreeable|suit you|work for you|any good",
+    r"sounds? (?:good|fair|ok\w*|reasonable)|fair\?|deal\?|tempted|your (?:agreement|decision)",
+    r"(?:the|our|my) (?:most|maximum|limit)|as (?:far|low|high) as|halfway|compromise|goodwill",
+    r"ex.gratia|without prejudice|up to you|your (?:call|choice)|take it|prepared|willing|gesture",
+    r"(?:thought about|considered|prefer|rather have|like to take|want to take|want it)",
+    r"if you (?:would like|wish|want|choose|decide)|in (?:return|exchange) for|to keep (?:it|you)",
+)
+# Weaker still, so it counts only beside a monthly price.
 INVITATION = compile_phrases(
     r"deal|offer|option|loyalty|stay(?:ing)?|fancy|approved for|reserved|yours|renew|downgrade",
     r"could|can|would|if|cheaper|instead|let (?:me|us) know",
@@ -64,8 +78,8 @@ def find_offer_clauses(document: Document) -> list[Clause]:
         return proposals
     if ACCEPTANCE_REQUEST.search(document.body):
         return clauses
-    if _is_invitation(document) and (prices := list(filter(_has_monthly_price, clauses))):
-        return prices
+    if implied_offers := _find_implied_offers(document, clauses):
+        return implied_offers
     # A voucher that nobody asked for is an offer, even if it is already issued.
     return [clause for clause in find_voucher_clauses(document) if "£" in clause.text]
 
@@ -88,10 +102,12 @@ def _is_proposal(clause: Clause) -> bool:
     return match is not None and not PURPOSE.search(clause.prefix + clause.text[: match.start()])
 
 
-def _is_invitation(document: Document) -> bool:
-    other_intents = (REFUSAL, INFORMATION_REQUEST, OPEN_CASE)
-    has_other_intent = any(pattern.search(document.body) for pattern in other_intents)
-    return bool(INVITATION.search(document.body)) and not has_other_intent
+def _find_implied_offers(document: Document, clauses: list[Clause]) -> list[Clause]:
+    if any(intent.search(document.body) for intent in (REFUSAL, INFORMATION_REQUEST, OPEN_CASE)):
+        return []
+    if CONCESSION.search(document.body):
+        return [clause for clause in clauses if find_amounts([clause])]
+    return list(filter(_has_monthly_price, clauses)) if INVITATION.search(document.body) else []
 
 
 def _has_monthly_price(clause: Clause) -> bool:

@@ -11,8 +11,9 @@ REFUSAL = compile_phrases(
     r"|need|charged|billed|renew|access|open|check|know|hear|have|show|appear|sure|apologise))",
     r"do(?:es)? not (?:offer|accept|allow|agree|give|issue|provide|refund|negotiate|match|price"
     r"|cover|do|meet|apply|permit|consider|believe|owe)",
-    r"(?:not|no longer) (?:\w+ )?(?:eligible|entitled|covered|refundable|upheld|qualify|liable|due"
-    r"|available|possible|permitted|allowed|responsible|something we|an option|payable|justified)",
+    r"(?:not|no longer) (?:\w+ )?(?:eligible|entitled|covered|refundable|upheld|upholding|qualify"
+    r"|liable|due|available|possible|permitted|allowed|responsible|something we|an option"
+    r"|payable|justified)",
     r"declined?|reject(?:ed|ing)?|declining|refused?|denied|turn(?:ed)? down|unsuccessful"
     r"|ineligible"
     r"|exclude[sd]?",
@@ -25,10 +26,30 @@ REFUSAL = compile_phrases(
     r"(?:charges?|bill|amount|price|decision|fee|position|answer) (?:\w+ ){0,2}?"
     r"(?:stands?|stays?|remains?|not changed"
     r"|(?:is|are|was|were) (?:correct|valid|final|unchanged))",
+    r"(?:applied|charged|billed|calculated) correctly|(?:will|must) stand|new customers only",
+    r"only (?:available|open|for|appl(?:y|ies))(?: to| for)? new (?:customers|members)",
     r"already (?:on )?(?:our|the) (?:best|lowest|cheapest)|non-(?:refundable|negotiable)",
     r"(?:unfortunately|afraid|regret(?:tably)?)\b.{0,60}"
     r" (?:not|no)(?! .*\byet| (?:find|update|news))",
     r"consider (?:the|this) \w+ closed|minimum term runs|too late|decided not|sales are final",
+)
+# These also explain a delay or close a confirmation, so they count only if nothing is pending.
+INDIRECT_REFUSAL = compile_phrases(
+    r"(?:not |un)(?:willing|obliged|minded)|no (?:further action|obligation|exceptions?|right to)",
+    r"nothing (?:\w+ )?(?:that )?(?:we|i) (?:are|am)|(?:expired|lapsed|ran out)|out of warranty",
+    r"no (?:way|evidence|plans|reason|proof|intention|flexibility|provision)|can no longer",
+    r"(?:closing|closed) (?:your|the|this) (?:claim|complaint)|(?:claim|complaint) is"
+    r" (?:now )?closed",
+    r"(?:no|not(?: \w+)? any(?:thing)?|nothing) (?:cheaper|better|lower)",
+    r"stand by|(?:your|customer's) (?:own )?(?:responsibility|risk)|wear and tear|misuse",
+    r"(?:are|remains?|is) (?:still )?(?:liable|payable|committed|bound|tied|locked|due in full)",
+    r"(?:against|under) (?:our|company|store) policy|not (?:our|company) policy|as described",
+    r"(?:we|i) (?:do|are|am) not (?!know|have|sure|see|able to (?:see|find))\w+|disagree",
+    r"not (?:been )?(?:successful|approved|accepted|granted|agreed|faulty|at fault|offered)",
+    r"(?:lowest|best|cheapest) (?:\w+ ){0,2}(?:we (?:have|offer|do)|available)",
+)
+PENDING_ACTION = compile_phrases(
+    r"yet|soon|once|waiting|in touch|passed|forwarded|asked|(?:will|to) (?:check|review|let you)"
 )
 DEADLOCK = compile_phrases(
     r"deadlock|(?:this is|as) our final (?:response|decision|position)|decision is final"
@@ -36,4 +57,8 @@ DEADLOCK = compile_phrases(
 
 
 def is_refusal(document: Document) -> bool:
-    return bool(REFUSAL.search(document.body)) and not OPEN_CASE.search(document.body)
+    is_indirect = INDIRECT_REFUSAL.search(document.body) and not PENDING_ACTION.search(
+        document.body
+    )
+    is_stated = REFUSAL.search(document.body) or is_indirect
+    return bool(is_stated) and not OPEN_CASE.search(document.body)

@@ -8,9 +8,11 @@ EVIDENCE = (
     r"|authority|postcode|date of birth|(?:order|account|serial|membership|reference) number)\w*"
 )
 INFORMATION_REQUEST = compile_phrases(
-    r"(?:please|(?:could|can|would|will) you|need you to|ask (?:you to|that you)|are you able to"
+    r"(?:please|(?:could|can|would|will) you|need you to|ask (?:you to|that you)"
+    r"|are you able to|you mind"
     r"|if you (?:could|can|would)|you will need to)(?: please| also| just| first| \w+ly){0,2}"
-    r" (?:send|provid|confirm|suppl|shar|attach|tell|forward|verify|upload|clarify|giv|reply with"
+    r" (?:(?:re-?)?send|provid|confirm|suppl|shar|attach|tell|forward|verify|upload|clarify|giv"
+    r"|reply with"
     r"|advise|complete|fill|describe|email|furnish|submit|explain|specify|answer|quote"
     r"|check(?! your (?:statement|bank|inbox|spam)))\w*",
     r"(?:we|i) (?:(?!not )\w+ ){0,2}(?:need|require)"
@@ -25,9 +27,21 @@ INFORMATION_REQUEST = compile_phrases(
     r"(?:send|attach|confirm (?:the|your)|upload|tell (?:us|me)|reply with)",
     rf"{EVIDENCE}.{{0,30}} (?:is|are) (?:required|needed)",
 )
+# These also close a confirmation or a refusal, so they count only in a reply that is neither.
+INDIRECT_REQUEST = compile_phrases(
+    r"please (?:\w+ly |also |just )?(?:return the (?:completed|signed)|sign|take an?|include|state"
+    r"|list|reply|respond|photograph|double.check|pop|drop|scan|indicate|write back|get back)",
+    r"(?:we|i|team) (?:(?!not )\w+ ){0,2}(?:need|require)s?"
+    r"(?! to| (?:\w+ ){0,3}(?:time|days|longer))",
+    r"(?:once|when|after) (?:you have (?:given|sent|told) (?:us|me)|(?:we|i) (?:have your|know))",
+    r"(?m:^)(?:what|which|when|where|who)(?: \w+){0,2} (?:did|do|have|are|were) you",
+    r"(?:have|need|like|wanted) to (?:ask|know|see|check with you)|(?:may|can|must) (?:i|we) ask",
+    rf"(?:appreciate|like|waiting (?:for|on) your|(?:do not have|not received) (?:your|the|any))"
+    rf"\b.{{0,20}} {EVIDENCE}|{EVIDENCE}.{{0,40}} (?:would|will) (?:\w+ )?(?:help\w*|useful)",
+)
 QUESTION = compile_phrases(
-    r"(?:what|which|when|where|who|how|did|do|does|was|were|is|are|have|has|any|got|can|could|may)"
-    r"\b[^\n?]{0,200}\?"
+    r"(?:what|which|when|where|who|how|did|do|does|was|were|is|are|have|has|any|got|can|could|may"
+    r"|might|would|will)\b[^\n?]{0,200}\?"
 )
 ACCOUNT_HOLDER = r"(?:(?:named )?account ?holder|member|customer|policy ?holder|bill ?payer)"
 ACCOUNT_HOLDER_ONLY = compile_phrases(

@@ -21,7 +21,7 @@ CLAUSE_BOUNDARY = re.compile(
     r"; | - |,? (?=(?:but|so|although|though|however|because|whereas) )"
     r"|, (?=(?:and|as|which|i|we|it|you|your|the|a) )"
     r"| (?=(?:and|as) (?:i|we|it|you|your|there|no|nothing|have also|also) )"
-    r"| (?=and (?:the|an?) (?:\w+ ){1,3}(?:is|are|has|have|was|will) )"
+    r"| (?=and (?:the|an?|our|my) (?:[\w£]+ ){1,4}(?:is|are|has|have|was|will|should) )"
 )
 LEGAL_NOTICE = re.compile(
     r"disclaimer|(?:this|the) [^.]{0,30}(?:email|message)[^.]{0,50} confidential"

@@ -15,14 +15,14 @@ from tuppence.mail.patterns import compile_phrases
 
 SERVICE = (
     r"(?:subscription|membership|account|contract|plan|agreement|services?|policy|package|line"
-    rf"|broadband|sub|cover|pass)\b{NOT_COMPOUND}"
+    rf"|broadband|sub|cover|pass|renewal|recurring order)\b{NOT_COMPOUND}"
 )
 CANCELLED = r"(?:cancelled|closed(?: down)?|terminated|ended|ceased|brought to an end)"
 # These also describe a fault or an unpaid bill.
 STOPPED = r"(?:stopped|disconnected|deactivated|discontinued|switched off)"
 CANCELLATION = rf"(?:cancellation|termination|closure)\b{NOT_COMPOUND}"
 FINALIZED = r"(?:processed|completed?|confirmed|actioned|finalised|put through|done|successful)"
-AUTO_RENEWAL = r"auto(?:matic)?[ -]?renew(?:al)?"
+AUTO_RENEWAL = r"(?:auto(?:matic)?[ -]?renew(?:al)?|renewal)"
 
 PHRASES = OutcomePhrases(
     topic=compile_phrases(r"cancel\w*"),
@@ -36,6 +36,8 @@ PHRASES = OutcomePhrases(
         rf"{CANCELLATION}{COMPLEMENT} (?:(?:{HAS_BEEN}|{IS}){FINALIZED}|{WENT} through)",
         rf"{WE_HAVE}(?:{FINALIZED} {DETERMINER} {CANCELLATION}|put \w+ {CANCELLATION} through)",
         rf"{WE_HAVE}(?:actioned|completed) your (?:request to cancel|cancellation request)",
+        rf"request to (?:cancel|close)(?: your {SERVICE})? {HAS_BEEN}(?:actioned|completed)",
+        rf"you have (?:successfully|now) cancelled {MODIFIERS}{SERVICE}",
         r"(?:confirms?|confirmation of)"
         rf" (?:the |your )?{CANCELLATION}(?: of {MODIFIERS}{SERVICE})?",
         r"^(?:cancellation (?:confirmed|complete)|(?:subscription|membership) status: cancelled)",
@@ -44,11 +46,12 @@ PHRASES = OutcomePhrases(
         rf"{AUTO_RENEWAL} (?:{HAS_BEEN}|is now )(?:turned |switched )?off",
     ),
     implied_completion=compile_phrases(
-        rf"{SERVICE} (?:will (?:now )?|is (?:now )?(?:set|scheduled) to )"
+        rf"{SERVICE} (?:will (?:now )?|(?:{IS}|{HAS_BEEN})(?:set|scheduled) to )"
         r"(?:end|close|terminate|cease|stop|finish|expire|be disconnected)",
-        rf"{SERVICE} (?:is no longer active|will not renew|(?:has )?ended|ends"
+        rf"{SERVICE} (?:is no longer active|will not renew|(?:has )?ended|ends|stops|finishes"
         rf"|{HAS_BEEN}{STOPPED})",
-        rf"(?:it|that|this|everything) (?:{HAS_BEEN}|{IS})cancelled|^(?:all |status: )?cancelled",
+        rf"(?:it|that|this|everything|you) (?:{HAS_BEEN}|{IS})cancelled",
+        r"^(?:all |status: )?cancelled",
         rf"{WE_HAVE}(?:cancelled (?:it|this|that|everything)|{STOPPED} {MODIFIERS}{SERVICE})",
         rf"you {HAS_BEEN}unsubscribed(?: from \w+)?|you are no longer (?:a member|subscribed)",
     ),
@@ -60,7 +63,9 @@ PHRASES = OutcomePhrases(
         r"|as (?:you (?:have )?)?(?:requested|asked)",
         rf"(?:notice|request) (?:{HAS_BEEN}|received and )?(?:accepted|processed|actioned)",
         r"cancelled (?:it |this |that )?for you|(?:stopped|cancelled) (?:the|your) direct debit",
-        r"(?:accepted|processed) your (?:\w+ ){0,2}notice|(?:final|last) payment",
+        r"(?:accepted|processed) your (?:\w+ ){0,2}(?:notice|request to cancel)",
+        r"received your notice|accept(?:ed)? your cancellation|(?:final|last) (?:payment|day)",
+        r"will not (?:receive|get) any (?:more|further)",
     ),
     denial=compile_phrases(
         rf"{NOT} (?:cancel(?!lation (?:fee|charge))|clos|terminat(?!ion (?:fee|charge)))\w*",
@@ -69,5 +74,12 @@ PHRASES = OutcomePhrases(
         r"paused|frozen|suspended|unpaid|arrears|(?:moved|switched|put|upgraded|downgraded) you",
         r"new (?:[\w-]+ ){0,3}(?:plan|contract|subscription|membership|term)",
         r"rolling|out of contract|(?:wish|want|like|need) to cancel|^to cancel",
+        # The end of a minimum term is not a cancellation.
+        r"(?:contract|agreement|term) (?:runs|expires)|you (?:are|remain) (?:still )?"
+        r"(?:committed|tied|locked|bound|liable|(?:with)?in (?:contract|\w+ minimum))",
+        r"early \w+ is not|(?:leave|end it|exit) early",
+        # Something other than the service was cancelled.
+        r"(?:newsletter|marketing|email|mailing) subscription|(?:online|web|forum) account"
+        rf" (?:{HAS_BEEN}|{IS}){CANCELLED}|(?:payment|instalment) plan|is separate|unaffected",
     ),
 )

@@ -16,7 +16,7 @@ from tuppence.mail.patterns import compile_phrases
 REFUND = rf"(?:refund|(?<=two )refunds|reimbursement|repayment)\b{NOT_COMPOUND}"
 MONEY = (
     r"(?:£\d+|money|monies|funds|amount|sum|(?:over)?payments?|(?:over)?charges?|cost|price"
-    r"|balance|difference|fee|total|transfer|credit(?= of))"
+    r"|balance|difference|fee|total|transfer|deposit|postage|credit(?= of))"
 )
 PURCHASE = rf"(?:{MONEY}|order|purchase|items?)"
 REFUNDED = r"(?:refunded|reimbursed|repaid|paid back|credited back|re-?credited)"
@@ -25,14 +25,19 @@ ISSUED = (
     r"|(?:put|pushed) through)"
 )
 PAYMENT_METHOD = (
-    rf"{DETERMINER} {MODIFIERS}(?:card|visa|mastercard|amex|paypal|bank|payment method"
-    r"|(?:method|form) of payment|account (?:ending|you paid|it came))"
+    rf"{DETERMINER} {MODIFIERS}(?:card(?: provider| issuer)?|visa|mastercard|amex|paypal|bank"
+    r"|payment method"
+    r"|(?:method|form) of payment|(?:nominated|current) account"
+    r"|account (?:ending|you paid|it came|from which|you used))"
 )
 TO_CUSTOMER = (
     rf"(?:(?:back )?to you|(?:back )?(?:to|into) {PAYMENT_METHOD}"
+    r"|back (?:with you|the way you paid)"
     rf"|back (?:on|onto|on to|in) {PAYMENT_METHOD}|(?:via|by) (?:paypal|bacs|bank transfer))"
 )
-TRANSFERRED = r"(?:returned|credited|sent|paid|put|popped|transferred|made|issued|remitted)"
+TRANSFERRED = (
+    r"(?:returned|credited|sent|paid|put|popped|transferred|made|issued|remitted|released)"
+)
 
 PHRASES = OutcomePhrases(
     topic=compile_phrases(r"refund|claim"),
@@ -40,7 +45,8 @@ PHRASES = OutcomePhrases(
         # "I have refunded £30"
         rf"{WE_HAVE}{REFUNDED}(?: you)?(?: {MODIFIERS}{PURCHASE}(?: [\w-]+ (?:fee|charge))?)?",
         rf"(?:{PURCHASE}|card|it|that|this|you){COMPLEMENT} {HAS_BEEN}{REFUNDED}",
-        rf"{PURCHASE} (?:is|are) now {ADVERBS}refunded|that is {ADVERBS}(?:£\d+ )?refunded",
+        rf"{PURCHASE} (?:is|are) now {ADVERBS}refunded|that is {ADVERBS}refunded",
+        rf"(?:^(?:\w+, )?|that is {ADVERBS}{MODIFIERS})£\d+ (?:{REFUNDED}|sent back)",
         rf"(?<=ed and )(?:£\d+ {REFUNDED}|a refund of £\d+ {ISSUED})",
         # "Your refund has been issued"
         rf"{WE_HAVE}(?:{ISSUED}|given|sorted|done) (?:you )?{MODIFIERS}{REFUND}",
@@ -56,21 +62,30 @@ PHRASES = OutcomePhrases(
         rf"{MONEY}{COMPLEMENT} {HAS_BEEN}(?:{TRANSFERRED} {TO_CUSTOMER}|reversed)",
         rf"credit of £\d+ {HAS_BEEN}applied {TO_CUSTOMER}",
         rf"{WE_HAVE}(?:reversed|returned|sent back) {MODIFIERS}{MONEY}",
-        rf"{MONEY} (?:{WENT} |{IS}(?:heading |winging its way )?)(?=back){TO_CUSTOMER}",
+        rf"(?:{MONEY}|{REFUND})"
+        rf" (?:{WENT} |{IS}(?:heading |(?:winging|making) its way )?)(?=back){TO_CUSTOMER}",
         rf"{MONEY} {IS}on (?:its|the|their) way (?:back|{TO_CUSTOMER})",
         # A row of a receipt.
         rf"^(?:(?:(?:total|amount) )?refunded(?: today)?|refund {ISSUED}):? £\d+",
-        rf"^£\d+ refunded|^refund(?: status:| of £\d+)? (?:{ISSUED}|done|complete|confirmed)",
+        rf"^refund(?: status:| of £\d+)? (?:{ISSUED}|done|complete|confirmed)",
     ),
     implied_completion=compile_phrases(
         rf"{WE_HAVE}(?:(?:issued|processed|paid) (?:it|this|that)|put (?:it|this|that) through)",
-        rf"(?:it|this|that) (?:{HAS_BEEN}(?:issued|processed|paid)|{WENT} through)",
+        rf"(?:it|this|that|which) (?:{HAS_BEEN}(?:issued|processed|paid)|{WENT} through)",
+        rf"(?:it|this|that|which) (?:{HAS_BEEN}{TRANSFERRED}|{WENT}) {TO_CUSTOMER}",
+        rf"^status: (?:{ISSUED}|complete|refunded|successful)",
     ),
-    evidence=compile_phrases(rf"refund of £\d+|£\d+ {REFUND}"),
+    evidence=compile_phrases(
+        rf"(?<!for a )(?<!requested a )(?:refund (?:of|for) £\d+|£\d+ {REFUND})",
+        r"refund (?:amount: £\d+|confirmation)",
+    ),
     denial=compile_phrases(
         rf"{NOT} (?:refund|reimburs)\w*|no (?:\w+ )?refund|non-refundable",
         r"refund\b.{0,30} (?:not|cannot) (?:be|been|due|possible)",
         r"the (?:rest|remainder|remaining|other half)\b.{0,30} (?:will|follows?)|instalments?",
         r"refund\b.{0,30} (?:cancelled|reversed|withdrawn|stopped|held)",
+        # The money may have gone from the customer to the provider.
+        rf"(?:sent|made|issued|put) {MODIFIERS}(?:charge|fee) (?:to|on)",
+        rf"(?:your|the) {MODIFIERS}payment{COMPLEMENT} was made|made to your credit card",
     ),
 )

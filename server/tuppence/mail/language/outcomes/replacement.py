@@ -1,6 +1,7 @@
 from tuppence.mail.language.grammar import (
     ADVERBS,
     COMPLEMENT,
+    DETERMINER,
     HAS_BEEN,
     IS,
     MODIFIERS,
@@ -17,38 +18,56 @@ from tuppence.mail.patterns import compile_phrases
 # "A new teapot" is a replacement; "a new invoice" and "another driver" are not.
 ITEM = (
     rf"(?!(?:\w+ )?(?:{PAPERWORK}|bill|statement|contract|agreement|message|reference|card\b"
-    r"|number|driver|courier|engineer|technician|date|price|refund|payment|collection|call\b))"
-    rf"{PHRASE_WORD}(?: (?!(?:for|to|on|in|from|with|by)\b){PHRASE_WORD}){{0,2}}"
+    r"|number|driver|courier|engineer|technician|date|price|refund|payment|collection|call\b"
+    r"|attempt|appointment|slot|visit|stock\b|batch|range\b|shipment|catalogue|account|login"
+    r"|pin\b))"
+    rf"{PHRASE_WORD}(?: (?!(?:for|to|on|in|from|with|by|instead|rather)\b){PHRASE_WORD}){{0,2}}"
 )
 REPLACEMENT = rf"(?:replacements?|exchange|swap)\b{NOT_COMPOUND}(?: (?!(?:from|for|to) ){ITEM})?"
 NEW_ITEM = (
     rf"(?:{REPLACEMENT}"
-    r"|(?:new|another|fresh|correct|right|missing|identical|substitute)"
+    r"|(?:new|another|fresh|correct|right|missing(?! parcel| package| order)|identical|substitute)"
     rf" (?!order(?!.* (?:no cost|no charge|free))){ITEM})"
 )
 DISPATCHED = r"(?:dispatched|shipped|posted|sent(?: out)?|re-?sent|re-?shipped|re-?ordered)"
+# These verbs also suit "a new trace", so their object must be goods beyond doubt.
+GOODS = (
+    rf"(?:{REPLACEMENT}|(?:new|another) (?:one|pair|set|unit|item|copy)"
+    rf"|{NEW_ITEM}(?=.* (?:delivered|sent|free of charge|no (?:\w+ )?(?:cost|charge))))"
+)
 ARRANGED = (
-    rf"(?:{DISPATCHED}|arranged|booked|created|raised|ordered|placed|organised|issued|processed"
+    r"(?:arranged|booked|created|raised|ordered|placed|organised|issued|processed"
     r"|scheduled|sorted(?: out)?|set up|put through)"
 )
 IN_TRANSIT = (
     rf"(?:{IS}(?:on (?:its|the|their) way|in the post|out for delivery|with (?:the|our) courier"
     rf"|en route|in transit|heading|on the van)|(?:has |have )?{ADVERBS}left (?:us|(?:our|the) \w+)"
-    rf"|{WENT} (?:out|in the post)|(?:has )?shipped|{HAS_BEEN}(?:handed to|collected by))"
+    rf"|{WENT} (?:out|in the post)|(?:has )?shipped"
+    rf"|{HAS_BEEN}(?:handed to|collected by|picked up by))"
 )
+TODAY = r"(?=.* (?:today|now|tonight|this afternoon))"
 ON_DAY = r"(?:tomorrow|(?:on|by|this) (?:\w+day|\d\w*))"
 
 PHRASES = OutcomePhrases(
     topic=compile_phrases(r"replacement|claim"),
     completion=compile_phrases(
         # "I have sent a replacement"
-        rf"{WE_HAVE}{ARRANGED} (?:you |for )?{MODIFIERS}{NEW_ITEM}",
-        rf"{WE_HAVE}(?:put|popped) {MODIFIERS}{NEW_ITEM} (?:in the post|through)",
+        rf"{WE_HAVE}{DISPATCHED} (?:you )?{MODIFIERS}{NEW_ITEM}(?: and \w+s\b)?",
+        rf"{WE_HAVE}{ARRANGED} (?:you |for |delivery of |an? (?:[\w-]+ )?order for )?"
+        rf"{MODIFIERS}{GOODS}",
+        rf"{WE_HAVE}(?:put|popped) {MODIFIERS}{NEW_ITEM} (?:in (?:the|today's) post|through)",
         rf"{WE_HAVE}(?:swapped|exchanged|replaced) {MODIFIERS}(?:for|with) {MODIFIERS}{NEW_ITEM}",
         rf"{WE_HAVE}re-?(?:sent|shipped|dispatched|placed) {MODIFIERS}(?:order|items?|parcel)",
+        rf"{WE_HAVE}{DISPATCHED} {DETERMINER} (?:order|items?|parcel) (?:out )?again",
+        # "We are sending a replacement today"
+        rf"(?:i am|we are) (?:sending|posting|dispatching) (?:you |out )?{MODIFIERS}{GOODS}{TODAY}",
+        rf"{GOODS} {IS}(?:being {DISPATCHED}|going out){TODAY}",
         # "A new one is on its way"
-        rf"{NEW_ITEM}{COMPLEMENT} (?:{HAS_BEEN}{ARRANGED}|{IN_TRANSIT})",
-        rf"{REPLACEMENT} {IS}(?:booked|confirmed|arranged)|^replacement {DISPATCHED}",
+        rf"{NEW_ITEM}{COMPLEMENT} (?:{HAS_BEEN}{DISPATCHED}|{IN_TRANSIT})",
+        rf"another {HAS_BEEN}{DISPATCHED}|{WE_HAVE}{DISPATCHED} (?:you )?another(?= out|\W*$)",
+        rf"{GOODS}{COMPLEMENT} {HAS_BEEN}{ARRANGED}",
+        rf"{REPLACEMENT} {IS}(?:booked|confirmed|arranged)",
+        rf"^(?:replacement|exchange) (?:{DISPATCHED}|booked|confirmed|arranged)",
         rf"(?:{REPLACEMENT}|new {ITEM})"
         rf" (?:will (?:arrive|be delivered|be with you)|arrives|is due) {ON_DAY}",
     ),
@@ -58,5 +77,8 @@ PHRASES = OutcomePhrases(
         rf"{NOT} (?:replace|exchange|dispatch|ship)\w*|no replacement",
         r"out of stock|back in stock|back.?order|discontinued|cancelled",
         r"(?:will|would) (?:be charged|charge|cost)|has been charged|need to pay",
+        # "The right size was sent" defends the original order.
+        rf"(?:(?:correct|right) {ITEM} (?:was|were)|we {DISPATCHED} (?:you )?the (?:correct|right))"
+        r"(?!.* (?:today|this morning|this afternoon|yesterday))",
     ),
 )
