@@ -11,6 +11,7 @@ from tuppence.banking.merchants import format_merchant_name, normalize_merchant
         "CRUMB AND KILN 2291",
         "CRUMB AND KILN #12",
         "CRUMB AND KILN*T9T3K6C3",
+        "CRUMB AND KILN*KXWTR",
         "CRUMB AND KILN V2YJ8JA",
         "CRUMB AND KILN OCT26",
         "CRUMB AND KILN NOVEMBER",

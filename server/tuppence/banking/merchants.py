@@ -51,7 +51,7 @@ _SUFFIX_PATTERN = re.compile(
     [^\w'&](?:
         {_REFERENCE} | (?=\d)(?:{_DATE_OR_TIME}) | {_MONTH}\ ?\d\d\b
         | (?:REF|REFERENCE|MANDATE|LTD|LIMITED|PLC|{_METHOD})\b | (?:{_LABEL})[ .:-]*\d
-        | (?<=\*)\ ?(?=[A-Z]*\d)\w{{5}} | (?<=\#)
+        | (?<=\*)\ ?(?=[A-Z]*\d|[^\WAEIOUY]+\b)\w{{5}} | (?<=\#)
         | (?<=\.)(?:COM?|NET|ORG|GOV|IO|UK|EXAMPLE)\b(?!\ ?\*\ ?[A-Z]+\b)
     )
     | , | (?<=[A-Z]{{4}})\d{{4}}
