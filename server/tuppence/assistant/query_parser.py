@@ -18,7 +18,8 @@ from tuppence.search.words import normalize_text
 
 _SORT_PATTERNS = {
     SortOrder.LOWEST_PRICE: re.compile(
-        r"\b(?:(?:not|nothing|n't be) (?:too |very |that )?(?:expensive|pricey|dear)|inexpensive"
+        r"\b(?:(?:not|nothing|n't be|don'?t (?:want|need) anything) (?:too |very |that )?"
+        r"(?:expensive|pricey|dear)|inexpensive"
         r"|(?<!not )(?<!nothing )(?<!too )cheap(?:est|ish)?(?: and cheerful)?|affordable|bargain"
         r"|least expensive|lowest price|low[ -]cost|on a (?:tight )?budget|budget[ -]friendly"
         r"|(?:won'?t|doesn'?t|without) break(?:ing)? the bank)\b"
@@ -50,6 +51,8 @@ _ASIDE_PATTERN = re.compile(
     r"https?://\S+|\b(?:free|fast|quick|next[ -]day|including|incl?\.?|plus|with) "
     r"(?:delivery|postage|shipping|p&p)\b|\b(?:don'?t mind|not (?:fussed|bothered))[^,.;£]*?"
     r"(?=$|[,.;]| but | under )|\b(?:at|from) work\b|\ba little something\b"
+    r"|'s (?:just )?(?:broken?|bust|dead|died|knackered|packed (?:in|up)|given up|worn out)\b"
+    r"|\b(?:to|would|will|might|could|not|\w+n'?t) suit\b"
 )
 
 

@@ -17,7 +17,8 @@ _END = r"(?![\da-z%]|\.\d)"
 _AMOUNT_PATTERN = re.compile(
     rf"(?:{BOUND_PREFIX})?(?P<about>(?:(?:a?round|about|roughly|approx\w*\.?|circa|~) ?)+)?"
     rf"(?P<between>between )?(?P<sign>£)?(?<![\da-z])(?<!\d\.)(?P<first>{NUMBER})"
-    rf"(?: ?(?:-|to|up to|(?(between)(?:and|&)|or)) ?(?P<second_sign>£)?(?P<second>{NUMBER}))?"
+    r"(?: ?(?:-|/(?=£)|to|up to|(?(between)(?:and|&)"
+    rf"|or)) ?(?P<second_sign>£)?(?P<second>{NUMBER}))?"
     rf"(?P<ish>[ -]?(?:ish|odd|or so|or thereabouts|give or take|mark))?{_END}(?:{BOUND_SUFFIX})?"
 )
 _BUDGET_BEFORE_PATTERN = re.compile(
@@ -25,7 +26,8 @@ _BUDGET_BEFORE_PATTERN = re.compile(
     r"|make (?:it|that))(?:[ :=]+(?:is|of|to|at|only|just|say|maybe|would be))*[ :=]*$"
 )
 _BUDGET_AFTER_PATTERN = re.compile(
-    r" ?(?:budget|limit|to (?:spend|spare|play with)|is (?:my|the|our) (?:budget|limit|max))"
+    r" ?(?:budget|limit|to (?:spend|spare|play with)|is all (?:i|we)\b"
+    r"|is (?:my|the|our) (?:\w+ )?(?:budget|limit|max|most|ceiling))"
 )
 _FUNDS_BEFORE_PATTERN = re.compile(r"\b(?:got|have|saved|collected|raised|whip\w*)(?: only)? $")
 # The price of something else: "my last one cost £90", "£10 off".

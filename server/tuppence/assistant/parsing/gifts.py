@@ -18,6 +18,7 @@ _OTHER_PEOPLE = (
     r"|grandpa|aunt|auntie|aunty|uncle|cousin|niece|nephew|(?:best )?(?:friend|mate)s?|bestie|pal"
     r"|colleagues?|co-?worker|boss|manager|teachers?|neighbours?|(?:flat|house|work)mate|bloke|guy"
     r"|bridesmaids?|best man|hosts?|hostess|couple(?! of)|newlyweds|childminder|midwife|postman"
+    r"|bride|groom|fella|coach|tutor|instructor|mentor|carer|landlady|gramps|lodger"
 )
 _PERSON_PATTERN = re.compile(
     r"(?:(?P<cue>\b(?:for|get|getting|buy|buying|give|treat|surprise|spoil|thank|cheer up|send) )?"
@@ -34,23 +35,27 @@ _GIFT_OCCASIONS = {
     "valentine's day": r"valentine'?s?(?: day)?",
     "secret santa": r"secret santa",
     "baby shower": r"baby shower",
-    "christening": r"christening|baptism",
+    "christening": r"christen(?:ing|ed)|bapti(?:sm|[sz]ed)",
     "housewarming": r"house[ -]?warming",
     "anniversary": r"(?:\d+(?:st|nd|rd|th) )?(?:(?:golden|silver|ruby) )?(?:wedding )?anniversary",
-    "birthday": r"(?:\d+(?:st|nd|rd|th) |first )?(?:birthday|b'?day)|(?<=s )\d+(?:st|nd|rd|th)",
+    "birthday": r"(?:\d+(?:st|nd|rd|th) |first )?(?:birthday|b'?day)|(?<=s )\d+(?:st|nd|rd|th)"
+    r"|(?:will be|is (?:nearly|about to be)) \d\d?"
+    r"|is \d\d?(?= (?:in|on|next|this|tomorrow|soon)\b)",
 }
 # These call for a gift only when the request also mentions a person.
 _OTHER_OCCASIONS = {
     "christmas": r"christmas|xmas|chrimbo|crimbo",
-    "wedding": r"wedding|(?:getting|got|just) married",
+    "wedding": r"wedding|(?:getting|got|just) married|(?:hen|stag) (?:do|party)|tying the knot",
     "engagement": r"engagement|engaged",
     "retirement": r"retire(?:ment|s|d)|retiring",
     "graduation": r"graduat(?:ion|ing|es|ed)",
-    "leaving": r"leaving(?: do)?|new job",
-    "new baby": r"new baby|(?:had|having|expecting) a baby",
+    "congratulations": r"congrat(?:ulation)?s|promot(?:ed|ion)"
+    r"|passed (?:his|her|their) (?:driving )?\w+",
+    "leaving": r"leaving(?: do)?|new job|moving (?:away|abroad)|emigrating|farewell",
+    "new baby": r"new baby|(?:had|having|expecting) a baby|(?:is|are) expecting|gave birth",
     "new home": r"new (?:home|house|flat)|mov(?:ed|ing) house",
     "thank you": r"(?:(?<=a )|(?<=say ))thank[ -]?(?:you|s)|thank[ -]?you(?= (?:for|gift|pre))",
-    "get well": r"get well|(?:in|out of) hospital",
+    "get well": r"get well|(?:in|out of) hospital|poorly|unwell",
     "easter": r"easter",
     "eid": r"eid",
     "diwali": r"diwali",
@@ -60,7 +65,7 @@ _OCCASION_PATTERNS = {
     name: re.compile(rf"\b(?:{pattern})(?:'s)?\b(?= +(?P<next_word>[a-z]+)|)")
     for name, pattern in (_GIFT_OCCASIONS | _OTHER_OCCASIONS).items()
 }
-_GIFT = r"(?:gifts?|(?<!at )presents?|pre[sz]{2}ies?|stocking fillers?)"
+_GIFT = r"(?:gifts?|(?<!at )presents?|pre[sz]{2}ies?|(?:stocking|party bag) fillers?)"
 _GIFT_PATTERN = re.compile(rf"\b{_GIFT}\b(?! (?:wrap|bags?|tags?|box|boxes)\b)")
 _NOT_GIFT_PATTERN = re.compile(
     rf"\b(?:(?:not|isn'?t|was|were) (?:for )?an? (?:\w+ )?{_GIFT}"
@@ -72,7 +77,8 @@ _NOT_GIFT_PATTERN = re.compile(
 _DRESSY_OCCASIONS = ("wedding", "christening", "graduation", "engagement", "baby shower")
 _OUTFIT_PATTERN = re.compile(r"\b(?:dress|suit|outfit|shoes|heels|hat|fascinator|tie|to wear)\b")
 _FONDNESS_PATTERN = re.compile(
-    r"\b(?:loves?|likes|into|obsessed|mad (?:about|on)|keen on|adores)\b"
+    r"\b(?:loves?|likes|enjoys|adores|collects|into|obsessed|(?:mad|crazy|potty) (?:about|on|for)"
+    r"|(?:keen|big) on|fond of)\b"
 )
 
 

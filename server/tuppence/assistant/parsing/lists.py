@@ -8,27 +8,31 @@ from tuppence.search.lexicon import get_trait_name, is_adjective
 
 DISLIKE_VERBS = (
     r"hates?|dislikes?|detests?|loathes?|can'?t (?:stand|bear|abide)|cannot (?:stand|bear|abide)"
-    r"|(?:do|does)(?:n'?t| not) (?:really )?(?:like|do|wear)|allergic to|sick of|fed up (?:with|of)"
+    r"|(?:do|does)(?:n'?t| not) (?:really )?(?:like|do|wear)|sick of|fed up (?:with|of)"
+    r"|(?:allergic|sensitive|intolerant|reacts?(?: badly)?) to|(?:won'?t|never) (?:wear|eat|use)s?"
     r"|(?:not|isn'?t|aren'?t) (?:really |that |too )?(?:keen on|into|big on"
     r"|a (?:big |huge )?fan of)"
 )
 _EXCLUSION_CUE_PATTERN = re.compile(
     rf"\b(?:{DISLIKE_VERBS}|(?:do|does|would)(?:n'?t| not) (?:want|need|have|contain|use"
     r"|show|drink|eat|fancy)"
-    r"|(?:any(?:thing| \w+)?|every\w+) (?:but|bar)|except(?: for)?|apart from|(?:other|rather) than"
+    r"|(?:any(?:thing| \w+)?|every\w+) (?:but|bar|besides)|except(?: for)?|(?:apart|aside) from"
+    r"|(?:other|rather) than|(?:leave|rule|filter) out|(?<=that )(?:does|do|wo)n'?t"
     r"|instead of|avoid(?:ing)?|exclud(?:e|ing)|without|w/o|minus|skip|(?:steer clear|free|none) of"
     r"|free from|(?:stay|keep) away from|already (?:has|have|got|owns)(?: got)?"
     r"|(?:has|have|got) (?:enough|too many|loads of|plenty of)"
     r"|(?:must|should|can|ca)(?:n'?t| ?not) (?:be|have|contain|wear|eat)|(?:is|are)n'?t"
     r"|nothing|nowt|neither|never|not|no|too|less)\b(?!-)"
     r"(?! (?:drill|iron|show|frost|touch|spill|pull|tie|sew|room|space|time|object"
-    r"|longer|work\w*)\b)"
+    r"|longer|work\w*|\d+)\b)"
 )
 _INTEREST_CUE_PATTERN = re.compile(
     r"\b(?:loves|luvs|likes|adores|enjoys|collects|(?<=he )plays"
     r"|(?:they|who|both) (?:love|like|enjoy)"
-    r"|(?:is|are|s|re|hes|shes|really|very|well|mostly) into|^into|interested in"
-    r"|(?:keen|big|mad) on|(?:mad|crazy|passionate) (?:about|for)|fan of|obsessed with|fond of)\b"
+    r"|(?:is|are|s|re|hes|shes|really|very|well|mostly|big|massively) into"
+    r"|^into|interested in"
+    r"|(?:keen|big|mad) on|(?:mad|crazy|potty|passionate) (?:about|for)|fan of|obsessed with"
+    r"|fond of)\b"
 )
 _ENTHUSIAST_PATTERN = re.compile(
     r"\b([a-z]+)[ -](?:lovers?|enthusiast|addict|fanatic|nut|buff|nerd|geek|snob|mad|obsessed"
@@ -36,16 +40,16 @@ _ENTHUSIAST_PATTERN = re.compile(
 )
 _FREE_OF_PATTERN = re.compile(
     r"\b(?!(?:hands|frost|wire|cord|tangle|crease|hassle|smoke)\b)([a-z]+)"
-    r"[ -](?:free|allergy|intoleran\w+)\b"
+    r"[ -](?:free|allergy|intoleran\w+|(?:makes?|gives?) (?:me|him|her) (?:itch|sneeze|a rash))\b"
     r"(?![ -](?:deliver|ship|post|return|stand|of\b|from\b))"
 )
-_NON_TRAIT_PATTERN = re.compile(r"\bnon[ -]?([a-z]+)\b")
+_NON_TRAIT_PATTERN = re.compile(r"\bnon[ -]?(?!iron\b)([a-z]+)\b")
 
 # Words that can stand between a cue and its first item: "nothing that is made of plastic".
 _LEADING_WORDS_PATTERN = re.compile(
     r"a|an|the|any|anything|something|one|ones|it|them|me|to|be|too|very|overly|so|that|thats|is"
     r"|have|get|made|of|from|out|in|with|for|more|another|really|his|her|their|all"
-    r"|things|looks|good"
+    r"|things|looks?|good"
 )
 _MAX_LOOKAHEAD_LENGTH = 20
 _MAX_ITEM_LENGTH = 2
