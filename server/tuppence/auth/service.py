@@ -1,6 +1,7 @@
 from datetime import timedelta
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
 from tuppence.auth import email_links, phone_codes
@@ -12,7 +13,7 @@ from tuppence.core.live_updates import announce_change
 from tuppence.core.rate_limits import RateLimit, enforce_rate_limit
 from tuppence.core.tags import Tag
 from tuppence.users.models import User, UserSession
-from tuppence.users.service import get_or_create_user
+from tuppence.users.service import get_or_create_user, lock_user
 
 RECIPIENT_LIMIT = RateLimit("sign_in_by_recipient", max_count=5, window=timedelta(minutes=15))
 # Higher, because a mobile network puts many phones behind one address.
@@ -62,15 +63,19 @@ def request_email_verification(
 
 def confirm_email(session: Session, user_session: UserSession, token: str) -> None:
     user = user_session.user
+    lock_user(session, user.id)
     link = email_links.consume_link(session, token, LinkPurpose.VERIFY_EMAIL)
     if link.user_session_id != user_session.id:
         raise BadRequestError("link_wrong_session", "link was requested by another session")
     if link.email != user.pending_email:
         raise BadRequestError("link_invalid", "link's email is no longer the pending_email")
-    if session.scalar(select(User.id).filter_by(email=link.email)) is not None:
-        raise ConflictError("email_in_use", "email belongs to another account")
     user.email = link.email
     user.pending_email = None
+    try:
+        # Unlike a query, the unique constraint also detects a concurrent sign-up.
+        session.flush()
+    except IntegrityError as error:
+        raise ConflictError("email_in_use", "email belongs to another account") from error
     announce_change(session, user.id, Tag.ACCOUNT)
 
 
