@@ -49,6 +49,8 @@ def test_finished_refund_is_confirmed_with_its_amount(text, expected_pence):
         ("Your SIM has been changed to Lite at £9 a month.", 900),
         ("Your payments have been lowered to £21 a month.", 2100),
         ("Thank you for your acceptance. Your new rate of £24 a month is now live.", 2400),
+        ("Your new plan is now set up at £26 a month.", 2600),
+        ("We've cut your membership fee to £17 a month, starting in March.", 1700),
         ("All done. From 1 February you'll pay £22.50 a month.", 2250),
         ("You're now on Fibre 150 at £35/month. The £10 activation fee has been waived.", 3500),
     ],

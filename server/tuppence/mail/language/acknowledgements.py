@@ -17,7 +17,7 @@ ACKNOWLEDGEMENT = compile_phrases(
     r"(?:busier|more \w+) than (?:usual|normal)",
     r"high(?:er)? .{0,15}(?:volumes?|demand)|(?:response|reply|wait) times?",
     r"(?:aim|endeavour|try) to (?:reply|respond|answer|get back)|(?:usually|normally) reply",
-    r"(?:you are|(?:message|email) (?:is|has))\b.{0,20} queue",
+    r"(?:you are|(?:message|email) (?:is|has))\b.{0,35} queue",
     r"your (?:ticket|case) (?:number|reference|id) is(?s:.{0,120}) within",
     r"(?:(?:one|member) of (?:our|the) \w+|someone|an? (?:agent|advis[eo]r)) will"
     r" (?:reply|respond|be in touch) within",

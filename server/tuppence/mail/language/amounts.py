@@ -32,6 +32,7 @@ EXIT_FEE = (
     r"(?:early[ -])?(?:exit|termination|cancellation|leaving|disconnection|cease) (?:fee|charge)s?"
 )
 SETUP_COST = (
+    r"(?<!all )(?<!now )(?<!been )(?<!is )(?<!you )"
     r"(?:set[ -]?up|activation|installation|connection|up-?front|joining|admin)"
     r"(?: fee| cost| charge)?"
 )

@@ -42,7 +42,8 @@ NEGATION = compile_phrases(r"no|(?<!why )not|never|neither|nor|none|nothing|cann
 HISTORY = compile_phrases(
     r"already(?! on (?:its|the) way)|previous(?:ly)?(?! (?:price|monthly|£))"
     rf"|last (?:time|year|month|{MONTH})",
-    rf"(?:back )?in (?:{MONTH}|20\d\d)|(?:weeks?|months?|years?) ago|in the past|originally",
+    rf"(?<!starting )(?<!starts )(?<!beginning )in (?:{MONTH}|20\d\d)"
+    r"|(?:weeks?|months?|years?) ago|in the past|originally",
     r"earlier (?:this year|order|claim|email|message)|twice",
 )
 OTHER_CASE = compile_phrases(

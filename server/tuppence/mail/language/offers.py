@@ -39,7 +39,8 @@ PROPOSAL = compile_phrases(
     r"(?:best|lowest) (?:\w+ )?(?:price|deal)|what if|should you wish|stay (?:and|for|with us)",
     r"(?:how|what) about|why not|how does"
     r"|would you (?:accept|like|consider|be|take|prefer|stay|settle)",
-    r"(?:eligible|qualify) for|available (?:to you|at|for)|you (?:could|can) (?:have|stay|either)",
+    r"(?:eligible|qualify) for|available (?:to you|at|for|as)|you (?:could|can)"
+    r" (?:have|stay|either)",
     r"if you (?:stay|agree|accept|renew|re-?contract|sign|commit|keep|take|switch|move)",
     r"(?:that|which|it|this|price|bill) would|^would|in (?:full and final )?settlement",
 )

@@ -31,7 +31,8 @@ REFUSAL = compile_phrases(
     r"already (?:on )?(?:our|the) (?:best|lowest|cheapest)|non-(?:refundable|negotiable)",
     r"(?:unfortunately|afraid|regret(?:tably)?)\b.{0,60}"
     r" (?:not|no)(?! .*\byet| (?:find|update|news))",
-    r"consider (?:the|this) \w+ closed|minimum term runs|too late|decided not|sales are final",
+    r"consider (?:the|this) \w+ closed|minimum term runs|too late|deci(?:ded|sion) not"
+    r"|sales are final",
 )
 # These also explain a delay or close a confirmation, so they count only if nothing is pending.
 INDIRECT_REFUSAL = compile_phrases(

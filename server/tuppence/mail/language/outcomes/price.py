@@ -15,7 +15,8 @@ from tuppence.mail.patterns import compile_phrases
 
 PRICE = (
     r"(?:price|rate|tariff|bills?|cost|monthly (?:charge|payment|fee|amount|total)s?|direct debit"
-    rf"|subscription|plan|package|deal|line rental|membership|contract|premium)\b{NOT_COMPOUND}"
+    r"|(?:subscription|membership)(?: fee)?|plan|package|deal|line rental|contract"
+    rf"|premium)\b{NOT_COMPOUND}"
 )
 ACCOUNT = rf"(?:{PRICE}|account|line|broadband|sim|number)"
 REDUCTION = (
@@ -56,7 +57,7 @@ PHRASES = OutcomePhrases(
         rf"{WE_HAVE}{APPLIED} {MODIFIERS}{MODIFIERS}(?:{REDUCTION}|change|offer|£\d+ a month)",
         rf"{WE_HAVE}put {MODIFIERS}(?:{REDUCTION} (?:through|on|in place)"
         r"|(?:offer|deal|change) through)",
-        rf"{REDUCTION}{COMPLEMENT} (?:{HAS_BEEN}(?:{APPLIED}|confirmed)|{IS}{IN_EFFECT})",
+        rf"{REDUCTION}{COMPLEMENT} (?:{HAS_BEEN}(?:{APPLIED}|confirmed|completed)|{IS}{IN_EFFECT})",
         rf"(?:deal|offer){COMPLEMENT} {HAS_BEEN}(?:applied|activated|put through)",
         rf"{REDUCTION}{COMPLEMENT} (?:(?:has {ADVERBS}taken|took) effect|{WENT} (?:through|live))",
     ),
