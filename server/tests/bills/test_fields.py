@@ -54,6 +54,8 @@ def test_account_number_with_weak_label_is_doubtful():
     [
         "Contract ends | 02/03/2027",
         "Expiry: 2 March 2027",
+        "Rates guaranteed until 2 March 2027",
+        "Your initial six month period runs to 2 March 2027.",
         "Tariff end date\n2027-03-02",
         "Minimum term: 24 months (ends 02-Mar-27)",
         "You’re tied in until March 2nd, 2027.",

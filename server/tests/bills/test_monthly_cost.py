@@ -55,6 +55,11 @@ def test_monthly_cost_ignores_other_amount(other_line):
         "Airtime | £17.00 a month\nHandset | £25.00 a month\nExtras | £4.20\nTotal | £46.20",
         "Service | £35.00\nCall charges | £5.00\nVAT | £8.00\nTotal | £48.00",
         "Base TV | £42.00\nOther charges\nBoxing | £12.99\nTotal | £54.99",
+        "Airtime | £42.00\nPicture messages | £1.30\nTotal | £43.30",
+        "Airtime | £42.00\nInternational calls | £3.00\nTotal | £45.00",
+        "Fibre 150 | £42.00\nRefer a friend reward | -£10.00\nTotal | £32.00",
+        "Gig Max, 1-31 Jan | £42.00\nActivation | £9.00\nTotal | £51.00",
+        "Annual plan | £420.00\nAmount | £420.00\nVAT | £84.00\nTotal | £504.00",
         "Base TV | £42.00\nBoxing, 14 Dec | £12.99\nTotal | £54.99",
     ],
 )

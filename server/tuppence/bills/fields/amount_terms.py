@@ -78,7 +78,8 @@ RULES = [
             r"cap|limit|excess|insured|cover (?:up to|of)|rateable|up to a|worth|could|might|would",
             r"recommend\w*|suggest\w*|average|afterwards|renew (?:now|today|for)|re.?contract",
             r"(?:exit|termination|cancellation|leaving|freeze) (?:fee|charge)s?|new customers?",
-            r"(?:upgrade|switch|refer|add(?![ -]ons?)|get|try|why not|save)\b.*¤",
+            r"(?:upgrade|switch|refer(?!.*(?:reward|credit))|add(?![ -]ons?)|get|try|why not"
+            r"|save)\b.*¤",
             r"(?:just|(?<!sim.)only|an extra|was|previously|instead of|by|starts? (?:at|from)) ¤",
             r"(?:old|previous|standard|full|out.of.contract) (?:monthly )?(?:price|rate)",
             r"(?:old|previous) (?:monthly|direct debit)|last year(?:'s)?|do nothing|after that",
@@ -105,10 +106,13 @@ RULES = [
             r"one.(?:off|time)|set.?up|install(?:ation)?|activation|connection (?:fee|charge)",
             r"joining|admin\w*|late|returned|engineer|delivery|postage|deposit|upfront",
             r"(?<!monthly )credit(?! card| agreement)",
-            r"replacement|refund|goodwill|compensation|adjustment|pro.?rata|part.month",
+            r"replacement|refund|reward|goodwill|compensation|adjustment|pro.?rata|part.month",
             r"outside|out.of.(?:plan|bundle|allowance)|extras|roaming|^(?:calls|usage)\W+¤",
-            r"(?:extra|additional|other|usage|call) (?:charges?|usage|data|calls)",
+            r"(?:extra|additional|other|usage|call|international|chargeable)"
+            r" (?:charges?|usage|data|calls)"
+            r"(?! (?:add.on|pack|plan|bundle))",
             r"calls? (?:to|made)|^rental:|purchases?",
+            r"(?:picture|text|multimedia) messages|mms|premium.rate|directory enquiries|donations?",
             r"(?:film|movie) rentals?|box office|pay.per.view|guest pass",
             r"(?:first|initial|final) (?:monthly )?(?:payment|instalment|month)",
         ),
@@ -116,7 +120,7 @@ RULES = [
     ),
     (compile_terms(rf"{_DISCOUNT}|¤ (?:{_PER_MONTH} )?off"), AmountKind.DISCOUNT),
     (
-        compile_terms(r"sub.?total|(?:ex\w*\.?|before) vat|net (?:total|amount)"),
+        compile_terms(r"sub.?total|(?:ex\w*\.?|before) vat|net (?:total|amount)|^net"),
         AmountKind.SUBTOTAL,
     ),
     (compile_terms(r"vat|ipt|(?<!council )tax"), AmountKind.TAX),
@@ -168,7 +172,7 @@ RULES = [
         compile_terms(
             rf"{_PRODUCT}|rental|add.ons?|airtime",
             r"broadband|fibre|sim|insurance",
-            rf"{PARTIAL_DATE}{RANGE_SEPARATOR}{PARTIAL_DATE}",
+            rf"(?:{PARTIAL_DATE}|{DAY}){RANGE_SEPARATOR}{PARTIAL_DATE}",
         ),
         AmountKind.SERVICE,
     ),

@@ -14,8 +14,13 @@ from tuppence.bills.reading.layout import Cell
 
 CERTAIN_SCORE = 2
 
-_CONTRACT = r"(?:contract|term|commitment|agreement|(?:minimum|initial) (?:\w+ )?period|\w+-in)"
-_PRODUCT = r"(?:tariff|plan|deal|fix|fixed|package|cover|policy|insurance|membership|licence)"
+_CONTRACT = (
+    r"(?:contract|term|commitment|agreement|(?:minimum|initial) (?:[\w-]+ ){0,2}period|\w+-in)"
+)
+_PRODUCT = (
+    r"(?:tariff|plan|deal|fix|fixed|guaranteed|package|cover|policy|insurance"
+    r"|membership|licence)"
+)
 _END = r"(?:end(?:s|ed|ing)?|expir\w+|finish\w*|until|till|through|runs? (?:to|out)|is up)"
 # A time and a few words, such as "at 23:59 on Friday", can come between a label and its date.
 _TAIL = r"(?:\W+(?:[a-z]+|\d\d?[:.]\d\d\w*|\d\d?[ap]m)){0,4}\W*$"

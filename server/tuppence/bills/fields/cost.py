@@ -78,8 +78,15 @@ def _infer_cost(amounts: list[Amount], billed_month_count: int) -> int | None:
         (AmountKind.YEARLY, MONTHS_PER_YEAR),
     ):
         if amount := _select_amount(amounts, kind):
-            return divide_half_up(amount.pence, month_count)
+            return divide_half_up(_add_tax(amount.pence, amounts), month_count)
     return None
+
+
+def _add_tax(price_pence: int, amounts: list[Amount]) -> int:
+    """A price excludes VAT if adding the bill's VAT line to it gives a total."""
+    gross_pence = price_pence + sum_amounts(amounts, {AmountKind.TAX})
+    is_net = any(each.kind is AmountKind.TOTAL and each.pence == gross_pence for each in amounts)
+    return gross_pence if is_net else price_pence
 
 
 def _infer_billed_cost(amounts: list[Amount]) -> int:
