@@ -33,6 +33,8 @@ def parse_budget(text):
         ("I don't want to pay more than 35 for a kettle", 3500),
         ("coat that won't cost more than eighty quid", 8000),
         ("iron, mustn't exceed £30", 3000),
+        ("a vase, nothing fancy under £50", 5000),
+        ("a coat, no way am I paying over £60", 6000),
         ("a hat, I refuse to spend over 20", 2000),
         ("two lamps, mustn't add up to more than £90", 9000),
         ("a desk, 140 is the most I can manage", 14_000),

@@ -43,6 +43,7 @@ _IDIOMS = [
     (r"\b(under|than|to|max|spend) a score\b", r"\1 £20"),
     (r"\b(\d+) hundred\b", r"\g<1>00"),
     (r"\b(\d+) thousand\b", r"\g<1>000"),
+    (r"\b(than|under|over) a(?= (?:metre|litre|kilo)\b)", r"\1 1"),
     (r"\bone(?=[ -](?:seater|year|litre|person|man|cup|metre)\b)", "1"),
 ]
 # Applied afterwards.

@@ -11,15 +11,24 @@ _LOWER = (
     r"over|above|beyond|past|exceed(?:ing|s)?|north of|upwards of|>=?|≥"
     r"|(?:more|higher|dearer|pricier|expensive|bigger|wider|taller|longer|heavier) th[ae]n"
 )
+_NEGATOR = (
+    r"no|not|nothing|never|without|nowt|cannot|refuse|reluctant|unwilling|unable|loath|hate|avoid"
+    r"|(?:ca|wo|do|does|did|must|[cw]ould|should|is|are|was)n'?t"
+)
 # A negation reverses a comparison only across these words, so "not gold under £50" is a maximum.
-_NEGATION = (
-    r"\b(?:no|not|nothing|never|without|nowt|cannot|refuse|reluctant|unwilling|unable|loath|hate"
-    r"|avoid|(?:ca|wo|do|does|did|must|[cw]ould|should|is|are|was)n'?t)"
-    r"(?: (?:want|wanting|wanna|wish|looking|like|willing|prepared|going|to|it|that|really|be|go"
+_SPENDING_WORDS = (
+    r"want|wanting|wanna|wish|looking|like|willing|prepared|going|to|it|that|really|be|go"
     r"|spend|spending|pay|paying|cost|costs|costing|afford|justify|stretch|anything|any|much|too"
-    r"|far|a|penny|rather|ideally|able|prefer|wanted|hoping|more|do|have|got|keen|on"
-    r"|for|one|priced|come|add|up|run|set|me|us|back|fork|shell|splash|out|part|with|fancy|blow"
-    r"|think|i|we|can|could|need|plan|planning|intend|manage|possibly|honestly|even|happy))* "
+    r"|far|a|penny|rather|ideally|able|prefer|wanted|hoping|more|do|have|got|keen|on|for|one|priced"
+)
+# A maximum is far more common than a minimum, so "over" is also reversed across these.
+_FILLER_WORDS = (
+    r"come|add|up|run|set|me|us|back|fork|shell|splash|out|part|with|fancy|blow|think|i|we|am|way"
+    r"|can|could|need|plan|planning|intend|manage|possibly|honestly|even|happy|chance|point"
+)
+_NEGATION = (
+    rf"\b(?:{_NEGATOR})"
+    rf"(?:(?: (?:{_SPENDING_WORDS}))* |(?: (?:{_SPENDING_WORDS}|{_FILLER_WORDS}))* (?={_LOWER}))"
 )
 _MAXIMUM = r"up ?to|max(?:imum)?(?: of| is)?|at (?:the )?(?:very )?most|within|capped at"
 _MINIMUM = r"at ?least|min(?:imum)?(?: spend| budget| price)?(?: of| is)?|from|starting (?:at|from)"

@@ -35,11 +35,11 @@ _GIFT_OCCASIONS = {
     "valentine's day": r"valentine'?s?(?: day)?",
     "secret santa": r"secret santa",
     "baby shower": r"baby shower",
-    "christening": r"christen(?:ing|ed)|bapti(?:sm|[sz]ed)",
+    "christening": r"christen(?:ing|ed)|bapti(?:sm|[sz]ed)|naming (?:ceremony|day)",
     "housewarming": r"house[ -]?warming",
     "anniversary": r"(?:\d+(?:st|nd|rd|th) )?(?:(?:golden|silver|ruby) )?(?:wedding )?anniversary",
     "birthday": r"(?:\d+(?:st|nd|rd|th) |first )?(?:birthday|b'?day)|(?<=s )\d+(?:st|nd|rd|th)"
-    r"|(?:will be|is (?:nearly|about to be)) \d\d?"
+    r"|(?:will be|hits|is (?:nearly|about to be)) \d\d?"
     r"|is \d\d?(?= (?:in|on|next|this|tomorrow|soon)\b)",
 }
 # These call for a gift only when the request also mentions a person.
@@ -53,7 +53,7 @@ _OTHER_OCCASIONS = {
     r"|passed (?:his|her|their) (?:driving )?\w+",
     "leaving": r"leaving(?: do)?|new job|moving (?:away|abroad)|emigrating|farewell",
     "new baby": r"new baby|(?:had|having|expecting) a baby|(?:is|are) expecting|gave birth",
-    "new home": r"new (?:home|house|flat)|mov(?:ed|ing) house",
+    "new home": r"(?:new|first) (?:home|house|flat)|mov(?:ed|ing) house",
     "thank you": r"(?:(?<=a )|(?<=say ))thank[ -]?(?:you|s)|thank[ -]?you(?= (?:for|gift|pre))",
     "get well": r"get well|(?:in|out of) hospital|poorly|unwell",
     "easter": r"easter",
@@ -65,7 +65,7 @@ _OCCASION_PATTERNS = {
     name: re.compile(rf"\b(?:{pattern})(?:'s)?\b(?= +(?P<next_word>[a-z]+)|)")
     for name, pattern in (_GIFT_OCCASIONS | _OTHER_OCCASIONS).items()
 }
-_GIFT = r"(?:gifts?|(?<!at )presents?|pre[sz]{2}ies?|(?:stocking|party bag) fillers?)"
+_GIFT = r"(?:gifts?|(?<!at )presents?|pre[sz]{2}ies?|(?:stocking|party bag|cracker) fillers?)"
 _GIFT_PATTERN = re.compile(rf"\b{_GIFT}\b(?! (?:wrap|bags?|tags?|box|boxes)\b)")
 _NOT_GIFT_PATTERN = re.compile(
     rf"\b(?:(?:not|isn'?t|was|were) (?:for )?an? (?:\w+ )?{_GIFT}"
@@ -80,6 +80,9 @@ _FONDNESS_PATTERN = re.compile(
     r"\b(?:loves?|likes|enjoys|adores|collects|into|obsessed|(?:mad|crazy|potty) (?:about|on|for)"
     r"|(?:keen|big) on|fond of)\b"
 )
+# "She loves baking" speaks of a recipient, whatever the person is called, unless she is a pet.
+_THIRD_PERSON_PATTERN = re.compile(rf"\bs?he(?:'?s| is)?(?: \w+ly)? {_FONDNESS_PATTERN.pattern}")
+_PET_PATTERN = re.compile(r"\b(?:my|our|the) (?:dog|pup(?:py)?|cat|kitten|rabbit|hamster|pet)\b")
 
 
 class GiftContext(NamedTuple):
@@ -103,6 +106,7 @@ def extract_gift_context(text: str, has_age: bool) -> tuple[GiftContext, str]:
         or (addressee and not addressee["dependant"])
         or (pronoun and not (person and person["dependant"]))
         or ((person or has_age) and (occasion or _FONDNESS_PATTERN.search(text)))
+        or (_THIRD_PERSON_PATTERN.search(text) and not _PET_PATTERN.search(text))
     )
     has_gift_cue = is_implied or _GIFT_PATTERN.search(text)
     is_gift = False if _NOT_GIFT_PATTERN.search(text) else bool(has_gift_cue) or None

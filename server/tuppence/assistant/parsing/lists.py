@@ -7,7 +7,8 @@ from tuppence.assistant.parsing.tokens import is_content, join_tokens, split_tok
 from tuppence.search.lexicon import get_trait_name, is_adjective
 
 DISLIKE_VERBS = (
-    r"hates?|dislikes?|detests?|loathes?|can'?t (?:stand|bear|abide)|cannot (?:stand|bear|abide)"
+    r"hates?|dislikes?|detests?|loathes?|despises?"
+    r"|can'?t (?:stand|bear|abide)|cannot (?:stand|bear|abide)"
     r"|(?:do|does)(?:n'?t| not) (?:really )?(?:like|do|wear)|sick of|fed up (?:with|of)"
     r"|(?:allergic|sensitive|intolerant|reacts?(?: badly)?) to|(?:won'?t|never) (?:wear|eat|use)s?"
     r"|(?:not|isn'?t|aren'?t) (?:really |that |too )?(?:keen on|into|big on"
@@ -24,7 +25,7 @@ _EXCLUSION_CUE_PATTERN = re.compile(
     r"|(?:must|should|can|ca)(?:n'?t| ?not) (?:be|have|contain|wear|eat)|(?:is|are)n'?t"
     r"|nothing|nowt|neither|never|not|no|too|less)\b(?!-)"
     r"(?! (?:drill|iron|show|frost|touch|spill|pull|tie|sew|room|space|time|object"
-    r"|longer|work\w*|\d+)\b)"
+    r"|longer|work\w*|experience|way|pressure|picky|\d+|\w+ than)\b)"
 )
 _INTEREST_CUE_PATTERN = re.compile(
     r"\b(?:loves|luvs|likes|adores|enjoys|collects|(?<=he )plays"
