@@ -1,5 +1,7 @@
 """Builds the FastAPI application."""
 
+from http import HTTPStatus
+
 from anyio import Semaphore
 from fastapi import Depends, FastAPI, Response
 from fastapi.middleware.cors import CORSMiddleware
@@ -16,7 +18,7 @@ from tuppence.basket.router import router as basket_router
 from tuppence.bills.router import router as bills_router
 from tuppence.checkouts.router import router as checkouts_router
 from tuppence.console.router import router as console_router
-from tuppence.core.body_limit import BodyLimitMiddleware
+from tuppence.core.body_limit import BodyLimitMiddleware, handle_oversized_chunked_body
 from tuppence.core.database import POOL_SIZE
 from tuppence.core.error_responses import add_error_handlers
 from tuppence.core.schemas import ErrorBody
@@ -37,6 +39,8 @@ from tuppence.tasks.router import router as tasks_router
 from tuppence.taste.router import router as taste_router
 from tuppence.uploads.router import router as uploads_router
 from tuppence.users.router import router as users_router
+
+MAX_CONCURRENT_FILE_COUNT = 3
 
 ROUTERS = [
     system_router,
@@ -93,6 +97,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     )
     app.state.runtime = Runtime(settings, adapters)
     app.state.database_semaphore = Semaphore(POOL_SIZE)
+    app.state.file_semaphore = Semaphore(MAX_CONCURRENT_FILE_COUNT)
 
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(
@@ -102,6 +107,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         allow_headers=["*"],
     )
     add_error_handlers(app)
+    app.add_exception_handler(HTTPStatus.REQUEST_ENTITY_TOO_LARGE, handle_oversized_chunked_body)
     for router in ROUTERS:
         app.include_router(router)
     return app

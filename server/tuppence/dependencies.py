@@ -40,6 +40,15 @@ def open_session(
 DatabaseSession = Annotated[Session, Depends(open_session, scope="function")]
 
 
+async def limit_file_concurrency(connection: HTTPConnection) -> AsyncIterator[None]:
+    """Queue requests that decode a file, so that they exhaust neither memory nor threads."""
+    async with connection.app.state.file_semaphore:
+        yield
+
+
+FILE_CONCURRENCY_LIMIT = Depends(limit_file_concurrency, scope="function")
+
+
 async def get_client_address(connection: HTTPConnection) -> str:
     return connection.client.host if connection.client else "unknown"
 

@@ -1,3 +1,4 @@
+from tests.support.concurrency import run_concurrently
 from tests.support.records import list_records, record_queries
 from tests.support.transactions import (
     build_charge,
@@ -112,3 +113,9 @@ def test_list_takes_two_queries(client, runtime):
         fetch_imports(client)
 
     assert len(statements) == 2
+
+
+def test_simultaneous_imports_of_one_statement_store_each_row_once(client, session):
+    run_concurrently([lambda: import_rows(client, ROWS)] * 2)
+
+    assert len(list_records(session, Transaction)) == len(ROWS)

@@ -139,3 +139,21 @@ def test_over_50000_rows_are_refused():
 def test_damaged_file_raises_only_statement_errors(text, index, damage):
     with suppress(StatementError):
         assert parse_statement((text[:index] + damage + text[index + 2 :]).encode())
+
+
+def test_a_million_trailing_empty_rows_are_ignored():
+    content = LAYOUTS["signed"] + "\r\n,," * 1_000_000
+
+    assert parse_statement(content.encode()) == EXPECTED_ROWS
+
+
+def test_a_million_empty_rows_between_transactions_are_refused():
+    content = LAYOUTS["signed"] + "\n" * 1_000_000 + "26/03/2026,BAKERY,-4.5"
+
+    with pytest.raises(StatementError, match="counting empty ones"):
+        parse_statement(content.encode())
+
+
+def test_file_over_10_megabytes_is_refused():
+    with pytest.raises(StatementError, match="over 10485760 bytes"):
+        parse_statement(LAYOUTS["signed"].encode().ljust(10 * 1024 * 1024 + 1, b"\n"))

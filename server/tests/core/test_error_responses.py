@@ -9,6 +9,7 @@ def test_chunked_body_over_64_kb_is_refused(anonymous_client):
     response = anonymous_client.post("/auth/email", content=iter([bytes(40_000)] * 2))
 
     assert response.status_code == 413
+    assert "65536 bytes" in response.json()["detail"]
 
 
 def test_validation_error_names_the_field(anonymous_client):

@@ -1,8 +1,10 @@
 from io import BytesIO
+from threading import get_ident
 
 import pytest
 from PIL import ExifTags, Image
 
+from tests.support.concurrency import run_concurrently
 from tests.support.uploads import build_image
 from tuppence.uploads.files import STORED_PIXEL_COUNT, sanitize_file
 
@@ -58,3 +60,12 @@ def test_sanitize_file_converts_png_mode_to_visible_color(mode, color, expected_
 )
 def test_sanitize_file_normalizes_file_name(file_name, expected):
     assert sanitize_file(file_name, build_image()).file_name == expected
+
+
+def test_simultaneous_images_are_decoded_on_one_thread(monkeypatch):
+    thread_ids = []
+    monkeypatch.setattr(Image.Image, "thumbnail", lambda *_, **__: thread_ids.append(get_ident()))
+
+    run_concurrently([lambda: sanitize_file("photo", build_image())] * 3)
+
+    assert thread_ids == thread_ids[:1] * 3

@@ -2,6 +2,8 @@
 
 from starlette.datastructures import Headers
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.requests import Request
+from starlette.responses import Response
 from starlette.types import ASGIApp, Receive, Scope, Send
 
 from tuppence.core.error_responses import create_error_response
@@ -11,6 +13,23 @@ MAX_JSON_BYTES = 64 * 1024
 MAX_FILE_BYTES = 10 * 1024 * 1024
 # A multipart body holds one file, its other fields and their boundaries.
 MAX_MULTIPART_BYTES = MAX_FILE_BYTES + MAX_JSON_BYTES
+
+
+def select_limit(headers: Headers) -> tuple[str, int]:
+    """Return the error code and the byte limit for the request's content type."""
+    if headers.get("content-type", "").startswith("multipart/form-data"):
+        return "file_too_large", MAX_MULTIPART_BYTES
+    return "body_too_large", MAX_JSON_BYTES
+
+
+def create_limit_response(headers: Headers) -> Response:
+    code, max_bytes = select_limit(headers)
+    detail = f"request body must be at most {max_bytes} bytes"
+    return create_error_response(ContentTooLargeError(code, detail))
+
+
+async def handle_oversized_chunked_body(request: Request, _error: Exception) -> Response:
+    return create_limit_response(request.headers)
 
 
 class BodyLimitMiddleware:
@@ -24,14 +43,9 @@ class BodyLimitMiddleware:
         await handler(scope, receive, send)
 
     def _select_handler(self, headers: Headers) -> ASGIApp:
-        if headers.get("content-type", "").startswith("multipart/form-data"):
-            code, max_bytes = "file_too_large", MAX_MULTIPART_BYTES
-        else:
-            code, max_bytes = "body_too_large", MAX_JSON_BYTES
-
+        _, max_bytes = select_limit(headers)
         content_length = headers.get("content-length", "")
         if content_length.isdecimal() and int(content_length) > max_bytes:
-            detail = f"request body must be at most {max_bytes} bytes, got {content_length}"
-            return create_error_response(ContentTooLargeError(code, detail))
+            return create_limit_response(headers)
         # A chunked body declares no length, so it is counted as it arrives.
         return RequestBodyLimitMiddleware(self.app, max_bytes)

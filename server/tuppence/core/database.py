@@ -13,6 +13,14 @@ from tuppence.core.clock import get_now
 
 POOL_SIZE = 20
 CONNECT_TIMEOUT_SECONDS = 5
+# With keepalives, each end notices within two minutes that the other's host has gone, so that
+# queries fail and locks are released. The system default is two hours.
+CONNECT_ARGUMENTS = {
+    "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+    "keepalives_idle": 30,
+    "keepalives_interval": 5,
+    "options": "-c timezone=UTC -c tcp_keepalives_idle=30 -c tcp_keepalives_interval=5",
+}
 
 PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 CreatedAt = Annotated[datetime, mapped_column(default=get_now)]
@@ -51,5 +59,5 @@ def create_database_engine(database_url: str) -> Engine:
         pool_pre_ping=True,
         # Parameters hold personal data, and exceptions are logged.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        connect_args=CONNECT_ARGUMENTS,
     )

@@ -1,5 +1,6 @@
 """Decodes and encodes JPEG and PNG images."""
 
+from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
 from math import sqrt
 
@@ -10,9 +11,18 @@ from tuppence.uploads.formats import MAX_PIXEL_COUNT, ContentType
 
 JPEG_QUALITY = 85
 
+# The largest PNG takes over 600 MB, so images are decoded one at a time. glibc returns a freed
+# block to the system only if it exceeds 32 MB, which Pillow's default block does not.
+Image.core.set_block_size(64 * 1024 * 1024)  # type: ignore[attr-defined]
+_decoding_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image-decoder")
+
 
 def decode_image(content: bytes, target_pixel_count: int) -> Image.Image:
     """Return the upright RGB image, without metadata, reduced to `target_pixel_count` at most."""
+    return _decoding_executor.submit(_decode_image, content, target_pixel_count).result()
+
+
+def _decode_image(content: bytes, target_pixel_count: int) -> Image.Image:
     try:
         image = Image.open(BytesIO(content), formats=["JPEG", "PNG"])
         pixel_count = image.width * image.height

@@ -7,7 +7,7 @@ from fastapi import APIRouter, Response, UploadFile
 
 from tuppence.core.errors import NotFoundError
 from tuppence.core.rate_limits import RateLimit, enforce_rate_limit
-from tuppence.dependencies import AppRuntime, DatabaseSession
+from tuppence.dependencies import FILE_CONCURRENCY_LIMIT, AppRuntime, DatabaseSession
 from tuppence.uploads import service
 from tuppence.uploads.files import list_aspect_ratios, render_page_preview, sanitize_file
 from tuppence.uploads.formats import ContentType
@@ -26,7 +26,7 @@ PRIVATE_FILE_HEADERS = {
 router = APIRouter(prefix="/uploads")
 
 
-@router.post("", status_code=HTTPStatus.CREATED)
+@router.post("", status_code=HTTPStatus.CREATED, dependencies=[FILE_CONCURRENCY_LIMIT])
 def create_upload(file: UploadFile, runtime: AppRuntime, user_id: CurrentUserId) -> UploadView:
     # Separate transactions: a refused file still counts, and decoding holds no connection.
     with runtime.open_transaction() as session:
@@ -57,7 +57,11 @@ def get_upload_content(upload_id: UUID, session: DatabaseSession, user: CurrentU
     return Response(upload.content, media_type=upload.content_type, headers=headers)
 
 
-@router.get("/{upload_id}/pages/{page_index}", include_in_schema=False)
+@router.get(
+    "/{upload_id}/pages/{page_index}",
+    include_in_schema=False,
+    dependencies=[FILE_CONCURRENCY_LIMIT],
+)
 def get_upload_page(
     upload_id: UUID, page_index: int, expires: int, signature: str, runtime: AppRuntime
 ) -> Response:

@@ -24,7 +24,7 @@ from tuppence.banking.statements.parser import Statement, read_statement
 from tuppence.core.pagination import PageQuery
 from tuppence.core.rate_limits import RateLimit, enforce_rate_limit
 from tuppence.core.tags import Tag
-from tuppence.dependencies import AppRuntime, DatabaseSession
+from tuppence.dependencies import FILE_CONCURRENCY_LIMIT, AppRuntime, DatabaseSession
 from tuppence.runtime import Runtime
 from tuppence.uploads.files import sanitize_stem
 from tuppence.users.dependencies import CurrentUser, CurrentUserId
@@ -35,7 +35,12 @@ ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {422: {"model": StatementErro
 router = APIRouter(prefix="/statements")
 
 
-@router.post("/preview", response_model=StatementPreview, responses=ERROR_RESPONSES)
+@router.post(
+    "/preview",
+    response_model=StatementPreview,
+    responses=ERROR_RESPONSES,
+    dependencies=[FILE_CONCURRENCY_LIMIT],
+)
 def preview_statement(
     form: Annotated[StatementFileInput, File()], runtime: AppRuntime, user_id: CurrentUserId
 ) -> StatementPreview | JSONResponse:
@@ -54,6 +59,7 @@ def preview_statement(
     status_code=HTTPStatus.CREATED,
     response_model=StatementImportResult,
     responses=ERROR_RESPONSES,
+    dependencies=[FILE_CONCURRENCY_LIMIT],
 )
 def import_statement(
     form: Annotated[StatementImportInput, File()], runtime: AppRuntime, user_id: CurrentUserId

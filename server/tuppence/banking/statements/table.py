@@ -1,6 +1,7 @@
 """Finds the table in a statement file: its delimiter, columns and rows."""
 
 import csv
+import re
 from collections.abc import Iterator
 from dataclasses import dataclass
 from io import StringIO
@@ -12,9 +13,12 @@ from tuppence.banking.statements.amounts import is_amount
 from tuppence.banking.statements.column_inference import infer_columns, is_date
 from tuppence.banking.statements.columns import FOREIGN_CURRENCY_PATTERN, Columns, map_headings
 from tuppence.banking.statements.errors import StatementError, StatementErrorCode
-from tuppence.core.delimited import LineReader, TableError, find_header, read_rows
+from tuppence.core.body_limit import MAX_FILE_BYTES
+from tuppence.core.delimited import DELIMITERS, LineReader, TableError, find_header, read_rows
 
 MAX_ROW_COUNT = 50_000
+# Bounds the time spent on the empty rows between the others.
+MAX_SCANNED_ROW_COUNT = 3 * MAX_ROW_COUNT
 MIN_COLUMN_COUNT = 3
 MAX_COLUMN_COUNT = 100
 MAX_CELL_LENGTH = 300
@@ -47,7 +51,9 @@ class Table:
 
 
 def read_table(file_bytes: bytes) -> Table:
-    text = _decode_text(file_bytes)
+    if len(file_bytes) > MAX_FILE_BYTES:
+        raise StatementError(StatementErrorCode.TOO_LONG, f"file has over {MAX_FILE_BYTES} bytes")
+    text = _remove_trailing_empty_rows(_decode_text(file_bytes))
     try:
         table = _read_with_header(text) or _read_without_header(text)
     except TableError as error:
@@ -71,6 +77,13 @@ def _decode_text(file_bytes: bytes) -> str:
     if file_bytes.startswith(OTHER_FORMAT_SIGNATURES) or "\0" in text:
         raise StatementError(StatementErrorCode.NOT_CSV, "file is not CSV text")
     return text
+
+
+def _remove_trailing_empty_rows(text: str) -> str:
+    """A spreadsheet can pad its export with a million of them."""
+    content_length = len(text.rstrip(f"{DELIMITERS} \r\n"))
+    line_break = re.compile(r"[\r\n]").search(text, content_length)
+    return text[: line_break.end()] if line_break else text
 
 
 def _open_lines(text: str) -> LineReader:
@@ -121,7 +134,10 @@ def _list_rows(lines: LineReader, delimiter: str) -> list[Row]:
 
 
 def _iterate_rows(lines: LineReader, delimiter: str) -> Iterator[Row]:
-    for line_number, raw_cells in read_rows(lines, delimiter):
+    for index, (line_number, raw_cells) in enumerate(read_rows(lines, delimiter)):
+        if index > MAX_SCANNED_ROW_COUNT:
+            detail = f"file has over {MAX_SCANNED_ROW_COUNT} rows, counting empty ones"
+            raise StatementError(StatementErrorCode.TOO_LONG, detail)
         if isinstance(raw_cells, csv.Error):
             raise StatementError(StatementErrorCode.MALFORMED_ROW, str(raw_cells), line_number)
         cells = _clean_cells(raw_cells)
