@@ -13,6 +13,7 @@ module.exports = defineConfig({
     baseURL: urls.preview,
     actionTimeout: 30_000,
     viewport: {width: 390, height: 844},
+    permissions: ['clipboard-read', 'clipboard-write'],
     locale: 'en-GB',
     timezoneId: 'Europe/London',
     screenshot: 'only-on-failure',

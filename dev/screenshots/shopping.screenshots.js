@@ -1,4 +1,5 @@
 import {expect, openApp, openLink, test} from '../../test/support/browser';
+import {pressButton} from '../../test/support/journeys';
 import {callApi, createAccount} from '../../test/support/stack';
 import {urls} from '../scripts/addresses';
 import {
@@ -7,10 +8,6 @@ import {
   failRequests,
   stallRequests,
 } from './capture';
-
-function pressButton(scope, name) {
-  return scope.getByRole('button', {name, exact: true}).click();
-}
 
 function getCard(page, retailerName) {
   return page.getByRole('group', {name: `${retailerName} checkout`});
@@ -95,6 +92,21 @@ test('basket edge cases', async ({page}) => {
   await pressButton(page, /^Approve and pay/);
   await expect(page.getByText('Ready', {exact: true})).toHaveCount(2);
   await captureAllSizes(page, 'checkouts-edge-cases');
+});
+
+test('full basket', async ({page}) => {
+  await openBasket(page, 'saved_card', 'full_basket');
+  await captureScreen(page, 'basket-full');
+
+  await pressButton(page, /on the same things/);
+  await captureScreen(page, 'basket-full-saving');
+  await closeSheet(page);
+
+  await pressButton(page, 'Prepare checkouts');
+  await captureScreen(page, 'approval-full');
+  await pressButton(page, /^Approve and pay/);
+  await expect(page.getByText('Ready', {exact: true})).toHaveCount(5);
+  await captureScreen(page, 'checkouts-full');
 });
 
 test('checkout list', async ({page, context}) => {

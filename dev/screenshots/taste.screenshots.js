@@ -1,23 +1,14 @@
 import {expect, openApp, openLink, test} from '../../test/support/browser';
 import {buildPick, buildStore} from '../../test/support/fixtures/taste';
+import {pressButton} from '../../test/support/journeys';
 import {createAccount} from '../../test/support/stack';
-import {urls} from '../scripts/addresses';
 import {
   captureAllSizes,
   captureScreen,
   failRequests,
   stallRequests,
+  stubResponse,
 } from './capture';
-
-function stubResponse(page, path, json) {
-  return page.route(urls.api + path, route =>
-    route.fulfill({json, headers: {'Access-Control-Allow-Origin': '*'}}),
-  );
-}
-
-function pressButton(page, name) {
-  return page.getByRole('button', {name, exact: true}).click();
-}
 
 async function chooseFirstProduct(page, pairNumber) {
   await expect(
@@ -67,12 +58,12 @@ test('your store and your taste', async ({page, context}) => {
   await captureScreen(page, 'store-offline');
   await context.setOffline(false);
 
-  await page
-    .getByRole('checkbox', {name: /^Dislike/})
-    .first()
-    .click();
+  const dislikeButtons = page.getByRole('checkbox', {name: /^Dislike/});
+  await dislikeButtons.first().click();
   await captureScreen(page, 'store-disliked');
 
+  await dislikeButtons.first().click();
+  await dislikeButtons.nth(1).click();
   await pressButton(page, 'Say why');
   await page.getByRole('radio', {name: 'Wrong colour'}).click();
   await captureScreen(page, 'dislike-sheet');

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {colors, radii, spacing, tones} from '../theme';
 import {Icon} from './Icon';
+import {SplitRow} from './SplitRow';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -22,15 +23,18 @@ export function Banner({
       onPress={onPress}
       style={[styles.banner, {backgroundColor: colors[background]}, style]}>
       {icon && <Icon name={icon} size={22} color={foreground} />}
-      <View style={styles.text}>
+      <SplitRow
+        style={styles.text}
+        trailing={
+          actionLabel && (
+            <Text variant="label" color={foreground}>
+              {actionLabel}
+            </Text>
+          )
+        }>
         {title && <Text variant="label">{title}</Text>}
         {message && <Text color={title ? 'textMuted' : 'text'}>{message}</Text>}
-      </View>
-      {actionLabel && (
-        <Text variant="label" color={foreground}>
-          {actionLabel}
-        </Text>
-      )}
+      </SplitRow>
       {onPress && !actionLabel && <Icon name="chevron-right" />}
     </Container>
   );

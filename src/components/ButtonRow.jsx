@@ -1,10 +1,14 @@
 import {Children} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {useHasLargeText} from '../hooks/useHasLargeText';
 import {spacing} from '../theme';
 
-/** Lays buttons side by side at equal widths. */
+/** Lays buttons side by side at equal widths or, with large text, one above the other. */
 export function ButtonRow({children}) {
+  if (useHasLargeText()) {
+    return <View style={styles.column}>{children}</View>;
+  }
   return (
     <View style={styles.row}>
       {Children.map(
@@ -17,5 +21,6 @@ export function ButtonRow({children}) {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: spacing.md},
+  column: {gap: spacing.sm},
   cell: {flex: 1},
 });

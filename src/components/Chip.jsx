@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 
+import {useHasLargeText} from '../hooks/useHasLargeText';
 import {colors, radii, sizes, spacing} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -17,6 +18,7 @@ export function Chip({
   isSelected = false,
   ...props
 }) {
+  const hasLargeText = useHasLargeText();
   const color = isSelected ? 'primary' : 'text';
   return (
     <Touchable
@@ -30,7 +32,7 @@ export function Chip({
       <Text
         weight="medium"
         color={color}
-        numberOfLines={1}
+        numberOfLines={hasLargeText ? 2 : 1}
         style={styles.label}>
         {label}
       </Text>

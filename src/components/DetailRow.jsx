@@ -12,14 +12,14 @@ export function DetailRow({label, value, valueWeight, isTotal = false}) {
       <Text
         variant={isTotal ? 'subheading' : 'body'}
         color={isTotal ? 'text' : 'textMuted'}
-        style={styles.cell}>
+        style={hasLargeText ? styles.shrinkable : styles.label}>
         {label}
       </Text>
       <Text
         variant={isTotal ? 'heading' : 'body'}
         weight={valueWeight}
         align="right"
-        style={styles.cell}>
+        style={styles.shrinkable}>
         {value}
       </Text>
     </View>
@@ -34,5 +34,7 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
   },
   wrapped: {flexWrap: 'wrap', rowGap: 0},
-  cell: {flexShrink: 1},
+  // A long value wraps before the label does.
+  label: {maxWidth: '60%', flexShrink: 0},
+  shrinkable: {flexShrink: 1},
 });

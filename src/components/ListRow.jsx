@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
+import {useHasLargeText} from '../hooks/useHasLargeText';
 import {spacing} from '../theme';
 import {Icon} from './Icon';
 import {IconTile} from './IconTile';
@@ -16,10 +17,11 @@ export function ListRow({
   onPress,
   ...props
 }) {
+  const hasLargeText = useHasLargeText();
   const Container = onPress ? Touchable : View;
   return (
     <Container onPress={onPress} style={styles.row} {...props}>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && !hasLargeText && <IconTile icon={icon} tone={tone} />}
       <View style={styles.text}>
         <Text variant="subheading" weight="medium">
           {title}

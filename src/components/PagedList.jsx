@@ -50,7 +50,7 @@ export function PagedList({
   }
 
   function renderList() {
-    if (items.length === 0) {
+    if (items.length === 0 && !query.hasNextPage) {
       return emptyState;
     }
     return (

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {useHasLargeText} from '../hooks/useHasLargeText';
 import {colors, radii, spacing} from '../theme';
 import {formatPence} from '../utils/money';
 import {formatCount} from '../utils/text';
@@ -52,6 +53,7 @@ export const ProductCard = memo(function ProductCardContent({
   style,
 }) {
   const navigation = useNavigation();
+  const lineCount = useHasLargeText() ? 4 : 2;
   const caption = reason || product.brand;
 
   function openProduct() {
@@ -66,11 +68,11 @@ export const ProductCard = memo(function ProductCardContent({
     <View style={[styles.card, style]}>
       <Touchable onPress={openProduct} style={styles.button}>
         <View style={styles.details}>
-          <Text variant="label" numberOfLines={2}>
+          <Text variant="label" numberOfLines={lineCount}>
             {product.title}
           </Text>
           {Boolean(caption) && (
-            <Text variant="caption" color="textMuted" numberOfLines={2}>
+            <Text variant="caption" color="textMuted" numberOfLines={lineCount}>
               {caption}
             </Text>
           )}
@@ -87,8 +89,8 @@ export const ProductCard = memo(function ProductCardContent({
         <ProductImage
           url={product.imageUrl}
           style={[styles.image, isDimmed && styles.dimmed]}>
-          {ribbon && <Ribbon label={ribbon} />}
-          {product.reviewCount > 0 && (
+          {ribbon && !isDimmed && <Ribbon label={ribbon} />}
+          {product.reviewCount > 0 && !isDimmed && (
             <RatingPill score={product.reviewScore} />
           )}
         </ProductImage>

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
-import {colors, sizes, spacing} from '../theme';
+import {colors, maxFontScales, sizes, spacing} from '../theme';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
 
@@ -28,7 +28,8 @@ export function ScreenHeader({
             role="heading"
             variant="subheading"
             align="center"
-            numberOfLines={1}>
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScales.title}>
             {title}
           </Text>
         )}

@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 
 import {sizes, spacing} from '../theme';
 import {Icon} from './Icon';
+import {SplitRow} from './SplitRow';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -10,10 +11,15 @@ export function SelectionRow({icon, label, actionLabel = 'Change', onPress}) {
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <Icon name={icon} size={22} color="textMuted" />
-      <Text style={styles.label}>{label}</Text>
-      <Text variant="label" color="primary">
-        {actionLabel}
-      </Text>
+      <SplitRow
+        style={styles.label}
+        trailing={
+          <Text variant="label" color="primary">
+            {actionLabel}
+          </Text>
+        }>
+        <Text>{label}</Text>
+      </SplitRow>
     </Touchable>
   );
 }

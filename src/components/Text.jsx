@@ -1,8 +1,12 @@
 import {Text as NativeText} from 'react-native';
 
-import {colors, fonts, typography} from '../theme';
-
-const MAX_FONT_SCALE = 2;
+import {
+  colors,
+  fonts,
+  MAX_FONT_SCALE,
+  maxFontScales,
+  typography,
+} from '../theme';
 
 /** `variant`, `color` and `weight` are keys of the theme's typography, colors and fonts. */
 export function Text({
@@ -15,7 +19,7 @@ export function Text({
 }) {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScales[variant] ?? MAX_FONT_SCALE}
       style={[
         typography[variant],
         {color: colors[color], textAlign: align},

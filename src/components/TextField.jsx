@@ -1,7 +1,14 @@
 import {useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 
-import {colors, radii, sizes, spacing, typography} from '../theme';
+import {
+  colors,
+  MAX_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  typography,
+} from '../theme';
 import {FieldError} from './FieldError';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -50,6 +57,7 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           // Blurring before the next field's focus would make the keyboard flicker.
           submitBehavior={
             inputProps.enterKeyHint === 'next' ? 'submit' : undefined

@@ -10,6 +10,7 @@ import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 const DURATION_MS = 5000;
+const DURATION_WITH_ACTION_MS = 8000;
 /** Clears the tab bar and an action bar above it. */
 const BOTTOM_OFFSET = 136;
 
@@ -32,7 +33,10 @@ export function ToastProvider({children}) {
     if (!toast) {
       return undefined;
     }
-    const timer = setTimeout(() => setToast(null), DURATION_MS);
+    const timer = setTimeout(
+      () => setToast(null),
+      toast.onAction ? DURATION_WITH_ACTION_MS : DURATION_MS,
+    );
     return () => clearTimeout(timer);
   }, [toast]);
 

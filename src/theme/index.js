@@ -1,3 +1,3 @@
 export {colors, tones} from './colors';
 export {radii, sizes, spacing} from './spacing';
-export {fonts, typography} from './typography';
+export {fonts, MAX_FONT_SCALE, maxFontScales, typography} from './typography';

@@ -25,3 +25,13 @@ export const typography = {
     textTransform: 'uppercase',
   },
 };
+
+export const MAX_FONT_SCALE = 2;
+
+/** Text that is already large grows less, as it does in the system's own apps. */
+export const maxFontScales = {
+  display: 1.4,
+  title: 1.5,
+  titleSmall: 1.7,
+  heading: 1.8,
+};

@@ -12,7 +12,7 @@ export {expect};
 export const test = baseTest.extend({
   async page({page}, runTest) {
     const problems = [];
-    page.on('pageerror', error => problems.push(error.stack));
+    page.on('pageerror', error => problems.push(error.stack || error.message));
     page.on('console', message => {
       if (
         ['warning', 'error'].includes(message.type()) &&

@@ -1,6 +1,7 @@
 from datetime import timedelta
 from uuid import uuid4
 
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from dev.retailers.definitions import (
@@ -8,10 +9,12 @@ from dev.retailers.definitions import (
     HARBOUR_HOME,
     MARLOWE_AND_FINCH,
     NORTHLIGHT,
+    RETAILERS,
     SITES_URL,
     DemoRetailer,
 )
 from dev.seed.shopping import add_offers, get_demo_offer, seed_basket
+from tuppence.basket.models import MAX_RETAILER_LINE_COUNT
 from tuppence.catalog.models import CheckoutRoute, Offer, Product, Retailer
 from tuppence.core.clock import get_now
 from tuppence.users.models import User
@@ -88,7 +91,21 @@ def seed_edge_case_basket(session: Session, user: User) -> None:
     expensive_offer.product.image_urls = []
 
 
+def seed_full_basket(session: Session, user: User) -> None:
+    """Add the maximum number of lines from every demo retailer."""
+    for retailer in RETAILERS:
+        statement = (
+            select(Offer)
+            .join(Offer.retailer)
+            .where(Retailer.slug == retailer.slug, Offer.in_stock)
+            .order_by(Offer.sku)
+            .limit(MAX_RETAILER_LINE_COUNT)
+        )
+        add_offers(session, user, *session.scalars(statement))
+
+
 SCENARIOS = {
+    "full_basket": seed_full_basket,
     "two_retailer_basket": seed_basket,
     "every_route_basket": seed_every_route_basket,
     "failing_retailer_basket": seed_failing_retailer_basket,

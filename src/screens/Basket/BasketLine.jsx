@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {Button} from '../../components/Button';
 import {ProductImage} from '../../components/ProductImage';
+import {SplitRow} from '../../components/SplitRow';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useIsOffline} from '../../hooks/useIsOffline';
@@ -28,14 +29,17 @@ function describeItem(item, hasDeliveryCharge) {
 function LineSummary({item, hasDeliveryCharge}) {
   return (
     <View accessible>
-      <View style={styles.row}>
-        <Text variant="label" numberOfLines={2} style={styles.title}>
+      <SplitRow
+        align="flex-start"
+        trailing={
+          item.isAvailable && (
+            <Text variant="label">{formatPence(item.lineTotalPence)}</Text>
+          )
+        }>
+        <Text variant="label" numberOfLines={3}>
           {item.title}
         </Text>
-        {item.isAvailable && (
-          <Text variant="label">{formatPence(item.lineTotalPence)}</Text>
-        )}
-      </View>
+      </SplitRow>
       <Text variant="caption" color="textMuted">
         {describeItem(item, hasDeliveryCharge)}
       </Text>
@@ -100,7 +104,6 @@ const styles = StyleSheet.create({
   },
   row: {flexDirection: 'row', gap: spacing.md},
   details: {flex: 1, justifyContent: 'space-between', gap: spacing.xs},
-  title: {flex: 1},
   control: {alignItems: 'flex-start'},
   unavailable: {opacity: 0.5},
 });

@@ -1,35 +1,25 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
-import {RetailerAvatar} from '../../components/RetailerAvatar';
+import {RetailerHeading} from '../../components/RetailerHeading';
 import {Text} from '../../components/Text';
 import {spacing} from '../../theme';
 import {formatPence} from '../../utils/money';
 
 export function RetailerHeader({group}) {
   return (
-    <View style={styles.header}>
-      <RetailerAvatar name={group.retailer.name} size={28} />
-      <Text
-        role="heading"
-        variant="subheading"
-        numberOfLines={2}
-        style={styles.name}>
-        {group.retailer.name}
-      </Text>
-      {group.isAvailable && (
-        <Text variant="subheading">{formatPence(group.subtotalPence)}</Text>
-      )}
-    </View>
+    <RetailerHeading
+      name={group.retailer.name}
+      avatarSize={28}
+      trailing={
+        group.isAvailable && (
+          <Text variant="subheading">{formatPence(group.subtotalPence)}</Text>
+        )
+      }
+      style={styles.header}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.md,
-  },
-  name: {flex: 1},
+  header: {paddingHorizontal: spacing.gutter, paddingTop: spacing.md},
 });

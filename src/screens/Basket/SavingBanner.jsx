@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {Button} from '../../components/Button';
 import {Icon} from '../../components/Icon';
+import {SplitRow} from '../../components/SplitRow';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useBasketMoves} from '../../hooks/useBasketMoves';
@@ -29,8 +30,11 @@ function SavingRow({icon, action, style, children}) {
   return (
     <View style={[styles.banner, style]}>
       <Icon name={icon} size={22} color="success" />
-      {children}
-      <Button variant="link" isDisabled={isOffline} {...action} />
+      <SplitRow
+        style={styles.content}
+        trailing={<Button variant="link" isDisabled={isOffline} {...action} />}>
+        {children}
+      </SplitRow>
     </View>
   );
 }
@@ -109,5 +113,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.successSurface,
   },
-  text: {flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center'},
+  content: {flex: 1},
+  text: {minHeight: sizes.touchTarget, justifyContent: 'center'},
 });

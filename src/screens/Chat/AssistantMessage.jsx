@@ -1,17 +1,13 @@
-import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {Button} from '../../components/Button';
 import {Chip} from '../../components/Chip';
 import {ChipGroup} from '../../components/ChipGroup';
 import {ProductCard} from '../../components/ProductCard';
 import {ProductGrid} from '../../components/ProductGrid';
 import {Text} from '../../components/Text';
-import {openTab} from '../../navigation/openTab';
 import {spacing} from '../../theme';
-
-const TABS_BY_DESTINATION = {savings: 'Savings', orders: 'Orders'};
+import {DestinationButton} from './DestinationButton';
 
 function ConstraintChips({constraints, onSend}) {
   return (
@@ -29,19 +25,6 @@ function ConstraintChips({constraints, onSend}) {
         />
       ))}
     </ChipGroup>
-  );
-}
-
-function DestinationButton({destination}) {
-  const navigation = useNavigation();
-  const tabName = TABS_BY_DESTINATION[destination];
-  return (
-    <Button
-      label={`Open ${tabName}`}
-      trailingIcon="arrow-right"
-      onPress={() => openTab(navigation, tabName)}
-      style={styles.destination}
-    />
   );
 }
 
@@ -93,9 +76,4 @@ export const AssistantMessage = memo(function AssistantMessageContent({
 const styles = StyleSheet.create({
   message: {gap: spacing.sm},
   inset: {paddingHorizontal: spacing.gutter},
-  destination: {
-    alignSelf: 'flex-start',
-    marginTop: spacing.xs,
-    marginHorizontal: spacing.gutter,
-  },
 });

@@ -95,7 +95,7 @@ export function Composer({reply, refinements = [], startsWithGift, onSend}) {
       </ChipGroup>
       <MessageField
         text={text}
-        placeholder={reply ? 'Tell me more…' : 'What are you looking for?'}
+        placeholder={reply ? 'Tell me more…' : 'I’m looking for…'}
         onChangeText={setText}
         onSubmit={sendDraft}
       />

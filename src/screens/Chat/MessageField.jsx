@@ -3,7 +3,7 @@ import {StyleSheet, TextInput, View} from 'react-native';
 import {maxLengths} from '../../api';
 import {FieldError} from '../../components/FieldError';
 import {IconButton} from '../../components/IconButton';
-import {colors, radii, spacing, typography} from '../../theme';
+import {colors, MAX_FONT_SCALE, radii, spacing, typography} from '../../theme';
 import {formatCount} from '../../utils/text';
 
 const MAX_LENGTH = maxLengths.MessageInput.text;
@@ -31,6 +31,7 @@ export function MessageField({text, placeholder, onChangeText, onSubmit}) {
           placeholder={placeholder}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           onChangeText={onChangeText}
           onSubmitEditing={() => canSubmit && onSubmit()}
           style={styles.input}

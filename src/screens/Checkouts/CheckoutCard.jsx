@@ -1,10 +1,7 @@
-import {StyleSheet, View} from 'react-native';
-
 import {Badge} from '../../components/Badge';
 import {Card} from '../../components/Card';
-import {RetailerAvatar} from '../../components/RetailerAvatar';
+import {RetailerHeading} from '../../components/RetailerHeading';
 import {Text} from '../../components/Text';
-import {spacing} from '../../theme';
 import {formatPence} from '../../utils/money';
 import {formatCount} from '../../utils/text';
 import {FailedDetails} from './FailedDetails';
@@ -30,25 +27,13 @@ export function CheckoutCard({checkout, ...actions}) {
   const {badge, Details} = DISPLAY_BY_STATUS[checkout.status];
   return (
     <Card role="group" aria-label={`${retailer.name} checkout`}>
-      <View accessible style={styles.header}>
-        <RetailerAvatar name={retailer.name} />
-        <View style={styles.title}>
-          <Text variant="subheading" numberOfLines={2}>
-            {retailer.name}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {formatCount(itemCount, 'item')} ·{' '}
-            {formatPence(paidPence ?? subtotalPence)}
-          </Text>
-        </View>
-        <Badge {...badge} />
-      </View>
+      <RetailerHeading name={retailer.name} trailing={<Badge {...badge} />}>
+        <Text variant="caption" color="textMuted">
+          {formatCount(itemCount, 'item')} ·{' '}
+          {formatPence(paidPence ?? subtotalPence)}
+        </Text>
+      </RetailerHeading>
       <Details checkout={checkout} {...actions} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  title: {flex: 1},
-});

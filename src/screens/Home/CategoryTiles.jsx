@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {ProductImage} from '../../components/ProductImage';
 import {Skeleton} from '../../components/skeleton/Skeleton';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import {spacing} from '../../theme';
+import {MAX_FONT_SCALE, spacing} from '../../theme';
 import {SectionBoundary} from './SectionBoundary';
 
 const TILE_WIDTH = 78;
@@ -13,19 +13,20 @@ const VISIBLE_TILE_COUNT = 5;
 
 function CategoryTile({category: {name, imageUrl}}) {
   const navigation = useNavigation();
+  const {fontScale} = useWindowDimensions();
+  const width = TILE_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
   return (
     <Touchable
       aria-label={`Browse ${name}`}
       onPress={() => navigation.navigate('Category', {category: name})}
-      style={styles.tile}>
+      style={[styles.tile, {width}]}>
       <ProductImage url={imageUrl} />
       <Text
         variant="caption"
         weight="semiBold"
         align="center"
         numberOfLines={2}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.1}>
+        adjustsFontSizeToFit>
         {name}
       </Text>
     </Touchable>

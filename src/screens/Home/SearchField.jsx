@@ -5,6 +5,7 @@ import {Keyboard, StyleSheet} from 'react-native';
 import {maxLengths} from '../../api';
 import {IconButton} from '../../components/IconButton';
 import {TextField} from '../../components/TextField';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {radii, sizes, spacing} from '../../theme';
 import {formatCount} from '../../utils/text';
 
@@ -14,6 +15,7 @@ const BUTTON_SIZE = 38;
 /** Opens Chat, which sends the typed text as its first message. */
 export function SearchField() {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const [text, setText] = useState('');
   const message = text.trim();
   const isTooLong = message.length > MAX_LENGTH;
@@ -31,7 +33,7 @@ export function SearchField() {
     <TextField
       label="What are you looking for?"
       isLabelHidden
-      placeholder="What are you looking for?"
+      placeholder={isNarrow ? 'Ask Tuppence' : 'What are you looking for?'}
       icon="magnify"
       value={text}
       error={

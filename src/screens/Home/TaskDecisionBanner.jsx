@@ -3,6 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {flattenPages, useListTasksPagesQuery} from '../../api';
 import {Banner} from '../../components/Banner';
 import {openTask} from '../../navigation/openTask';
+import {formatPence} from '../../utils/money';
 
 /** Links to the newest task that needs a decision. Renders nothing without one. */
 export function TaskDecisionBanner() {
@@ -19,7 +20,11 @@ export function TaskDecisionBanner() {
       tone="warning"
       icon={isOffer ? 'tag-outline' : 'comment-question-outline'}
       title={isOffer ? 'An offer is waiting for you' : 'A task needs you'}
-      message={title}
+      message={
+        offer?.yearlySavingPence > 0
+          ? `${title} that saves ${formatPence(offer.yearlySavingPence)} a year`
+          : title
+      }
       onPress={() => openTask(navigation, task)}
     />
   );

@@ -1,8 +1,8 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {Icon} from '../../components/Icon';
 import {OrderStatusBadge} from '../../components/OrderStatusBadge';
-import {RetailerAvatar} from '../../components/RetailerAvatar';
+import {RetailerHeading} from '../../components/RetailerHeading';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
 import {Touchable} from '../../components/Touchable';
@@ -20,11 +20,11 @@ function OrderNumber({orderNumber}) {
 
   return (
     <Touchable
-      aria-label={`Copy order number ${orderNumber}`}
+      aria-label={`Copy order ${orderNumber}`}
       hitSlop={spacing.md}
       onPress={copyOrderNumber}
       style={styles.orderNumber}>
-      <Text color="textMuted" numberOfLines={1} style={styles.orderNumberText}>
+      <Text color="textMuted" style={styles.orderNumberText}>
         Order {orderNumber}
       </Text>
       <Icon name="content-copy" size={14} color="textMuted" />
@@ -34,22 +34,17 @@ function OrderNumber({orderNumber}) {
 
 export function OrderHeading({order}) {
   return (
-    <View style={styles.heading}>
-      <RetailerAvatar name={order.retailer.name} size={48} />
-      <View style={styles.text}>
-        <Text role="heading" variant="heading" numberOfLines={2}>
-          {order.retailer.name}
-        </Text>
-        {order.orderNumber && <OrderNumber orderNumber={order.orderNumber} />}
-      </View>
-      <OrderStatusBadge status={order.status} />
-    </View>
+    <RetailerHeading
+      name={order.retailer.name}
+      variant="heading"
+      avatarSize={48}
+      trailing={<OrderStatusBadge status={order.status} />}>
+      {order.orderNumber && <OrderNumber orderNumber={order.orderNumber} />}
+    </RetailerHeading>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  text: {flex: 1},
   orderNumber: {flexDirection: 'row', alignItems: 'center', gap: 6},
   orderNumberText: {flexShrink: 1},
 });

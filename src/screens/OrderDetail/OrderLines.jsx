@@ -6,6 +6,7 @@ import {DetailRow} from '../../components/DetailRow';
 import {Divider} from '../../components/Divider';
 import {Icon} from '../../components/Icon';
 import {ProductImage} from '../../components/ProductImage';
+import {SplitRow} from '../../components/SplitRow';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {spacing} from '../../theme';
@@ -21,15 +22,18 @@ function OrderLine({line}) {
       }
       style={styles.line}>
       <ProductImage url={line.imageUrl} size={64} />
-      <View style={styles.text}>
+      <SplitRow
+        style={styles.text}
+        trailing={
+          <Text variant="label">{formatPence(line.lineTotalPence)}</Text>
+        }>
         <Text variant="label" numberOfLines={3}>
           {line.title}
         </Text>
         <Text variant="caption" color="textMuted">
           {[line.variantLabel, quantityLabel].filter(Boolean).join(' · ')}
         </Text>
-      </View>
-      <Text variant="label">{formatPence(line.lineTotalPence)}</Text>
+      </SplitRow>
     </Touchable>
   );
 }
@@ -78,7 +82,7 @@ export function OrderLines({order}) {
 
 const styles = StyleSheet.create({
   line: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  text: {flex: 1, gap: 2},
+  text: {flex: 1},
   totals: {gap: spacing.xs},
   note: {flexDirection: 'row', gap: spacing.sm},
 });

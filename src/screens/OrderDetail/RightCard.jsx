@@ -1,9 +1,9 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {Card} from '../../components/Card';
 import {ProgressBar} from '../../components/ProgressBar';
+import {SplitRow} from '../../components/SplitRow';
 import {Text} from '../../components/Text';
-import {spacing} from '../../theme';
 import {describeCountdown} from './rightsWording';
 
 /** Renders nothing for a right that has no countdown. */
@@ -16,14 +16,14 @@ export function RightCard({right, startDate}) {
   const {title, detail, label, color, fraction} = countdown;
   return (
     <Card style={styles.card}>
-      <View style={styles.titleRow}>
-        <Text variant="label" style={styles.title}>
-          {title}
-        </Text>
-        <Text variant="caption" weight="semiBold" color={color}>
-          {label}
-        </Text>
-      </View>
+      <SplitRow
+        trailing={
+          <Text variant="caption" weight="semiBold" color={color}>
+            {label}
+          </Text>
+        }>
+        <Text variant="label">{title}</Text>
+      </SplitRow>
       <Text variant="caption" color="textMuted">
         {detail}
       </Text>
@@ -41,7 +41,5 @@ export function RightCard({right, startDate}) {
 
 const styles = StyleSheet.create({
   card: {gap: 2},
-  titleRow: {flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm},
-  title: {flex: 1},
   progress: {marginTop: 6},
 });

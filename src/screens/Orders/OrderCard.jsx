@@ -5,7 +5,7 @@ import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {OrderStatusBadge} from '../../components/OrderStatusBadge';
 import {ProductImage} from '../../components/ProductImage';
-import {RetailerAvatar} from '../../components/RetailerAvatar';
+import {RetailerHeading} from '../../components/RetailerHeading';
 import {Text} from '../../components/Text';
 import {spacing} from '../../theme';
 import {formatRecentDate, formatWeekdayDate} from '../../utils/dates';
@@ -36,22 +36,17 @@ export function OrderCard({order}) {
   return (
     <Card
       onPress={() => navigation.navigate('OrderDetail', {orderId: order.id})}>
-      <View style={styles.row}>
-        <RetailerAvatar name={order.retailer.name} />
-        <View style={styles.text}>
-          <Text variant="subheading" numberOfLines={1}>
-            {order.retailer.name}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {[
-              formatRecentDate(order.placedAt),
-              formatCount(order.itemCount, 'item'),
-              formatPence(order.totalPence),
-            ].join(' · ')}
-          </Text>
-        </View>
-        <OrderStatusBadge status={order.status} />
-      </View>
+      <RetailerHeading
+        name={order.retailer.name}
+        trailing={<OrderStatusBadge status={order.status} />}>
+        <Text variant="caption" color="textMuted">
+          {[
+            formatRecentDate(order.placedAt),
+            formatCount(order.itemCount, 'item'),
+            formatPence(order.totalPence),
+          ].join(' · ')}
+        </Text>
+      </RetailerHeading>
       <View style={styles.row}>
         <ProductImage url={firstLine.imageUrl} size={64} />
         <View style={styles.text}>

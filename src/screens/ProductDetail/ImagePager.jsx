@@ -27,6 +27,7 @@ export function ImagePager({product}) {
       <FlatList
         horizontal
         pagingEnabled
+        tabIndex={0}
         data={urls}
         renderItem={renderPage}
         keyExtractor={(_url, index) => String(index)}

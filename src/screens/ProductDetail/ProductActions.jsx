@@ -1,22 +1,23 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {ActionBar} from '../../components/ActionBar';
 import {Button} from '../../components/Button';
 import {DislikeProductSheet} from '../../components/DislikeProductSheet';
+import {IconButton} from '../../components/IconButton';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {useIsOffline} from '../../hooks/useIsOffline';
 import {spacing} from '../../theme';
 import {AddToBasketButton} from './AddToBasketButton';
 import {PriceWatchButton} from './PriceWatchButtons';
 
-/** On a narrower phone, full-size labels would wrap. */
-const MIN_FULL_SIZE_WIDTH = 375;
-
 export function ProductActions({product, offer}) {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const isCompact = useWindowDimensions().width < MIN_FULL_SIZE_WIDTH;
+  const isNarrow = useIsNarrow();
+  const hasLargeText = useHasLargeText();
   const [isDisliking, setIsDisliking] = useState(false);
 
   if (product.totalPence === null) {
@@ -26,20 +27,32 @@ export function ProductActions({product, offer}) {
       </ActionBar>
     );
   }
+  const dislikeProps = {
+    label: 'Not for me',
+    isDisabled: isOffline,
+    onPress: () => setIsDisliking(true),
+  };
   return (
     <ActionBar style={styles.bar}>
-      <Button
-        variant="secondary"
-        label="Not for me"
-        isCompact={isCompact}
-        isDisabled={isOffline}
-        onPress={() => setIsDisliking(true)}
-        style={styles.dislike}
-      />
+      {hasLargeText ? (
+        <IconButton
+          icon="thumb-down-outline"
+          size={28}
+          style={styles.dislikeIcon}
+          {...dislikeProps}
+        />
+      ) : (
+        <Button
+          variant="secondary"
+          isCompact={isNarrow}
+          style={styles.dislike}
+          {...dislikeProps}
+        />
+      )}
       <AddToBasketButton
         product={product}
         offer={offer}
-        isCompact={isCompact}
+        isCompact={isNarrow}
         style={styles.add}
       />
       <DislikeProductSheet
@@ -55,5 +68,6 @@ export function ProductActions({product, offer}) {
 const styles = StyleSheet.create({
   bar: {flexDirection: 'row'},
   dislike: {maxWidth: '40%', paddingHorizontal: spacing.md},
+  dislikeIcon: {alignSelf: 'center'},
   add: {flex: 1, paddingHorizontal: spacing.xs},
 });

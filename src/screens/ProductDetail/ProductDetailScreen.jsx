@@ -11,6 +11,7 @@ import {OfflineNotice} from '../../components/OfflineNotice';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {CardListSkeleton} from '../../components/skeleton/CardListSkeleton';
+import {useIsOffline} from '../../hooks/useIsOffline';
 import {colors, spacing} from '../../theme';
 import {AboutSection} from './AboutSection';
 import {ImagePager} from './ImagePager';
@@ -37,6 +38,7 @@ function findSelectedOffer(offers, selectedOfferId) {
 export function ProductDetailScreen({navigation, route}) {
   const {productId, product: productCard, reason} = route.params;
   const query = useGetProductQuery({productId});
+  const isOffline = useIsOffline();
   const [selectedOfferId, setSelectedOfferId] = useState(null);
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(event => {
@@ -73,7 +75,12 @@ export function ProductDetailScreen({navigation, route}) {
 
   return (
     <View style={styles.screen}>
-      <ProductHeader product={product} scrollOffset={scrollOffset} />
+      <ProductHeader
+        product={product}
+        scrollOffset={scrollOffset}
+        isFloating={!isOffline}
+      />
+      <OfflineNotice message="You’re offline. Prices may have changed." />
       {product ? (
         <>
           <Animated.ScrollView onScroll={handleScroll} scrollEventThrottle={16}>
@@ -108,7 +115,6 @@ export function ProductDetailScreen({navigation, route}) {
               )}
             </SectionQueryBoundary>
           </Animated.ScrollView>
-          <OfflineNotice message="You’re offline. Prices may have changed." />
           <ProductActions product={product} offer={selectedOffer} />
         </>
       ) : (

@@ -5,29 +5,36 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
-import {colors, spacing} from '../../theme';
+import {colors, maxFontScales, spacing} from '../../theme';
 import {PriceWatchIconButton} from './PriceWatchButtons';
 
 const BAR_HEIGHT = 52;
 const FADE_DISTANCE = 80;
 
-/** Floats over the square picture, and turns solid as the picture scrolls away. */
-export function ProductHeader({product, scrollOffset}) {
+/** With `isFloating`, it covers the square picture and turns solid as the picture scrolls away. */
+export function ProductHeader({product, scrollOffset, isFloating}) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const height = insets.top + BAR_HEIGHT;
   const solidOffset = useWindowDimensions().width - height;
   const fadeStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(
-      scrollOffset.get(),
-      [solidOffset - FADE_DISTANCE, solidOffset],
-      [0, 1],
-      'clamp',
-    ),
+    opacity: isFloating
+      ? interpolate(
+          scrollOffset.get(),
+          [solidOffset - FADE_DISTANCE, solidOffset],
+          [0, 1],
+          'clamp',
+        )
+      : 1,
   }));
 
   return (
-    <View style={[styles.header, {height, paddingTop: insets.top}]}>
+    <View
+      style={[
+        styles.header,
+        isFloating && styles.floating,
+        {height, paddingTop: insets.top},
+      ]}>
       <Animated.View
         style={[StyleSheet.absoluteFill, styles.background, fadeStyle]}
       />
@@ -39,7 +46,11 @@ export function ProductHeader({product, scrollOffset}) {
         onPress={() => navigation.goBack()}
       />
       <Animated.View aria-hidden style={[styles.title, fadeStyle]}>
-        <Text variant="subheading" align="center" numberOfLines={1}>
+        <Text
+          variant="subheading"
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScales.title}>
           {product?.title}
         </Text>
       </Animated.View>
@@ -49,12 +60,8 @@ export function ProductHeader({product, scrollOffset}) {
 }
 
 const styles = StyleSheet.create({
+  floating: {position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1},
   header: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    zIndex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: spacing.md,

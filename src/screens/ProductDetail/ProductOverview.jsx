@@ -16,7 +16,7 @@ function RatingLink({product}) {
   const reviewCount = formatCount(product.reviewCount, 'review');
   return (
     <Touchable
-      aria-label={`Rated ${score} out of 5 from ${reviewCount}`}
+      aria-label={`Rated ${score}, ${reviewCount}`}
       hitSlop={spacing.md}
       onPress={() => navigation.navigate('Reviews', {productId: product.id})}
       style={styles.row}>

@@ -33,7 +33,7 @@ export function TasteResultScreen({navigation, route}) {
   const hasStyles = styleResults.length > 0;
   return (
     <Screen header={<ScreenHeader isModal />}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <View style={styles.hero}>
           <Gradient color="primaryLight" opacities={[0, 0.9, 0]} />
           {hasStyles ? (

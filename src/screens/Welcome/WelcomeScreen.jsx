@@ -13,6 +13,7 @@ import {Button} from '../../components/Button';
 import {Logo} from '../../components/Logo';
 import {OfflineNotice} from '../../components/OfflineNotice';
 import {Text} from '../../components/Text';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {selectHasSessionExpired} from '../../store/sessionSlice';
 import {radii, sizes, spacing} from '../../theme';
 import {emailRules, phoneRules} from '../../utils/validation';
@@ -24,6 +25,7 @@ const KEYBOARD_CLEARANCE = 120;
 
 export function WelcomeScreen({navigation, route}) {
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrow();
   const hasSessionExpired = useSelector(selectHasSessionExpired);
   const {data: capabilities} = useGetCapabilitiesQuery();
   const [requestSignInLink] = useRequestSignInLinkMutation();
@@ -54,7 +56,7 @@ export function WelcomeScreen({navigation, route}) {
           {paddingBottom: Math.max(insets.bottom, spacing.md)},
         ]}>
         <Logo />
-        <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+        <Text role="heading" variant={isNarrow ? 'title' : 'display'}>
           Things you’ll love.{'\n'}Bills you won’t mind.
         </Text>
         <Text variant="bodyLarge" color="textMuted">
