@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.catalog import create_product
 from tests.support.records import record_queries
+from tests.support.taste import save_taste
 from tuppence.catalog.models import Product
 from tuppence.products.categories import MAX_PRODUCT_COUNT
 from tuppence.products.schemas import ProductSort
@@ -71,6 +72,14 @@ def test_list_products_omits_only_own_dislikes(client, other_client, session):
     assert (len(list_all_cards(client)), len(list_all_cards(other_client))) == (0, 1)
 
 
+def test_list_products_omits_products_with_a_disliked_term(client, session):
+    for title in ("Pink mug", "Pink jug", "Pink bowl", "Blue mug"):
+        create_kitchen_product(session, title=title)
+    save_taste(client, dislikes=["pink"])
+
+    assert [card["title"] for card in list_all_cards(client)] == ["Blue mug"]
+
+
 def test_list_products_weighs_rating_by_review_count(client, session):
     for score, count in [(0, 0), (5, 2), (4.7, 400)]:
         create_kitchen_product(session, review_score=score, review_count=count)
@@ -107,12 +116,14 @@ def test_list_products_rejects_malformed_cursor(client, cursor):
     assert response.json()["code"] == "invalid_cursor"
 
 
-@pytest.mark.parametrize("path", ["/categories", "/products?category=Kitchen"])
-def test_category_routes_have_fixed_query_count(client, runtime, session, path):
+@pytest.mark.parametrize(
+    ("path", "query_count"), [("/categories", 2), ("/products?category=Kitchen", 4)]
+)
+def test_category_routes_have_fixed_query_count(client, runtime, session, path, query_count):
     for category in ("Kitchen", "Kitchen", "Garden"):
         create_product(session, category=category, best_total_pence=1000)
 
     with record_queries(runtime) as queries:
         client.get(path)
 
-    assert len(queries) == 2
+    assert len(queries) == query_count

@@ -14,6 +14,8 @@ from tuppence.core.pagination import MAX_PAGE_SIZE, PageRequest, RecordPage
 from tuppence.products.listing import IS_IN_STOCK, IS_LISTED, WEIGHTED_RATING
 from tuppence.products.schemas import CategoryView, ProductSort
 from tuppence.taste.feedback import select_disliked_variant_groups
+from tuppence.taste.preferences import load_preferences
+from tuppence.taste.scoring import is_product_excluded
 
 # Counting stops here, so that its cost does not grow with the catalogue.
 MAX_PRODUCT_COUNT = 200
@@ -88,7 +90,13 @@ def list_category_products(
         statement = statement.where(key > last_key if is_ascending else key < last_key)
 
     rows = session.execute(statement).all()
-    products = [product for product, _ in rows[: page.limit]]
+    preferences = load_preferences(session, user_id)
+    # Disliked terms are matched outside SQL, so a page can be shorter than page.limit.
+    products = [
+        product
+        for product, _ in rows[: page.limit]
+        if not is_product_excluded(preferences, product)
+    ]
     if len(rows) <= page.limit:
         return RecordPage(products, next_cursor=None)
     last_product, last_value = rows[page.limit - 1]
