@@ -22,6 +22,9 @@ class Destination(StrEnum):
 
     SAVINGS = "savings"
     ORDERS = "orders"
+    BASKET = "basket"
+    TASTE = "taste"
+    SETTINGS = "settings"
 
 
 class Prompt(BaseModel):

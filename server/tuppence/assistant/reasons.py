@@ -7,7 +7,9 @@ from tuppence.assistant.constraints import capitalize_first_letter, format_pound
 from tuppence.assistant.ranking import RankedProduct
 from tuppence.assistant.request import ShoppingRequest, list_topic_products
 from tuppence.assistant.selection import Selection
+from tuppence.catalog.models import Product
 from tuppence.catalog.ratings import PRIOR_REVIEW_SCORE
+from tuppence.reviews.praise import describe_praise
 from tuppence.search.terms import ALTERNATIVE_SEPARATOR, Term, TermRole, build_term
 
 MAX_REPEAT_COUNT = 2
@@ -33,6 +35,10 @@ def list_reasons(selection: Selection, request: ShoppingRequest) -> list[str]:
 def find_best_rated(products: list[RankedProduct]) -> RankedProduct | None:
     best = max(products, key=lambda ranked: ranked.weighted_rating)
     return best if len(products) > 1 and best.weighted_rating > PRIOR_REVIEW_SCORE else None
+
+
+def format_review_count(product: Product) -> str:
+    return f"{product.review_count:,} {'review' if product.review_count == 1 else 'reviews'}"
 
 
 def _generate_personal_reasons(ranked: RankedProduct, request: ShoppingRequest) -> Iterator[str]:
@@ -74,14 +80,15 @@ def _generate_value_reasons(
     ranked: RankedProduct, products: list[RankedProduct], request: ShoppingRequest
 ) -> Iterator[str]:
     product = ranked.product
-    reviews = f"{product.review_count:,} {'review' if product.review_count == 1 else 'reviews'}"
+    reviews = format_review_count(product)
+    praise = describe_praise(product)
     if ranked is find_best_rated(products):
-        yield f"Top rated here, {reviews}"
+        yield praise or f"Top rated here, {reviews}"
     other_prices = [other.total_pence for other in products if other is not ranked]
     if other_prices and ranked.total_pence < min(other_prices):
         yield "Lowest price here"
     if ranked.weighted_rating > PRIOR_REVIEW_SCORE:
-        yield f"Rated {product.review_score:.1f} from {reviews}"
+        yield praise or f"Rated {product.review_score:.1f} from {reviews}"
     if request.budget_max_pence and request.budget_max_pence > ranked.total_pence:
         yield f"{format_pounds(request.budget_max_pence - ranked.total_pence)} under budget"
     if request.subject:

@@ -76,6 +76,9 @@ class Product(Base):
     materials: Mapped[list[str]] = mapped_column(default=list)
     review_score: Mapped[Decimal] = mapped_column(Numeric(3, 2), default=0)
     review_count: Mapped[int] = mapped_column(default=0)
+    # The aspect that most reviews praise, and the number that do.
+    praised_aspect: Mapped[str] = mapped_column(server_default="")
+    praise_count: Mapped[int] = mapped_column(server_default="0")
     # Derived from the in-stock offers: the lowest price with delivery and the fee, or None.
     best_total_pence: Mapped[int | None]
     offer_count: Mapped[int] = mapped_column(default=0)

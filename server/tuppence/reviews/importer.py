@@ -16,6 +16,7 @@ from tuppence.catalog.models import Product
 from tuppence.reviews.feed import FeedReview, RejectedReview, parse_review_feed, read_publisher_name
 from tuppence.reviews.matching import ProductMatcher
 from tuppence.reviews.models import Review
+from tuppence.reviews.praise import update_praise
 
 BATCH_SIZE = 1000
 _CONTENT_FIELDS = ("author_name", "written_at", "rating", "title", "content", "pros", "cons")
@@ -111,7 +112,7 @@ def _delete_withdrawn_reviews(
 
 
 def _update_ratings(session: Session, product_ids: set[UUID]) -> None:
-    """Recalculate the rating of every variant in the groups of `product_ids`."""
+    """Recalculate the rating and praise of every variant in the groups of `product_ids`."""
     group_ids = select(Product.variant_group_id).where(
         Product.id == any_(literal(list(product_ids), ARRAY(Uuid)))
     )
@@ -135,3 +136,5 @@ def _update_ratings(session: Session, product_ids: set[UUID]) -> None:
         )
         .values(review_score=ratings.c.score, review_count=ratings.c.review_count)
     )
+    variants = session.scalars(select(Product).where(Product.variant_group_id.in_(group_ids)))
+    update_praise(session, variants)

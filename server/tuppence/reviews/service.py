@@ -8,7 +8,7 @@ from tuppence.core.pagination import PageRequest, RecordPage, fetch_page
 from tuppence.reviews.models import Review
 from tuppence.reviews.opinions import ReviewText
 from tuppence.reviews.schemas import ReviewSummary, StarCount
-from tuppence.reviews.summary import MIN_REVIEW_COUNT, summarize_reviews
+from tuppence.reviews.summary import MIN_REVIEW_COUNT, TextSummary, summarize_reviews
 
 # The distribution counts every review; the text summary reads this many of the newest.
 MAX_SUMMARIZED_REVIEW_COUNT = 300
@@ -26,17 +26,21 @@ def list_reviews(
 
 
 def get_review_summary(session: Session, product: Product) -> ReviewSummary:
+    distribution = _count_stars(session, product)
+    return ReviewSummary(
+        distribution=distribution,
+        has_enough_reviews=sum(item.review_count for item in distribution) >= MIN_REVIEW_COUNT,
+        **vars(summarize_product_reviews(session, product)),
+    )
+
+
+def summarize_product_reviews(session: Session, product: Product) -> TextSummary:
     reviews = list_reviews(session, product, PageRequest(limit=MAX_SUMMARIZED_REVIEW_COUNT)).items
     texts = [
         ReviewText(float(review.rating), review.content, review.title, review.pros, review.cons)
         for review in reviews
     ]
-    product_name = f"{product.brand} {product.title} {product.product_type}"
-    return ReviewSummary(
-        distribution=_count_stars(session, product),
-        has_enough_reviews=len(reviews) >= MIN_REVIEW_COUNT,
-        **vars(summarize_reviews(texts, product_name)),
-    )
+    return summarize_reviews(texts, f"{product.brand} {product.title} {product.product_type}")
 
 
 def _count_stars(session: Session, product: Product) -> list[StarCount]:

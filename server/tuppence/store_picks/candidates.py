@@ -22,6 +22,8 @@ _COLUMNS = (
     Product.id,
     Product.review_score,
     Product.review_count,
+    Product.praised_aspect,
+    Product.praise_count,
     (Product.image_urls != []).label("has_image"),
 )
 

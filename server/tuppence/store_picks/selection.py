@@ -2,11 +2,11 @@
 
 from collections import Counter
 from collections.abc import Iterable, Sequence
-from decimal import Decimal
 from typing import NamedTuple, Protocol
 from uuid import UUID
 
 from tuppence.catalog.ratings import PRIOR_REVIEW_SCORE, calculate_weighted_rating
+from tuppence.reviews.praise import PraisedProduct, describe_praise
 from tuppence.taste.features import ScorableProduct
 from tuppence.taste.preferences import Preferences
 from tuppence.taste.scoring import TasteScore, is_over_budget, score_product
@@ -24,11 +24,9 @@ SAME_STYLE_PENALTY = 0.09
 NEIGHBOR_COUNT = 3
 
 
-class Candidate(ScorableProduct, Protocol):
+class Candidate(ScorableProduct, PraisedProduct, Protocol):
     @property
     def id(self) -> UUID: ...
-    @property
-    def review_score(self) -> Decimal: ...
     @property
     def review_count(self) -> int: ...
     @property
@@ -76,9 +74,12 @@ def _list_reasons(candidate: ScoredCandidate, preferences: Preferences) -> Seque
     if is_over_budget(preferences, product):
         return ["Above your usual budget"]
     rating = calculate_weighted_rating(product.review_score, product.review_count)
-    if candidate.taste.reason is None and rating >= MIN_RATING_FOR_REASON:
-        return [f"Well rated in {product.review_count:,} reviews"]
-    return candidate.taste.single_reasons
+    taste_reasons = candidate.taste.single_reasons
+    if rating < MIN_RATING_FOR_REASON:
+        return taste_reasons
+    if praise := describe_praise(product):
+        return [*taste_reasons, praise]
+    return taste_reasons or [f"Well rated in {product.review_count:,} reviews"]
 
 
 def _score_candidate(preferences: Preferences, product: Candidate) -> ScoredCandidate:
