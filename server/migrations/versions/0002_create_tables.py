@@ -573,6 +573,8 @@ def upgrade() -> None:
         sa.Column("materials", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("review_score", sa.Numeric(precision=3, scale=2), nullable=False),
         sa.Column("review_count", sa.Integer(), nullable=False),
+        sa.Column("praised_aspect", sa.Text(), server_default="", nullable=False),
+        sa.Column("praise_count", sa.Integer(), server_default="0", nullable=False),
         sa.Column("best_total_pence", sa.Integer(), nullable=True),
         sa.Column("offer_count", sa.Integer(), nullable=False),
         sa.Column(

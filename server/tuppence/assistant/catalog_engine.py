@@ -127,6 +127,8 @@ class _Turn:
             return topics.build_plain_reply(question, self.state)
         if follow_up.action is Action.DESCRIBE:
             return cards.describe_product(card, text, self.state)
+        if follow_up.action is Action.SUMMARIZE_REVIEWS:
+            return cards.describe_reviews(self.session, card, self.state)
         if follow_up.action is Action.COMPARE:
             return cards.compare_products(card, shown_products, text, self.state)
         if follow_up.action is Action.NEXT_PAGE and request == self.state.request:

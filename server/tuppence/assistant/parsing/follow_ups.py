@@ -20,6 +20,7 @@ class Action(Enum):
     NEXT_PAGE = auto()
     CLEAR_BUDGET = auto()
     CLEAR_COLOR = auto()
+    SUMMARIZE_REVIEWS = auto()
     DESCRIBE = auto()
 
 
@@ -82,6 +83,10 @@ _ACTION_PATTERNS = {
         r"|(?:more|other|different) (?:options|ideas|ones)|(?:anything|something|what) else"
         rf"|none of (?:these|those|them)|{_REJECTION} (?:any of )?(?:these|those|them)$)"
         r"|^(?:more|next|others|another|more like these)(?: please)?\W*$"
+    ),
+    Action.SUMMARIZE_REVIEWS: (
+        r"\bdo (?:the )?(?:reviews|reviewers|owners|people) (?:say|think)\b"
+        rf"|\bare (?:the|its) reviews(?: like)?\b|\breviews (?:of|for|on) {_CARD}|{_CARD} any good"
     ),
     Action.DESCRIBE: _CARD,
 }

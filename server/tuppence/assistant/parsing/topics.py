@@ -12,6 +12,13 @@ class Topic(Enum):
     BILL = auto()
     ORDER = auto()
     REFUND = auto()
+    BASKET = auto()
+    TASTE = auto()
+    ACCOUNT = auto()
+    SUPPORT = auto()
+    RETAILERS = auto()
+    RANKING = auto()
+    STOCK = auto()
     FEES = auto()
     DELIVERY = auto()
     RETURNS = auto()
@@ -22,6 +29,7 @@ class Topic(Enum):
     REFUSAL = auto()
     COMPLAINT = auto()
     RESTART = auto()
+    UNDO = auto()
 
 
 _SERVICE = r"(?:bills?|broadband|tariff|insurance|contract|subscriptions?|membership|direct debit)"
@@ -30,6 +38,11 @@ _TOPIC_PATTERNS = {
     Topic.RESTART: (
         r"^(?:start (?:again|over|afresh)|never ?mind|(?:cancel"
         r"|forget) (?:it|that)|reset)$"
+    ),
+    Topic.UNDO: r"^(?:(?:go )?back|undo(?: that)?)(?:,? please)?$",
+    Topic.ACCOUNT: (
+        r"\b(?:change|update|edit|delete|close|remove|export) my (?:delivery |payment |saved )?"
+        r"(?:account|address|card|data|details|email|method|name)\b|^(?:log|sign) (?:me )?out$"
     ),
     Topic.ORDER: (
         rf"\b(?:my|track(?: an?)?|missing) {_PURCHASE}\b(?! of)|\b(?:arrived|came) (?:broken"
@@ -49,6 +62,26 @@ _TOPIC_PATTERNS = {
         rf"\b(?:lower|reduce|cut|cheaper|negotiate|haggle|save|switch|too much)\b.* {_SERVICE}\b"
         rf"|\b{_SERVICE}\b.* (?:too (?:high|much|expensive)|gone up|went up|going up|rip[ -]?off)"
     ),
+    Topic.BASKET: (
+        r"^(?:(?:what'?s in|what is in|show(?: me)?|open|view|see|empty|go to) (?:my|the)|my)"
+        r" (?:basket|cart)$|^(?:(?:how do i|can i|i want to|let'?s|go to) )?(?:check ?out|pay)$"
+    ),
+    Topic.TASTE: (
+        r"\b(?:what'?s|what is|change|update|edit|reset) my (?:style|taste|preferences)\b"
+        r"|\btaste test\b"
+    ),
+    Topic.SUPPORT: (
+        r"\b(?:talk|speak|chat) (?:to|with) (?:an? )?(?:real )?(?:human|person|agent|someone)\b"
+        r"|^customer (?:services?|support)$"
+    ),
+    Topic.RETAILERS: r"^(?:which|what) (?:shops|stores|retailers) (?:do you|are)\b",
+    Topic.RANKING: (
+        r"^(?:why|how) (?:did|do) you (?:pick|choose|rank|recommend|suggest)\b"
+        r"|^why (?:these|those|th(?:at|is)(?: one)?)$"
+    ),
+    Topic.STOCK: (
+        r"^(?:is|are) (?:it|that|this|these|those|they)(?: one| all)? (?:in stock|available)$"
+    ),
     Topic.FEES: (
         r"\b(?:your|the|any|a) fees?\b|\bdo you charge\b|\bis delivery included\b"
         r"|\bdo(?:es)? (?:\w+ ){1,2}include delivery\b"
@@ -56,6 +89,7 @@ _TOPIC_PATTERNS = {
     Topic.DELIVERY: (
         r"^(?:(?:when|will|can|how (?:long|soon|much|fast))\b.* (?:deliver\w*|arrive|shipping)"
         r"|deliver(?:y|ed))(?: (?:take|by|before|in|on|for|to)(?: \w+){0,3}| tomorrow)?$"
+        r"|^i (?:need|want) (?:it|them|this) (?:(?:by|before)(?: \w+){1,3}|today|tomorrow)$"
     ),
     Topic.RETURNS: r"\breturns? policy\b",
     Topic.DISCOUNTS: (

@@ -2,10 +2,14 @@
 
 import re
 
+from sqlalchemy.orm import Session
+
 from tuppence.assistant.engine import DialogState, Recommendation, Reply
 from tuppence.assistant.parsing.follow_ups import ORDINALS
+from tuppence.assistant.reasons import format_review_count
 from tuppence.catalog.models import Product
 from tuppence.core.money import format_pence
+from tuppence.reviews.service import summarize_product_reviews
 from tuppence.search.terms import TermRole, build_term, split_phrases
 from tuppence.search.words import stem_text
 
@@ -38,6 +42,18 @@ def _find_excerpt(product: Product, question: str) -> str | None:
         else sentences
     )
     return next((text for text in excerpts if len(text) <= MAX_EXCERPT_LENGTH), None)
+
+
+def describe_reviews(session: Session, product: Product, state: DialogState) -> Reply:
+    if product.review_count == 0:
+        return _build_card_reply("Nobody has reviewed this one yet.", [product], state)
+    summary = summarize_product_reviews(session, product)
+    sentences = [f"It’s rated {product.review_score:.1f} from {format_review_count(product)}."]
+    if summary.most_praised:
+        sentences.append(f"Most praised: “{summary.most_praised.quote}”")
+    if summary.main_caveat:
+        sentences.append(f"Worth knowing: “{summary.main_caveat.quote}”")
+    return _build_card_reply(" ".join(sentences), [product], state)
 
 
 def compare_products(

@@ -24,8 +24,34 @@ _DESTINATION_REPLIES = {
         Destination.ORDERS,
         "Your purchases are in Orders. Open one to see where it stands or to report a problem.",
     ),
+    Topic.BASKET: (
+        Destination.BASKET,
+        "Everything you’ve added is in your basket. From there we prepare each shop’s checkout.",
+    ),
+    Topic.TASTE: (
+        Destination.TASTE,
+        "Your style, likes and budget are in Your taste, where you can change any of them.",
+    ),
+    Topic.ACCOUNT: (
+        Destination.SETTINGS,
+        "Your details, addresses, card and account are all in Settings.",
+    ),
+    Topic.SUPPORT: (
+        Destination.ORDERS,
+        "I’m automated, and can’t hand this chat to a person. If an order has gone wrong, open it "
+        "and report a problem, and we’ll take it up with the shop.",
+    ),
 }
-_SMALL_TALK = {
+_PLAIN_REPLIES = {
+    Topic.RETAILERS: "Open any product to see which of our shops sell it, cheapest first.",
+    Topic.RANKING: (
+        "I weigh how well each one fits what you asked for, your taste, its reviews and its price. "
+        "The line under each name gives one of my reasons."
+    ),
+    Topic.STOCK: (
+        "I only show what the shops list as in stock. Open one to see when we last checked."
+    ),
+    Topic.UNDO: "Earlier results are still above. Or tell me what to change, like “any colour”.",
     Topic.FEES: "Every price I show includes delivery and our 5% fee. There’s no subscription.",
     Topic.DELIVERY: "Open a product to see what each shop charges and when it usually arrives.",
     Topic.RETURNS: "Each shop has its own policy, and each order here shows your legal rights.",
@@ -49,7 +75,9 @@ def answer_topic(topic: Topic, state: DialogState) -> Reply:
     if topic in _DESTINATION_REPLIES:
         destination, text = _DESTINATION_REPLIES[topic]
         return Reply(text=text, destination=destination, state=state, shows_constraints=False)
-    return build_plain_reply(_SMALL_TALK[topic], DialogState() if topic is Topic.RESTART else state)
+    return build_plain_reply(
+        _PLAIN_REPLIES[topic], DialogState() if topic is Topic.RESTART else state
+    )
 
 
 def build_plain_reply(text: str, state: DialogState) -> Reply:
