@@ -26,7 +26,11 @@ export function Chip({
       aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
       hitSlop={(sizes.touchTarget - CHIP_HEIGHT) / 2}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[
+        styles.chip,
+        hasLargeText && styles.wide,
+        isSelected && styles.selected,
+      ]}
       {...props}>
       {icon && <Icon name={icon} size={18} color={iconColor ?? color} />}
       <Text
@@ -54,6 +58,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.background,
   },
+  wide: {maxWidth: '100%'},
   selected: {
     borderColor: colors.primary,
     backgroundColor: colors.primarySurface,

@@ -1,7 +1,18 @@
-import {getErrorMessage} from '../api';
+import {useNavigation} from '@react-navigation/native';
+
+import {getErrorCode, getErrorMessage} from '../api';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';
+
+function NotFoundState({message}) {
+  const navigation = useNavigation();
+  return (
+    <EmptyState icon="magnify-close" title="It’s not here" message={message}>
+      <Button label="Go back" onPress={() => navigation.goBack()} />
+    </EmptyState>
+  );
+}
 
 export function ErrorState({
   title = 'That didn’t load',
@@ -12,6 +23,10 @@ export function ErrorState({
 }) {
   const message = getErrorMessage(error);
   useAnnouncement(message);
+  // A retry cannot restore a deleted record, so offer another way on.
+  if (getErrorCode(error) === 'not_found' && !children) {
+    return <NotFoundState message={message} />;
+  }
   return (
     <EmptyState
       icon="cloud-alert-outline"

@@ -47,10 +47,22 @@ function LineSummary({item, hasDeliveryCharge}) {
   );
 }
 
-export function BasketLine({item, hasDeliveryCharge, maxQuantity}) {
+export function BasketLine({
+  item,
+  hasDeliveryCharge,
+  maxQuantity,
+  isDoubleTap,
+}) {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const {quantity, changeQuantity, removeItem} = useBasketItem(item);
+
+  function handleRemove() {
+    if (!isDoubleTap()) {
+      removeItem();
+    }
+  }
+
   return (
     <View style={styles.line}>
       <View style={styles.row}>
@@ -75,7 +87,7 @@ export function BasketLine({item, hasDeliveryCharge, maxQuantity}) {
                 maxQuantity={maxQuantity}
                 isDisabled={isOffline}
                 onChange={changeQuantity}
-                onRemove={removeItem}
+                onRemove={handleRemove}
               />
             ) : (
               <Button
@@ -83,7 +95,7 @@ export function BasketLine({item, hasDeliveryCharge, maxQuantity}) {
                 label="Remove"
                 aria-label={`Remove ${item.title}`}
                 isDisabled={isOffline}
-                onPress={removeItem}
+                onPress={handleRemove}
               />
             )}
           </View>

@@ -1,6 +1,7 @@
 import {SectionList, StyleSheet} from 'react-native';
 
 import {UnpaidCheckoutsBanner} from '../../components/UnpaidCheckoutsBanner';
+import {useDoubleTapCheck} from '../../hooks/useDoubleTapCheck';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {spacing} from '../../theme';
 import {BasketLine} from './BasketLine';
@@ -14,6 +15,8 @@ const INITIAL_ROW_COUNT = 16;
 
 export function BasketList({basket, onRefresh}) {
   const refreshControl = useRefreshControl(onRefresh);
+  // Shared by the lines, because a removal moves the next line under the user's finger.
+  const isDoubleTap = useDoubleTapCheck();
   const sections = basket.groups.map(group => ({
     key: group.retailer.id,
     data: group.items,
@@ -39,6 +42,7 @@ export function BasketList({basket, onRefresh}) {
           item={item}
           hasDeliveryCharge={section.group.deliveryPence > 0}
           maxQuantity={basket.maxQuantity}
+          isDoubleTap={isDoubleTap}
         />
       )}
       renderSectionFooter={({section}) => (

@@ -93,6 +93,26 @@ it('names the limit at the maximum quantity', async () => {
   ).toBeOnTheScreen();
 });
 
+it('keeps the next line when Remove is tapped twice', async () => {
+  const items = [
+    buildBasketItem(),
+    buildBasketItem({id: 'item-2', title: 'Oak lamp'}),
+  ];
+  mockApi({
+    'GET /basket': buildBasket({groups: [buildBasketGroup({items})]}),
+    'DELETE /basket/items/item-1': neverRespond,
+  });
+  const {user} = await renderScreen(BasketScreen);
+  const removeButton = await findButton('Remove Kiln vase');
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+
+  await user.press(removeButton);
+  await user.press(await findButton('Remove Oak lamp'));
+  clock.mockRestore();
+
+  expect(screen.getByText('Oak lamp')).toBeVisible();
+});
+
 it('adds a removed item again on Undo', async () => {
   const api = mockApi({
     'GET /basket': buildBasket(),

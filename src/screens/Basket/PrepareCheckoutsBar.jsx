@@ -7,6 +7,7 @@ import {Button} from '../../components/Button';
 import {useIsOffline} from '../../hooks/useIsOffline';
 import {AddressPicker} from './AddressPicker';
 import {ApprovalForm} from './ApprovalForm';
+import {useAddressPicker} from './useAddressPicker';
 import {useApproval} from './useApproval';
 import {useDeliveries} from './useDeliveries';
 
@@ -18,6 +19,7 @@ export function PrepareCheckoutsBar({basket}) {
   const [isPickingAddress, setIsPickingAddress] = useState(false);
   const {deliveries, addresses, selectAddress, resetAddresses} =
     useDeliveries(basket);
+  const addressPicker = useAddressPicker(deliveries, addresses, selectAddress);
   const approval = useApproval(basket, deliveries, () => {
     setIsSheetOpen(false);
     resetAddresses();
@@ -28,6 +30,11 @@ export function PrepareCheckoutsBar({basket}) {
     approval.startApproval();
     setIsPickingAddress(false);
     setIsSheetOpen(true);
+  }
+
+  function openAddressPicker() {
+    addressPicker.selectAllRetailers();
+    setIsPickingAddress(true);
   }
 
   return (
@@ -47,7 +54,7 @@ export function PrepareCheckoutsBar({basket}) {
           <AddressPicker
             deliveries={deliveries}
             addresses={addresses}
-            onSelect={selectAddress}
+            picker={addressPicker}
             onDone={() => setIsPickingAddress(false)}
           />
         ) : (
@@ -55,7 +62,7 @@ export function PrepareCheckoutsBar({basket}) {
             basket={basket}
             deliveries={deliveries}
             approval={approval}
-            onChangeAddress={() => setIsPickingAddress(true)}
+            onChangeAddress={openAddressPicker}
           />
         )}
       </BottomSheet>

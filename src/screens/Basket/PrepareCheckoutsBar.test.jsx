@@ -12,6 +12,7 @@ import {
   buildBasketGroup,
   buildBasketItem,
 } from '../../../test/support/fixtures/shopping';
+import {renderApp} from '../../../test/support/renderApp';
 import {renderScreen} from '../../../test/support/renderScreen';
 import {BasketScreen} from './BasketScreen';
 
@@ -79,6 +80,39 @@ it('names the item whose price changed', async () => {
 
   expect(
     await screen.findByText(/Kiln vase was £40.00 and is now £44.00/),
+  ).toBeVisible();
+});
+
+it('selects an address that was added from the sheet', async () => {
+  const newAddress = buildAddress({
+    id: 'address-2',
+    recipientName: 'Jo Reed',
+    isDefault: false,
+  });
+  const api = mockApi({
+    'GET /basket': buildBasket(),
+    'GET /payment-method': buildPaymentSettings(),
+    'GET /addresses': [buildAddress()],
+    'POST /addresses': newAddress,
+  });
+  const {user} = await renderApp({path: 'basket'});
+  for (const name of [
+    'Prepare checkouts',
+    /1 Example Street/,
+    'Add an address',
+  ]) {
+    await user.press(await screen.findByRole('button', {name}));
+  }
+  await user.paste(await screen.findByLabelText('Who it’s for'), 'Jo Reed');
+  await user.paste(screen.getByLabelText('Address line 1'), '2 Mill Lane');
+  await user.paste(screen.getByLabelText('Town or city'), 'York');
+  await user.paste(screen.getByLabelText('Postcode'), 'YO1 7HH');
+  api.routes['GET /addresses'] = [buildAddress(), newAddress];
+
+  await user.press(screen.getByRole('button', {name: 'Save address'}));
+
+  expect(
+    await screen.findByRole('radio', {name: /Jo Reed/, checked: true}),
   ).toBeVisible();
 });
 

@@ -13,12 +13,12 @@ import {formatPence} from '../../utils/money';
 import {formatCount} from '../../utils/text';
 import {SavingSheet} from './SavingSheet';
 
-/** "it all from Harbour Home", "3 items from 2 other shops" */
+/** "it all from Harbour Home", "3 items from 2 different shops" */
 function describeMoves({moves, parcelCount}) {
   const names = [...new Set(moves.map(move => move.toOffer.retailerName))];
   const items =
     parcelCount === 1 ? 'it all' : formatCount(moves.length, 'item');
-  return `${items} from ${names.length === 1 ? names[0] : `${names.length} other shops`}`;
+  return `${items} from ${names.length === 1 ? names[0] : `${names.length} different shops`}`;
 }
 
 function reverseMove({fromOfferId, toOfferId, quantity}) {

@@ -4,6 +4,7 @@ import {BottomSheet} from '../../components/BottomSheet';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {DetailRow} from '../../components/DetailRow';
+import {ExpandableList} from '../../components/ExpandableList';
 import {ProductImage} from '../../components/ProductImage';
 import {Text} from '../../components/Text';
 import {useIsOffline} from '../../hooks/useIsOffline';
@@ -55,9 +56,11 @@ export function SavingSheet({isOpen, saving, onApply, onClose}) {
       isOpen={isOpen}
       onClose={onClose}
       title="The same things, for less">
-      {saving.moves.map(move => (
-        <MoveCard key={move.fromOfferId} move={move} />
-      ))}
+      <ExpandableList>
+        {saving.moves.map(move => (
+          <MoveCard key={move.fromOfferId} move={move} />
+        ))}
+      </ExpandableList>
       <BasketTotals totals={saving} totalLabel="New total" />
       <Button
         label={`Switch and save ${formatPence(saving.savingPence)}`}

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {Button} from '../../components/Button';
 import {ButtonRow} from '../../components/ButtonRow';
+import {ExpandableList} from '../../components/ExpandableList';
 import {useIsOffline} from '../../hooks/useIsOffline';
 import {spacing} from '../../theme';
 import {LinePreview} from './LinePreview';
@@ -18,14 +19,16 @@ export function ReadyDetails({checkout, onOpenRetailer, onOpenForm}) {
     <>
       {prefill === 'none' && lines.length > 1 ? (
         <>
-          {lines.map((line, index) => (
-            <ProductPageLink
-              key={line.offerId}
-              line={line}
-              isDisabled={isOffline}
-              onPress={() => onOpenRetailer(index)}
-            />
-          ))}
+          <ExpandableList>
+            {lines.map((line, index) => (
+              <ProductPageLink
+                key={line.offerId}
+                line={line}
+                isDisabled={isOffline}
+                onPress={() => onOpenRetailer(index)}
+              />
+            ))}
+          </ExpandableList>
           {checklist}
         </>
       ) : (

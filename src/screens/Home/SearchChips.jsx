@@ -5,6 +5,19 @@ import {Chip} from '../../components/Chip';
 import {ChipGroup} from '../../components/ChipGroup';
 import {spacing} from '../../theme';
 
+const GIFT_LABEL = 'Find a gift';
+const INSPIRATION_LABEL = 'Inspire me';
+
+/** Returns the conversations whose title no earlier chip has. */
+function listDistinctSearches(conversations) {
+  const titles = conversations.map(({title}) => title);
+  return conversations.filter(
+    ({title}, index) =>
+      titles.indexOf(title) === index &&
+      ![GIFT_LABEL, INSPIRATION_LABEL].includes(title),
+  );
+}
+
 export function SearchChips({conversations = []}) {
   const navigation = useNavigation();
 
@@ -16,18 +29,18 @@ export function SearchChips({conversations = []}) {
     <View style={styles.edgeToEdge}>
       <ChipGroup isScrollable>
         <Chip
-          label="Find a gift"
+          label={GIFT_LABEL}
           icon="gift-outline"
           iconColor="accent"
           onPress={() => openChat({isGift: true})}
         />
         <Chip
-          label="Inspire me"
+          label={INSPIRATION_LABEL}
           icon="lightbulb-on-outline"
           iconColor="primary"
-          onPress={() => openChat({message: 'Inspire me'})}
+          onPress={() => openChat({message: INSPIRATION_LABEL})}
         />
-        {conversations.map(({id, title}) => (
+        {listDistinctSearches(conversations).map(({id, title}) => (
           <Chip
             key={id}
             label={title}

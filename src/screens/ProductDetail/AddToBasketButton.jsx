@@ -10,6 +10,7 @@ import {
 import {Button} from '../../components/Button';
 import {useToast} from '../../components/Toast';
 import {useDevice} from '../../device/DeviceContext';
+import {useDoubleTapCheck} from '../../hooks/useDoubleTapCheck';
 import {useIsOffline} from '../../hooks/useIsOffline';
 import {openTab} from '../../navigation/openTab';
 import {formatPence} from '../../utils/money';
@@ -20,10 +21,14 @@ export function AddToBasketButton({product, offer, ...buttonProps}) {
   const navigation = useNavigation();
   const showToast = useToast();
   const isOffline = useIsOffline();
+  const isDoubleTap = useDoubleTapCheck();
   const {haptics} = useDevice();
   const [addBasketItem, {isLoading}] = useAddBasketItemMutation();
 
   async function addOffer() {
+    if (isDoubleTap()) {
+      return;
+    }
     const {error} = await addBasketItem({
       basketItemInput: {offerId: offer.id, quantity: 1},
     });

@@ -5,6 +5,7 @@ import {
   useCompleteTasteTestMutation,
   useListNextPairsMutation,
 } from '../../api';
+import {DOUBLE_TAP_INTERVAL_MS} from '../../hooks/useDoubleTapCheck';
 
 function listProductIds(pair) {
   return pair.map(product => product.id);
@@ -17,9 +18,14 @@ function prefetchImages(nextPairs) {
   );
 }
 
+/** Keeps a choice on screen, so that a double tap cannot answer the next pair unseen. */
+function waitForDoubleTapInterval() {
+  return new Promise(resolve => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
+}
+
 /**
  * Steps through the test. While a pair is on screen, the pairs that can follow it are fetched
- * with their pictures, so an answer needs no wait. `step` is `{pair, answers, previousStep}`.
+ * with their pictures, so an answer needs no request. `step` is `{pair, answers, previousStep}`.
  */
 export function useTasteTest(firstPair) {
   const [listNextPairs] = useListNextPairsMutation();
@@ -59,7 +65,10 @@ export function useTasteTest(firstPair) {
   }, [step]);
 
   async function advanceStep(chosenProductId) {
-    const {data: nextPairs, error} = await getNextPairs();
+    const [{data: nextPairs, error}] = await Promise.all([
+      getNextPairs(),
+      waitForDoubleTapInterval(),
+    ]);
     if (error) {
       throw error;
     }
