@@ -67,6 +67,17 @@ def test_headerless_file_of_whole_pounds():
     assert list_amounts("02/03/2026,BUS,2\n03/03/2026,BAKERY,4") == [200, 400]
 
 
+@pytest.mark.parametrize(
+    "text",
+    [
+        "02/03/2026,BUS,2.00,,8.00\n03/03/2026,J LEE,,5.00,13.00\n04/03/2026,BAKERY,4.00,,9.00",
+        "02/03/2026,BUS,,2.00,8.00\n03/03/2026,J LEE,5.00,,13.00\n04/03/2026,BAKERY,,4.00,9.00",
+    ],
+)
+def test_balance_identifies_the_paid_out_column_of_a_headerless_file(text):
+    assert list_amounts(text) == [200, -500, 400]
+
+
 def test_headerless_first_row_can_span_two_lines():
     assert list_amounts('02/03/2026,"BUS\nLEEDS",-2.00\n03/03/2026,BAKERY,-4.00') == [200, 400]
 

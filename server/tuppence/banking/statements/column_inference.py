@@ -67,6 +67,10 @@ def _assign_money_columns(columns: Columns, money: dict[int, Cells]) -> None:
     match list(money):
         case [amount]:
             columns.amount = amount
+        case [first, second, balance] if _is_paid_out(money[first], money[second], money[balance]):
+            columns.paid_out, columns.paid_in, columns.is_inferred = first, second, False
+        case [first, second, balance] if _is_paid_out(money[second], money[first], money[balance]):
+            columns.paid_out, columns.paid_in, columns.is_inferred = second, first, False
         case [first, second] | [first, second, _] if _are_exclusive(money[first], money[second]):
             columns.paid_out, columns.paid_in = first, second
         case [amount, balance] if _is_running_balance(money[amount], money[balance]):
@@ -82,6 +86,16 @@ def _parse_column(cells: Cells) -> list[int]:
 
 def _are_exclusive(first: Cells, second: Cells) -> bool:
     return not any(map(all, zip(_parse_column(first), _parse_column(second), strict=True)))
+
+
+def _is_paid_out(cells: Cells, other_cells: Cells, balance_cells: Cells) -> bool:
+    """Return whether the balance proves that `cells` are money out, in either order of rows."""
+    pairs = zip(_parse_column(cells), _parse_column(other_cells), strict=True)
+    debits = [pence - other_pence for pence, other_pence in pairs]
+    negated_debits = [-pence for pence in debits]
+    changes = [after - before for before, after in pairwise(_parse_column(balance_cells))]
+    fits_reversed = changes in (debits[1:], negated_debits[:-1])
+    return changes in (negated_debits[1:], debits[:-1]) and not fits_reversed
 
 
 def _is_running_balance(amount_cells: Cells, balance_cells: Cells) -> bool:
