@@ -1,7 +1,13 @@
 from tests.support.jobs import run_due_jobs
 from tests.support.providers import create_provider
 from tests.support.records import list_records, record_queries
-from tests.support.tasks import create_task
+from tests.support.tasks import (
+    confirm_success,
+    create_approved_task,
+    create_operator,
+    create_task,
+    open_locked_task,
+)
 from tests.support.transactions import (
     build_charge,
     build_monthly_charges,
@@ -10,6 +16,7 @@ from tests.support.transactions import (
     store_rows,
 )
 from tuppence.notifications.models import Notification
+from tuppence.tasks.outcomes.contests import contest_outcome, refund_fee
 
 DUPLICATES = build_spaced_charges("2027-01-06", 1, [999, 999], "PAYPAL *REELHOUSE 4021")
 OLD_DUPLICATES = build_spaced_charges("2026-11-02", 0, [450, 450])
@@ -127,6 +134,20 @@ def test_alert_shows_its_task_and_leaves_the_count(sync, client, session, user):
         "dismissedCount": 0,
         "hasAccounts": True,
     }
+
+
+def test_alert_reopens_when_its_outcome_is_overturned(sync, client, session, user):
+    sync(DUPLICATES)
+    operator = create_operator(session)
+    task = create_approved_task(session, user, alert_id=fetch_alerts(client)[0]["id"])
+    confirm_success(session, task)
+    assert fetch_alerts(client)[0]["task"]["status"] == "succeeded"
+
+    with open_locked_task(session, task):
+        contest_outcome(session, task, "")
+        refund_fee(session, task, operator, "The refund never left their account.")
+
+    assert fetch_alerts(client)[0]["task"] is None
 
 
 def test_series_shows_a_task_that_was_started_elsewhere(sync, client, session, user):

@@ -49,6 +49,18 @@ def test_every_layout_gives_the_same_rows(layout):
     assert parse_statement(LAYOUTS[layout].encode()) == EXPECTED_ROWS
 
 
+@pytest.mark.parametrize(
+    ("heading", "expected"), [("Fee", [10050, 799, -1980]), ("Total fees", [10000, -2000])]
+)
+def test_only_a_separate_fee_is_added_to_the_amount(heading, expected):
+    text = (
+        f"Date,Description,Amount,{heading}\n02/03/2026,CARD PAYMENT,-100.00,0.50\n"
+        "03/03/2026,PREMIUM PLAN,0.00,7.99\n25/03/2026,REFUND,20.00,0.20"
+    )
+
+    assert list_amounts(text) == expected
+
+
 @pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "cp1252", "utf-16"])
 def test_encodings(encoding):
     content = f"{HEADER}02/03/2026,CAFÉ,-£4.50".encode(encoding)

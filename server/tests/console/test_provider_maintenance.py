@@ -49,6 +49,16 @@ def test_saving_a_suggestion_approves_it(session, user, operator_client):
     assert (view["name"], view["isPendingReview"]) == ("Clifton Climbing", False)
 
 
+def test_approval_without_an_address_updates_the_queue_reason(session, user, operator_client):
+    provider = create_provider(session, suggested_by_id=user.id)
+    task = create_approved_task(session, user, provider=provider)
+
+    put_provider(operator_client, provider, identity=IDENTITY, contactEmail="")
+
+    session.expire_all()
+    assert task.queue_reason == "no_contact_address"
+
+
 def test_letter_stays_held_for_a_provider_outside_the_uk(session, user, operator_client):
     provider = create_provider(session, suggested_by_id=user.id)
     create_approved_task(session, user, provider=provider)

@@ -121,6 +121,16 @@ def test_queue_pages_newest_first(session, user, operator_client):
     assert list_references(operator_client, cursor=first_page["nextCursor"]) == [older.reference]
 
 
+def test_queue_pages_oldest_first_on_request(session, user, operator_client):
+    older, newer = (add_to_queue(session, create_approved_task(session, user)) for _ in range(2))
+
+    page = operator_client.get("/operator/tasks", params={"limit": 1, "order": "oldest"}).json()
+    next_references = list_references(operator_client, order="oldest", cursor=page["nextCursor"])
+
+    assert page["items"][0]["reference"] == older.reference
+    assert next_references == [newer.reference]
+
+
 def test_list_has_a_fixed_query_count(runtime, session, user, operator_client):
     for _ in range(3):
         task = create_approved_task(session, user)

@@ -4,8 +4,10 @@ import pytest
 
 from tests.support.jobs import run_due_jobs
 from tests.support.providers import create_provider
+from tests.support.records import list_records
 from tests.support.tasks import enter_offer, fetch_task, post_decision
 from tests.support.users import sign_in
+from tuppence.notifications.models import Notification
 from tuppence.providers.models import DisputeScheme
 from tuppence.tasks.follow_ups import enqueue_due_tasks
 
@@ -31,6 +33,11 @@ def cisas_provider(session):
 
 def list_letter_kinds(messages):
     return [message["X-Tuppence-Letter"] for message in messages]
+
+
+def list_reminder_bodies(session):
+    notifications = list_records(session, Notification)
+    return [item.body for item in notifications if item.title.startswith("We still need")]
 
 
 def test_next_step_names_the_follow_up_date(client, start_task):
@@ -77,6 +84,38 @@ def test_no_follow_up_is_sent_during_a_decision(session, start_task, run_schedul
     run_schedule(date(2027, 1, 11))
 
     assert list_letter_kinds(sent_messages) == ["negotiation"]
+
+
+@pytest.mark.parametrize(("days", "expected_count"), [((5, 6), 0), ((7, 8, 20), 1)])
+def test_pending_decision_gets_one_reminder_after_three_days(
+    session, start_task, run_schedule, days, expected_count
+):
+    enter_offer(session, start_task("bill"))
+
+    for day in days:
+        run_schedule(date(2027, 1, day))
+
+    assert len(list_reminder_bodies(session)) == expected_count
+
+
+def test_reminder_is_sent_by_the_last_day_of_an_offer(session, start_task, run_schedule):
+    enter_offer(session, start_task("bill"), expires_date=date(2027, 1, 5))
+
+    run_schedule(date(2027, 1, 5))
+
+    assert list_reminder_bodies(session) == [
+        "They’ve offered £31.00 a month. You have until Tuesday 5 January."
+    ]
+
+
+def test_answered_decision_gets_no_reminder(client, session, start_task, run_schedule):
+    task = start_task("bill")
+    enter_offer(session, task)
+    post_decision(client, task)
+
+    run_schedule(date(2027, 1, 7))
+
+    assert list_reminder_bodies(session) == []
 
 
 def test_expired_offer_goes_to_an_operator(session, start_task, run_schedule):

@@ -96,13 +96,12 @@ def test_empty_answer_leaves_the_question_pending(client, task, run_operation):
     assert fetch_task(client, task)["status"] == "needs_decision"
 
 
-def test_withdraw_request_resumes_the_wait(client, task, run_operation):
+def test_withdraw_request_queues_the_task(client, task, run_operation):
     run_operation(operations.ask_customer, "Has it arrived?", is_decision=False)
 
     run_operation(operations.withdraw_request)
 
-    view = fetch_task(client, task)
-    assert (view["decision"], view["progress"]["nextStepDate"]) == (None, "2027-01-11")
+    assert (fetch_task(client, task)["decision"], task.queue_reason) == (None, "request_withdrawn")
 
 
 def test_email_provider_sends_the_text_and_leaves_the_queue(

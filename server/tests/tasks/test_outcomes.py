@@ -199,6 +199,20 @@ def test_refund_fee_refunds_once(session, operator, contested_task):
     assert (list_fee_amounts(session), task.queue_reason) == ([300, -300], None)
 
 
+def test_contest_after_a_fee_refund_still_gets_a_ruling(client, session, operator, start_task):
+    task = start_task()
+    confirm_success(session, task)
+    with open_locked_task(session, task):
+        refund_fee(session, task, operator, "Sorry for the wait.")
+    client.post(f"/tasks/{task.id}/contest", json={}).raise_for_status()
+
+    with open_locked_task(session, task):
+        refund_fee(session, task, operator, "You’re right.")
+
+    assert fetch_task(client, task)["events"][0]["body"] == "You’re right."
+    assert list_fee_amounts(session) == [-300, 300]
+
+
 def test_dismiss_contest_restores_the_saving(client, session, operator, contested_task):
     with open_locked_task(session, contested_task) as task:
         dismiss_contest(session, task, operator, "It reached your card on 5 January.")

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from tuppence.alerts.models import SERIES_KINDS, Alert
 from tuppence.tasks.enums import TaskStatus, TaskType
-from tuppence.tasks.models import Task
+from tuppence.tasks.models import Task, TaskOutcome
 
 # How far a cost that the user typed can be from the charge on their statement.
 COST_TOLERANCE_PERCENT = 10
@@ -21,11 +21,14 @@ _IS_TASK_FOR_SERIES = and_(
     100 * func.abs(Alert.amount_pence - Task.monthly_cost_pence)
     <= COST_TOLERANCE_PERCENT * Alert.amount_pence,
 )
-# After a task that was cancelled or failed, or that ended before a new rise, another can start.
+# An operator agreed with the user that the confirmed outcome did not happen.
+_IS_OVERTURNED = Task.outcome.has(TaskOutcome.is_contested & TaskOutcome.is_fee_refunded)
+# After a task that achieved nothing, or that ended before a new rise, another can start.
 IS_TASK_FOR_ALERT = and_(
     Task.user_id == Alert.user_id,
     or_(Task.alert_id == Alert.id, _IS_TASK_FOR_SERIES),
     Task.status.not_in((TaskStatus.CANCELLED, TaskStatus.FAILED)),
+    ~_IS_OVERTURNED,
     or_(Task.closed_at.is_(None), Task.closed_at >= Alert.raised_at),
 )
 

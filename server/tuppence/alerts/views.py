@@ -11,10 +11,9 @@ from tuppence.alerts.schemas import AlertTaskView, AlertView, ChargeView, Subscr
 from tuppence.alerts.task_links import load_tasks_by_alert_id
 from tuppence.core.clock import get_today, get_uk_date
 from tuppence.core.money import divide_half_up
+from tuppence.deals.pricing import MONTHS_PER_YEAR
 from tuppence.tasks.enums import OutcomeKind
 from tuppence.tasks.models import Task
-
-MONTHS_PER_YEAR = 12
 
 
 def build_alert_views(session: Session, alerts: Sequence[Alert]) -> list[AlertView]:

@@ -31,6 +31,11 @@ class TaskList(StrEnum):
     CLOSED = "closed"
 
 
+class SortOrder(StrEnum):
+    NEWEST = "newest"
+    OLDEST = "oldest"
+
+
 class AssigneeFilter(StrEnum):
     ME = "me"
     NOBODY = "nobody"

@@ -9,7 +9,7 @@ from fastapi import Query
 from sqlalchemy import ColumnElement, and_, func, or_, select
 from sqlalchemy.orm import InstrumentedAttribute, Session, joinedload
 
-from tuppence.console.schemas import AssigneeFilter, TaskList
+from tuppence.console.schemas import AssigneeFilter, SortOrder, TaskList
 from tuppence.core.clock import get_now
 from tuppence.core.pagination import PageRequest, RecordPage, fetch_page
 from tuppence.providers.models import Provider
@@ -32,6 +32,7 @@ class TaskFilters:
     status: TaskStatus | None = None
     reason: QueueReason | None = None
     assignee: AssigneeFilter | None = None
+    order: SortOrder = SortOrder.NEWEST
 
 
 def list_tasks(
@@ -49,8 +50,14 @@ def list_tasks(
         statement = statement.where(Task.assignee_id == assignee_id)
     if search := filters.search.strip():
         statement = statement.where(_build_search_condition(search))
-    time_column = SORT_COLUMNS[filters.list]
-    return fetch_page(session, statement, page, time_column=time_column, id_column=Task.id)
+    return fetch_page(
+        session,
+        statement,
+        page,
+        time_column=SORT_COLUMNS[filters.list],
+        id_column=Task.id,
+        is_ascending=filters.order is SortOrder.OLDEST,
+    )
 
 
 def count_tasks(session: Session, task_list: TaskList) -> int:

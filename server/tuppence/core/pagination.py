@@ -1,4 +1,4 @@
-"""Keyset pagination, newest first."""
+"""Keyset pagination, by default newest first."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from dataclasses import dataclass
@@ -7,7 +7,7 @@ from typing import Annotated, Generic, TypeVar
 from uuid import UUID
 
 from fastapi import Depends, Query
-from sqlalchemy import Select, tuple_
+from sqlalchemy import Select, asc, desc, tuple_
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from tuppence.core.errors import InvalidInputError
@@ -55,11 +55,14 @@ def fetch_page(
     *,
     time_column: InstrumentedAttribute[datetime],
     id_column: InstrumentedAttribute[UUID],
+    is_ascending: bool = False,
 ) -> RecordPage[ItemT]:
     if page.cursor is not None:
-        statement = statement.where(tuple_(time_column, id_column) < _decode_cursor(page.cursor))
-    statement = statement.order_by(time_column.desc(), id_column.desc()).limit(page.limit + 1)
-    records = list(session.scalars(statement))
+        key, cursor_key = tuple_(time_column, id_column), _decode_cursor(page.cursor)
+        statement = statement.where(key > cursor_key if is_ascending else key < cursor_key)
+    direction = asc if is_ascending else desc
+    statement = statement.order_by(direction(time_column), direction(id_column))
+    records = list(session.scalars(statement.limit(page.limit + 1)))
     if len(records) <= page.limit:
         return RecordPage(records, next_cursor=None)
 

@@ -139,5 +139,6 @@ class QueueReason(StrEnum):
     OFFER_REJECTED = "offer_rejected"
     OFFER_EXPIRED = "offer_expired"
     CUSTOMER_RESPONDED = "customer_responded"
+    REQUEST_WITHDRAWN = "request_withdrawn"
     ESCALATION_APPROVED = "escalation_approved"
     OUTCOME_CONTESTED = "outcome_contested"

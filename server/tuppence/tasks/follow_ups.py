@@ -1,4 +1,4 @@
-"""What happens as time passes: follow-ups, expired offers and ombudsman dates."""
+"""What happens as time passes: follow-ups, reminders, expired offers and ombudsman dates."""
 
 from datetime import date, timedelta
 from uuid import UUID
@@ -11,7 +11,12 @@ from tuppence.core.dates import format_long_date
 from tuppence.core.outbox import enqueue_job
 from tuppence.core.working_days import add_working_days
 from tuppence.runtime import Runtime
-from tuppence.tasks.decisions.requests import expire_offer, has_offer_expired, request_escalation
+from tuppence.tasks.decisions.requests import (
+    expire_offer,
+    has_offer_expired,
+    request_escalation,
+    send_decision_reminder,
+)
 from tuppence.tasks.enums import Decision, EventKind, LetterKind, QueueReason, TaskStatus
 from tuppence.tasks.letters.composition import compose_letter
 from tuppence.tasks.letters.dispatch import queue_letter
@@ -44,15 +49,15 @@ def enqueue_due_tasks(runtime: Runtime) -> None:
     waiting_tasks = select(Task.id).where(
         Task.status == TaskStatus.IN_PROGRESS, is_follow_up_due | (Task.escalation_date <= today)
     )
-    expired_tasks = (
+    undecided_tasks = (
         select(Task.id)
         .join(Task.events)
-        .join(TaskEvent.offer)
+        .outerjoin(TaskEvent.offer)
         .where(Task.status == TaskStatus.NEEDS_DECISION, TaskEvent.decision == Decision.PENDING)
-        .where(TaskOffer.expires_date < today)
+        .where((TaskOffer.expires_date < today) | (Task.decision_reminder_date <= today))
     )
     with runtime.open_transaction() as session:
-        for task_id in session.scalars(union(waiting_tasks, expired_tasks)).all():
+        for task_id in session.scalars(union(waiting_tasks, undecided_tasks)).all():
             enqueue_job(session, ADVANCE_TASK_JOB, task_id)
 
 
@@ -64,6 +69,8 @@ def advance_task(runtime: Runtime, task_id: UUID) -> None:
         task = lock_task(session, task_id)
         if has_offer_expired(task):
             expire_offer(session, task)
+        elif _is_due(task.decision_reminder_date):
+            send_decision_reminder(session, task)
         elif task.status is not TaskStatus.IN_PROGRESS:
             return
         elif _is_due(task.escalation_date):

@@ -171,6 +171,8 @@ class Task(Base):
     follow_up_count: Mapped[int] = mapped_column(default=0)
     follow_up_date: Mapped[date | None]
     escalation_date: Mapped[date | None]
+    # When to remind the user of the pending request. None once the reminder has been sent.
+    decision_reminder_date: Mapped[date | None]
 
     queue_reason: Mapped[QueueReason | None]
     queued_at: Mapped[datetime | None]

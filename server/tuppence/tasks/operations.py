@@ -17,6 +17,7 @@ from tuppence.tasks.enums import (
     EmailStatus,
     EventKind,
     LetterKind,
+    QueueReason,
     TaskStatus,
     TaskType,
 )
@@ -24,7 +25,7 @@ from tuppence.tasks.follow_ups import reset_follow_ups, schedule_follow_up
 from tuppence.tasks.letters.composition import compose_letter
 from tuppence.tasks.letters.dispatch import has_letter_in_status, queue_letter
 from tuppence.tasks.models import Task
-from tuppence.tasks.operator_queue import dequeue_task
+from tuppence.tasks.operator_queue import dequeue_task, queue_task
 from tuppence.tasks.outcomes.closing import complete_task
 from tuppence.tasks.schemas.inputs import OutcomeInput, TaskOfferInput
 from tuppence.tasks.status import announce_task_change, require_status
@@ -103,10 +104,12 @@ def propose_escalation(session: Session, task: Task, operator: User) -> None:
 
 
 def withdraw_request(session: Session, task: Task, operator: User) -> None:
+    """The task is queued, since a follow-up would wrongly chase a provider that has replied."""
     require_status(task, TaskStatus.NEEDS_DECISION)
     requests.close_pending_request(session, task, Decision.SUPERSEDED)
     add_event(session, task, EventKind.NOTE, "We no longer need your answer", operator=operator)
-    schedule_follow_up(task)
+    if task.queued_at is None:
+        queue_task(session, task, QueueReason.REQUEST_WITHDRAWN)
 
 
 def resume_automation(session: Session, task: Task, operator: User) -> None:

@@ -28,6 +28,8 @@ AMOUNT_HEADINGS = (f"billingamount{_UNIT}", f"{_PREFIX}(?:amount|value){_UNIT}")
 COMBINED_AMOUNT_HEADINGS = (f"(?:debitcredit|creditdebit|moneyinout|inout|gross){_UNIT}",)
 PAID_OUT_HEADINGS = (f"(?:amount)?(?:(?:paid|money)?out|debits?|withdrawals?|spent){_UNIT}",)
 PAID_IN_HEADINGS = (f"(?:amount)?(?:(?:paid|money)?in|credits?|deposits?|received){_UNIT}",)
+# Charged on top of the amount. "Total fees" is not listed, because the amount includes it.
+FEE_HEADINGS = (f"fees?{_UNIT}",)
 BALANCE_HEADINGS = (f"(?:running|account)?balance{_UNIT}",)
 CURRENCY_HEADINGS = ("(?:billing|account)currency", "currency(?:code)?|ccy")
 STATUS_HEADINGS = (f"{_PREFIX}(?:state|status)",)
@@ -43,6 +45,7 @@ class Columns:
     amount: int | None = None
     paid_out: int | None = None
     paid_in: int | None = None
+    fee: int | None = None
     type: int | None = None
     balance: int | None = None
     currency: int | None = None
@@ -78,6 +81,7 @@ def map_headings(headings: list[str]) -> Columns | None:
         descriptions=description_indexes,
         paid_out=find_index(PAID_OUT_HEADINGS),
         paid_in=find_index(PAID_IN_HEADINGS),
+        fee=find_index(FEE_HEADINGS),
         type=find_index(TYPE_HEADINGS),
         balance=find_index(BALANCE_HEADINGS),
         currency=find_index(CURRENCY_HEADINGS),

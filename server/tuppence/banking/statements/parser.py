@@ -5,7 +5,7 @@ from tuppence.banking.statements.amounts import Amount, is_amount
 from tuppence.banking.statements.column_inference import is_date
 from tuppence.banking.statements.columns import Columns
 from tuppence.banking.statements.errors import StatementError, StatementErrorCode
-from tuppence.banking.statements.row_amounts import parse_amounts
+from tuppence.banking.statements.row_amounts import parse_amounts, parse_fees
 from tuppence.banking.statements.row_dates import parse_dates
 from tuppence.banking.statements.signs import infer_is_spending_positive
 from tuppence.banking.statements.table import Row, Table, read_table
@@ -47,17 +47,19 @@ def read_statement(file_bytes: bytes, *, is_spending_positive: bool | None = Non
     is_spending_positive = _resolve_spending_sign(rows, columns, amounts, is_spending_positive)
 
     sign = 1 if is_spending_positive else -1
+    totals = [
+        (abs(amount.pence) * amount.direction if amount.direction else amount.pence * sign) + fee
+        for amount, fee in zip(amounts, parse_fees(rows, columns), strict=True)
+    ]
     transactions = [
         BankTransaction(
             date=row_date,
-            amount_pence=(
-                abs(amount.pence) * amount.direction if amount.direction else amount.pence * sign
-            ),
+            amount_pence=total_pence,
             description=_get_description(row, columns),
             is_pending=row.get_cell(columns.status).lower() in PENDING_STATUSES,
         )
-        for row, row_date, amount in zip(rows, dates, amounts, strict=True)
-        if amount.pence
+        for row, row_date, total_pence in zip(rows, dates, totals, strict=True)
+        if total_pence
     ]
     if not transactions:
         raise StatementError(StatementErrorCode.EMPTY, "every amount is blank or zero")

@@ -25,6 +25,11 @@ def parse_amounts(rows: list[Row], columns: Columns) -> list[Amount]:
     return _complete_directions(amounts)
 
 
+def parse_fees(rows: list[Row], columns: Columns) -> list[int]:
+    """Return each row's fee in pence, money out positive. Without a fee column, each is zero."""
+    return [0] * len(rows) if columns.fee is None else _parse_column(rows, columns.fee)
+
+
 def _parse_split_columns(rows: list[Row], columns: Columns) -> list[Amount]:
     amounts = []
     paid_out, paid_in = _parse_column(rows, columns.paid_out), _parse_column(rows, columns.paid_in)

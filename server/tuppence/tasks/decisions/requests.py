@@ -1,5 +1,7 @@
 """Opens and closes the one request that a task can have pending with its user."""
 
+from datetime import timedelta
+
 from sqlalchemy.orm import Session
 
 from tuppence.core.clock import get_today
@@ -20,8 +22,10 @@ from tuppence.tasks.operator_queue import queue_task
 from tuppence.tasks.schemas.outputs import Letter
 from tuppence.tasks.status import change_status
 from tuppence.tasks.timeline import add_event, notify_owner
-from tuppence.tasks.wording import describe_offer
+from tuppence.tasks.wording import describe_offer, format_weekday_date
 from tuppence.users.models import User
+
+REMINDER_DELAY = timedelta(days=3)
 
 
 def request_decision(
@@ -40,6 +44,7 @@ def request_decision(
     event = add_event(session, task, event_kind, title, body, operator=operator)
     event.decision_kind = kind
     event.decision = Decision.PENDING
+    task.decision_reminder_date = get_today() + REMINDER_DELAY
     notify_owner(session, task, NotificationKind.TASK_DECISION, title, body)
     return event
 
@@ -48,6 +53,7 @@ def close_pending_request(session: Session, task: Task, decision: Decision) -> N
     """Return the task to IN_PROGRESS, if it has a pending request."""
     if event := task.pending_event:
         event.decision = decision
+        task.decision_reminder_date = None
         change_status(session, task, TaskStatus.IN_PROGRESS)
 
 
@@ -64,6 +70,8 @@ def present_offer(
         body = f"They’ve offered {describe_offer(offer)}."
     event = request_decision(session, task, DecisionKind.OFFER, title, body, operator=operator)
     event.offer = offer
+    if offer.expires_date is not None and offer.expires_date > get_today():
+        task.decision_reminder_date = min(get_today() + REMINDER_DELAY, offer.expires_date)
     return event
 
 
@@ -91,6 +99,16 @@ def request_escalation(session: Session, task: Task, *, operator: User | None = 
             "It’s free and independent, and we’d share this task’s emails and evidence with them."
         )
         request_decision(session, task, DecisionKind.ESCALATION, title, body, operator=operator)
+
+
+def send_decision_reminder(session: Session, task: Task) -> None:
+    task.decision_reminder_date = None
+    if event := task.pending_event:
+        body = event.body
+        if event.offer is not None and event.offer.expires_date is not None:
+            body += f" You have until {format_weekday_date(event.offer.expires_date)}."
+        title = f"We still need your answer about {task.provider_name}"
+        notify_owner(session, task, NotificationKind.TASK_DECISION, title, body)
 
 
 def has_offer_expired(task: Task) -> bool:

@@ -28,12 +28,9 @@ from tuppence.tasks.status import announce_task_change, lock_task
 from tuppence.tasks.timeline import add_internal_note
 from tuppence.users.models import User
 
+HOLD_REASONS = (QueueReason.NO_CONTACT_ADDRESS, QueueReason.UNCHECKED_PROVIDER)
 # The queue reasons that a provider's new address resolves.
-BLOCKING_REASONS = (
-    QueueReason.NO_CONTACT_ADDRESS,
-    QueueReason.UNCHECKED_PROVIDER,
-    QueueReason.BOUNCED,
-)
+BLOCKING_REASONS = (*HOLD_REASONS, QueueReason.BOUNCED)
 # These refer to an earlier letter, so that one is resent instead.
 SUPPLEMENTARY_KINDS = (LetterKind.FOLLOW_UP, LetterKind.OPERATOR)
 REGULATED_CLAIM_NOTE = (
@@ -46,12 +43,14 @@ def release_held_letters(
     session: Session, provider: Provider, operator: User, *, is_fca_authorised: bool
 ) -> int:
     """Return the number of tasks released."""
-    if get_hold_reason(provider) is not None:
+    tasks = _lock_blocked_tasks(session, provider)
+    if hold_reason := get_hold_reason(provider):
+        _update_hold_reasons(session, tasks, hold_reason)
         return 0
     # The operator may have corrected the sector under which the user's claim was approved.
     is_restricted = is_claim_restricted(provider.sector, is_fca_authorised=is_fca_authorised)
     released_count = 0
-    for task in _lock_blocked_tasks(session, provider):
+    for task in tasks:
         if is_restricted and task.type is TaskType.DISPUTE and task.status in ACTIVE_STATUSES:
             add_internal_note(session, task, operator, *REGULATED_CLAIM_NOTE)
         else:
@@ -78,6 +77,13 @@ def _has_bounced_from_previous_address(task: Task) -> bool:
         and task.queue_reason is QueueReason.BOUNCED
         and task.require_provider().contact_email != task.letters[-1].address
     )
+
+
+def _update_hold_reasons(session: Session, tasks: list[Task], hold_reason: QueueReason) -> None:
+    for task in tasks:
+        if task.queue_reason in HOLD_REASONS and task.queue_reason is not hold_reason:
+            task.queue_reason = hold_reason
+            announce_task_change(session, task)
 
 
 def _release_task(session: Session, task: Task, operator: User) -> None:

@@ -27,16 +27,17 @@ def contest_outcome(session: Session, task: Task, description: str) -> None:
 def refund_fee(session: Session, task: Task, operator: User, explanation: str) -> None:
     """Refund the whole fee, once. This upholds a contest. The user reads `explanation`."""
     outcome = _require_outcome(task)
+    if outcome.is_fee_refunded and task.queued_at is None:
+        return
     dequeue_task(session, task)
     if outcome.is_contested:
         reopen_refunded_order(session, task.order)
-    if outcome.is_fee_refunded:
-        return
-    outcome.is_fee_refunded = True
     title = "We’ve looked into it"
-    if charge := get_fee_charge(session, FeeSourceType.TASK, task.id):
+    charge = get_fee_charge(session, FeeSourceType.TASK, task.id)
+    if charge is not None and not outcome.is_fee_refunded:
         create_fee_refund(session, charge, charge.amount_pence)
         title = f"We’ve refunded our {format_pence(charge.amount_pence)} fee"
+    outcome.is_fee_refunded = True
     _announce_ruling(session, task, operator, title, explanation)
 
 

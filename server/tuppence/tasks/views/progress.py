@@ -46,7 +46,8 @@ NEXT_STEPS_BY_QUEUE_REASON = {
     QueueReason.OFFER_REJECTED: "Our team is looking at whether they can do better.",
     QueueReason.OFFER_EXPIRED: "The offer ended. Our team will ask whether it still stands.",
     QueueReason.CUSTOMER_RESPONDED: "Our team has your answer and will take it from here.",
-    QueueReason.ESCALATION_APPROVED: "Our team is preparing the referral.",
+    QueueReason.REQUEST_WITHDRAWN: "There’s nothing for you to do. Our team takes it from here.",
+    QueueReason.ESCALATION_APPROVED: "Our team is handling the referral, and will update you here.",
     QueueReason.OUTCOME_CONTESTED: "Our team is checking. If it didn’t happen, we refund our fee.",
 }
 
@@ -101,6 +102,9 @@ def _describe_state(task: Task) -> str:
         return f"There’s no fee.{_describe_remaining_route(task)}"
     if task.queue_reason and task.status in (TaskStatus.IN_PROGRESS, TaskStatus.SUCCEEDED):
         return NEXT_STEPS_BY_QUEUE_REASON[task.queue_reason]
+    if task.outcome is not None and task.outcome.is_contested:
+        fee_text = "We’ve refunded our fee." if task.fee_pence else "There’s no fee."
+        return f"We checked, and you’re right. {fee_text}"
     if task.status is TaskStatus.IN_PROGRESS:
         return f"We’re sending the email to {task.provider_name}."
     return NEXT_STEPS_BY_STATUS[task.status]
