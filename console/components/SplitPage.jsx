@@ -4,12 +4,22 @@ import {PageHeading} from './PageHeading';
 import styles from './SplitPage.module.css';
 
 /** A list beside the selected item's detail. A narrow window shows one of the two. */
-export function SplitPage({title, controls, list, hasSelection, children}) {
+export function SplitPage({
+  title,
+  action,
+  controls,
+  list,
+  hasSelection,
+  children,
+}) {
   return (
     <div className={styles.page} data-has-selection={hasSelection}>
       <div className={styles.listPane}>
         <header>
-          <PageHeading title={title} />
+          <div className={styles.titleRow}>
+            <PageHeading title={title} />
+            {action}
+          </div>
           {controls}
         </header>
         <div className={styles.list}>{list}</div>

@@ -23,6 +23,13 @@
   padding: 20px 20px var(--space-lg);
   border-bottom: 1px solid var(--color-divider);
 }
+.titleRow {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: var(--space-sm);
+}
 .link {
   display: block;
   padding: 14px 20px;

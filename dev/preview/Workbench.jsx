@@ -2,6 +2,8 @@ import {useRef} from 'react';
 
 import demoProviders from '../../server/dev/providers/behaviors.json';
 import {Logo} from '../../src/components/Logo';
+import sampleBillUrl from '../samples/january-bill.pdf';
+import sampleStatementUrl from '../samples/joint-account.csv?url';
 import {createDemoSession, DEMO_LOGINS} from './demoLogins';
 
 const {URLS} = import.meta.env;
@@ -10,6 +12,9 @@ const INITIAL_URL = window.location.href;
 const THINGS_TO_TRY = [
   'Ask for “a bedside lamp under £80”.',
   'Add things from two shops, then prepare the checkouts.',
+  'Open an order and report a problem: the shop refunds it in seconds.',
+  'In Savings, lower a bill. The camera here always sees the sample bill.',
+  'In Alerts, connect a demo bank or import the sample statement, then start a task.',
   'Sign in with any email or UK mobile: links and codes arrive in the mailbox.',
 ];
 
@@ -50,6 +55,12 @@ export function Workbench() {
             <li key={suggestion}>{suggestion}</li>
           ))}
         </ul>
+        <a href={sampleBillUrl} download="january-bill.pdf">
+          Sample bill
+        </a>
+        <a href={sampleStatementUrl} download="joint-account.csv">
+          Sample statement
+        </a>
         <h2>What the demo providers do</h2>
         <ul>
           {demoProviders.map(({name, behavior}) => (

@@ -1,4 +1,5 @@
 import {expect, openApp, openLink, test} from '../../test/support/browser';
+import {chooseFile} from '../../test/support/files';
 import {createAccount} from '../../test/support/stack';
 import {
   captureAllSizes,
@@ -14,10 +15,8 @@ function pressFirstButton(page, name) {
   return page.getByRole('button', {name, exact: true}).first().click();
 }
 
-async function chooseFile(page, file) {
-  const chooser = page.waitForEvent('filechooser');
-  await pressFirstButton(page, 'Choose a CSV file');
-  await (await chooser).setFiles(file);
+function chooseStatement(page, file) {
+  return chooseFile(page, 'Choose a CSV file', file);
 }
 
 function buildCsvFile(rows) {
@@ -88,9 +87,9 @@ test('statement import', async ({page}) => {
   await pressFirstButton(page, 'Import a statement');
   await captureAllSizes(page, 'import');
 
-  await chooseFile(page, buildCsvFile(['31/02/2026,BUS,-2.00']));
+  await chooseStatement(page, buildCsvFile(['31/02/2026,BUS,-2.00']));
   await captureWithText(page, 'Check row 2', 'import-unreadable');
-  await chooseFile(
+  await chooseStatement(
     page,
     buildCsvFile([
       '1/3/26,A LEE,9.00',
@@ -104,7 +103,7 @@ test('statement import', async ({page}) => {
   await captureWithText(page, 'Name the account', 'import-invalid');
 
   await pressFirstButton(page, 'Change');
-  await chooseFile(page, 'dev/samples/joint-account.csv');
+  await chooseStatement(page, 'dev/samples/joint-account.csv');
   await page.getByLabel('Which account is it from?').fill('Joint account');
   await captureAllSizes(page, 'import-preview');
   await pressFirstButton(page, /Import \d+/);
@@ -124,7 +123,7 @@ test('statement import', async ({page}) => {
 
   await pressFirstButton(page, 'Import a statement');
   await stallRequests(page, '/statements/preview');
-  await chooseFile(page, 'dev/samples/joint-account.csv');
+  await chooseStatement(page, 'dev/samples/joint-account.csv');
   await captureScreen(page, 'import-reading');
   await page.context().setOffline(true);
   await captureScreen(page, 'import-offline');
@@ -145,9 +144,12 @@ for (const [state, interceptRequests] of Object.entries({
   test(`alerts ${state}`, async ({page}) => {
     await interceptRequests(page, '/alerts');
     await interceptRequests(page, '/subscriptions');
+    await interceptRequests(page, '/statements');
     await openApp(page, {session: await createAccount(), path: ALERTS_PATH});
     await captureWithText(page, 'Disputes', `alerts-${state}`);
     await openLink(page, 'subscriptions');
     await captureScreen(page, `subscriptions-${state}`);
+    await openLink(page, 'statements');
+    await captureScreen(page, `statements-${state}`);
   });
 }

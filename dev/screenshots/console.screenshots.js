@@ -1,11 +1,11 @@
 import {expect, test} from '../../test/support/browser';
 import {
-  clickButton,
   CONSOLE_OPTIONS,
   openConsole,
   openSection,
   openTask,
 } from '../../test/support/console';
+import {pressButton} from '../../test/support/journeys';
 import {captureScreen, failRequests, stallRequests} from './capture';
 
 test.use({...CONSOLE_OPTIONS, deviceScaleFactor: 1});
@@ -22,10 +22,10 @@ async function openRow(page, name) {
 
 test('console sign-in', async ({page}) => {
   await page.goto('/');
-  await clickButton(page, 'Email me a sign-in link');
+  await pressButton(page, 'Email me a sign-in link');
   await captureLoaded(page, 'sign-in-invalid');
   await page.goto('/sign-in#token=incomplete');
-  await clickButton(page, 'Sign in to the console');
+  await pressButton(page, 'Sign in to the console');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureLoaded(page, 'sign-in-link-invalid');
 });
@@ -36,15 +36,15 @@ test('console queue', async ({page, context}) => {
   await openRow(page, 'Harbour Home');
   await expect(page.getByLabel('Evidence').locator('img')).toBeVisible();
   await captureLoaded(page, 'task');
-  await clickButton(page, 'Open chipped-vase.jpg');
+  await pressButton(page, 'Open chipped-vase.jpg');
   await captureLoaded(page, 'evidence');
-  await clickButton(page, 'Close');
-  await clickButton(page, 'Snooze');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Snooze');
   await captureLoaded(page, 'snooze');
-  await clickButton(page, 'Cancel');
+  await pressButton(page, 'Cancel');
   await openRow(page, 'Kestrel Mobile');
-  await clickButton(page, 'Enter offer');
-  await clickButton(page, 'Send offer');
+  await pressButton(page, 'Enter offer');
+  await pressButton(page, 'Send offer');
   await captureLoaded(page, 'offer-invalid');
   await openRow(page, 'Pulse Fitness');
   await expect(page.getByText('Fee to charge (')).toBeVisible();
@@ -72,13 +72,13 @@ test('console contested outcome', async ({page}) => {
   await page
     .getByLabel('Note', {exact: true})
     .fill(`Case ${'1234567890'.repeat(12)}`);
-  await clickButton(page, 'Save note');
+  await pressButton(page, 'Save note');
   await expect(page.getByLabel('Timeline')).toContainText('Case 123');
   await captureLoaded(page, 'contested');
-  await clickButton(page, 'Refund the fee');
+  await pressButton(page, 'Refund the fee');
   await page.getByLabel('Message to the customer').fill('You’re right, sorry.');
   await stallRequests(page, '/operator');
-  await clickButton(page.getByRole('dialog'), 'Refund the fee');
+  await pressButton(page.getByRole('dialog'), 'Refund the fee');
   await captureLoaded(page, 'refund-submitting');
 });
 

@@ -1,17 +1,14 @@
 import {Buffer} from 'node:buffer';
 
 import {expect, openApp, openLink, test} from '../../test/support/browser';
-import {
-  clickButton,
-  CONSOLE_OPTIONS,
-  openConsole,
-} from '../../test/support/console';
+import {CONSOLE_OPTIONS, openConsole} from '../../test/support/console';
 import {
   buildComparison,
   buildDeal,
   buildProvider,
   buildReminder,
 } from '../../test/support/fixtures/providers';
+import {pressButton} from '../../test/support/journeys';
 import {createAccount} from '../../test/support/stack';
 import {
   captureAllSizes,
@@ -91,6 +88,13 @@ test('no contract reminders', async ({page}) => {
   await captureWithText(page, 'No reminders yet', 'reminders-empty');
 });
 
+test('contract reminders loading and error', async ({page}) => {
+  await stallRequests(page, '/contract-reminders');
+  await openApp(page, {session: await createAccount(), path: 'reminders'});
+  await captureWithText(page, 'Contract reminders', 'reminders-loading');
+  await captureWithText(page, 'Retry', 'reminders-error');
+});
+
 test('provider field', async ({page}) => {
   await openApp(page, {
     session: await createAccount(),
@@ -99,19 +103,19 @@ test('provider field', async ({page}) => {
   const field = page.getByRole('textbox', {name: 'Company', exact: true});
   await field.fill('bri');
   await captureWithText(page, 'Brightline', 'provider-search');
-  await clickButton(page, /Brightline/);
+  await pressButton(page, /Brightline/);
   await captureWithText(page, 'Switching?', 'provider-advice', captureAllSizes);
 
-  await clickButton(page, /Brightline/);
+  await pressButton(page, /Brightline/);
   await field.fill('Manx Telecom');
-  await clickButton(page, /Outside the UK/);
+  await pressButton(page, /Outside the UK/);
   await captureWithText(page, 'Not available', 'provider-outside-uk');
 
-  await clickButton(page, /Outside the UK/);
+  await pressButton(page, /Outside the UK/);
   await field.fill('Acme Climbing');
-  await clickButton(page, /^Add “/);
+  await pressButton(page, /^Add “/);
   await captureAllSizes(page, 'provider-add');
-  await clickButton(page, 'Add company');
+  await pressButton(page, 'Add company');
   await captureScreen(page, 'provider-add-invalid');
 });
 
@@ -130,13 +134,13 @@ test.describe('console', () => {
   test('deals page', async ({page}) => {
     await openConsole(page, '/deals');
     await captureWithText(page, 'Larkfield', 'console-deals');
-    await clickButton(page, 'Edit Tidewave Superfast 200');
+    await pressButton(page, 'Edit Tidewave Superfast 200');
     await page.getByLabel('Minimum term').fill('');
-    await clickButton(page, 'Save deal');
+    await pressButton(page, 'Save deal');
     await captureScreen(page, 'console-deal-invalid');
 
-    await clickButton(page, 'Cancel');
-    await clickButton(page, 'Import CSV');
+    await pressButton(page, 'Cancel');
+    await pressButton(page, 'Import CSV');
     await page.getByLabel('Deals file').setInputFiles({
       name: 'deals.csv',
       mimeType: 'text/csv',
@@ -145,5 +149,14 @@ test.describe('console', () => {
       ),
     });
     await captureWithText(page, 'Line 2', 'console-deals-import');
+  });
+
+  test('deals page loading and error', async ({page}) => {
+    await stallRequests(page, '/operator/deals');
+    await openConsole(page, '/deals');
+    await captureScreen(page, 'console-deals-loading');
+    await failRequests(page, '/operator/deals');
+    await page.reload();
+    await captureWithText(page, 'Retry', 'console-deals-error');
   });
 });

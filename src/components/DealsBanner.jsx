@@ -31,9 +31,10 @@ function describeComparison({status, results: [best]}, sector) {
 
 /**
  * Summarises the deals for `provider` and `monthlyCostPence`, and opens Compare. The other props
- * are optional: `planName`, `speedMbps`, `dataGb` and `contractEndDate`.
+ * are optional: `planName`, `speedMbps`, `dataGb`, `contractEndDate`, and the `billId` or
+ * unapproved `taskId` to which Compare can save a speed or data allowance.
  */
-export function DealsBanner({provider, style, ...plan}) {
+export function DealsBanner({provider, billId, taskId, style, ...plan}) {
   const navigation = useNavigation();
   const comparisonArguments = buildComparisonArguments({
     ...plan,
@@ -61,6 +62,8 @@ export function DealsBanner({provider, style, ...plan}) {
         navigation.navigate('CompareDeals', {
           ...comparisonArguments,
           providerName: provider.name,
+          billId,
+          taskId,
         })
       }
       style={style}

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {sizes, spacing} from '../theme';
 import {formatLongDate} from '../utils/dates';
+import {formatAllowance} from '../utils/deals';
 import {formatPence} from '../utils/money';
 import {DISPUTE_REASONS, formatTaskCost} from '../utils/tasks';
 import {AttachmentRow} from './AttachmentRow';
@@ -18,6 +19,7 @@ function listFacts(task) {
   return [
     ['Company', task.provider?.name],
     ['Plan', task.planName],
+    [task.speedMbps ? 'Speed' : 'Allowance', formatAllowance(task)],
     ['Cost', task.costPence && formatTaskCost(task)],
     ['Problem', reason?.label],
     [

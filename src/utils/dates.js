@@ -52,6 +52,11 @@ export function formatTimeAgo(value) {
   return moment.min(getUkMoment(value), getUkMoment()).fromNow();
 }
 
+/** "2027-01-04", the UK date of `value` or of now. Such strings compare in date order. */
+export function formatIsoDate(value) {
+  return getUkMoment(value).format('YYYY-MM-DD');
+}
+
 /** Formats "2027-01-04" as "04/01/2027", the text of a date field. */
 export function formatDateForInput(value) {
   return value ? getUkMoment(value).format('DD/MM/YYYY') : '';

@@ -24,6 +24,19 @@ test('an uploaded bill leads to an accepted offer and one fee', async ({
   expect(items.map(fee => fee.amountPence)).toEqual([150]);
 });
 
+test('a speed saved on Compare reaches the task', async ({page}) => {
+  await openApp(page, {session: await createAccount(), path: ADD_BILL_PATH});
+  await chooseFile(page, /^Choose a file/, SAMPLE_BILL_PATH);
+
+  await pressButton(page, /Similar plans start at/);
+  await page.getByRole('radio', {name: '67 Mbps'}).click();
+  await pressButton(page, 'Use 67 Mbps for this bill');
+  await pressButton(page, 'Continue');
+
+  await waitForText(page, 'Ready when you are');
+  await expect(page.getByText('67 Mbps', {exact: true})).toBeVisible();
+});
+
 test('a renamed text file is refused with its cause', async ({page}) => {
   await openApp(page, {session: await createAccount(), path: ADD_BILL_PATH});
 

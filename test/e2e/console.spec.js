@@ -2,13 +2,13 @@ import {failRequests} from '../../dev/screenshots/capture';
 import {listAccessibilityViolations} from '../support/accessibility';
 import {expect, test, waitForEmailText} from '../support/browser';
 import {
-  clickButton,
   CONSOLE_OPTIONS,
   createTask,
   openConsole,
   openSection,
   openTask,
 } from '../support/console';
+import {pressButton} from '../support/journeys';
 import {callApi, createUniqueEmail} from '../support/stack';
 
 const QUESTION_LABEL = 'Question for Sam Taylor';
@@ -26,13 +26,13 @@ test('an emailed link survives being opened, and signs in the tab that asked for
   const email = 'daniel.moss@example.com';
   await page.goto('/');
   await page.getByLabel('Work email').fill(email);
-  await clickButton(page, 'Email me a sign-in link');
+  await pressButton(page, 'Email me a sign-in link');
   const linkPage = await context.newPage();
   await linkPage.goto(await waitForEmailText(email, /http\S+#token=\S+/));
   await expect(linkPage.getByText('You’re nearly in')).toBeVisible();
 
   await linkPage.reload();
-  await clickButton(linkPage, 'Sign in to the console');
+  await pressButton(linkPage, 'Sign in to the console');
 
   await expect(linkPage).toHaveURL('/queue');
   await expect(page.getByRole('banner')).toContainText('Daniel Moss');
@@ -55,7 +55,7 @@ test('confirming £30 charges the £3.00 that was previewed', async ({page}) => 
   await expect(page.getByLabel('Outcome')).toContainText('(10%)£3.00');
 
   await page.getByLabel('How did you verify it?').fill('Called the shop');
-  await clickButton(page, 'Confirm success');
+  await pressButton(page, 'Confirm success');
 
   await expect(page.getByLabel('Timeline')).toContainText('By Olivia Grant');
   const {items} = await callApi('GET /fees', {session});
@@ -74,9 +74,9 @@ test('a lesser sum can be confirmed only once the customer accepts it', async ({
   await expect(page.getByText('The customer hasn’t agreed')).toBeVisible();
   await expect(confirmButton).toBeDisabled();
 
-  await clickButton(page, 'Enter offer');
+  await pressButton(page, 'Enter offer');
   await page.getByLabel('Amount', {exact: true}).fill('£20');
-  await clickButton(page, 'Send offer');
+  await pressButton(page, 'Send offer');
   await expect(page.getByText('Awaiting answer')).toBeVisible();
   const {decision} = await fetchCustomerTask({session, task});
   await callApi(`POST /tasks/${task.id}/decisions/${decision.eventId}`, {
@@ -95,7 +95,7 @@ test('confirming a cancellation records its end date and final payment', async (
   await page.getByLabel('End date').fill('2030-02-01');
   await page.getByLabel('Final payment').fill('£12');
   await page.getByLabel('How did you verify it?').fill('Called them');
-  await clickButton(page, 'Confirm success');
+  await pressButton(page, 'Confirm success');
 
   await expect(page.getByLabel('Outcome')).toContainText('Our fee£3.00');
   expect((await fetchCustomerTask(customer)).outcome).toMatchObject({
@@ -107,24 +107,53 @@ test('confirming a cancellation records its end date and final payment', async (
 test('marking a task as failed tells the customer why', async ({page}) => {
   const customer = await openTask(page, 'unclear_reply');
 
-  await clickButton(page, 'Mark as failed');
+  await pressButton(page, 'Mark as failed');
   await page.getByLabel('Message to the customer').fill('They won’t move.');
-  await clickButton(page.getByRole('dialog'), 'Mark as failed');
+  await pressButton(page.getByRole('dialog'), 'Mark as failed');
 
   await expect(page.getByLabel('Outcome')).toContainText('there’s no fee');
   const {status, events} = await fetchCustomerTask(customer);
   expect([status, events[0].body]).toEqual(['failed', 'They won’t move.']);
 });
 
+test('withdrawing an escalation request returns the task to the queue', async ({
+  page,
+}) => {
+  const customer = await openTask(page, 'escalation_request');
+
+  await pressButton(page, 'Withdraw request');
+
+  await expect(page.getByLabel('Next step')).toContainText('Request withdrawn');
+  expect((await fetchCustomerTask(customer)).decision).toBeNull();
+});
+
+for (const [action, expectedOutcome] of Object.entries({
+  'Refund the fee': {isContested: true, isFeeRefunded: true},
+  'Keep the outcome': {isContested: false, isFeeRefunded: false},
+})) {
+  test(`“${action}” settles a contested outcome`, async ({page}) => {
+    const customer = await openTask(page, 'contested_outcome');
+
+    await pressButton(page, action);
+    await page.getByLabel('Message to the customer').fill('We rang them.');
+    await pressButton(page.getByRole('dialog'), action);
+
+    await expect(page.getByLabel('Timeline')).toContainText('We rang them.');
+    expect((await fetchCustomerTask(customer)).outcome).toMatchObject(
+      expectedOutcome,
+    );
+  });
+}
+
 test('a call is logged as internal, and markup in it stays text', async ({
   page,
 }) => {
   await openTask(page, 'unclear_reply');
 
-  await clickButton(page, 'Log call or note');
+  await pressButton(page, 'Log call or note');
   await page.getByLabel('Note', {exact: true}).fill('Ask for <b>Jo</b>');
   await page.getByLabel('I called the provider').check();
-  await clickButton(page, 'Log call');
+  await pressButton(page, 'Log call');
 
   await expect(
     page.getByLabel('Timeline').getByRole('listitem').first(),
@@ -136,9 +165,9 @@ test('an operator’s email reaches the provider', async ({page}) => {
   const {task} = await openTask(page, 'unclear_reply');
   const text = `Please explain your reply to ${task.reference}`;
 
-  await clickButton(page, 'Email provider');
+  await pressButton(page, 'Email provider');
   await page.getByLabel('Email to').fill(text);
-  await clickButton(page, 'Send email');
+  await pressButton(page, 'Send email');
 
   expect(
     await waitForEmailText('help@kestrel-mobile.example', new RegExp(text)),
@@ -158,8 +187,8 @@ test('a task that an operator takes appears under Mine', async ({page}) => {
 test('a snoozed task moves to Waiting', async ({page}) => {
   const {task} = await openTask(page, 'unclear_reply');
 
-  await clickButton(page, 'Snooze');
-  await clickButton(page.getByRole('dialog'), 'Snooze');
+  await pressButton(page, 'Snooze');
+  await pressButton(page.getByRole('dialog'), 'Snooze');
 
   await expect(page.getByText('No tasks match')).toBeVisible();
   await page.goto(`/waiting?search=${task.reference}`);
@@ -177,7 +206,7 @@ test('approving a customer’s provider sends the held letter', async ({
   await page.getByRole('link', {name: 'Check the provider'}).click();
   await page.getByLabel('Company name').fill(`Summit ${task.reference}`);
   await page.getByLabel('Contact address').fill(address);
-  await clickButton(page, 'Approve and save');
+  await pressButton(page, 'Approve and save');
 
   expect(await waitForEmailText(address, /TP-\w+/)).toBe(task.reference);
 });
@@ -197,7 +226,7 @@ test('typed text survives a failed send and a reload', async ({page}) => {
   await failRequests(page, `/operator/tasks/${task.id}/request`);
   await page.getByLabel(QUESTION_LABEL).fill('Half a thought');
 
-  await clickButton(page, 'Send');
+  await pressButton(page, 'Send');
   await expect(page.getByRole('alert')).toContainText('Something went wrong');
   await page.reload();
 
@@ -239,7 +268,7 @@ test('no page has an accessibility violation', async ({page}) => {
   await expect(page.getByRole('table')).toContainText('Harbour Home');
   expect(await listAccessibilityViolations(page)).toEqual([]);
 
-  await clickButton(page, 'Sign out');
+  await pressButton(page, 'Sign out');
   await expect(page.getByLabel('Work email')).toBeVisible();
   expect(await listAccessibilityViolations(page)).toEqual([]);
 });

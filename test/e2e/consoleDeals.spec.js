@@ -4,7 +4,8 @@ import {randomUUID} from 'node:crypto';
 
 import {listAccessibilityViolations} from '../support/accessibility';
 import {expect, test} from '../support/browser';
-import {clickButton, CONSOLE_OPTIONS, openConsole} from '../support/console';
+import {CONSOLE_OPTIONS, openConsole} from '../support/console';
+import {pressButton} from '../support/journeys';
 
 test.use(CONSOLE_OPTIONS);
 
@@ -21,7 +22,7 @@ test('an operator adds, edits and deletes a deal', async ({page}) => {
   const providerName = await openDeals(page);
   const dialog = page.getByRole('dialog');
 
-  await clickButton(page, 'Add a deal');
+  await pressButton(page, 'Add a deal');
   await dialog.getByLabel('Provider').fill(providerName);
   await dialog.getByLabel('Plan').fill('SIM only');
   await dialog.getByLabel('Sector').selectOption('mobile');
@@ -30,16 +31,16 @@ test('an operator adds, edits and deletes a deal', async ({page}) => {
   await dialog.getByLabel('Minimum term').fill('12');
   await dialog.getByLabel('Last day on sale').fill('2026-01-31');
   expect(await listAccessibilityViolations(page)).toEqual([]);
-  await clickButton(dialog, 'Save deal');
+  await pressButton(dialog, 'Save deal');
   await expect(page.getByRole('table')).toContainText('Unlimited data');
 
-  await clickButton(page, /^Edit/);
+  await pressButton(page, /^Edit/);
   await dialog.getByLabel('Set-up cost').fill('6');
-  await clickButton(dialog, 'Save deal');
+  await pressButton(dialog, 'Save deal');
   await expect(page.getByRole('table')).toContainText('£19.50');
 
-  await clickButton(page, /^Delete/);
-  await clickButton(dialog, 'Delete deal');
+  await pressButton(page, /^Delete/);
+  await pressButton(dialog, 'Delete deal');
   await expect(page.getByText('No deals match')).toBeVisible();
 });
 
@@ -58,12 +59,12 @@ test('an import names its invalid line, and adds nothing when repeated', async (
     buffer: Buffer.from(lines.join('\r\n')),
   };
 
-  await clickButton(page, 'Import CSV');
+  await pressButton(page, 'Import CSV');
   await page.getByLabel('Deals file').setInputFiles(file);
   await expect(page.getByText('Line 3: monthly price is empty')).toBeVisible();
   await page.getByLabel('Deals file').setInputFiles(file);
   await expect(page.getByText('0 added, 0 updated, 1 unchanged')).toBeVisible();
 
-  await clickButton(page, 'Close');
+  await pressButton(page, 'Close');
   await expect(page.getByRole('table')).toContainText('£22.99');
 });

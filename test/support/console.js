@@ -31,10 +31,6 @@ export async function openTask(page, scenario) {
   return {session, task};
 }
 
-export function clickButton(scope, name) {
-  return scope.getByRole('button', {name, exact: true}).click();
-}
-
 export function openSection(page, name) {
   return page.getByRole('navigation').getByRole('link', {name}).click();
 }

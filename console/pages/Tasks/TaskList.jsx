@@ -46,9 +46,9 @@ function EmptyList({list, filters, onClearFilters}) {
   );
 }
 
-export function TaskList({list, filters, onClearFilters}) {
+export function TaskList({list, order, filters, onClearFilters}) {
   const query = useListOperatorTasksPagesQuery(
-    {list, ...filters},
+    {list, order, ...filters},
     TASK_POLLING_OPTIONS,
   );
   const tasks = flattenPages(query.currentData);

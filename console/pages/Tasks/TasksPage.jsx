@@ -4,6 +4,7 @@ import {useParams, useSearchParams} from 'react-router';
 
 import {useDebouncedValue} from '../../../src/hooks/useDebouncedValue';
 import {EmptyState} from '../../components/EmptyState';
+import {Select} from '../../components/Select';
 import {SplitPage} from '../../components/SplitPage';
 import {TaskDetail} from './detail/TaskDetail';
 import {TaskFilters} from './TaskFilters';
@@ -14,6 +15,7 @@ const TITLES = {
   waiting: 'Waiting',
   closed: 'Closed',
 };
+const ORDER_LABELS = {oldest: 'Oldest first', newest: 'Newest first'};
 
 export function TasksPage({list}) {
   const {taskId} = useParams();
@@ -21,17 +23,27 @@ export function TasksPage({list}) {
   const [filters, setFilters] = useState({
     search: searchParams.get('search') ?? '',
   });
+  const [order, setOrder] = useState(list === 'queue' ? 'oldest' : 'newest');
   const search = useDebouncedValue(filters.search.trim());
 
   return (
     <SplitPage
       title={TITLES[list]}
+      action={
+        <Select
+          aria-label="Sort by"
+          labelsByValue={ORDER_LABELS}
+          value={order}
+          onChange={event => setOrder(event.target.value)}
+        />
+      }
       controls={
         <TaskFilters list={list} filters={filters} onChange={setFilters} />
       }
       list={
         <TaskList
           list={list}
+          order={order}
           filters={{...filters, search}}
           onClearFilters={() => setFilters({search: ''})}
         />

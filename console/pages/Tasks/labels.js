@@ -95,10 +95,17 @@ export const QUEUE_REASONS = {
     tone: 'violet',
     advice: 'Read the customer’s answer and take the next step.',
   },
+  request_withdrawn: {
+    label: 'Request withdrawn',
+    tone: 'neutral',
+    advice:
+      'Take the next step, or return it to waiting if the provider owes a reply.',
+  },
   escalation_approved: {
     label: 'Ready for the ombudsman',
     tone: 'violet',
-    advice: 'Open the case on the scheme’s site, then log its reference.',
+    advice:
+      'Open the case on the scheme’s site, log its reference, then snooze until they decide.',
   },
   outcome_contested: {
     label: 'Outcome contested',

@@ -6,39 +6,15 @@ import {getSectorIcon, getSectorLabel, sectors} from '../../utils/sectors';
 import {nameRules} from '../../utils/validation';
 import {Button} from '../Button';
 import {Checkbox} from '../Checkbox';
-import {Chip} from '../Chip';
-import {ChipGroup} from '../ChipGroup';
+import {ChoiceField} from '../ChoiceField';
 import {FieldError} from '../FieldError';
 import {FormField} from '../FormField';
-import {Text} from '../Text';
 
-const SECTOR_LABEL = 'What kind of company?';
-
-function SectorField({control}) {
-  const {field, fieldState} = useController({
-    control,
-    name: 'sector',
-    rules: {required: 'Choose the closest kind.'},
-  });
-  return (
-    <>
-      <Text variant="label">{SECTOR_LABEL}</Text>
-      <ChipGroup role="radiogroup" aria-label={SECTOR_LABEL}>
-        {sectors.map(sector => (
-          <Chip
-            key={sector}
-            role="radio"
-            icon={getSectorIcon(sector)}
-            label={getSectorLabel(sector)}
-            isSelected={sector === field.value}
-            onPress={() => field.onChange(sector)}
-          />
-        ))}
-      </ChipGroup>
-      <FieldError message={fieldState.error?.message} />
-    </>
-  );
-}
+const SECTOR_OPTIONS = sectors.map(sector => ({
+  value: sector,
+  label: getSectorLabel(sector),
+  icon: getSectorIcon(sector),
+}));
 
 function UkConfirmationField({control}) {
   const {field, fieldState} = useController({
@@ -79,7 +55,13 @@ export function AddProviderForm({initialName, onAdded}) {
         maxLength={maxLengths.ProviderSuggestionInput.name}
         rules={nameRules}
       />
-      <SectorField control={form.control} />
+      <ChoiceField
+        control={form.control}
+        name="sector"
+        label="What kind of company?"
+        options={SECTOR_OPTIONS}
+        rules={{required: 'Choose the closest kind.'}}
+      />
       <UkConfirmationField control={form.control} />
       <FieldError message={errorMessage} />
       <Button label="Add company" isLoading={isSubmitting} onPress={submit} />

@@ -21,8 +21,8 @@ import {FieldSheet} from './FieldSheet';
 import {TaskTypePicker} from './TaskTypePicker';
 import {useReviewedFields} from './useReviewedFields';
 
-/** Without a task `type`, it also asks for one. */
-export function BillReview({bill, type}) {
+/** Without a task `type`, it also asks for one. `allowance` is what was saved on Compare. */
+export function BillReview({bill, type, allowance}) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
@@ -34,6 +34,13 @@ export function BillReview({bill, type}) {
   const contract = {provider, contractEndDate};
   const {isAvailable, advice} = useProviderAdvice({...contract, taskType});
 
+  function saveField(name, value) {
+    correctField(name, value);
+    if (name === 'planName' || name === 'provider') {
+      navigation.setParams({allowance: undefined});
+    }
+  }
+
   function continueToTask() {
     const missingField = fields.find(field => field.isRequired && !field.value);
     // A dispute has its own form, which asks only for what it needs.
@@ -44,7 +51,7 @@ export function BillReview({bill, type}) {
     const {providerName, uploads} = bill;
     navigation.navigate('TaskForm', {
       type: taskType,
-      prefill: {...values, providerName, uploads},
+      prefill: {...values, ...allowance, providerName, uploads},
       isReviewed: true,
     });
   }
@@ -84,7 +91,7 @@ export function BillReview({bill, type}) {
                 field={field}
                 taskType={taskType}
                 isOpen={editedFieldName === field.name}
-                onSave={value => correctField(field.name, value)}
+                onSave={value => saveField(field.name, value)}
                 onClose={() => setEditedFieldName(null)}
               />
             </View>
@@ -97,6 +104,8 @@ export function BillReview({bill, type}) {
       {isAvailable && taskType === 'bill' && (
         <DealsBanner
           {...contract}
+          {...allowance}
+          billId={bill.id}
           monthlyCostPence={costPence}
           planName={planName}
         />

@@ -21,7 +21,7 @@ function useBillQuery(billId) {
 }
 
 export function BillReviewScreen({navigation, route}) {
-  const {billId, type} = route.params;
+  const {billId, type, allowance} = route.params;
   const {currentData: bill, error, isFetching, refetch} = useBillQuery(billId);
   const manualButtonProps = {
     label: 'Type the details instead',
@@ -30,7 +30,13 @@ export function BillReviewScreen({navigation, route}) {
 
   function renderContent() {
     if (bill?.status === 'parsed') {
-      return <BillReview bill={bill} type={TASK_TYPES[type] && type} />;
+      return (
+        <BillReview
+          bill={bill}
+          type={TASK_TYPES[type] && type}
+          allowance={allowance}
+        />
+      );
     }
     if (bill?.status === 'failed') {
       return (

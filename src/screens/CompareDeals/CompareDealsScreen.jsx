@@ -1,3 +1,5 @@
+import {useState} from 'react';
+
 import {useCompareDealsQuery} from '../../api';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
@@ -7,10 +9,22 @@ import {buildComparisonArguments} from '../../utils/deals';
 import {AllowanceChips} from './AllowanceChips';
 import {DealList} from './DealList';
 import {NoDeals} from './NoDeals';
+import {SaveAllowanceBar} from './SaveAllowanceBar';
 
-/** The params are those of `compareDeals`, plus `providerName` and, for an offer's price, `isOffer`. */
+/**
+ * The params are those of `compareDeals`, plus `providerName`, `isOffer` for an offer's price,
+ * and the `billId` or `taskId` to which a chosen allowance can be saved.
+ */
 export function CompareDealsScreen({navigation, route: {params: plan = {}}}) {
   const query = useCompareDealsQuery(buildComparisonArguments(plan));
+  const [chosenAllowance, setChosenAllowance] = useState(null);
+  const {billId, taskId} = plan;
+
+  function chooseAllowance(allowance) {
+    setChosenAllowance(allowance);
+    navigation.setParams(allowance);
+  }
+
   return (
     <Screen
       header={<ScreenHeader title="Compare plans" />}
@@ -18,7 +32,7 @@ export function CompareDealsScreen({navigation, route: {params: plan = {}}}) {
       <AllowanceChips
         plan={plan}
         comparison={query.data}
-        onChange={allowance => navigation.setParams(allowance)}
+        onChange={chooseAllowance}
       />
       <QueryBoundary
         query={query}
@@ -39,6 +53,13 @@ export function CompareDealsScreen({navigation, route: {params: plan = {}}}) {
           )
         }
       </QueryBoundary>
+      {chosenAllowance && Boolean(billId || taskId) && (
+        <SaveAllowanceBar
+          allowance={chosenAllowance}
+          billId={billId}
+          taskId={taskId}
+        />
+      )}
     </Screen>
   );
 }

@@ -10,6 +10,15 @@ import {openTab} from '../../navigation/openTab';
 import {spacing} from '../../theme';
 import {ChoiceCard} from './ChoiceCard';
 
+const BILL_HEADLINE = {
+  title: 'Got a bill to hand?',
+  subtitle: 'It’s the quickest way to give us the details.',
+};
+const DISPUTE_HEADLINE = {
+  title: 'Who owes you money?',
+  subtitle: 'Give us the details in whichever way is easiest.',
+};
+
 function NextSteps({type}) {
   return (
     <View>
@@ -42,10 +51,7 @@ export function SourceChoices({type}) {
 
   return (
     <>
-      <Headline
-        title="Got a bill to hand?"
-        subtitle="It’s the quickest way to give us the details."
-      />
+      <Headline {...(type === 'dispute' ? DISPUTE_HEADLINE : BILL_HEADLINE)} />
       <ChoiceCard
         icon="camera-outline"
         title="Add a bill"

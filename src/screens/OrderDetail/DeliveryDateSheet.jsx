@@ -3,12 +3,12 @@ import {useState} from 'react';
 import {getErrorMessage, useRecordOrderDeliveryMutation} from '../../api';
 import {BottomSheet} from '../../components/BottomSheet';
 import {Button} from '../../components/Button';
+import {Calendar} from '../../components/Calendar';
 import {FieldError} from '../../components/FieldError';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
 import {useDevice} from '../../device/DeviceContext';
-import {formatWeekdayDate} from '../../utils/dates';
-import {Calendar, formatIsoDate} from './Calendar';
+import {formatIsoDate, formatWeekdayDate} from '../../utils/dates';
 
 /** Today is not the default for a late answer, because that would overstate the deadlines. */
 function getDefaultDate({deliveredDate, expectedDate}, today) {

@@ -51,6 +51,7 @@ export function TaskApproval({task}) {
         <AdviceList advice={advice} />
         {task.type === 'bill' && (
           <DealsBanner
+            taskId={task.id}
             provider={provider}
             monthlyCostPence={task.monthlyCostPence}
             planName={task.planName}

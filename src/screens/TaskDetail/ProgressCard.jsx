@@ -28,6 +28,8 @@ function describeDates({approvedAt, closedAt}) {
 export function ProgressCard({task}) {
   const navigation = useNavigation();
   const {status, progress, orderId} = task;
+  const canRestart =
+    ['failed', 'cancelled'].includes(status) || task.outcome?.isFeeRefunded;
 
   function openNewForm() {
     if (orderId) {
@@ -45,16 +47,13 @@ export function ProgressCard({task}) {
       <Headline variant="heading" title={TITLES_BY_STATUS[status]} />
       <Text variant="bodyLarge">{progress.nextStep}</Text>
       {status === 'in_progress' && <ProgressSteps progress={progress} />}
-      {task.outcome?.isFeeRefunded && (
-        <Text variant="label">We’ve refunded our fee.</Text>
-      )}
       {status === 'draft' && (
         <Button
           label="Finish this task"
           onPress={() => openTaskEditor(navigation, task)}
         />
       )}
-      {['failed', 'cancelled'].includes(status) && (
+      {canRestart && (
         <Button variant="secondary" label="Start again" onPress={openNewForm} />
       )}
     </StatusPanel>

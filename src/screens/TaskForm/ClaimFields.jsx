@@ -1,12 +1,12 @@
 import {useWatch} from 'react-hook-form';
 
+import {ChoiceField} from '../../components/ChoiceField';
 import {DateField} from '../../components/DateField';
 import {FormField} from '../../components/FormField';
 import {formatPence, parsePounds} from '../../utils/money';
 import {DISPUTE_REASONS} from '../../utils/tasks';
 import {amountRules} from '../../utils/validation';
 import {AccountNumberField} from './AccountNumberField';
-import {ChoiceField} from './ChoiceField';
 import {resolveRemedy} from './formValues';
 
 const REMEDY_OPTIONS = [

@@ -1,9 +1,9 @@
 import {maxLengths} from '../../api';
+import {ChoiceField} from '../../components/ChoiceField';
 import {DateField} from '../../components/DateField';
 import {FormField} from '../../components/FormField';
 import {amountRules} from '../../utils/validation';
 import {AccountNumberField} from './AccountNumberField';
-import {ChoiceField} from './ChoiceField';
 
 const COST_PERIOD_OPTIONS = [
   {value: 'monthly', label: 'Every month'},

@@ -10,6 +10,14 @@ import {isOpen, isSnoozed} from '../tasks';
 import styles from './NextStep.module.css';
 import {SnoozeDialog} from './SnoozeDialog';
 
+/** Follow-ups help neither an email that has no address nor a case that is with an ombudsman. */
+function canResumeAutomation(task) {
+  const hasHeldLetter = task.events.some(({email}) => email?.status === 'held');
+  return (
+    isOpen(task) && !hasHeldLetter && task.queueReason !== 'escalation_approved'
+  );
+}
+
 /** Why a task is queued, and the ways to set it aside. */
 export function NextStep({task}) {
   const [isSnoozeOpen, setIsSnoozeOpen] = useState(false);
@@ -43,7 +51,7 @@ export function NextStep({task}) {
           Snooze
         </Button>
       )}
-      {isOpen(task) && (
+      {canResumeAutomation(task) && (
         <ActionButton
           variant="text"
           icon={mdiTimerSand}

@@ -1,13 +1,13 @@
 import {useController} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 
-import {Chip} from '../../components/Chip';
-import {ChipGroup} from '../../components/ChipGroup';
-import {FieldError} from '../../components/FieldError';
-import {Text} from '../../components/Text';
-import {spacing} from '../../theme';
+import {spacing} from '../theme';
+import {Chip} from './Chip';
+import {ChipGroup} from './ChipGroup';
+import {FieldError} from './FieldError';
+import {Text} from './Text';
 
-/** Radio chips bound to a react-hook-form field. Each of `options` is `{value, label}`. */
+/** Radio chips bound to a react-hook-form field. Each of `options` is `{value, label, icon?}`. */
 export function ChoiceField({control, name, rules, label, options}) {
   const {field, fieldState} = useController({control, name, rules});
   return (
@@ -18,6 +18,7 @@ export function ChoiceField({control, name, rules, label, options}) {
           <Chip
             key={option.value}
             role="radio"
+            icon={option.icon}
             label={option.label}
             isSelected={option.value === field.value}
             onPress={() => field.onChange(option.value)}
