@@ -43,7 +43,7 @@ test('bill upload', async ({page}) => {
   await pressButton(page, 'Retry');
   await waitForText(page, 'Similar plans');
   await captureAllSizes(page, 'bill-review');
-  await pressButton(page, 'View january-bill.pdf');
+  await pressButton(page, /^january-bill\.pdf/);
   await page.getByAltText('Page 1 of 2').waitFor({state: 'attached'});
   await captureScreen(page, 'bill-viewer');
   await pressButton(page, 'Zoom in');

@@ -56,7 +56,7 @@ export function AttachmentField({label, uploads, onChange, onBusyChange}) {
       <FieldError message={errorMessage} />
       <Text variant="caption" color="textMuted">
         {remainingCount > 0
-          ? 'PDF, JPEG or PNG, up to 10 MB. We remove photos’ locations.'
+          ? 'PDF, JPEG or PNG, up to 10 MB. Photos are sent without their location.'
           : `You can add up to ${MAX_UPLOAD_COUNT} files.`}
       </Text>
       <CameraModal

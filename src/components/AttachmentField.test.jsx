@@ -59,7 +59,7 @@ it('removes a file', async () => {
 });
 
 it('shows the pages of a file in the viewer', async () => {
-  await pressInField('View january-bill.pdf', {
+  await pressInField(/View/, {
     'GET /uploads/upload-1/pages': [{url: '/page-0', aspectRatio: 0.7}],
   });
 

@@ -15,7 +15,6 @@ export function AttachmentRow({upload, onRemove}) {
   return (
     <View style={styles.row}>
       <Touchable
-        aria-label={`View ${upload.fileName}`}
         onPress={() => setIsViewerOpen(true)}
         style={[styles.row, styles.file]}>
         <IconTile

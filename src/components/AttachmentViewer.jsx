@@ -38,7 +38,7 @@ export function AttachmentViewer({upload, isOpen, onClose}) {
     />
   );
   return (
-    <FullScreenModal isOpen={isOpen} onClose={onClose}>
+    <FullScreenModal label={upload.fileName} isOpen={isOpen} onClose={onClose}>
       <Screen
         header={header}
         offlineMessage="You’re offline. Files open once you’re back.">

@@ -1,4 +1,5 @@
 import {formatPence} from './money';
+import {formatCount} from './text';
 
 /** How each type of task reads. `feeBasis` follows the fee's percentage. */
 export const TASK_TYPES = {
@@ -86,4 +87,11 @@ export function getTaskTitle(task) {
 /** "£42.00 a month" or "£96.00 a year" */
 export function formatTaskCost({costPence, costPeriod}) {
   return `${formatPence(costPence)} a ${costPeriod === 'yearly' ? 'year' : 'month'}`;
+}
+
+/** The period of a `yearlySavingPence`, which stops at the end of a term shorter than a year. */
+export function formatSavingPeriod({termMonths}) {
+  return termMonths && termMonths < 12
+    ? `over ${formatCount(termMonths, 'month')}`
+    : 'a year';
 }

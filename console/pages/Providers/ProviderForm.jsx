@@ -10,6 +10,7 @@ import {Form, FormActions, FormRow, SubmitButton} from '../../components/Form';
 import {useToast} from '../../components/Toast';
 import {useDraftForm} from '../../hooks/useDraftForm';
 import {buildFormValues, buildProviderInput} from './providerValues';
+import {UnlistedDomainNotice} from './UnlistedDomainNotice';
 
 const SECTOR_LABELS = Object.fromEntries(
   sectors.map(sector => [sector, getSectorLabel(sector)]),
@@ -69,6 +70,7 @@ function ContactFields() {
         label="Reply domains"
         hint="One a line, like example.co.uk. A reply from any other domain or subdomain goes to the queue."
       />
+      <UnlistedDomainNotice />
       <FormRow>
         <TextField
           name="phone"

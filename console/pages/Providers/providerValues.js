@@ -1,3 +1,9 @@
+import isEmail from 'validator/lib/isEmail';
+
+function splitDomains(text) {
+  return text.split(/[\s,;]+/).filter(Boolean);
+}
+
 export function buildFormValues(provider) {
   return {
     name: provider.name,
@@ -16,7 +22,15 @@ export function buildProviderInput(provider, values) {
     identity: provider.canEditIdentity ? {name, sector, isUk} : null,
     contactEmail: values.contactEmail,
     phone: values.phone,
-    replyDomains: values.replyDomains.split(/[\s,;]+/).filter(Boolean),
+    replyDomains: splitDomains(values.replyDomains),
     disputeScheme: values.disputeScheme || null,
   };
+}
+
+/** Returns the contact address's domain, unless it is already a reply domain. */
+export function findUnlistedDomain({contactEmail, replyDomains}) {
+  const address = contactEmail.trim().toLowerCase();
+  const domain = address.split('@').at(-1);
+  const isListed = splitDomains(replyDomains.toLowerCase()).includes(domain);
+  return isEmail(address) && !isListed ? domain : null;
 }

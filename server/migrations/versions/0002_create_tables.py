@@ -1314,6 +1314,7 @@ def upgrade() -> None:
         sa.Column("follow_up_count", sa.Integer(), nullable=False),
         sa.Column("follow_up_date", sa.Date(), nullable=True),
         sa.Column("escalation_date", sa.Date(), nullable=True),
+        sa.Column("decision_reminder_date", sa.Date(), nullable=True),
         sa.Column(
             "queue_reason",
             sa.Enum(
@@ -1330,6 +1331,7 @@ def upgrade() -> None:
                 "offer_rejected",
                 "offer_expired",
                 "customer_responded",
+                "request_withdrawn",
                 "escalation_approved",
                 "outcome_contested",
                 name="queuereason",

@@ -16,7 +16,7 @@ export function CameraModal({isOpen, onSubmit, onClose, ...props}) {
   }
 
   return (
-    <FullScreenModal isOpen={isOpen} onClose={onClose}>
+    <FullScreenModal label="Camera" isOpen={isOpen} onClose={onClose}>
       <CameraContent onSubmit={submitFiles} onClose={onClose} {...props} />
     </FullScreenModal>
   );

@@ -14,7 +14,7 @@ export function PhotoStrip({photos, noun, selectedPhoto, onSelect}) {
         <Touchable
           key={photo.uri}
           aria-label={`Review ${noun} ${index + 1}`}
-          aria-selected={photo === selectedPhoto}
+          disabled={photo === selectedPhoto}
           onPress={() => onSelect(photo)}
           style={[styles.frame, photo === selectedPhoto && styles.selected]}>
           <Image source={{uri: photo.uri}} style={styles.thumbnail} />

@@ -4,6 +4,7 @@ import {Badge} from '../../components/Badge';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {sizes, spacing} from '../../theme';
 
 function getWarning({text, isDoubtful, isRequired}) {
@@ -14,14 +15,17 @@ function getWarning({text, isDoubtful, isRequired}) {
 }
 
 export function FieldRow({field, onPress}) {
+  const hasLargeText = useHasLargeText();
   const warning = getWarning(field);
   const text = field.text ?? 'Add';
   return (
     <Touchable
       aria-label={[field.label, warning, text].filter(Boolean).join(', ')}
       onPress={onPress}
-      style={styles.row}>
-      <Text color="textMuted" style={styles.label}>
+      style={[styles.row, hasLargeText && styles.stackedRow]}>
+      <Text
+        color="textMuted"
+        style={hasLargeText ? styles.stackedLabel : styles.label}>
         {field.label}
       </Text>
       <View style={styles.value}>
@@ -47,6 +51,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.sm,
   },
+  stackedRow: {flexWrap: 'wrap', rowGap: 0},
+  stackedLabel: {width: '100%'},
   label: {maxWidth: '45%'},
   value: {
     flex: 1,

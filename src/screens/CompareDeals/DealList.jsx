@@ -25,6 +25,7 @@ export function DealList({plan, comparison: {results, advice}, onRefresh}) {
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <ScrollView
+      tabIndex={0}
       refreshControl={refreshControl}
       contentContainerStyle={[
         styles.content,

@@ -20,10 +20,10 @@ function OrderSummary({order}) {
           {order.lines.map(line => line.title).join(', ')}
         </Text>
         <Text variant="caption" color="textMuted">
-          {order.retailer.name} · {formatShortDate(order.placedAt)}
+          {order.retailer.name} · {formatShortDate(order.placedAt)} ·{' '}
+          {formatPence(order.totalPence)}
         </Text>
       </View>
-      <Text variant="subheading">{formatPence(order.totalPence)}</Text>
     </Card>
   );
 }

@@ -6,6 +6,7 @@ import {Text} from '../../components/Text';
 import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {colors, radii, spacing} from '../../theme';
 import {formatPence} from '../../utils/money';
+import {formatSavingPeriod} from '../../utils/tasks';
 
 /** The words before and after an offer's amount. */
 const OFFER_PHRASES = {
@@ -53,7 +54,7 @@ function OutcomeSummary({task}) {
     <View style={styles.outcome}>
       <Text variant="label" color="success">
         {yearlySavingPence > 0
-          ? `${formatPence(yearlySavingPence)} less a year`
+          ? `${formatPence(yearlySavingPence)} less ${formatSavingPeriod(task.outcome)}`
           : title}
       </Text>
       <Text variant="caption" color="textMuted">

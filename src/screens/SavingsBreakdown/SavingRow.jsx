@@ -19,9 +19,20 @@ function describeSaving({kind, startDate, monthCount}) {
     : `${label} from ${formatShortDate(startDate)}`;
 }
 
+function describeAmounts({monthCount, monthlyPence, savedPence, feePence}) {
+  const fee = `our ${formatPence(feePence)} fee`;
+  if (monthCount === 0 && monthlyPence > 0 && savedPence === 0) {
+    const monthlySaving = `Saves ${formatPence(monthlyPence)} a month`;
+    return feePence > 0
+      ? `${monthlySaving}. Only ${fee} counts so far.`
+      : monthlySaving;
+  }
+  return `${formatPence(savedPence)}, ${feePence > 0 ? `less ${fee}` : 'with no fee'}`;
+}
+
 export function SavingRow({saving}) {
   const navigation = useNavigation();
-  const {taskId, provider, savedPence, feePence, netPence} = saving;
+  const {taskId, provider, netPence} = saving;
   return (
     <Touchable
       onPress={() => navigation.navigate('TaskDetail', {taskId})}
@@ -31,7 +42,7 @@ export function SavingRow({saving}) {
         <Text variant="subheading">{provider.name}</Text>
         <Text color="textMuted">{describeSaving(saving)}</Text>
         <Text variant="caption" color="textMuted">
-          {formatPence(savedPence)}, less our {formatPence(feePence)} fee
+          {describeAmounts(saving)}
         </Text>
       </View>
       <Text variant="subheading" color={netPence > 0 ? 'success' : 'textMuted'}>

@@ -5,6 +5,7 @@ import {Button} from '../../components/Button';
 import {DetailRow} from '../../components/DetailRow';
 import {PaymentMethodRow} from '../../components/PaymentMethodRow';
 import {Text} from '../../components/Text';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {usePaymentMethod} from '../../hooks/usePaymentMethod';
 import {spacing} from '../../theme';
 import {
@@ -14,6 +15,7 @@ import {
   formatTerm,
 } from '../../utils/deals';
 import {formatPence} from '../../utils/money';
+import {formatSavingPeriod} from '../../utils/tasks';
 import {PanelInset} from './StatusPanel';
 
 const AMOUNT_SUFFIXES = {
@@ -43,7 +45,8 @@ function OfferAmount({offer, monthlyCostPence}) {
       </View>
       {offer.yearlySavingPence > 0 && (
         <Text variant="label" color="success">
-          {formatPence(offer.yearlySavingPence)} less a year
+          {formatPence(offer.yearlySavingPence)} less{' '}
+          {formatSavingPeriod(offer)}
         </Text>
       )}
       {offer.yearlySavingPence < 0 && (
@@ -79,6 +82,7 @@ function PriceTerms({offer}) {
 
 function SwitchingComparison({task, offer}) {
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
 
   function openComparison() {
     navigation.navigate('CompareDeals', {
@@ -94,7 +98,7 @@ function SwitchingComparison({task, offer}) {
 
   return (
     <View style={styles.comparison}>
-      <Text style={styles.comparisonText}>
+      <Text style={!hasLargeText && styles.comparisonText}>
         Switching could cost {formatPence(offer.switchingSavingPence)} less
         overall.
       </Text>
@@ -145,7 +149,12 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   oldPrice: {textDecorationLine: 'line-through'},
-  comparison: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  comparison: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   comparisonText: {flex: 1},
   compare: {marginVertical: -spacing.md},
 });

@@ -8,6 +8,7 @@ import {Icon} from '../../components/Icon';
 import {spacing} from '../../theme';
 import {formatLongDate} from '../../utils/dates';
 import {formatPence} from '../../utils/money';
+import {formatSavingPeriod} from '../../utils/tasks';
 import {ContestSheet} from './ContestSheet';
 import {PanelInset, StatusPanel} from './StatusPanel';
 
@@ -36,7 +37,7 @@ export function OutcomeCard({task}) {
         {yearlySavingPence > 0 && (
           <DetailRow
             label="You save"
-            value={`${formatPence(yearlySavingPence)} a year`}
+            value={`${formatPence(yearlySavingPence)} ${formatSavingPeriod(task.outcome)}`}
             valueWeight="bold"
           />
         )}

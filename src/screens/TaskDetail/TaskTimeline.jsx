@@ -48,7 +48,9 @@ function EventItem({task, event, isLast}) {
           {event.body && `${event.body} `}
           {event.email && (
             <Text variant="label" color="primary">
-              Read&nbsp;it
+              {event.kind === 'decision_request'
+                ? 'Read their email'
+                : 'Read\u00a0it'}
             </Text>
           )}
         </Text>

@@ -41,6 +41,14 @@ function getTitle({kind, title}) {
     : title;
 }
 
+/** A question that got an answer is stored as accepted. The next event holds the answer. */
+function getDecisionBadge({kind, decision}) {
+  const badge = DECISION_BADGES[decision];
+  return kind !== 'offer' && decision === 'accepted'
+    ? {...badge, label: 'Answered'}
+    : badge;
+}
+
 function EventContent({event}) {
   const {email, body, decision, amountPence} = event;
   if (email?.status === 'received') {
@@ -76,7 +84,7 @@ function TimelineItem({event}) {
         <div className={styles.heading}>
           <strong>{getTitle(event)}</strong>
           {event.isInternal && <Badge label="Internal" />}
-          {event.decision && <Badge {...DECISION_BADGES[event.decision]} />}
+          {event.decision && <Badge {...getDecisionBadge(event)} />}
           <small>{formatDateTime(event.at)}</small>
         </div>
         <EventContent event={event} />

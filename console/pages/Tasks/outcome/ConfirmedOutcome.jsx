@@ -26,7 +26,8 @@ function describeFee({feePence, feeStatus, outcome}) {
 }
 
 function getDetails(task) {
-  const {kind, amountPence, endDate, finalPaymentPence} = task.outcome;
+  const {kind, amountPence, endDate, finalPaymentPence, isContested} =
+    task.outcome;
   return {
     Result: KIND_LABELS[kind],
     ...(kind in AMOUNT_LABELS && {
@@ -35,6 +36,7 @@ function getDetails(task) {
     'End date': endDate && formatShortDate(endDate),
     'Final payment':
       finalPaymentPence !== null && formatPence(finalPaymentPence),
+    Ruling: isContested && task.queueReason === null && 'Didn’t happen',
     'Our fee': describeFee(task),
   };
 }

@@ -26,7 +26,7 @@ EVENT_TEXTS = {
     LetterKind.NEGOTIATION: ("We asked for a lower price", "Any offer comes back to you."),
     LetterKind.FOLLOW_UP: ("We chased them", "No reply after five working days."),
     LetterKind.ACCEPTANCE: ("We told them you accept", "It counts once they confirm it."),
-    LetterKind.COUNTER_REQUEST: ("We asked them to do better", "We told them you said no."),
+    LetterKind.COUNTER_REQUEST: ("We turned their offer down", "We repeated your request."),
     LetterKind.ANSWER: ("We passed on your answer", ""),
     LetterKind.ESCALATION: ("We told them it’s going further", "They can still settle."),
     LetterKind.WITHDRAWAL: ("We withdrew the request", "We won’t write to them again."),
