@@ -9,11 +9,15 @@ from tuppence.core.database import Base
 _NAME_SQL = "left(product_type || ' ' || category || ' ' || brand || ' ' || title, 500)"
 # A generated column cannot call array_to_string, which is not immutable.
 _TRAITS_SQL = "array_to_tsvector(styles || colors || materials)::text"
+# PostgreSQL's parser keeps accents, and reads "black/white" as one file path.
+_REPLACEMENTS = dict.fromkeys("éèÉÈ", "e") | dict.fromkeys("/-", " ")
 
 
 def _build_vector_sql(configuration: str, text_sql: str) -> str:
-    # PostgreSQL's parser keeps accents, and reads "black/white" as one file path.
-    return f"strip(to_tsvector('{configuration}', translate({text_sql}, 'éèÉÈ/-', 'eeee  ')))"
+    # On UTF-8 text, one translate() is slower than all of these calls.
+    for character, replacement in _REPLACEMENTS.items():
+        text_sql = f"replace({text_sql}, '{character}', '{replacement}')"
+    return f"strip(to_tsvector('{configuration}', {text_sql}))"
 
 
 NAME_VECTOR_SQL = _build_vector_sql("english", _NAME_SQL)

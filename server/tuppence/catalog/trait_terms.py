@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterable
+from itertools import pairwise
 
 from tuppence.catalog.trait_vocabulary import (
     ALIASES,
@@ -18,6 +19,9 @@ TRAIT_NAMES = STYLES | COLORS | MATERIALS
 _WORD_PATTERN = re.compile(r"\w+")
 _NEGATING_PREFIXES = {"no", "non", "not", "without", "faux", "fake", "imitation", "artificial"}
 _NEGATING_SUFFIXES = {"free", "effect"}
+# "Marble look" is not marble, but "rustic look" is rustic.
+_IMITATION_SUFFIXES = {"look", "style", "print"}
+_NEGATING_WORDS = _NEGATING_PREFIXES | _NEGATING_SUFFIXES | _IMITATION_SUFFIXES
 _FAMILIES = (COLOR_FAMILIES, MATERIAL_FAMILIES)
 
 
@@ -38,7 +42,13 @@ def extract_terms(text: str) -> list[str]:
 
     A negated trait ("no plastic", "oak effect") is left out.
     """
-    terms = _join_phrases(split_words(text))
+    return convert_words_to_terms(split_words(text))
+
+
+def convert_words_to_terms(words: list[str]) -> list[str]:
+    terms = _join_phrases(words)
+    if _NEGATING_WORDS.isdisjoint(terms):
+        return terms
     return [
         term
         for previous, term, following in zip(["", *terms], terms, [*terms[1:], ""], strict=False)
@@ -56,6 +66,8 @@ def add_families(names: Iterable[str], families: dict[str, str]) -> list[str]:
 
 
 def _join_phrases(words: list[str]) -> list[str]:
+    if _TERMS_BY_WORD_PAIR.keys().isdisjoint(pairwise(words)):
+        return list(map(ALIASES.get, words, words))
     terms: list[str] = []
     previous_word = ""
     for word in words:
@@ -69,6 +81,5 @@ def _join_phrases(words: list[str]) -> list[str]:
 
 
 def _is_negated(previous: str, name: str, following: str) -> bool:
-    # "Marble look" is not marble, but "rustic look" is rustic.
-    is_imitation = name in MATERIALS and following in ("look", "style", "print")
+    is_imitation = name in MATERIALS and following in _IMITATION_SUFFIXES
     return is_imitation or previous in _NEGATING_PREFIXES or following in _NEGATING_SUFFIXES

@@ -7,7 +7,13 @@ from dataclasses import dataclass
 from functools import lru_cache
 from itertools import pairwise
 
-from tuppence.catalog.trait_terms import TRAIT_NAMES, add_families, extract_terms, split_words
+from tuppence.catalog.trait_terms import (
+    TRAIT_NAMES,
+    add_families,
+    convert_words_to_terms,
+    extract_terms,
+    split_words,
+)
 from tuppence.catalog.trait_vocabulary import (
     AMBIGUOUS_NAMES,
     COLOR_FAMILIES,
@@ -32,6 +38,7 @@ _DIGRESSION_PATTERN = re.compile(
     r"|available in|at home in"
     r"|(?:pairs?|go|goes|works?|blends?|teams?|fits?) (?:\w+ )?(?:with|into)\b)"
 )
+_SIGNAL_TERMS = TRAIT_NAMES.union(STYLE_CUES) - AMBIGUOUS_NAMES
 _STYLE_CUES_BY_WORD_PAIR = {tuple(cue.split()): cue for cue in STYLE_CUES if " " in cue}
 # Copy that lists these beside a style is naming every style to suit every buyer.
 _STYLE_LIST_TERMS = STYLES | {"modern", "contemporary", "boho", "bohemian", "coastal", "eclectic"}
@@ -51,7 +58,8 @@ def derive_traits(
     title: str, description: str, color: str = "", material: str = ""
 ) -> ProductTraits:
     """`color` and `material` are the feed's fields. They outrank `title`, then `description`."""
-    title_signals = _find_signals(title, extract_terms(title))
+    title_words = split_words(title)
+    title_signals = _find_signals(title_words, convert_words_to_terms(title_words))
     description_signals = _find_description_signals(description[:MAX_DESCRIPTION_LENGTH])
     colors = _find_names(COLORS, extract_terms(color), title_signals, description_signals)
     materials = _find_names(MATERIALS, extract_terms(material), title_signals, description_signals)
@@ -68,14 +76,12 @@ def _find_names(names: frozenset[str], *sources: Iterable[str]) -> list[str]:
     return next(filter(None, matches), [])
 
 
-def _find_signals(text: str, terms: list[str]) -> list[str]:
-    """Return the unambiguous trait names and the style cues in `text`, whose terms are `terms`."""
-    cue_pairs = _STYLE_CUES_BY_WORD_PAIR.keys() & pairwise(split_words(text))
-    return [
-        term
-        for term in terms
-        if (term in TRAIT_NAMES or term in STYLE_CUES) and term not in AMBIGUOUS_NAMES
-    ] + sorted(_STYLE_CUES_BY_WORD_PAIR[pair] for pair in cue_pairs)
+def _find_signals(words: list[str], terms: list[str]) -> list[str]:
+    """Return the unambiguous trait names and the style cues in `words`, whose terms are `terms`."""
+    signals = [term for term in terms if term in _SIGNAL_TERMS]
+    if cue_pairs := _STYLE_CUES_BY_WORD_PAIR.keys() & pairwise(words):
+        signals += sorted(_STYLE_CUES_BY_WORD_PAIR[pair] for pair in cue_pairs)
+    return signals
 
 
 # The variants of an item are adjacent in a feed and share a description.
@@ -83,11 +89,11 @@ def _find_signals(text: str, terms: list[str]) -> list[str]:
 def _find_description_signals(description: str) -> tuple[str, ...]:
     signals: list[str] = []
     for sentence in _SENTENCE_END_PATTERN.split(description.lower()):
-        text = _DIGRESSION_PATTERN.split(sentence, maxsplit=1)[0]
-        terms = extract_terms(text)
+        words = split_words(_DIGRESSION_PATTERN.split(sentence, maxsplit=1)[0])
+        terms = convert_words_to_terms(words)
         if _is_style_list(terms):
             terms = [term for term in terms if term not in STYLES]
-        signals += _find_signals(text, terms)
+        signals += _find_signals(words, terms)
     return tuple(signals)
 
 
