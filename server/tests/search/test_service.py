@@ -1,7 +1,7 @@
 from uuid import uuid4
 
 from tests.support.search import stock_products
-from tuppence.search.query import SearchQuery
+from tuppence.search.query import SearchQuery, SortOrder
 from tuppence.search.retrieval import TIER_SIZE
 from tuppence.search.service import search_products
 
@@ -36,6 +36,13 @@ def test_variants_of_one_item_do_not_crowd_out_other_items(session):
     stock_products(session, *list_popular_lamps(variant_group_id=uuid4()), ("Other lamp", "Lamps"))
 
     assert "Other lamp" in search_titles(session, subject="lamp")
+
+
+def test_variants_of_one_item_do_not_crowd_out_other_items_in_price_order(session):
+    variants = list_popular_lamps(variant_group_id=uuid4())
+    stock_products(session, *variants, ("Other lamp", "Lamps", 9000))
+
+    assert "Other lamp" in search_titles(session, subject="lamp", sort_order=SortOrder.LOWEST_PRICE)
 
 
 def test_products_of_another_kind_do_not_crowd_out_the_kind_asked_for(session):

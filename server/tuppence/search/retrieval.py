@@ -29,6 +29,7 @@ from tuppence.search.terms import Term, TermRole
 TIER_SIZE = 60
 LEADING_PRODUCT_COUNT = 15_000
 MAX_TEXT_LOOKUP_COUNT = 1000
+MAX_SORTED_MATCH_COUNT = 1000
 MAX_RELAXED_TERM_COUNT = 3
 
 _PRICE_ORDERINGS = {
@@ -69,14 +70,26 @@ def _generate_tiers(terms: list[Term]) -> Iterator[Tier]:
         yield Tier(frozenset([term]))
 
 
-def fetch_candidates(
-    session: Session, query: SearchQuery, tier: Tier, excluded_group_ids: Collection[UUID]
-) -> list[Product]:
-    if query.sort_order not in _PRICE_ORDERINGS:
-        products = _load_products(session, _select_leading_ids(query, tier, excluded_group_ids))
-        if len(products) == TIER_SIZE:
-            return products
-    return _load_products(session, _select_all_ids(query, tier, excluded_group_ids))
+def fetch_candidate_pages(
+    session: Session, query: SearchQuery, tier: Tier
+) -> Iterator[list[Product]]:
+    """Each page leaves out the variants of the products on earlier pages."""
+    seen_group_ids = set(query.excluded_group_ids)
+    while query.sort_order not in _PRICE_ORDERINGS:
+        leading_ids = _select_leading_ids(query, tier, seen_group_ids).limit(TIER_SIZE)
+        products = _load_products(session, leading_ids)
+        if len(products) < TIER_SIZE:
+            break
+        yield products
+        seen_group_ids.update(product.variant_group_id for product in products)
+
+    # This reads every match, so it runs once for all the remaining pages.
+    statement = _select_all_matches(query, tier, seen_group_ids).limit(MAX_SORTED_MATCH_COUNT)
+    matches = session.execute(statement).all()
+    while unseen_ids := [key for key, group_id in matches if group_id not in seen_group_ids]:
+        products = _load_products(session, unseen_ids[:TIER_SIZE])
+        yield products
+        seen_group_ids.update(product.variant_group_id for product in products)
 
 
 def _select_leading_ids(
@@ -99,20 +112,23 @@ def _select_leading_ids(
     return select(named.c.id).where(_match_terms(vector.scalar_subquery(), tier.text_terms))
 
 
-def _select_all_ids(
+def _select_all_matches(
     query: SearchQuery, tier: Tier, excluded_group_ids: Collection[UUID]
-) -> Select[UUID]:
+) -> Select[UUID, UUID]:
     """Sort every match from the GIN indexes, which is quick for rare terms."""
     conditions = _list_conditions(Product.__table__, query, tier, excluded_group_ids)
     if tier.text_terms:
         conditions.append(_match_terms(Product.search_vector, tier.text_terms))
+    statement = select(Product.id, Product.variant_group_id).where(*conditions)
     if query.sort_order in _PRICE_ORDERINGS:
-        ordering = _PRICE_ORDERINGS[query.sort_order]
-        return select(Product.id).where(*conditions).order_by(ordering, Product.id)
+        return statement.order_by(_PRICE_ORDERINGS[query.sort_order], Product.id)
     # Otherwise the planner can walk the whole table in review order, looking for a rare match.
-    statement = select(Product.id, Product.review_count).where(*conditions)
-    matches = statement.cte(nesting=True).prefix_with("MATERIALIZED")
-    return select(matches.c.id).order_by(matches.c.review_count.desc(), matches.c.id.desc())
+    matches = (
+        statement.add_columns(Product.review_count).cte(nesting=True).prefix_with("MATERIALIZED")
+    )
+    return select(matches.c.id, matches.c.variant_group_id).order_by(
+        matches.c.review_count.desc(), matches.c.id.desc()
+    )
 
 
 def _list_conditions(
@@ -129,9 +145,8 @@ def _list_conditions(
     return conditions
 
 
-def _load_products(session: Session, product_ids: Select[UUID]) -> list[Product]:
-    statement = select(Product).where(Product.id.in_(product_ids.limit(TIER_SIZE)))
-    return list(session.scalars(statement))
+def _load_products(session: Session, product_ids: list[UUID] | Select[UUID]) -> list[Product]:
+    return list(session.scalars(select(Product).where(Product.id.in_(product_ids))))
 
 
 def _match_terms(vector: SQLColumnExpression[str], terms: Iterable[Term]) -> ColumnElement[bool]:

@@ -1,5 +1,6 @@
 from collections.abc import Callable, Iterable
 from dataclasses import dataclass
+from itertools import islice
 from uuid import UUID
 
 from sqlalchemy.orm import Session
@@ -9,7 +10,7 @@ from tuppence.search.lexicon import is_product_noun
 from tuppence.search.matching import ProductText
 from tuppence.search.query import SearchQuery
 from tuppence.search.relevance import Match, score_candidates
-from tuppence.search.retrieval import TIER_SIZE, fetch_candidates, plan_tiers
+from tuppence.search.retrieval import fetch_candidate_pages, plan_tiers
 from tuppence.search.statistics import calculate_inverse_frequency, estimate_term_frequencies
 from tuppence.search.terms import (
     Term,
@@ -64,16 +65,11 @@ def _collect_candidates(
     head = find_head(terms)
     candidates: dict[UUID, ProductText] = {}
     for tier in plan_tiers(terms):
-        excluded_group_ids = set(query.excluded_group_ids)
-        for _ in range(MAX_PAGES_PER_TIER):
-            products = fetch_candidates(session, query, tier, excluded_group_ids)
+        for products in islice(fetch_candidate_pages(session, query, tier), MAX_PAGES_PER_TIER):
             texts = (ProductText(product) for product in products if product.id not in candidates)
             candidates |= {text.product.id: text for text in texts if is_allowed(text)}
             if _count_items(candidates.values(), head) >= TARGET_GROUP_COUNT:
                 return list(candidates.values())
-            if len(products) < TIER_SIZE:
-                break
-            excluded_group_ids.update(product.variant_group_id for product in products)
     return list(candidates.values())
 
 
