@@ -5,6 +5,7 @@ from http import HTTPStatus
 from anyio import Semaphore
 from fastapi import Depends, FastAPI, Response
 from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
@@ -41,6 +42,8 @@ from tuppence.uploads.router import router as uploads_router
 from tuppence.users.router import router as users_router
 
 MAX_CONCURRENT_FILE_COUNT = 3
+# Higher levels cost more CPU time and barely shrink JSON further.
+GZIP_LEVEL = 4
 
 ROUTERS = [
     system_router,
@@ -100,6 +103,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.file_semaphore = Semaphore(MAX_CONCURRENT_FILE_COUNT)
 
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=list_allowed_origins(settings),

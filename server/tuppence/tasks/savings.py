@@ -5,7 +5,7 @@ from uuid import UUID
 
 from dateutil.relativedelta import relativedelta
 from sqlalchemy import func, select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, load_only, selectinload
 
 from tuppence.core.clock import get_today
 from tuppence.deals.pricing import MONTHS_PER_YEAR
@@ -20,11 +20,19 @@ ATTENTION_STATUSES = (TaskStatus.AWAITING_APPROVAL, TaskStatus.NEEDS_DECISION)
 
 
 def build_savings_view(session: Session, user_id: UUID) -> SavingsView:
-    statement = select(Task).where(Task.user_id == user_id, Task.outcome_pence > 0)
+    tasks = session.scalars(
+        select(Task)
+        .where(Task.user_id == user_id, Task.outcome_pence > 0)
+        .options(load_only(Task.provider_id, Task.monthly_cost_pence, Task.fee_pence))
+        .options(selectinload(Task.provider))
+        .order_by(Task.closed_at.desc())
+    ).all()
+    providers = {task.provider for task in tasks}
+    provider_views = {provider: ProviderView.model_validate(provider) for provider in providers}
     today = get_today()
     items = [
-        _build_saving_view(task, task.outcome, today)
-        for task in session.scalars(statement.order_by(Task.closed_at.desc()))
+        _build_saving_view(task, task.outcome, provider_views[task.provider], today)
+        for task in tasks
         if task.outcome is not None and not task.outcome.is_contested
     ]
     return SavingsView(
@@ -43,7 +51,9 @@ def calculate_recurring_saving(task: Task, outcome: TaskOutcome, month_count: in
     return saving_pence - outcome.exit_fee_pence
 
 
-def _build_saving_view(task: Task, outcome: TaskOutcome, today: date) -> TaskSavingView:
+def _build_saving_view(
+    task: Task, outcome: TaskOutcome, provider: ProviderView, today: date
+) -> TaskSavingView:
     month_count, monthly_pence, saved_pence = 0, 0, outcome.amount_pence
     if outcome.kind in RECURRING_KINDS:
         month_count = _count_saving_months(outcome, today)
@@ -52,7 +62,7 @@ def _build_saving_view(task: Task, outcome: TaskOutcome, today: date) -> TaskSav
     fee_pence = 0 if outcome.is_fee_refunded else task.fee_pence or 0
     return TaskSavingView(
         task_id=task.id,
-        provider=ProviderView.model_validate(task.provider),
+        provider=provider,
         kind=outcome.kind,
         start_date=_get_start_date(outcome),
         month_count=month_count,
