@@ -581,7 +581,7 @@ def upgrade() -> None:
             "search_vector",
             postgresql.TSVECTOR(),
             sa.Computed(
-                "strip(to_tsvector('english', translate(left(product_type || ' ' || category || ' ' || brand || ' ' || title, 500) || ' ' || array_to_tsvector(styles || colors || materials)::text || ' ' || description || ' ' || attributes::text, 'éèÉÈ/-', 'eeee  ')))",
+                "strip(to_tsvector('english', replace(replace(replace(replace(replace(replace(left(product_type || ' ' || category || ' ' || brand || ' ' || title, 500) || ' ' || array_to_tsvector(styles || colors || materials)::text || ' ' || description || ' ' || attributes::text, 'é', 'e'), 'è', 'e'), 'É', 'e'), 'È', 'e'), '/', ' '), '-', ' ')))",
                 persisted=True,
             ),
             nullable=False,
@@ -590,7 +590,7 @@ def upgrade() -> None:
             "name_vector",
             postgresql.TSVECTOR(),
             sa.Computed(
-                "strip(to_tsvector('english', translate(left(product_type || ' ' || category || ' ' || brand || ' ' || title, 500), 'éèÉÈ/-', 'eeee  ')))",
+                "strip(to_tsvector('english', replace(replace(replace(replace(replace(replace(left(product_type || ' ' || category || ' ' || brand || ' ' || title, 500), 'é', 'e'), 'è', 'e'), 'É', 'e'), 'È', 'e'), '/', ' '), '-', ' ')))",
                 persisted=True,
             ),
             nullable=False,
@@ -653,7 +653,10 @@ def upgrade() -> None:
         postgresql_where=sa.text("best_total_pence IS NOT NULL"),
     )
     op.create_index(
-        op.f("ix_products_variant_group_id"), "products", ["variant_group_id"], unique=False
+        op.f("ix_products_variant_group_id_best_total_pence"),
+        "products",
+        ["variant_group_id", "best_total_pence"],
+        unique=False,
     )
     op.create_table(
         "providers",
@@ -1809,7 +1812,7 @@ def downgrade() -> None:
     op.drop_table("taste_profiles")
     op.drop_index(op.f("ix_providers_suggested_by_id"), table_name="providers")
     op.drop_table("providers")
-    op.drop_index(op.f("ix_products_variant_group_id"), table_name="products")
+    op.drop_index(op.f("ix_products_variant_group_id_best_total_pence"), table_name="products")
     op.drop_index(
         "ix_products_type_price",
         table_name="products",

@@ -46,10 +46,11 @@ class Product(Base):
     """One variant of an item. Variants share a `variant_group_id`, and one card."""
 
     __tablename__ = "products"
-    __table_args__ = (*SEARCH_INDEXES,)
+    # The last index finds an item's cheapest variant without a sort.
+    __table_args__ = (*SEARCH_INDEXES, Index(None, "variant_group_id", "best_total_pence"))
 
     id: Mapped[PrimaryKey]
-    variant_group_id: Mapped[UUID] = mapped_column(default=uuid4, index=True)
+    variant_group_id: Mapped[UUID] = mapped_column(default=uuid4)
     title: Mapped[str]
     brand: Mapped[str] = mapped_column(default="")
     # The department ("Kitchen") and the kind of product within it ("Mugs").

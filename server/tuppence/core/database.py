@@ -5,9 +5,20 @@ from datetime import datetime
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Engine, Enum, ForeignKey, MetaData, Text, create_engine, make_url
+from sqlalchemy import (
+    DateTime,
+    Engine,
+    Enum,
+    ForeignKey,
+    MetaData,
+    Text,
+    create_engine,
+    func,
+    make_url,
+    select,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
-from sqlalchemy.orm import DeclarativeBase, mapped_column
+from sqlalchemy.orm import DeclarativeBase, Session, mapped_column
 
 from tuppence.core.clock import get_now
 
@@ -19,7 +30,8 @@ CONNECT_ARGUMENTS = {
     "connect_timeout": CONNECT_TIMEOUT_SECONDS,
     "keepalives_idle": 30,
     "keepalives_interval": 5,
-    "options": "-c timezone=UTC -c tcp_keepalives_idle=30 -c tcp_keepalives_interval=5",
+    # On a large catalog, JIT compilation takes far longer than the queries that it compiles.
+    "options": "-c timezone=UTC -c jit=off -c tcp_keepalives_idle=30 -c tcp_keepalives_interval=5",
 }
 
 PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
@@ -61,3 +73,8 @@ def create_database_engine(database_url: str) -> Engine:
         hide_parameters=True,
         connect_args=CONNECT_ARGUMENTS,
     )
+
+
+def configure_transaction(session: Session, settings: dict[str, str]) -> None:
+    """Apply PostgreSQL `settings` until the transaction ends."""
+    session.execute(select(*(func.set_config(*setting, True) for setting in settings.items())))

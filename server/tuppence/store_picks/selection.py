@@ -1,7 +1,8 @@
 """Scores candidates for a batch, and selects a varied set of the best."""
 
+import math
 from collections import Counter
-from collections.abc import Iterable, Sequence
+from collections.abc import Collection, Iterable, Sequence
 from typing import NamedTuple, Protocol
 from uuid import UUID
 
@@ -49,11 +50,10 @@ def fill_batch(
     """Extend `batch` to BATCH_SIZE, each time with the best item after penalties for sameness."""
     batch = list(batch)
     scored = (_score_candidate(preferences, product) for product in products)
-    candidates = {
-        candidate.product.variant_group_id: candidate
-        for candidate in sorted(scored, key=lambda candidate: candidate.value)
-        if not candidate.taste.is_excluded
-    }
+    candidates: dict[UUID, ScoredCandidate] = {}
+    for candidate in sorted(scored, key=lambda candidate: -candidate.value):
+        if not candidate.taste.is_excluded:
+            candidates.setdefault(candidate.product.variant_group_id, candidate)
     while candidates and len(batch) < BATCH_SIZE:
         best = _find_best_addition(batch, candidates.values())
         batch.append(candidates.pop(best.product.variant_group_id))
@@ -93,17 +93,22 @@ def _score_candidate(preferences: Preferences, product: Candidate) -> ScoredCand
 
 
 def _find_best_addition(
-    batch: Sequence[ScoredCandidate], candidates: Iterable[ScoredCandidate]
+    batch: Sequence[ScoredCandidate], candidates: Collection[ScoredCandidate]
 ) -> ScoredCandidate:
+    """`candidates` is in descending order of value, which a penalty can only lower."""
     category_counts = Counter(pick.category for pick in batch)
     type_counts = Counter(pick.product_type for pick in batch)
     style_counts = Counter(pick.style for pick in batch[-NEIGHBOR_COUNT:])
-    return max(
-        candidates,
-        key=lambda candidate: (
+    best, best_value = next(iter(candidates)), -math.inf
+    for candidate in candidates:
+        if candidate.value <= best_value:
+            break
+        penalized_value = (
             candidate.value
             - SAME_CATEGORY_PENALTY * category_counts.get(candidate.category, 0)
             - SAME_TYPE_PENALTY * type_counts.get(candidate.product_type, 0)
             - SAME_STYLE_PENALTY * style_counts.get(candidate.style, 0)
-        ),
-    )
+        )
+        if penalized_value > best_value:
+            best, best_value = candidate, penalized_value
+    return best

@@ -1,11 +1,10 @@
 """Matches a user's free-text likes and dislikes against a product."""
 
-from collections.abc import Iterable
+from collections.abc import Collection
 from functools import lru_cache
 
-from Stemmer import Stemmer
-
 from tuppence.catalog.trait_terms import TRAIT_NAMES, extract_terms
+from tuppence.search.words import stem_word
 from tuppence.taste.features import ScorableProduct
 
 # "Anything pink" and "Scandi style" mean "pink" and "Scandi".
@@ -14,8 +13,10 @@ _FILLER_WORDS = frozenset(
 )
 
 
-def find_matching_terms(terms: Iterable[str], product: ScorableProduct) -> list[str]:
+def find_matching_terms(terms: Collection[str], product: ScorableProduct) -> list[str]:
     """Return the `terms` that name the brand, or whose every word describes `product`."""
+    if not terms:
+        return []
     brand = product.brand.lower()
     # A brand such as "Black & Stone" says nothing about color or material.
     title = f" {product.title.lower()} ".replace(f" {brand} ", " ")
@@ -35,10 +36,8 @@ def find_matching_terms(terms: Iterable[str], product: ScorableProduct) -> list[
 
 @lru_cache(maxsize=20_000)
 def _tokenize_text(text: str) -> frozenset[str]:
-    # A Stemmer is not thread-safe, so none is shared.
-    stemmer = Stemmer("english", 0)
     return frozenset(
-        term if term in TRAIT_NAMES else stemmer.stemWord(term)
+        term if term in TRAIT_NAMES else stem_word(term)
         for term in extract_terms(text)
         if term not in _FILLER_WORDS
     )
