@@ -3,12 +3,16 @@ import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../theme';
 
+export function ProductGridCell({children}) {
+  return <View style={styles.cell}>{children}</View>;
+}
+
 /** Lays a few cards out in two columns. A long list uses a FlatList instead. */
 export function ProductGrid({children}) {
   return (
     <View style={styles.grid}>
       {Children.map(children, child => (
-        <View style={styles.cell}>{child}</View>
+        <ProductGridCell>{child}</ProductGridCell>
       ))}
     </View>
   );

@@ -8,6 +8,7 @@ import {ChipGroup} from '../../components/ChipGroup';
 import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
 import {ProductCard} from '../../components/ProductCard';
+import {ProductGridCell} from '../../components/ProductGrid';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ProductGridSkeleton} from '../../components/skeleton/ProductGridSkeleton';
@@ -22,9 +23,9 @@ const LABELS_BY_SORT = {
 
 function renderProduct({item}) {
   return (
-    <View style={styles.cell}>
+    <ProductGridCell>
       <ProductCard product={item} />
-    </View>
+    </ProductGridCell>
   );
 }
 
@@ -82,6 +83,5 @@ const styles = StyleSheet.create({
   note: {paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm},
   grid: {gap: spacing.lg, paddingTop: 0},
   row: {marginHorizontal: -spacing.md / 2},
-  cell: {width: '50%', paddingHorizontal: spacing.md / 2},
   skeleton: {paddingHorizontal: spacing.gutter},
 });

@@ -5,6 +5,12 @@ import {Banner} from '../../components/Banner';
 import {openTask} from '../../navigation/openTask';
 import {formatPence} from '../../utils/money';
 
+function describeDecision({decision: {offer, title}, provider}) {
+  return offer?.yearlySavingPence > 0 && provider
+    ? `Save ${formatPence(offer.yearlySavingPence)} a year with ${provider.name}`
+    : title;
+}
+
 /** Links to the newest task that needs a decision. Renders nothing without one. */
 export function TaskDecisionBanner() {
   const navigation = useNavigation();
@@ -13,18 +19,14 @@ export function TaskDecisionBanner() {
   if (!task) {
     return null;
   }
-  const {offer, title} = task.decision;
+  const {offer} = task.decision;
   const isOffer = offer !== null && offer.kind !== 'exit_fee';
   return (
     <Banner
       tone="warning"
       icon={isOffer ? 'tag-outline' : 'comment-question-outline'}
       title={isOffer ? 'An offer is waiting for you' : 'A task needs you'}
-      message={
-        offer?.yearlySavingPence > 0
-          ? `${title} that saves ${formatPence(offer.yearlySavingPence)} a year`
-          : title
-      }
+      message={describeDecision(task)}
       onPress={() => openTask(navigation, task)}
     />
   );

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useEffect} from 'react';
 import {useDispatch} from 'react-redux';
 
 import {
@@ -10,10 +11,12 @@ import {
 import {Button} from '../../components/Button';
 import {useToast} from '../../components/Toast';
 import {useDevice} from '../../device/DeviceContext';
-import {useDoubleTapCheck} from '../../hooks/useDoubleTapCheck';
 import {useIsOffline} from '../../hooks/useIsOffline';
 import {openTab} from '../../navigation/openTab';
 import {formatPence} from '../../utils/money';
+
+/** The button reads "Added" for this long, so that a double tap adds one item. */
+const CONFIRMATION_MS = 1000;
 
 /** Shows the card's price, disabled, until `offer` has loaded. */
 export function AddToBasketButton({product, offer, ...buttonProps}) {
@@ -21,14 +24,20 @@ export function AddToBasketButton({product, offer, ...buttonProps}) {
   const navigation = useNavigation();
   const showToast = useToast();
   const isOffline = useIsOffline();
-  const isDoubleTap = useDoubleTapCheck();
   const {haptics} = useDevice();
-  const [addBasketItem, {isLoading}] = useAddBasketItemMutation();
+  const [addBasketItem, {isLoading, isSuccess, reset}] =
+    useAddBasketItemMutation();
+  const price = formatPence((offer ?? product).totalPence);
+
+  useEffect(() => {
+    if (!isSuccess) {
+      return undefined;
+    }
+    const timer = setTimeout(reset, CONFIRMATION_MS);
+    return () => clearTimeout(timer);
+  }, [isSuccess, reset]);
 
   async function addOffer() {
-    if (isDoubleTap()) {
-      return;
-    }
     const {error} = await addBasketItem({
       basketItemInput: {offerId: offer.id, quantity: 1},
     });
@@ -49,10 +58,11 @@ export function AddToBasketButton({product, offer, ...buttonProps}) {
 
   return (
     <Button
-      label={`Add to basket · ${formatPence((offer ?? product).totalPence)}`}
+      label={isSuccess ? 'Added' : `Add to basket · ${price}`}
+      icon={isSuccess ? 'check' : undefined}
       isLoading={isLoading}
       isDisabled={!offer || isOffline}
-      onPress={addOffer}
+      onPress={isSuccess ? undefined : addOffer}
       {...buttonProps}
     />
   );

@@ -93,12 +93,10 @@ it('adds one item on a double tap', async () => {
   const {api, user} = await renderProduct();
   await screen.findByRole('radio');
   const addButton = screen.getByRole('button', {name: /^Add to basket/});
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
 
   await user.press(addButton);
   await screen.findByText(/^Added from/);
   await user.press(addButton);
-  clock.mockRestore();
 
   expect(api.listRequests('POST /basket/items')).toHaveLength(1);
 });

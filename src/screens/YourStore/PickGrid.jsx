@@ -1,9 +1,10 @@
 import {useFocusEffect, useScrollToTop} from '@react-navigation/native';
 import {useCallback, useRef, useState} from 'react';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {FlatList, StyleSheet} from 'react-native';
 
 import {DislikeProductSheet} from '../../components/DislikeProductSheet';
 import {EmptyState} from '../../components/EmptyState';
+import {ProductGridCell} from '../../components/ProductGrid';
 import {useToast} from '../../components/Toast';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {spacing} from '../../theme';
@@ -93,9 +94,9 @@ export function PickGrid({store, onRefresh}) {
           />
         }
         renderItem={({item}) => (
-          <View style={styles.cell}>
+          <ProductGridCell>
             <PickCard pick={item} onDislike={recentDislikes.handleDislike} />
-          </View>
+          </ProductGridCell>
         )}
       />
       {recentDislikes.sheetProps && (
@@ -110,5 +111,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter - spacing.md / 2,
     paddingBottom: spacing.md,
   },
-  cell: {width: '50%', paddingHorizontal: spacing.md / 2},
 });
