@@ -44,6 +44,7 @@ export function FeeHistoryScreen({navigation}) {
         />
       }>
       <PagedList
+        tabIndex={0}
         query={chargesQuery}
         renderItem={renderCharge}
         refreshControl={refreshControl}
