@@ -10,8 +10,8 @@ from tuppence.alerts.prefills import build_prefill
 from tuppence.alerts.schemas import AlertTaskView, AlertView, ChargeView, SubscriptionList
 from tuppence.alerts.task_links import load_tasks_by_alert_id
 from tuppence.core.clock import get_today, get_uk_date
+from tuppence.core.dates import MONTHS_PER_YEAR
 from tuppence.core.money import divide_half_up
-from tuppence.deals.pricing import MONTHS_PER_YEAR
 from tuppence.tasks.enums import OutcomeKind
 from tuppence.tasks.models import Task
 

@@ -7,6 +7,7 @@ from functools import lru_cache
 
 from tuppence.core.clock import UK_TIME_ZONE
 
+MONTHS_PER_YEAR = 12
 MAX_DATE_LENGTH = 60
 
 _TIME_PATTERN = re.compile(r"[T\s]\d{1,2}:\d\d.*")
@@ -23,6 +24,11 @@ _MONTH_FIRST_FORMATS = ("%m %d %Y", "%m %d %y")
 def format_long_date(value: date) -> str:
     """Format as "4 January 2027"."""
     return f"{value.day} {value:%B %Y}"
+
+
+def format_weekday_date(value: date) -> str:
+    """Format as "Saturday 9 January"."""
+    return f"{value:%A} {value.day} {value:%B}"
 
 
 def parse_uk_date(text: str) -> date | None:

@@ -8,7 +8,7 @@ from decimal import Decimal
 from pydantic import ValidationError
 from pydantic.alias_generators import to_snake
 
-from tuppence.core.dates import is_month_first_date, parse_uk_date
+from tuppence.core.dates import MONTHS_PER_YEAR, is_month_first_date, parse_uk_date
 from tuppence.core.delimited import TableError
 from tuppence.core.prices import parse_price_pence
 from tuppence.core.spreadsheets import (
@@ -18,7 +18,6 @@ from tuppence.core.spreadsheets import (
     read_spreadsheet,
 )
 from tuppence.deals.plans import COMPARABLE_SECTORS, MBPS_PER_GBPS, UNLIMITED_DATA_GB
-from tuppence.deals.pricing import MONTHS_PER_YEAR
 from tuppence.deals.schemas import DealInput
 from tuppence.providers.models import Sector
 

@@ -3,9 +3,9 @@
 from dataclasses import dataclass
 from datetime import date
 
+from tuppence.core.dates import MONTHS_PER_YEAR
 from tuppence.core.money import divide_half_up
 
-MONTHS_PER_YEAR = 12
 # UK contracts state their rise in pounds and pence, and apply it to the April payment.
 RISE_MONTH = 4
 

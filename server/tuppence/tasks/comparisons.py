@@ -5,9 +5,9 @@ from datetime import date
 from sqlalchemy.orm import Session
 
 from tuppence.core.clock import get_today
+from tuppence.core.dates import MONTHS_PER_YEAR
 from tuppence.deals.plans import CurrentPlan
 from tuppence.deals.pricing import (
-    MONTHS_PER_YEAR,
     PriceTerms,
     calculate_average_monthly_pence,
     calculate_total_pence,

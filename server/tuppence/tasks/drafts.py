@@ -6,8 +6,8 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from tuppence.core.dates import MONTHS_PER_YEAR
 from tuppence.core.money import divide_half_up
-from tuppence.deals.pricing import MONTHS_PER_YEAR
 from tuppence.orders.service import lock_order
 from tuppence.providers.service import get_or_create_retailer_provider, get_visible_provider
 from tuppence.tasks.attachments import replace_attachments

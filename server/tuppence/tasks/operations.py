@@ -5,6 +5,7 @@ from datetime import datetime
 from sqlalchemy.orm import Session
 
 from tuppence.core.clock import UK_TIME_ZONE, get_now, get_uk_date
+from tuppence.core.dates import format_weekday_date
 from tuppence.core.errors import ConflictError, InvalidInputError
 from tuppence.notifications.models import NotificationKind
 from tuppence.providers.escalation import get_escalation_route
@@ -30,7 +31,6 @@ from tuppence.tasks.outcomes.closing import complete_task
 from tuppence.tasks.schemas.inputs import OutcomeInput, TaskOfferInput
 from tuppence.tasks.status import announce_task_change, require_status
 from tuppence.tasks.timeline import add_event, add_internal_note, notify_owner
-from tuppence.tasks.wording import format_weekday_date
 from tuppence.users.models import User
 
 

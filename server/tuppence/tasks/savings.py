@@ -8,7 +8,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session, load_only, selectinload
 
 from tuppence.core.clock import get_today
-from tuppence.deals.pricing import MONTHS_PER_YEAR
+from tuppence.core.dates import MONTHS_PER_YEAR
 from tuppence.providers.schemas import ProviderView
 from tuppence.tasks.comparisons import calculate_price_saving
 from tuppence.tasks.enums import OutcomeKind, TaskStatus, TaskType

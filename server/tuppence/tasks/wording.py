@@ -1,7 +1,5 @@
 """Phrases that letters, timelines and notifications share."""
 
-from datetime import date
-
 from tuppence.core.money import format_pence
 from tuppence.tasks.enums import OfferKind
 from tuppence.tasks.models import TaskOffer
@@ -13,11 +11,6 @@ OFFER_PHRASES = {
     OfferKind.REPLACEMENT: "a replacement",
     OfferKind.EXIT_FEE: "cancellation with an exit fee of {amount}",
 }
-
-
-def format_weekday_date(value: date) -> str:
-    """Format as "Saturday 9 January"."""
-    return f"{value:%A} {value.day} {value:%B}"
 
 
 def describe_term(term_months: int | None) -> str:

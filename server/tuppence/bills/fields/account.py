@@ -7,11 +7,11 @@ from tuppence.bills.fields.dates import DATE_PATTERN
 from tuppence.bills.fields.mentions import (
     Finding,
     Mention,
-    compile_terms,
     find_mentions,
     has_low_confidence,
 )
 from tuppence.bills.reading.layout import Cell
+from tuppence.mail.patterns import compile_phrases
 
 CERTAIN_SCORE = 3
 IDENTIFIER_LENGTHS = range(4, 31)
@@ -29,13 +29,16 @@ _TAIL = r"(?: is)?[\s.:#,(-]*$"
 _ACCOUNT = r"(?:account|acct?\.?|a/c)"
 _CUSTOMER = r"(?:customer|client|member(?:ship)?|policy|subscri(?:ber|ption)|licence)"
 RULES = [
-    (compile_terms(rf"(?:bank|our|bill|invoice|order|meter) (?:{_ACCOUNT} )?{_NUMBER}{_TAIL}"), 0),
-    (compile_terms(rf"{_ACCOUNT}(?: ?{_NUMBER})+{_TAIL}"), 5),
-    (compile_terms(rf"{_CUSTOMER}(?: ?{_NUMBER})+{_TAIL}"), 4),
-    (compile_terms(rf"(?<!bank )(?:{_ACCOUNT}|{_CUSTOMER}){_TAIL}"), 3),
-    (compile_terms(rf"(?:your|payment|billing) ref\w*(?: {_NUMBER})?{_TAIL}"), 2),
-    (compile_terms(rf"(?:agreement|contract|plan|user) {_NUMBER}{_TAIL}"), 2),
-    (compile_terms(rf"(?:ref|reference|quote|quoting)(?: {_NUMBER})?{_TAIL}"), 1),
+    (
+        compile_phrases(rf"(?:bank|our|bill|invoice|order|meter) (?:{_ACCOUNT} )?{_NUMBER}{_TAIL}"),
+        0,
+    ),
+    (compile_phrases(rf"{_ACCOUNT}(?: ?{_NUMBER})+{_TAIL}"), 5),
+    (compile_phrases(rf"{_CUSTOMER}(?: ?{_NUMBER})+{_TAIL}"), 4),
+    (compile_phrases(rf"(?<!bank )(?:{_ACCOUNT}|{_CUSTOMER}){_TAIL}"), 3),
+    (compile_phrases(rf"(?:your|payment|billing) ref\w*(?: {_NUMBER})?{_TAIL}"), 2),
+    (compile_phrases(rf"(?:agreement|contract|plan|user) {_NUMBER}{_TAIL}"), 2),
+    (compile_phrases(rf"(?:ref|reference|quote|quoting)(?: {_NUMBER})?{_TAIL}"), 1),
 ]
 
 

@@ -7,8 +7,9 @@ which PLACEHOLDER stands for the amount. The first rule that matches applies.
 import re
 from enum import Enum, auto
 
-from tuppence.bills.fields.dates import DATE, DAY, MONTH, PARTIAL_DATE, RANGE_SEPARATOR
-from tuppence.bills.fields.mentions import compile_terms
+from tuppence.bills.fields.dates import DATE, PARTIAL_DATE, RANGE_SEPARATOR
+from tuppence.mail.language.dates import DAY, MONTH
+from tuppence.mail.patterns import compile_phrases
 
 PLACEHOLDER = "¤"
 
@@ -60,10 +61,10 @@ UNIT_PATTERN = re.compile(rf"(?:{_PER_MONTH}|{_PER}year)\b|(?i:{_PER_MONTH}|mont
 # Headings that classify the charges listed beneath them.
 SECTION_RULES = [
     (
-        compile_terms(r"^(?:your )?(?:one.off|other|extra|additional|usage)s?(?: \w+)?:?$|once$"),
+        compile_phrases(r"^(?:your )?(?:one.off|other|extra|additional|usage)s?(?: \w+)?:?$|once$"),
         AmountKind.ONE_OFF,
     ),
-    (compile_terms(rf"^(?:your )?{_MONTHLY}(?: charges| services)?:?$"), AmountKind.SERVICE),
+    (compile_phrases(rf"^(?:your )?{_MONTHLY}(?: charges| services)?:?$"), AmountKind.SERVICE),
 ]
 
 
@@ -74,7 +75,7 @@ def _require_all(*alternatives: str) -> re.Pattern[str]:
 
 RULES = [
     (
-        compile_terms(
+        compile_phrases(
             r"cap|limit|excess|insured|cover (?:up to|of)|rateable|up to a|worth|could|might|would",
             r"recommend\w*|suggest\w*|average|afterwards|renew (?:now|today|for)|re.?contract",
             r"(?:exit|termination|cancellation|leaving|freeze) (?:fee|charge)s?|new customers?",
@@ -90,11 +91,11 @@ RULES = [
         AmountKind.HYPOTHETICAL,
     ),
     (
-        compile_terms(r"received|thank you\W+¤|you(?:'ve)? paid(?! ¤)|(?:last|previous) payment"),
+        compile_phrases(r"received|thank you\W+¤|you(?:'ve)? paid(?! ¤)|(?:last|previous) payment"),
         AmountKind.PAYMENT,
     ),
     (
-        compile_terms(
+        compile_phrases(
             r"balance(?! due)|arrears|overdue|outstanding|unpaid|missed|owed?|debt",
             r"(?:brought|carried) (?:forward|over)|in (?:credit|debit)",
             r"(?:last|previous) (?:bill|month|statement|invoice)",
@@ -102,7 +103,7 @@ RULES = [
         AmountKind.BALANCE,
     ),
     (
-        compile_terms(
+        compile_phrases(
             r"one.(?:off|time)|set.?up|install(?:ation)?|activation|connection (?:fee|charge)",
             r"joining|admin\w*|late|returned|engineer|delivery|postage|deposit|upfront",
             r"(?<!monthly )credit(?! card| agreement)",
@@ -118,14 +119,14 @@ RULES = [
         ),
         AmountKind.ONE_OFF,
     ),
-    (compile_terms(rf"{_DISCOUNT}|¤ (?:{_PER_MONTH} )?off"), AmountKind.DISCOUNT),
+    (compile_phrases(rf"{_DISCOUNT}|¤ (?:{_PER_MONTH} )?off"), AmountKind.DISCOUNT),
     (
-        compile_terms(r"sub.?total|(?:ex\w*\.?|before) vat|net (?:total|amount)|^net"),
+        compile_phrases(r"sub.?total|(?:ex\w*\.?|before) vat|net (?:total|amount)|^net"),
         AmountKind.SUBTOTAL,
     ),
-    (compile_terms(r"vat|ipt|(?<!council )tax"), AmountKind.TAX),
+    (compile_phrases(r"vat|ipt|(?<!council )tax"), AmountKind.TAX),
     (_require_all(rf"¤ {_YEARLY}", rf"{_PRICE}|{_PRODUCT}|total|pay"), AmountKind.YEARLY),
-    (compile_terms(rf"¤ {_YEARLY}"), AmountKind.HYPOTHETICAL),
+    (compile_phrases(rf"¤ {_YEARLY}"), AmountKind.HYPOTHETICAL),
     (_require_all(_YEARLY, rf"{_CHANGE}\b.*\bfrom ¤"), AmountKind.YEARLY),
     (
         _require_all(rf"{_MONTHLY}|{_PRICE}|{_PRODUCT}", rf"{_CHANGE}\b.*\bfrom ¤"),
@@ -146,19 +147,19 @@ RULES = [
         ),
         AmountKind.MONTHLY_TOTAL,
     ),
-    (compile_terms(rf"quarterly|{_PER}(?:quarter|(?:3|three) months)"), AmountKind.QUARTERLY),
-    (compile_terms(rf"weekly|fortnightly|half.yearly|{_PER}week"), AmountKind.OTHER),
+    (compile_phrases(rf"quarterly|{_PER}(?:quarter|(?:3|three) months)"), AmountKind.QUARTERLY),
+    (compile_phrases(rf"weekly|fortnightly|half.yearly|{_PER}week"), AmountKind.OTHER),
     (
-        compile_terms(
+        compile_phrases(
             _MONTHLY,
             r"(?:[7-9]|1[0-2]|ten|eleven|twelve) (?:\w+ )?(?:(?:payments|instalments) of|x) ¤",
             rf"(?:current|usual|normal) {_PRICE}(?<!charges)(?<!bill)|(?:usually|currently) pay",
         ),
         AmountKind.MONTHLY,
     ),
-    (compile_terms(_YEARLY, r"(?:total|renewal) premium"), AmountKind.YEARLY),
+    (compile_phrases(_YEARLY, r"(?:total|renewal) premium"), AmountKind.YEARLY),
     (
-        compile_terms(
+        compile_phrases(
             r"total|(?:amount|payment|balance|now) (?:due|paid|payable|charged)|to pay|^amount",
             r"(?:new|current) charges|this (?:month|bill|period)|bill (?:\w+ ){0,2}(?:is|amount)",
             r"we(?:'ll| will|'ve| have)? (?:take|taken|collect|charged?)",
@@ -166,15 +167,15 @@ RULES = [
         ),
         AmountKind.TOTAL,
     ),
-    (compile_terms(r"direct debit|instalments?|standing order"), AmountKind.DIRECT_DEBIT),
-    (compile_terms(rf"^(?:(?:payment )?\d+ )?(?:{PARTIAL_DATE}\W+){{1,4}}¤$"), AmountKind.DATED),
+    (compile_phrases(r"direct debit|instalments?|standing order"), AmountKind.DIRECT_DEBIT),
+    (compile_phrases(rf"^(?:(?:payment )?\d+ )?(?:{PARTIAL_DATE}\W+){{1,4}}¤$"), AmountKind.DATED),
     (
-        compile_terms(
+        compile_phrases(
             rf"{_PRODUCT}|rental|add.ons?|airtime",
             r"broadband|fibre|sim|insurance",
             rf"(?:{PARTIAL_DATE}|{DAY}){RANGE_SEPARATOR}{PARTIAL_DATE}",
         ),
         AmountKind.SERVICE,
     ),
-    (compile_terms(DATE, rf"{DAY} {MONTH}"), AmountKind.DATED_EVENT),
+    (compile_phrases(DATE, rf"{DAY} {MONTH}"), AmountKind.DATED_EVENT),
 ]

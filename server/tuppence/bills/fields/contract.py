@@ -6,11 +6,11 @@ from datetime import date
 from tuppence.bills.fields.dates import DATE, DATE_PATTERN, RANGE_SEPARATOR, parse_date
 from tuppence.bills.fields.mentions import (
     Finding,
-    compile_terms,
     find_mentions,
     has_low_confidence,
 )
 from tuppence.bills.reading.layout import Cell
+from tuppence.mail.patterns import compile_phrases
 
 CERTAIN_SCORE = 2
 
@@ -28,9 +28,9 @@ _RANGE_START = rf"\b.*{DATE}{RANGE_SEPARATOR}$"
 _OTHER_SUBJECT = r"(?:discount|offer|promotion|trial|card|quote|(?:bill\w*|statement) period)"
 
 RULES = [
-    (compile_terms(rf"{_OTHER_SUBJECT}(?: (?!{_CONTRACT})\w+){{0,2}} {_END}{_TAIL}"), 0),
+    (compile_phrases(rf"{_OTHER_SUBJECT}(?: (?!{_CONTRACT})\w+){{0,2}} {_END}{_TAIL}"), 0),
     (
-        compile_terms(
+        compile_phrases(
             rf"{_CONTRACT}\b.*\b{_END}{_TAIL}",
             rf"(?:end|last day|expiry)(?: date)? of (?:\S+ ){{0,3}}{_CONTRACT}{_TAIL}",
             rf"(?:tied|locked|committed|contracted|signed up)\b.*\b{_END}{_TAIL}",
@@ -39,9 +39,9 @@ RULES = [
         ),
         3,
     ),
-    (compile_terms(rf"{_PRODUCT}\b.*(?<!\d )\b{_END}{_TAIL}"), 2),
+    (compile_phrases(rf"{_PRODUCT}\b.*(?<!\d )\b{_END}{_TAIL}"), 2),
     (
-        compile_terms(
+        compile_phrases(
             rf"{_PRODUCT}\b.*\b(?:ends|expires){_TAIL}",
             rf"(?:cover|policy|insurance){_RANGE_START}",
             rf"^(?:end date|ends|expiry|expires){_TAIL}",
@@ -55,8 +55,8 @@ RULES = [
     ),
 ]
 # An insurance policy ends at its renewal date. A subscription only takes a payment then.
-INSURANCE_RULES = [*RULES, (compile_terms(rf"renewal{_TAIL}"), 1)]
-INSURANCE_PATTERN = compile_terms(r"policy (?:number|no|ref\w*)|insurance|cover")
+INSURANCE_RULES = [*RULES, (compile_phrases(rf"renewal{_TAIL}"), 1)]
+INSURANCE_PATTERN = compile_phrases(r"policy (?:number|no|ref\w*)|insurance|cover")
 
 
 def find_contract_end_date(cells: Sequence[Cell]) -> Finding[date] | None:

@@ -7,8 +7,9 @@ from tuppence.bills.fields.amount_terms import AmountKind
 from tuppence.bills.fields.amounts import Amount, find_amounts
 from tuppence.bills.fields.itemization import find_itemizations, sum_amounts, sum_recurring_items
 from tuppence.bills.fields.mentions import Finding, has_low_confidence
-from tuppence.bills.fields.period import MONTHS_PER_QUARTER, MONTHS_PER_YEAR, count_billed_months
+from tuppence.bills.fields.period import MONTHS_PER_QUARTER, count_billed_months
 from tuppence.bills.reading.layout import Cell
+from tuppence.core.dates import MONTHS_PER_YEAR
 from tuppence.core.money import divide_half_up
 
 PLAUSIBLE_MONTHLY_PENCE = range(50, 100_001)

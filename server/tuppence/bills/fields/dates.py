@@ -5,11 +5,8 @@ from datetime import UTC, date, datetime
 
 from dateutil import parser
 
-MONTH = (
-    r"(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?"
-    r"|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)"
-)
-DAY = r"\d{1,2}(?:st|nd|rd|th)?"
+from tuppence.mail.language.dates import DAY, MONTH
+
 DATE = (
     rf"(?:{DAY}(?: of)?[ -]?{MONTH}[.,]?[ -]?(?:20)?\d\d|{MONTH} {DAY},? 20\d\d"
     r"|\d{1,2}[/.-]\d{1,2}[/.-](?:20)?\d\d|20\d\d-\d\d-\d\d)"

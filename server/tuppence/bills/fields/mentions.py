@@ -44,11 +44,6 @@ class Mention:
         return next(results, None)
 
 
-def compile_terms(*alternatives: str) -> re.Pattern[str]:
-    """Compile a case-insensitive pattern that matches any alternative as whole words."""
-    return re.compile(rf"(?<!\w)(?:{'|'.join(alternatives)})(?!\w)", re.IGNORECASE)
-
-
 def has_low_confidence(cell: Cell) -> bool:
     return cell.confidence < MIN_CERTAIN_CONFIDENCE
 

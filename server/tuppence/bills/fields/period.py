@@ -4,19 +4,20 @@ import re
 from collections.abc import Sequence
 
 from tuppence.bills.fields.dates import DATE, PARTIAL_DATE, RANGE_SEPARATOR, parse_date
-from tuppence.bills.fields.mentions import compile_terms, find_mentions
+from tuppence.bills.fields.mentions import find_mentions
 from tuppence.bills.reading.layout import Cell
+from tuppence.core.dates import MONTHS_PER_YEAR
+from tuppence.mail.patterns import compile_phrases
 
 DAYS_PER_MONTH = 30.4
 MONTHS_PER_QUARTER = 3
-MONTHS_PER_YEAR = 12
 
 RANGE_PATTERN = re.compile(rf"\b({PARTIAL_DATE}){RANGE_SEPARATOR}({DATE})\b", re.IGNORECASE)
-CONTRACT_PATTERN = compile_terms("contract|term|agreement|commitment|minimum|fixed|discount")
+CONTRACT_PATTERN = compile_phrases("contract|term|agreement|commitment|minimum|fixed|discount")
 _PRODUCT = r"(?:bill|statement|invoice|plan|subscription|membership|pass)"
 MONTH_COUNTS_BY_PATTERN = {
-    compile_terms(rf"quarterly {_PRODUCT}|(?:this|the) quarter"): MONTHS_PER_QUARTER,
-    compile_terms(
+    compile_phrases(rf"quarterly {_PRODUCT}|(?:this|the) quarter"): MONTHS_PER_QUARTER,
+    compile_phrases(
         rf"(?:annual|yearly) {_PRODUCT}|(?:renews|billed) (?:annually|yearly|(?:every|each) year)"
     ): MONTHS_PER_YEAR,
 }

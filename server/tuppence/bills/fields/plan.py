@@ -3,9 +3,10 @@
 import re
 from collections.abc import Iterator, Sequence
 
-from tuppence.bills.fields.dates import MONTH
-from tuppence.bills.fields.mentions import Finding, compile_terms, has_low_confidence
+from tuppence.bills.fields.mentions import Finding, has_low_confidence
 from tuppence.bills.reading.layout import Cell
+from tuppence.mail.language.dates import MONTH
+from tuppence.mail.patterns import compile_phrases
 
 MAX_NAME_LENGTH = 60
 
@@ -22,7 +23,7 @@ UNLABELED_PATTERNS = [
     re.compile(r"\b((?:[A-Z]\w+ )?(?:Fibre|[A-Z]\w+fast) \d{2,4}|\d+ ?GB SIM)\b"),
     re.compile(rf"^{_NAME} {_KIND}\b"),
 ]
-NON_NAME_PATTERN = compile_terms(
+NON_NAME_PATTERN = compile_phrases(
     rf"^(?:your|the|this|our|monthly|total|price|cost|amount|period|charges?|account|{MONTH})",
     r"^(?:contract|date|length|outside|payment|minimum|current|next|end)",
     rf"^{_KIND}",

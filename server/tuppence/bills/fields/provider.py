@@ -11,9 +11,10 @@ from dataclasses import dataclass
 from functools import cache
 from itertools import dropwhile, islice, takewhile
 
-from tuppence.bills.fields.dates import MONTH
-from tuppence.bills.fields.mentions import Finding, compile_terms
+from tuppence.bills.fields.mentions import Finding
 from tuppence.bills.reading.layout import Cell
+from tuppence.mail.language.dates import MONTH
+from tuppence.mail.patterns import compile_phrases
 from tuppence.providers.directory import DirectoryEntry, load_directory
 from tuppence.providers.names import ProviderMatcher, normalize_name
 
@@ -40,7 +41,7 @@ WEIGHTS_BY_PATTERN = {
     re.compile(rf"[Yy]our {_NAME} (?:\w+ )?(?:bill|account|membership|subscription|receipt)"): 2.0,
 }
 DOMAIN_PATTERN = re.compile(r"\b([a-z\d-]{2,40})\.(?:(?:co|org)\.uk|[a-z]{2,})\b")
-GENERIC_WORD_PATTERN = compile_terms(
+GENERIC_WORD_PATTERN = compile_phrases(
     r"your|my|our|we|you|it|this|here|hello|hi|dear|thanks?|welcome|from|to|for|is|\w+'(?:ve|re)",
     r"bills?|billing|invoice|statement|receipt|summary|notice|renewal|reminder|schedule|page",
     r"accounts?|customers?|member|membership|payments?|charges?|total|amount|balance|details",
@@ -48,12 +49,12 @@ GENERIC_WORD_PATTERN = compile_terms(
     r"ltd|limited|plc|llp|cic|team|support|here's|subject|overview|subscription|package|tariff|back",
     MONTH,
 )
-SECTOR_WORD_PATTERN = compile_terms(
+SECTOR_WORD_PATTERN = compile_phrases(
     r"the|and|broadband|fibre|mobile|phone|tv|energy|gas|electricity|power|water|sewerage",
     r"insurance|home|car|pet|gym|fitness|services?|uk",
 )
-ADDRESSEE_PATTERN = compile_terms(r"^(?:mr|mrs|ms|miss|mx|dr|dear|hello|hi)", "account holder")
-SERVICE_PATTERN = compile_terms("broadband|mobile|tv")
+ADDRESSEE_PATTERN = compile_phrases(r"^(?:mr|mrs|ms|miss|mx|dr|dear|hello|hi)", "account holder")
+SERVICE_PATTERN = compile_phrases("broadband|mobile|tv")
 
 
 @dataclass(frozen=True)

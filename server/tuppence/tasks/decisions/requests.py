@@ -5,6 +5,7 @@ from datetime import timedelta
 from sqlalchemy.orm import Session
 
 from tuppence.core.clock import get_today
+from tuppence.core.dates import format_weekday_date
 from tuppence.core.money import format_pence
 from tuppence.notifications.models import NotificationKind
 from tuppence.providers.escalation import get_escalation_route
@@ -22,7 +23,7 @@ from tuppence.tasks.operator_queue import queue_task
 from tuppence.tasks.schemas.outputs import Letter
 from tuppence.tasks.status import change_status
 from tuppence.tasks.timeline import add_event, notify_owner
-from tuppence.tasks.wording import describe_offer, format_weekday_date
+from tuppence.tasks.wording import describe_offer
 from tuppence.users.models import User
 
 REMINDER_DELAY = timedelta(days=3)

@@ -3,9 +3,9 @@
 from datetime import date
 
 from tuppence.core.clock import get_uk_date
+from tuppence.core.dates import MONTHS_PER_YEAR
 from tuppence.core.money import format_pence
 from tuppence.deals.pricing import (
-    MONTHS_PER_YEAR,
     calculate_average_monthly_pence,
     calculate_total_pence,
 )

@@ -2,13 +2,13 @@
 
 from datetime import date
 
+from tuppence.core.dates import format_weekday_date
 from tuppence.providers.escalation import get_escalation_route
 from tuppence.tasks.enums import EmailStatus, OutcomeKind, QueueReason, TaskStatus, TaskType
 from tuppence.tasks.follow_ups import MAX_FOLLOW_UP_COUNT
 from tuppence.tasks.letters.dispatch import UNSENT_STATUSES, has_letter_in_status
 from tuppence.tasks.models import Task
 from tuppence.tasks.schemas.outputs import TaskProgressView
-from tuppence.tasks.wording import format_weekday_date
 
 STATUS_LABELS = {
     TaskStatus.DRAFT: "Draft",

@@ -4,7 +4,7 @@ from datetime import date
 
 from dateutil.relativedelta import relativedelta
 
-from tuppence.deals.pricing import MONTHS_PER_YEAR
+from tuppence.core.dates import MONTHS_PER_YEAR
 from tuppence.providers.schemas import ProviderView
 from tuppence.tasks.enums import CLOSED_STATUSES, EmailStatus, OutcomeKind, TaskStatus
 from tuppence.tasks.models import Task, TaskEvent, TaskOutcome
