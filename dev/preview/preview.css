@@ -60,8 +60,8 @@ body {
   background: #fff;
 }
 .workbench aside {
-  width: 360px;
-  max-height: 100vh;
+  width: clamp(360px, 40vw, 500px);
+  max-height: calc(100vh - 40px);
   overflow-y: auto;
   font-size: 14px;
   line-height: 20px;
@@ -81,6 +81,7 @@ body {
   margin-bottom: 4px;
 }
 .workbench a {
+  display: inline-block;
   margin-right: 16px;
   color: #00706a;
   font-family: Inter-SemiBold;

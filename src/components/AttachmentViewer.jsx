@@ -81,8 +81,13 @@ function PageList({pages, scale, onPageError}) {
   const width = useWindowDimensions().width * scale;
   return (
     // Only iOS pinches to zoom a ScrollView, which is why there is also a button.
-    <ScrollView horizontal maximumZoomScale={ZOOM_SCALE} style={styles.pages}>
+    <ScrollView
+      horizontal
+      tabIndex={0}
+      maximumZoomScale={ZOOM_SCALE}
+      style={styles.pages}>
       <FlatList
+        tabIndex={0}
         data={pages}
         initialNumToRender={2}
         windowSize={3}

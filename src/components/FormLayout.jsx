@@ -16,6 +16,7 @@ export function FormLayout({actions, children}) {
   return (
     <>
       <KeyboardAwareScrollView
+        tabIndex={0}
         bottomOffset={actionsHeight + spacing.xl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}>

@@ -116,10 +116,8 @@ test('marking a task as failed tells the customer why', async ({page}) => {
   expect([status, events[0].body]).toEqual(['failed', 'They won’t move.']);
 });
 
-test('withdrawing an escalation request returns the task to the queue', async ({
-  page,
-}) => {
-  const customer = await openTask(page, 'escalation_request');
+test('withdrawing an offer returns the task to the queue', async ({page}) => {
+  const customer = await openTask(page, 'price_offer');
 
   await pressButton(page, 'Withdraw request');
 

@@ -26,6 +26,7 @@ LAYOUTS = {
     "direction column": "Date,Merchant,Billing Amount,Debit or Credit\n"
     "02/03/2026,BAKERY,4.50,DBIT\n25/03/2026,REFUND,1200,CRDT",
     "split": "Date,Details,Paid in,Paid out\n02/03/2026,BAKERY,,£4.50\n25/03/2026,REFUND,1200,-",
+    "flows": "Date,Payee,Inflow,Outflow\n2/3/26,BAKERY,0.00,4.50\n25/3/26,REFUND,1200,0.00",
     "negative split": "Date,Name,Money Out,Money In\n2/3/26,BAKERY,-4.50\n25/3/26,REFUND,,1200",
     "two dates": "Posting Date,Transaction Date,Payee,Amount\n"
     "04/03/2026,02/03/2026,'BAKERY,-4.50\n26/03/2026,25/03/2026,REFUND,1200",

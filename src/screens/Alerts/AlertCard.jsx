@@ -4,6 +4,7 @@ import {Badge} from '../../components/Badge';
 import {Card} from '../../components/Card';
 import {IconTile} from '../../components/IconTile';
 import {Text} from '../../components/Text';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {spacing} from '../../theme';
 import {formatPence} from '../../utils/money';
 import {AlertEvidence} from './AlertEvidence';
@@ -22,11 +23,12 @@ const HEADINGS_BY_KIND = {
 /** `children` are the card's actions. */
 export function AlertCard({alert, children}) {
   const {title, icon, tone} = HEADINGS_BY_KIND[alert.kind];
+  const hasLargeText = useHasLargeText();
   return (
     <Card>
       <View style={styles.header}>
         <IconTile icon={icon} tone={tone} />
-        <View style={styles.titles}>
+        <View style={[styles.titles, hasLargeText && styles.wideTitles]}>
           <Text role="heading" variant="subheading">
             {title}
           </Text>
@@ -57,4 +59,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   titles: {flexGrow: 1, flexBasis: 100},
+  // Moves the amount to its own row.
+  wideTitles: {flexBasis: '70%'},
 });

@@ -26,8 +26,12 @@ DESCRIPTION_HEADINGS = (
 TYPE_HEADINGS = (f"{_PREFIX}type|subcategory",)
 AMOUNT_HEADINGS = (f"billingamount{_UNIT}", f"{_PREFIX}(?:amount|value){_UNIT}")
 COMBINED_AMOUNT_HEADINGS = (f"(?:debitcredit|creditdebit|moneyinout|inout|gross){_UNIT}",)
-PAID_OUT_HEADINGS = (f"(?:amount)?(?:(?:paid|money)?out|debits?|withdrawals?|spent){_UNIT}",)
-PAID_IN_HEADINGS = (f"(?:amount)?(?:(?:paid|money)?in|credits?|deposits?|received){_UNIT}",)
+PAID_OUT_HEADINGS = (
+    f"(?:amount)?(?:(?:paid|money)?out|debits?|withdrawals?|outflows?|spent){_UNIT}",
+)
+PAID_IN_HEADINGS = (
+    f"(?:amount)?(?:(?:paid|money)?in|credits?|deposits?|inflows?|received){_UNIT}",
+)
 # Charged on top of the amount. "Total fees" is not listed, because the amount includes it.
 FEE_HEADINGS = (f"fees?{_UNIT}",)
 BALANCE_HEADINGS = (f"(?:running|account)?balance{_UNIT}",)
