@@ -1,1 +1,1 @@
-"""Five invented retailers: their catalogue, feeds and web sites."""
+"""Five invented retailers: their catalog, feeds and web sites."""

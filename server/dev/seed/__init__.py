@@ -1,4 +1,4 @@
-"""Demo data: the catalogue and the lived-in demo account."""
+"""Demo data: the catalog and the lived-in demo account."""
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session

@@ -1,1 +1,1 @@
-"""Chat: understands a request and answers it from the catalogue."""
+"""Chat: understands a request and answers it from the catalog."""

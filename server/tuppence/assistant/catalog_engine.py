@@ -1,4 +1,4 @@
-"""Answers a message from the catalogue, by rules and without a language model."""
+"""Answers a message from the catalog, by rules and without a language model."""
 
 from dataclasses import dataclass
 

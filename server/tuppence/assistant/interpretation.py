@@ -1,4 +1,4 @@
-"""Reads a message with the help of the catalogue's vocabulary."""
+"""Reads a message with the help of the catalog's vocabulary."""
 
 from dataclasses import replace
 

@@ -1,4 +1,4 @@
-"""The locks that writers of the catalogue take."""
+"""The locks that writers of the catalog take."""
 
 from collections.abc import Collection
 from uuid import UUID

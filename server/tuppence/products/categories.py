@@ -17,7 +17,7 @@ from tuppence.taste.feedback import select_disliked_variant_groups
 from tuppence.taste.preferences import load_preferences
 from tuppence.taste.scoring import is_product_excluded
 
-# Counting stops here, so that its cost does not grow with the catalogue.
+# Counting stops here, so that its cost does not grow with the catalog.
 MAX_PRODUCT_COUNT = 200
 
 # The sort value and the id of the previous page's last product.

@@ -1,4 +1,4 @@
-"""General English word classes and synonyms, which do not depend on the catalogue."""
+"""General English word classes and synonyms, which do not depend on the catalog."""
 
 import re
 from collections import defaultdict

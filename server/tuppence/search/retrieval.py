@@ -1,4 +1,4 @@
-"""Fetches a bounded number of candidates, so that the catalogue's size barely affects latency.
+"""Fetches a bounded number of candidates, so that the catalog's size barely affects latency.
 
 Each tier is a looser text condition than the one before. Within a tier the most reviewed products
 come first.

@@ -1,4 +1,4 @@
-"""Corrects words that are neither common English nor in the catalogue."""
+"""Corrects words that are neither common English nor in the catalog."""
 
 import re
 from itertools import pairwise

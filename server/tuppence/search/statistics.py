@@ -1,4 +1,4 @@
-"""Reads how common words are in the catalogue."""
+"""Reads how common words are in the catalog."""
 
 import math
 from collections.abc import Iterable

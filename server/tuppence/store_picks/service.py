@@ -72,7 +72,7 @@ def _list_picks(session: Session, profile: TasteProfile, week_start: date) -> li
 def _select_batch(
     session: Session, user_id: UUID, preferences: Preferences, random: Random
 ) -> list[ScoredCandidate]:
-    """Where the catalogue is too small, allow repeats first, and then prices above the budget."""
+    """Where the catalog is too small, allow repeats first, and then prices above the budget."""
     group_id = Product.variant_group_id
     recent_groups = select(group_id).join(StorePick).where(StorePick.user_id == user_id)
     is_new = group_id.not_in(session.scalars(recent_groups).all())

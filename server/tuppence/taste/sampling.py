@@ -1,4 +1,4 @@
-"""Draws random in-stock items in time that does not depend on the catalogue's size.
+"""Draws random in-stock items in time that does not depend on the catalog's size.
 
 Variant group ids are uniformly distributed, so the ids that follow a random one in an index are a
 random sample.

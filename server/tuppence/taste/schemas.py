@@ -87,7 +87,7 @@ class NextPairsInput(TasteTestInput):
 
 class TasteTestStartView(ApiModel):
     pair_count: int
-    # None when the catalogue has too little to compare.
+    # None when the catalog has too little to compare.
     pair: list[PairProductView] | None
 
 

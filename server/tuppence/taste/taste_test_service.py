@@ -1,4 +1,4 @@
-"""Runs the taste test on the live catalogue. The app holds the answers until the test ends."""
+"""Runs the taste test on the live catalog. The app holds the answers until the test ends."""
 
 from collections.abc import Sequence
 from random import Random

@@ -1,4 +1,4 @@
-"""Writes the staged and matched rows to the catalogue's tables."""
+"""Writes the staged and matched rows to the catalog's tables."""
 
 from dataclasses import dataclass
 from uuid import UUID
