@@ -7,6 +7,7 @@ from functools import lru_cache
 from itertools import groupby
 
 from tuppence.banking import merchant_words
+from tuppence.core.accents import remove_accents
 
 CACHE_SIZE = 20_000
 
@@ -60,7 +61,6 @@ _SUFFIX_PATTERN = re.compile(
 )
 _MONTH_PATTERN = re.compile(_MONTH)
 _WORD_PATTERN = re.compile(r"[^\W_]+(?:['&.-][^\W_]+)*\+?|&")
-_ACCENT_PATTERN = re.compile("[\u0300-\u036f]")
 # Card networks pad the name to 23 characters and the town to 14, and then give the country.
 _CARD_COLUMNS_PATTERN = re.compile(r"(.{22}) \S.{12} [A-Z]{3}")
 
@@ -92,7 +92,7 @@ def _extract_name_text(description: str) -> str:
 
 @lru_cache(maxsize=CACHE_SIZE)
 def _build_key(name_text: str) -> str:
-    words = _split_name(_ACCENT_PATTERN.sub("", unicodedata.normalize("NFKD", name_text)))
+    words = _split_name(remove_accents(name_text))
     name = " ".join(words).removeprefix("THE ").replace("&", "AND").replace("+", "PLUS")
     return "".join(filter(str.isalnum, name)).lower()
 

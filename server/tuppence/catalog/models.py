@@ -91,6 +91,13 @@ class Product(Base):
     )
     created_at: Mapped[CreatedAt]
 
+    @property
+    def image_url(self) -> str | None:
+        return next(iter(self.image_urls), None)
+
+
+IS_IN_STOCK = Product.best_total_pence.is_not(None)
+
 
 class Offer(Base):
     __tablename__ = "offers"

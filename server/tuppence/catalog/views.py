@@ -10,7 +10,7 @@ def build_product_card(product: Product) -> ProductCard:
         title=product.title,
         brand=product.brand,
         category=product.category,
-        image_url=product.image_urls[0] if product.image_urls else None,
+        image_url=product.image_url,
         review_score=float(product.review_score),
         review_count=product.review_count,
         total_pence=product.best_total_pence,

@@ -8,10 +8,10 @@ from pydantic import Field, TypeAdapter, ValidationError
 from sqlalchemy import CTE, func, select, tuple_
 from sqlalchemy.orm import Session
 
-from tuppence.catalog.models import Product
+from tuppence.catalog.models import IS_IN_STOCK, Product
 from tuppence.core.errors import InvalidInputError
 from tuppence.core.pagination import MAX_PAGE_SIZE, PageRequest, RecordPage
-from tuppence.products.listing import IS_IN_STOCK, IS_LISTED, WEIGHTED_RATING
+from tuppence.products.listing import IS_LISTED, WEIGHTED_RATING
 from tuppence.products.schemas import CategoryView, ProductSort
 from tuppence.taste.feedback import select_disliked_variant_groups
 from tuppence.taste.preferences import load_preferences

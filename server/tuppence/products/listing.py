@@ -5,7 +5,7 @@ from decimal import Decimal
 from sqlalchemy import ColumnElement, Index, and_, exists, literal_column, text, tuple_
 from sqlalchemy.orm import aliased
 
-from tuppence.catalog.models import Product
+from tuppence.catalog.models import IS_IN_STOCK, Product
 from tuppence.catalog.ratings import PRIOR_REVIEW_COUNT, PRIOR_REVIEW_SCORE
 
 # `calculate_weighted_rating` as SQL. It has no bound parameter, so that its index can serve it.
@@ -15,7 +15,6 @@ _WEIGHTED_RATING_SQL = (
 )
 WEIGHTED_RATING: ColumnElement[Decimal] = literal_column(_WEIGHTED_RATING_SQL)
 
-IS_IN_STOCK = Product.best_total_pence.is_not(None)
 
 _sibling = aliased(Product)
 # A variant group is listed once, as its cheapest in-stock variant.

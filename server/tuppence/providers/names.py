@@ -1,7 +1,6 @@
 """Compares provider names with what users type and with what bills and statements print."""
 
 import re
-import unicodedata
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from functools import lru_cache
@@ -9,6 +8,7 @@ from typing import Generic, TypeVar
 
 from rapidfuzz.distance import OSA
 
+from tuppence.core.accents import remove_accents
 from tuppence.providers.directory import DirectoryEntry
 from tuppence.providers.models import Provider
 
@@ -34,8 +34,7 @@ ProviderT = TypeVar("ProviderT", bound=Provider | DirectoryEntry)
 @lru_cache(maxsize=4096)
 def split_words(text: str) -> tuple[str, ...]:
     """Split into lower-case words without accents or apostrophes, spelling out "&" and "+"."""
-    decomposed = unicodedata.normalize("NFKD", text.casefold())
-    unaccented = re.sub(r"[\u0300-\u036f'’]", "", decomposed)
+    unaccented = re.sub(r"['’]", "", remove_accents(text.casefold()))
     return tuple(re.findall(r"[^\W_]+", unaccented.replace("&", " and ").replace("+", " plus ")))
 
 

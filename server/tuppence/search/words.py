@@ -1,13 +1,13 @@
 """Tokenizes and stems text. Queries and products go through the same functions."""
 
 import re
-import unicodedata
 from functools import lru_cache
 
 from Stemmer import Stemmer
 
+from tuppence.core.accents import remove_accents
+
 _WORD_PATTERN = re.compile(r"\d+0s\b|\d+(?:\.\d+)?|[a-z]+")
-_ACCENT_PATTERN = re.compile(r"[\u0300-\u036f]")
 _PLURAL_PATTERN = re.compile(r"(?:(?<=ch|sh|ss)es|(?<=x)es|(?<=..[^su])s)$")
 _ASCII_PUNCTUATION = str.maketrans("’‘“”–—×", "''\"\"--x")
 
@@ -16,8 +16,7 @@ def normalize_text(text: str) -> str:
     """Return `text` in lower case, without accents or typographic punctuation."""
     if text.isascii():
         return text.lower()
-    decomposed_text = unicodedata.normalize("NFKD", text).lower()
-    return _ACCENT_PATTERN.sub("", decomposed_text).translate(_ASCII_PUNCTUATION)
+    return remove_accents(text).lower().translate(_ASCII_PUNCTUATION)
 
 
 def split_words(text: str) -> list[str]:

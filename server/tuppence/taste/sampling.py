@@ -13,21 +13,20 @@ from sqlalchemy import ColumnElement, Index, Row, Text, func, literal_column, se
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
 
-from tuppence.catalog.models import Product
+from tuppence.catalog.models import IS_IN_STOCK, Product
 
 # The value of PRIMARY_STYLE for a product without styles.
 NO_STYLE = ""
 # Literals, because an index does not serve an expression that has bound parameters.
 PRIMARY_STYLE = func.coalesce(Product.styles[literal_column("1")], literal_column("''", Text))
 
-_IS_IN_STOCK = Product.best_total_pence.is_not(None)
 
 Index(
     "ix_products_primary_style",
     PRIMARY_STYLE,
     Product.variant_group_id,
     Product.best_total_pence,
-    postgresql_where=_IS_IN_STOCK,
+    postgresql_where=IS_IN_STOCK,
 )
 
 
@@ -42,7 +41,7 @@ def sample_products(
     statement = (
         select(*columns)
         .ext(distinct_on(Product.variant_group_id))
-        .where(_IS_IN_STOCK, *conditions)
+        .where(IS_IN_STOCK, *conditions)
         .order_by(Product.variant_group_id, Product.best_total_pence)
     )
     is_after_start = Product.variant_group_id >= UUID(int=random.getrandbits(128))
