@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from tuppence.catalog.models import Offer
+from tuppence.catalog.models import Offer, Product
 from tuppence.catalog.price_refetch import is_offer_stale
 from tuppence.core.clock import get_now
 from tuppence.core.database import Base, CreatedAt, OwnerId, PrimaryKey
@@ -25,16 +25,23 @@ class BasketItem(Base):
     id: Mapped[PrimaryKey]
     user_id: Mapped[OwnerId] = mapped_column(index=False)
     offer_id: Mapped[UUID] = mapped_column(ForeignKey("offers.id"))
+    # What the user chose. A feed can later give the offer's SKU to another product.
+    product_id: Mapped[UUID] = mapped_column(ForeignKey("products.id"))
     quantity: Mapped[int]
     # When an approval last failed to re-fetch the stale offer.
     refetch_failed_at: Mapped[datetime | None]
     created_at: Mapped[CreatedAt]
 
     offer: Mapped[Offer] = relationship()
+    product: Mapped[Product] = relationship()
 
     @property
     def line_total_pence(self) -> int:
         return self.offer.price_pence * self.quantity
+
+    @property
+    def in_stock(self) -> bool:
+        return self.offer.in_stock and self.offer.product_id == self.product_id
 
     @property
     def is_available(self) -> bool:
@@ -44,7 +51,7 @@ class BasketItem(Base):
             and get_now() < self.refetch_failed_at + REFETCH_RETRY_DELAY
             and is_offer_stale(self.offer)
         )
-        return self.offer.in_stock and not is_unverified
+        return self.in_stock and not is_unverified
 
 
 class OfferFailure(Base):

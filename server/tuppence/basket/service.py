@@ -1,5 +1,5 @@
 from collections import Counter
-from collections.abc import Iterable, Mapping, Sequence
+from collections.abc import Iterable, Sequence
 from datetime import timedelta
 from uuid import UUID
 
@@ -45,6 +45,9 @@ def add_item(session: Session, user_id: UUID, offer_id: UUID, quantity: int) -> 
     offer = _get_available_offer(session, offer_id)
     items = list_items(session, user_id)
     item = next((item for item in items if item.offer_id == offer_id), None)
+    if item is not None and item.product_id != offer.product_id:
+        item.product_id, item.quantity = offer.product_id, quantity
+        return
     if item is not None:
         _check_quantity(item.quantity + quantity)
         item.quantity += quantity
@@ -52,7 +55,9 @@ def add_item(session: Session, user_id: UUID, offer_id: UUID, quantity: int) -> 
 
     offers = [item.offer for item in items]
     _check_line_counts(offers, [*offers, offer])
-    session.add(BasketItem(user_id=user_id, offer=offer, quantity=quantity))
+    session.add(
+        BasketItem(user_id=user_id, offer=offer, product_id=offer.product_id, quantity=quantity)
+    )
 
 
 def set_quantity(session: Session, user_id: UUID, item_id: UUID, quantity: int) -> None:
@@ -78,12 +83,17 @@ def move_items(session: Session, user_id: UUID, moves: Iterable[BasketMove]) -> 
             raise ConflictError("basket_changed", detail)
         source = items[move.from_offer_id]
         offer = _get_available_offer(session, move.to_offer_id)
-        if offer.product_id != source.offer.product_id:
+        if offer.product_id != source.product_id:
             detail = f"offers {source.offer.id} and {offer.id} are for different products"
             raise InvalidInputError("invalid_request", detail)
         if offer.id not in items:
             # The same `created_at` keeps the line's position in the basket.
-            items[offer.id] = BasketItem(user_id=user_id, offer=offer, created_at=source.created_at)
+            items[offer.id] = BasketItem(
+                user_id=user_id,
+                offer=offer,
+                product_id=offer.product_id,
+                created_at=source.created_at,
+            )
         quantities[move.from_offer_id] -= move.quantity
         quantities[move.to_offer_id] += move.quantity
 
@@ -100,17 +110,18 @@ def move_items(session: Session, user_id: UUID, moves: Iterable[BasketMove]) -> 
 
 
 def restore_failed_items(
-    session: Session, user_id: UUID, quantity_by_offer_id: Mapping[UUID, int]
+    session: Session, user_id: UUID, failed_items: Iterable[BasketItem]
 ) -> None:
     """Put a failed checkout's lines back. Line limits do not apply, so that none is lost."""
     _begin_change(session, user_id)
     items = {item.offer_id: item for item in list_items(session, user_id)}
     expires_at = get_now() + OFFER_FAILURE_LIFETIME
-    for offer_id, quantity in quantity_by_offer_id.items():
+    for failed_item in failed_items:
+        offer_id = failed_item.offer_id
         if item := items.get(offer_id):
-            item.quantity = min(item.quantity + quantity, MAX_QUANTITY)
+            item.quantity = min(item.quantity + failed_item.quantity, MAX_QUANTITY)
         else:
-            session.add(BasketItem(user_id=user_id, offer_id=offer_id, quantity=quantity))
+            session.add(failed_item)
         session.merge(OfferFailure(user_id=user_id, offer_id=offer_id, expires_at=expires_at))
 
 

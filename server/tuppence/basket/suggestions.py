@@ -25,7 +25,7 @@ class Basket:
     offers_by_product_id: Mapping[UUID, list[Offer]]
 
     def list_other_offers(self, item: BasketItem) -> list[Offer]:
-        offers = self.offers_by_product_id.get(item.offer.product_id, [])
+        offers = self.offers_by_product_id.get(item.product_id, [])
         return [offer for offer in offers if offer is not item.offer]
 
 
@@ -49,7 +49,7 @@ def load_basket(session: Session, user_id: UUID) -> Basket:
     offers = session.scalars(
         select(Offer)
         .where(
-            Offer.product_id.in_({item.offer.product_id for item in items}),
+            Offer.product_id.in_({item.product_id for item in items}),
             Offer.in_stock,
             Offer.id.not_in(failed_offer_ids),
         )
@@ -68,12 +68,12 @@ def find_saving(basket: Basket) -> Suggestion | None:
     items = [item for item in basket.items if item.is_available]
     quantity_by_product_id: Counter[UUID] = Counter()
     for item in items:
-        quantity_by_product_id[item.offer.product_id] += item.quantity
+        quantity_by_product_id[item.product_id] += item.quantity
 
     offers_by_item = {item: [item.offer] for item in items}
     for item, offers in offers_by_item.items():
         # Lines of one product merge when they move to the same offer.
-        if quantity_by_product_id[item.offer.product_id] <= MAX_QUANTITY:
+        if quantity_by_product_id[item.product_id] <= MAX_QUANTITY:
             offers += basket.list_other_offers(item)
 
     suggestion = _allocate_items(offers_by_item)
@@ -106,7 +106,8 @@ def _allocate_items(offers_by_item: Mapping[BasketItem, Sequence[Offer]]) -> Sug
     return Suggestion(
         {item: offer for item, offer in offer_by_item.items() if offer is not item.offer},
         calculate_quote(
-            BasketItem(offer=offer, quantity=item.quantity) for item, offer in offer_by_item.items()
+            BasketItem(offer=offer, product_id=item.product_id, quantity=item.quantity)
+            for item, offer in offer_by_item.items()
         ),
     )
 

@@ -76,7 +76,7 @@ def _build_group_view(basket: Basket, group: RetailerQuote) -> BasketGroupView:
 
 
 def _build_item_view(basket: Basket, group: RetailerQuote, item: BasketItem) -> BasketItemView:
-    offer, product = item.offer, item.offer.product
+    offer, product = item.offer, item.product
     has_failed_checkout = offer.id in basket.failed_offer_ids
     needs_alternative = has_failed_checkout or not item.is_available
     is_sole_item = group.available_items == [item]
@@ -87,13 +87,13 @@ def _build_item_view(basket: Basket, group: RetailerQuote, item: BasketItem) -> 
         title=product.title,
         brand=product.brand,
         variant_label=product.variant_label,
-        image_url=next(iter(product.image_urls), None),
+        image_url=product.image_url,
         quantity=item.quantity,
         price_pence=offer.price_pence,
         line_total_pence=item.line_total_pence,
         full_price_pence=calculate_quote([item]).total_pence if is_sole_item else None,
         is_available=item.is_available,
-        in_stock=offer.in_stock,
+        in_stock=item.in_stock,
         has_failed_checkout=has_failed_checkout,
         alternative=build_alternative_view(basket, [item]) if needs_alternative else None,
     )
@@ -131,8 +131,8 @@ def _build_move_view(item: BasketItem, new_offer: Offer) -> BasketMoveView:
         from_offer_id=item.offer.id,
         to_offer_id=new_offer.id,
         quantity=item.quantity,
-        title=item.offer.product.title,
-        image_url=next(iter(item.offer.product.image_urls), None),
+        title=item.product.title,
+        image_url=item.product.image_url,
         from_offer=from_offer,
         to_offer=to_offer,
         arrives_later=to_offer.arrival_date > from_offer.arrival_date,

@@ -131,13 +131,13 @@ def _build_checkout(group: RetailerQuote, address: Address) -> Checkout:
 
 
 def _build_line(item: BasketItem, route: CheckoutRoute) -> CheckoutLine:
-    offer, product = item.offer, item.offer.product
+    offer, product = item.offer, item.product
     return CheckoutLine(
         product_id=product.id,
         offer_id=offer.id,
         title=product.title,
         variant_label=product.variant_label,
-        image_url=next(iter(product.image_urls), None),
+        image_url=product.image_url,
         quantity=item.quantity,
         price_pence=offer.price_pence,
         product_url=offer.url,

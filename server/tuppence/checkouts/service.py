@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import Select, or_, select
 from sqlalchemy.orm import Session
 
+from tuppence.basket.models import BasketItem
 from tuppence.basket.service import restore_failed_items
 from tuppence.checkouts.adapters.base import PreparedCheckout
 from tuppence.checkouts.models import Checkout, CheckoutStatus, FailureReason
@@ -93,8 +94,16 @@ def mark_failed(session: Session, checkout: Checkout, reason: FailureReason) -> 
     checkout.refund_pence = _calculate_refund(session, checkout)
     if charge := get_fee_charge(session, FeeSourceType.BASKET, checkout.approval_id):
         create_fee_refund(session, charge, checkout.refund_pence, checkout.retailer.name)
-    quantity_by_offer_id = {line.offer_id: line.quantity for line in list_lines(checkout)}
-    restore_failed_items(session, checkout.user_id, quantity_by_offer_id)
+    items = [
+        BasketItem(
+            user_id=checkout.user_id,
+            offer_id=line.offer_id,
+            product_id=line.product_id,
+            quantity=line.quantity,
+        )
+        for line in list_lines(checkout)
+    ]
+    restore_failed_items(session, checkout.user_id, items)
     _finish_checkout(session, checkout, CheckoutStatus.FAILED)
 
 
