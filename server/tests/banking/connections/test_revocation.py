@@ -7,7 +7,11 @@ from tests.support.banking import authorize_fake_bank, connect_fake_bank
 from tests.support.jobs import run_due_jobs
 from tests.support.records import list_records
 from tuppence.banking.connections.models import BankConnection
-from tuppence.banking.connections.service import has_pending_revocations, revoke_user_connections
+from tuppence.banking.connections.service import (
+    REVOKE_CONSENT_JOB,
+    has_pending_revocations,
+    revoke_user_connections,
+)
 from tuppence.banking.models import Transaction
 from tuppence.banking.provider import BankError, BankRateLimitError
 from tuppence.core.clock import get_now
@@ -54,7 +58,7 @@ def test_rate_limited_revocation_waits_for_retry_after(
     client.delete(connection_path)
     run_due_jobs(runtime)
 
-    [job] = list_records(session, OutboxJob, name="revoke_bank_consent")
+    [job] = list_records(session, OutboxJob, name=REVOKE_CONSENT_JOB)
     assert job.due_at == bank.error.retry_at
 
 
