@@ -3,8 +3,8 @@ from uuid import uuid4
 
 from click.testing import CliRunner
 
-from tests.support.records import list_records
-from tests.support.tasks import create_task
+from tests.support.records import list_records, record_queries
+from tests.support.tasks import create_operator, create_task
 from tuppence.cli import cli
 from tuppence.users.models import Role, User
 
@@ -78,3 +78,12 @@ def test_console_origin_is_allowed_without_cors_origins(anonymous_client, settin
     response = anonymous_client.get("/capabilities", headers={"Origin": settings.console_url})
 
     assert response.headers["Access-Control-Allow-Origin"] == settings.console_url
+
+
+def test_operator_list_has_a_fixed_query_count(runtime, session, operator_client):
+    create_operator(session)
+
+    with record_queries(runtime) as statements:
+        operator_client.get("/operator/operators")
+
+    assert len(statements) == 2

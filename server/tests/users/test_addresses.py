@@ -1,3 +1,4 @@
+from tests.support.records import record_queries
 from tests.support.sign_in import sign_in_by_email
 from tests.support.users import create_client
 
@@ -65,3 +66,12 @@ def test_address_of_another_user_returns_404(client, other_client):
 
     assert other_client.put(f"/addresses/{address_id}", json=ADDRESS).status_code == 404
     assert other_client.delete(f"/addresses/{address_id}").status_code == 404
+
+
+def test_list_has_a_fixed_query_count(client, runtime):
+    client.post("/addresses", json=ADDRESS)
+
+    with record_queries(runtime) as statements:
+        client.get("/addresses")
+
+    assert len(statements) == 2
