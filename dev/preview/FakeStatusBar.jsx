@@ -3,9 +3,15 @@ import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../src/components/Icon';
 import {Text} from '../../src/components/Text';
 
+/** The first layer inverts the screen behind it, and the second removes the resulting tint. */
+const BLEND_MODES = ['difference', 'saturation'];
+
 export function FakeStatusBar({height}) {
-  return (
-    <View aria-hidden id="status-bar" style={[styles.bar, {height}]}>
+  return BLEND_MODES.map(mixBlendMode => (
+    <View
+      key={mixBlendMode}
+      aria-hidden
+      style={[styles.bar, {height, mixBlendMode}]}>
       <Text
         variant="subheading"
         color="textInverse"
@@ -17,7 +23,7 @@ export function FakeStatusBar({height}) {
         <Icon key={name} name={name} size={17} color="textInverse" />
       ))}
     </View>
-  );
+  ));
 }
 
 const styles = StyleSheet.create({
@@ -30,8 +36,6 @@ const styles = StyleSheet.create({
     gap: 3,
     paddingTop: 8,
     pointerEvents: 'none',
-    // Dark on a light screen and light on a dark one.
-    mixBlendMode: 'difference',
   },
   time: {flex: 1},
 });
