@@ -42,10 +42,13 @@ class AmountKind(Enum):
 _PER = r"(?:(?:a|per|each|every) (?:calendar )?|/ ?)"
 _PER_MONTH = rf"(?:{_PER}(?:month|mth|mo)|pcm|p/?m)"
 _MONTHLY = rf"(?:{_PER_MONTH}|(?<!six.)monthly|recurring|regular|ongoing)"
-_YEARLY = rf"(?:{_PER}(?:year|yr|annum)|annual(?:ly)?|yearly|(?:for the|this) year)"
+_ANNUAL = r"annual(?:ly)?(?! (?:price )?(?:change|increase|rise|review))"
+_YEARLY = rf"(?:{_PER}(?:year|yr|annum)|{_ANNUAL}|yearly|(?:for the|this) year)"
 _PRICE = r"(?:price|cost|charges?|payments?|amount|fee|bill|rate|premium|direct debit)"
 _PRODUCT = r"(?:plan|pack|package|subscription|membership|tariff|bundle)s?"
-_CHANGE = r"(?:(?:go(?:es|ing)? (?:up|down))|(?:ris|increas|chang|reduc|mov)(?:e|es|ing))"
+_CHANGE = (
+    r"(?:go(?:es|ing)? (?:up|down)|tak(?:es|ing) it|(?:ris|increas|chang|reduc|mov)(?:e|es|ing))"
+)
 _DISCOUNT = r"(?:discounts?|savings?)"
 
 ASIDE_PATTERN = re.compile(
@@ -58,13 +61,30 @@ RANGE_END_PATTERN = re.compile(rf" ?(?:{_PER_MONTH} )?to")
 LEADING_PERIOD_PATTERN = re.compile(rf"^ ?(?:{_PER_MONTH}|{_YEARLY})")
 UNIT_PATTERN = re.compile(rf"(?:{_PER_MONTH}|{_PER}year)\b|(?i:{_PER_MONTH}|monthly|CR)$")
 
+# "Duo costs £15 a month" advertises a product, unless the sentence also refers to the customer.
+OFFER_PATTERN = compile_phrases(r"(?:is|costs?|for|from|at) £[\d.]+")
+CUSTOMER_PATTERN = compile_phrases(
+    r"your?|we|monthly|total|payments?|instalments?|collections?|direct debit|renews|stays"
+)
+
+# These apply to a negative amount whose wording does not otherwise explain its sign.
+CREDIT_RULES = [
+    (compile_phrases("paid|payments?"), AmountKind.PAYMENT),
+    (compile_phrases(r"offer|promo\w*|deal|loyalty|student|concession"), AmountKind.DISCOUNT),
+]
+
 # Headings that classify the charges listed beneath them.
 SECTION_RULES = [
     (
         compile_phrases(r"^(?:your )?(?:one.off|other|extra|additional|usage)s?(?: \w+)?:?$|once$"),
         AmountKind.ONE_OFF,
     ),
-    (compile_phrases(rf"^(?:your )?{_MONTHLY}(?: charges| services)?:?$"), AmountKind.SERVICE),
+    (
+        compile_phrases(
+            rf"^(?:your )?(?:{_MONTHLY}|subscriptions)(?: charges| services| premiums| costs)?:?$"
+        ),
+        AmountKind.SERVICE,
+    ),
 ]
 
 
@@ -81,12 +101,15 @@ RULES = [
             r"(?:exit|termination|cancellation|leaving|freeze) (?:fee|charge)s?|new customers?",
             r"(?:upgrade|switch|refer(?!.*(?:reward|credit))|add(?![ -]ons?)|get|try|why not"
             r"|save)\b.*¤",
-            r"(?:just|(?<!sim.)only|an extra|was|previously|instead of|by|starts? (?:at|from)) ¤",
+            r"(?:just|(?<!sim.)only|an extra|by|starts? (?:at|from)) ¤",
+            r"(?:(?<!bill )was|previously|were paying|used to pay) ¤",
             r"(?:old|previous|standard|full|out.of.contract) (?:monthly )?(?:price|rate)",
-            r"(?:old|previous) (?:monthly|direct debit)|last year(?:'s)?|do nothing|after that",
+            r"(?:old|previous) (?:monthly|direct debit)|last year(?:'s)?",
+            r"do nothing|after (?:that|this|which)|(?:plans|packages|memberships) (?:are|cost)",
             rf"(?:after|when|once|outside)\b.*\b(?:ends?|term|contract)|before {_DISCOUNT}",
             rf"¤ (?:{_PER_MONTH} )?(?:more|less|extra|per (?:fuel|day|min\w*))",
             r"(?:increase|rise|difference|change)(?: of)?\W+¤|remaining|left to pay",
+            r"(?:compared (?:with|to)|rather than|instead of)\b.*¤",
         ),
         AmountKind.HYPOTHETICAL,
     ),
@@ -96,11 +119,15 @@ RULES = [
     ),
     (
         compile_phrases(
-            r"balance(?! due)|arrears|overdue|outstanding|unpaid|missed|owed?|debt",
+            r"balance(?! due)|arrears|overdue|outstanding|unpaid|missed(?! appointment)|owed?|debt",
             r"(?:brought|carried) (?:forward|over)|in (?:credit|debit)",
             r"(?:last|previous) (?:bill|month|statement|invoice)",
         ),
         AmountKind.BALANCE,
+    ),
+    (
+        compile_phrases(r"(?:loyalty|promotional|bundle) (?:reward|credit|bonus|offer)"),
+        AmountKind.DISCOUNT,
     ),
     (
         compile_phrases(
@@ -112,9 +139,11 @@ RULES = [
             r"(?:extra|additional|other|usage|call|international|chargeable)"
             r" (?:charges?|usage|data|calls)"
             r"(?! (?:add.on|pack|plan|bundle))",
-            r"calls? (?:to|made)|^rental:|purchases?",
-            r"(?:picture|text|multimedia) messages|mms|premium.rate|directory enquiries|donations?",
-            r"(?:film|movie) rentals?|box office|pay.per.view|guest pass",
+            r"calls? (?:to|made|abroad)|unused|^rental:|purchases?",
+            r"(?:picture|text|multimedia) messages|mms|premium.(?:rate|texts?)",
+            r"directory enquiries|donations?",
+            r"(?:film|movie) rentals?|box office|pay.per.view|(?:guest|day) pass(?:es)?",
+            r"gift card|voucher|session|charity|top.up|bought|rented|no.show|appointment|call.out",
             r"(?:first|initial|final) (?:monthly )?(?:payment|instalment|month)",
         ),
         AmountKind.ONE_OFF,
@@ -135,7 +164,7 @@ RULES = [
     (
         _require_all(
             rf"{_MONTHLY}|direct debit|new price",
-            rf"new (?:\w+ )?{_PRICE}|{_CHANGE}\b.*\bto ¤|become|from {PARTIAL_DATE}",
+            rf"new (?:\w+ )?{_PRICE}|{_CHANGE}\b.*\bto ¤|become|(?:from|after) {PARTIAL_DATE}",
         ),
         AmountKind.FUTURE_MONTHLY,
     ),
@@ -143,10 +172,12 @@ RULES = [
         _require_all(
             _MONTHLY,
             r"total|current(?:ly)?|now|usual|normal|you(?:'re| are)? pay(?:ing)?"
-            r"|your monthly (?:price|payment|direct debit|premium)",
+            r"|your monthly (?:price|payment|direct debit|premium)"
+            rf"|your {_PRODUCT} costs",
         ),
         AmountKind.MONTHLY_TOTAL,
     ),
+    (compile_phrases(r"currently ¤|you pay now|each instalment"), AmountKind.MONTHLY),
     (compile_phrases(rf"quarterly|{_PER}(?:quarter|(?:3|three) months)"), AmountKind.QUARTERLY),
     (compile_phrases(rf"weekly|fortnightly|half.yearly|{_PER}week"), AmountKind.OTHER),
     (
@@ -163,7 +194,7 @@ RULES = [
             r"total|(?:amount|payment|balance|now) (?:due|paid|payable|charged)|to pay|^amount",
             r"(?:new|current) charges|this (?:month|bill|period)|bill (?:\w+ ){0,2}(?:is|amount)",
             r"we(?:'ll| will|'ve| have)? (?:take|taken|collect|charged?)",
-            r"next (?:payment|bill)|^due|please pay",
+            r"next (?:payment|bill)|^due|please pay|^(?:charged to|paid by)",
         ),
         AmountKind.TOTAL,
     ),
@@ -172,10 +203,19 @@ RULES = [
     (
         compile_phrases(
             rf"{_PRODUCT}|rental|add.ons?|airtime",
-            r"broadband|fibre|sim|insurance",
+            r"broadband|fibre|sim|insurance|boost(?:er)?",
+            r"gas|electricity|standing charge|(?:waste)?water|sewerage|drainage",
             rf"(?:{PARTIAL_DATE}|{DAY}){RANGE_SEPARATOR}{PARTIAL_DATE}",
         ),
         AmountKind.SERVICE,
     ),
     (compile_phrases(DATE, rf"{DAY} {MONTH}"), AmountKind.DATED_EVENT),
+    (
+        compile_phrases(
+            r"tv|sports?|movies|cinema|kids|entertainment|u?hd|wi.?fi|static ip|locker",
+            rf"handset|device|\w+, {MONTH} ¤",
+            r"unlimited|(?:anytime|evening|weekend) calls",
+        ),
+        AmountKind.SERVICE,
+    ),
 ]

@@ -20,6 +20,12 @@ SECTION_ITEM_KINDS = {
     AmountKind.ONE_OFF,
     AmountKind.DISCOUNT,
 }
+UNEXPLAINED_CREDIT_KINDS = {
+    AmountKind.OTHER,
+    AmountKind.DATED_EVENT,
+    AmountKind.SERVICE,
+    AmountKind.HYPOTHETICAL,
+}
 
 _POUNDS = r"(?:\d{1,3},\d{3}|\d{1,6})"
 NUMBER_PATTERN = re.compile(rf"{_POUNDS}(?:\.\d\d)?")
@@ -47,10 +53,23 @@ def find_amounts(cells: Sequence[Cell]) -> list[Amount]:
         for amount in map(_build_amount, find_mentions([cell], AMOUNT_PATTERN)):
             if amount.kind not in SECTION_ITEM_KINDS:
                 section_kind = None
-            is_unclassified = amount.kind in (AmountKind.OTHER, AmountKind.DATED)
-            kind = section_kind if section_kind and is_unclassified else amount.kind
-            amounts.append(replace(amount, kind=kind))
+            amounts.append(replace(amount, kind=_classify_item(amount, section_kind)))
     return amounts
+
+
+def _classify_item(amount: Amount, section_kind: AmountKind | None) -> AmountKind:
+    """An item whose wording conflicts with its section's heading is unclassified."""
+    if section_kind and amount.kind in (AmountKind.OTHER, AmountKind.DATED):
+        return section_kind
+    if (
+        section_kind is AmountKind.SERVICE
+        and amount.kind is AmountKind.ONE_OFF
+        and amount.pence < 0
+    ):
+        return AmountKind.OTHER
+    if section_kind is AmountKind.ONE_OFF and amount.kind is AmountKind.SERVICE:
+        return AmountKind.OTHER
+    return amount.kind
 
 
 def _classify_heading(cell: Cell) -> AmountKind | None:
@@ -62,14 +81,28 @@ def _classify_heading(cell: Cell) -> AmountKind | None:
 def _build_amount(mention: Mention) -> Amount:
     pence = int(Decimal(NUMBER_PATTERN.findall(mention.text)[0].replace(",", "")) * 100)
     suffix = _find_suffix(mention)
+    kind = _classify_wording(mention, suffix)
+    is_credit = "-" in mention.text or CREDIT_SUFFIX_PATTERN.match(suffix)
+    if is_credit and kind in UNEXPLAINED_CREDIT_KINDS:
+        kind = mention.classify_prefix(terms.CREDIT_RULES) or AmountKind.OTHER
+    is_negative = is_credit or kind in (AmountKind.DISCOUNT, AmountKind.PAYMENT)
+    return Amount(-pence if is_negative else pence, kind, mention.cell)
+
+
+def _classify_wording(mention: Mention, suffix: str) -> AmountKind:
     labels = [_trim_prefix(prefix) for prefix in mention.prefixes]
     if len(mention.cell.text.split()) >= MIN_SENTENCE_WORD_COUNT:
         labels = labels[:1]
     descriptions = tuple(f"{label} {terms.PLACEHOLDER} {suffix}".strip() for label in labels)
     kind = replace(mention, prefixes=descriptions).classify_prefix(terms.RULES) or AmountKind.OTHER
-    is_credit = "-" in mention.text or CREDIT_SUFFIX_PATTERN.match(suffix)
-    is_negative = is_credit or kind in (AmountKind.DISCOUNT, AmountKind.PAYMENT)
-    return Amount(-pence if is_negative else pence, kind, mention.cell)
+    return AmountKind.HYPOTHETICAL if kind is AmountKind.MONTHLY and _is_offer(mention) else kind
+
+
+def _is_offer(mention: Mention) -> bool:
+    sentence = f"{mention.prefixes[0]} {mention.text} {mention.suffix}"
+    return bool(
+        terms.OFFER_PATTERN.search(sentence) and not terms.CUSTOMER_PATTERN.search(sentence)
+    )
 
 
 def _trim_prefix(prefix: str) -> str:

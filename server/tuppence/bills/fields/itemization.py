@@ -7,15 +7,18 @@ from tuppence.bills.fields.amount_terms import AmountKind
 from tuppence.bills.fields.amounts import Amount
 from tuppence.core.money import divide_half_up
 
+STANDARD_VAT_PERCENT = 20
 MAX_ITEM_COUNT = 15
 MAX_TOTAL_COUNT = 20
+TOTAL_KINDS = {AmountKind.TOTAL, AmountKind.MONTHLY_TOTAL}
 NON_ITEM_KINDS = {AmountKind.SUBTOTAL, AmountKind.HYPOTHETICAL, AmountKind.TOTAL}
 RECURRING_KINDS = {AmountKind.MONTHLY, AmountKind.SERVICE, AmountKind.DISCOUNT}
+EARLIER_BILL_KINDS = {AmountKind.BALANCE, AmountKind.PAYMENT}
 
 
 def find_itemizations(amounts: Sequence[Amount]) -> Iterator[list[Amount]]:
     """Yield each run of two or more amounts whose sum is a total, columns first."""
-    totals = [(index, each) for index, each in enumerate(amounts) if each.kind is AmountKind.TOTAL]
+    totals = [(index, each) for index, each in enumerate(amounts) if each.kind in TOTAL_KINDS]
     del totals[MAX_TOTAL_COUNT:]
     for index, total in totals:
         shares_column = total.cell.first_line.shares_column
@@ -37,15 +40,44 @@ def _match_items(amounts: Iterable[Amount], total: Amount) -> Iterator[list[Amou
             return
 
 
-def sum_recurring_items(items: Sequence[Amount], *, include_unclassified: bool) -> int:
-    """Return the recurring charges, net of discounts and with their share of any VAT line."""
-    kinds = RECURRING_KINDS | {AmountKind.OTHER} if include_unclassified else RECURRING_KINDS
+def sum_recurring_items(items: Sequence[Amount], amounts: Sequence[Amount]) -> int:
+    """Return the recurring part of `items`, or 0 if it is undetermined.
+
+    Unclassified items recur if one is the only charge, or if an earlier bill or payment in
+    `amounts` equals the sum that includes them.
+    """
+    if _repeats_main_charge(items):
+        return 0
+    classified_pence = _sum_with_tax(items, RECURRING_KINDS)
+    inclusive_pence = _sum_with_tax(items, RECURRING_KINDS | {AmountKind.OTHER})
+    unclassified_count = sum(item.kind is AmountKind.OTHER and item.pence != 0 for item in items)
+    if unclassified_count == 0 or (unclassified_count == 1 and classified_pence <= 0):
+        return inclusive_pence
+    earlier_pence = {abs(each.pence) for each in amounts if each.kind in EARLIER_BILL_KINDS}
+    confirmed_pence = earlier_pence & {classified_pence, inclusive_pence}
+    return confirmed_pence.pop() if len(confirmed_pence) == 1 else 0
+
+
+def _repeats_main_charge(items: Sequence[Amount]) -> bool:
+    """A repeated charge could be for a second month or for a second service."""
+    charges = [item.pence for item in items if item.kind in RECURRING_KINDS]
+    return charges.count(max(charges, default=0)) > 1
+
+
+def _sum_with_tax(items: Sequence[Amount], kinds: set[AmountKind]) -> int:
+    """Return the sum of the items of `kinds`, with their share of any VAT line."""
     recurring_pence = sum_amounts(items, kinds)
     taxable_pence = sum_amounts(items, RECURRING_KINDS | {AmountKind.OTHER, AmountKind.ONE_OFF})
     tax_pence = sum_amounts(items, {AmountKind.TAX})
     if min(recurring_pence, taxable_pence, tax_pence) <= 0:
         return recurring_pence
-    return recurring_pence + divide_half_up(tax_pence * recurring_pence, taxable_pence)
+    share_pence = divide_half_up(tax_pence * recurring_pence, taxable_pence)
+    # A credit applied after tax inflates the share.
+    return recurring_pence + min(share_pence, calculate_vat(recurring_pence))
+
+
+def calculate_vat(net_pence: int) -> int:
+    return divide_half_up(net_pence * STANDARD_VAT_PERCENT, 100)
 
 
 def sum_amounts(amounts: Sequence[Amount], kinds: set[AmountKind]) -> int:

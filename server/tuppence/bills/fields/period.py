@@ -7,24 +7,43 @@ from tuppence.bills.fields.dates import DATE, PARTIAL_DATE, RANGE_SEPARATOR, par
 from tuppence.bills.fields.mentions import find_mentions
 from tuppence.bills.reading.layout import Cell
 from tuppence.core.dates import MONTHS_PER_YEAR
+from tuppence.mail.language.dates import MONTH
 from tuppence.mail.patterns import compile_phrases
 
 DAYS_PER_MONTH = 30.4
 MONTHS_PER_QUARTER = 3
+MONTHS_PER_HALF_YEAR = 6
 
 RANGE_PATTERN = re.compile(rf"\b({PARTIAL_DATE}){RANGE_SEPARATOR}({DATE})\b", re.IGNORECASE)
 CONTRACT_PATTERN = compile_phrases("contract|term|agreement|commitment|minimum|fixed|discount")
+# Monthly wording, or a service that is normally billed monthly.
+MONTHLY_PATTERN = compile_phrases(
+    rf"monthly|(?:a|per|each|every|this|last) month|{MONTH} (?:bill|statement|invoice)",
+    rf"\w+, {MONTH}|1{RANGE_SEPARATOR}(?:28|29|30|31) {MONTH}|(?:regular|recurring) charges",
+    r"broadband|fibre|mobile|airtime|sim|\d+ ?GB|calls?|tv",
+)
+# Insurance and water are often billed for longer, even where a monthly option is mentioned.
+LONG_PERIOD_PATTERN = compile_phrases(
+    r"policy (?:number|no|ref\w*)|insurance premium tax|ipt|sewerage|(?:waste)?water"
+)
 _PRODUCT = r"(?:bill|statement|invoice|plan|subscription|membership|pass)"
 MONTH_COUNTS_BY_PATTERN = {
-    compile_phrases(rf"quarterly {_PRODUCT}|(?:this|the) quarter"): MONTHS_PER_QUARTER,
+    compile_phrases(rf"quarterly (?:\w+ )?{_PRODUCT}|(?:this|the) quarter"): MONTHS_PER_QUARTER,
     compile_phrases(
-        rf"(?:annual|yearly) {_PRODUCT}|(?:renews|billed) (?:annually|yearly|(?:every|each) year)"
+        r"(?:half.year|(?:six|6).month)(?:ly)? (?:\w+ )?(?:bill|statement)"
+    ): MONTHS_PER_HALF_YEAR,
+    compile_phrases(
+        rf"(?:annual|yearly) {_PRODUCT}|(?:renews|billed) (?:annually|yearly|(?:every|each) year)",
+        r"for another year",
     ): MONTHS_PER_YEAR,
 }
 
 
-def count_billed_months(cells: Sequence[Cell]) -> int:
-    """Use the shortest date range, then the wording. A bill with neither is monthly."""
+def count_billed_months(cells: Sequence[Cell]) -> int | None:
+    """Use the shortest date range, then the wording.
+
+    Return None if nothing indicates the period, because the total could be for a year.
+    """
     month_counts = [
         _count_range_months(mention.text)
         for mention in find_mentions(cells, RANGE_PATTERN)
@@ -35,7 +54,11 @@ def count_billed_months(cells: Sequence[Cell]) -> int:
         for pattern, month_count in MONTH_COUNTS_BY_PATTERN.items()
         if any(pattern.search(cell.text) for cell in cells)
     )
-    return min(filter(None, month_counts), default=next(worded_counts, 1))
+    text = "\n".join(cell.text for cell in cells)
+    default_count = (
+        1 if MONTHLY_PATTERN.search(text) and not LONG_PERIOD_PATTERN.search(text) else None
+    )
+    return min(filter(None, month_counts), default=next(worded_counts, default_count))
 
 
 def _count_range_months(text: str) -> int | None:

@@ -23,7 +23,8 @@ WRAPPED_VALUE_PATTERN = re.compile(
 )
 # Column headings that tell apart the amounts in one row.
 COMPARISON_PATTERN = re.compile(
-    r"\b(?:year|annual|old|previous|current|now|today|new|from|after|net|vat)\b", re.IGNORECASE
+    r"\b(?:year|annual|old|previous|current|now|today|new|from|after|net|vat|monthly|upfront|one.off)\b",
+    re.IGNORECASE,
 )
 VALUE_PATTERN = re.compile(r"£ ?\d|\d\.\d\d\b|\d{5}|^[\d\W]+$")
 LONE_AMOUNT_PATTERN = re.compile(r"\W{0,3}[\d,]+\.\d\d\W?(?: ?[CD]R)?")
