@@ -4,7 +4,7 @@ import demoProviders from '../../server/dev/providers/behaviors.json';
 import {Logo} from '../../src/components/Logo';
 import sampleBillUrl from '../samples/january-bill.pdf';
 import sampleStatementUrl from '../samples/joint-account.csv?url';
-import {createDemoSession, DEMO_LOGINS} from './demoLogins';
+import {DEMO_LOGINS} from './demoLogins';
 
 const {URLS} = import.meta.env;
 const INITIAL_URL = window.location.href;
@@ -22,9 +22,8 @@ const THINGS_TO_TRY = [
 export function Workbench() {
   const frameRef = useRef(null);
 
-  async function signIn(loginName) {
-    const session = await createDemoSession(loginName);
-    frameRef.current.contentWindow.preview.startSession(session);
+  function signIn(loginName) {
+    frameRef.current.src = `/?demo=${loginName}`;
   }
 
   return (

@@ -32,7 +32,7 @@ export async function createPreviewApp() {
   });
   await waitForRehydration(persistor);
 
-  // The workbench and the Chromium tests control the app through this object.
+  // The Chromium tests control the app through this object.
   window.preview = {
     device,
     simulateFontScale,

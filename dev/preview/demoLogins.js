@@ -1,7 +1,7 @@
 export const DEMO_LOGINS = {
   shopper: {
     title: 'Sam, a regular',
-    description: 'A saved card, a basket and past orders',
+    description: 'A saved card, a basket, orders, tasks and a connected bank',
     getEmail: () => 'shopper@example.com',
   },
   new: {
