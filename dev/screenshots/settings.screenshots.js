@@ -1,10 +1,10 @@
 import {expect, openApp, openLink, test} from '../../test/support/browser';
-import {clickButton} from '../../test/support/console';
 import {buildAccount} from '../../test/support/fixtures/account';
 import {
   buildNotification,
   buildNotificationPage,
 } from '../../test/support/fixtures/notifications';
+import {pressButton} from '../../test/support/journeys';
 import {createAccount} from '../../test/support/stack';
 import {
   captureAllSizes,
@@ -29,19 +29,19 @@ test('settings and export', async ({page}) => {
   await page.getByRole('button', {name: 'Sign out'}).scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-scrolled');
 
-  await clickButton(page, 'Export my data');
+  await pressButton(page, 'Export my data');
   await captureWithText(page, 'Get my file', 'export', captureAllSizes);
   const download = page.waitForEvent('download');
-  await clickButton(page, 'Get my file');
+  await pressButton(page, 'Get my file');
   await (await download).saveAs('screenshots/export.zip');
 
   await expect(page.getByText('Get my file')).toBeHidden();
   await failRequests(page, '/me/export');
-  await clickButton(page, 'Export my data');
-  await clickButton(page, 'Get my file');
+  await pressButton(page, 'Export my data');
+  await pressButton(page, 'Get my file');
   await captureWithText(page, 'couldn’t get your file', 'export-error');
   await stallRequests(page, '/me/export');
-  await clickButton(page, 'Get my file');
+  await pressButton(page, 'Get my file');
   await captureScreen(page, 'export-submitting');
 });
 
@@ -51,10 +51,10 @@ test('notifications and choices', async ({page}) => {
     page.getByRole('button', {name: /Notifications, \d/}),
   ).toBeVisible();
   await captureScreen(page, 'home-unread');
-  await clickButton(page, /Notifications, \d/);
+  await pressButton(page, /Notifications, \d/);
   await captureAllSizes(page, 'notifications');
 
-  await clickButton(page, 'Notification choices');
+  await pressButton(page, 'Notification choices');
   await captureWithText(
     page,
     'Turn on notifications',
@@ -64,7 +64,7 @@ test('notifications and choices', async ({page}) => {
   await page.evaluate(() => {
     window.preview.device.notifications.grantsRequest = false;
   });
-  await clickButton(page, /Turn on notifications/);
+  await pressButton(page, /Turn on notifications/);
   await captureWithText(page, 'are blocked', 'notification-choices-blocked');
   await page.getByLabel('Spending alerts by email').click();
   await captureScreen(page, 'notification-choices-email');
@@ -86,9 +86,9 @@ test('delete account', async ({page}) => {
   await page.context().setOffline(true);
   await captureScreen(page, 'delete-account-offline');
   await page.context().setOffline(false);
-  await clickButton(page, 'Delete my account');
+  await pressButton(page, 'Delete my account');
   await captureWithText(page, 'Keep my account', 'delete-account-confirm');
-  await clickButton(page, 'Yes, delete it');
+  await pressButton(page, 'Yes, delete it');
   await captureWithText(page, 'has been deleted', 'delete-account-done');
 });
 
