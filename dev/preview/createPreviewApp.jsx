@@ -7,7 +7,6 @@ import {sessionStarted} from '../../src/store/sessionSlice';
 import {waitForRehydration} from '../waitForRehydration';
 import {createBrowserDevice} from './createBrowserDevice';
 import {createDemoSession} from './demoLogins';
-import {FakeStatusBar} from './FakeStatusBar';
 import {simulateFontScale} from './simulateFontScale';
 
 /** The workbench's frame and the screenshot script name their window "phone". */
@@ -47,7 +46,9 @@ export async function createPreviewApp() {
   return (
     <SafeAreaInsetsContext value={insets}>
       <App device={device} store={store} persistor={persistor} />
-      {hasPhoneFrame && <FakeStatusBar height={insets.top} />}
+      {hasPhoneFrame && (
+        <div className="status-bar" style={{height: insets.top}} />
+      )}
     </SafeAreaInsetsContext>
   );
 }

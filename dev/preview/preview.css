@@ -107,3 +107,12 @@ body {
   color: #14201f;
   font: 16px/22px Inter-SemiBold;
 }
+
+/* Black on a light screen and white on a dark one. */
+.status-bar {
+  position: absolute;
+  inset: 0 0 auto;
+  mask: url('./statusBar.svg') center / contain no-repeat;
+  backdrop-filter: grayscale(1) brightness(0.8) invert(1) contrast(10);
+  pointer-events: none;
+}
