@@ -4,8 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {DetailRow} from '../../components/DetailRow';
 import {PaymentMethodRow} from '../../components/PaymentMethodRow';
+import {SplitRow} from '../../components/SplitRow';
 import {Text} from '../../components/Text';
-import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {usePaymentMethod} from '../../hooks/usePaymentMethod';
 import {spacing} from '../../theme';
 import {
@@ -82,7 +82,6 @@ function PriceTerms({offer}) {
 
 function SwitchingComparison({task, offer}) {
   const navigation = useNavigation();
-  const hasLargeText = useHasLargeText();
 
   function openComparison() {
     navigation.navigate('CompareDeals', {
@@ -97,18 +96,20 @@ function SwitchingComparison({task, offer}) {
   }
 
   return (
-    <View style={styles.comparison}>
-      <Text style={!hasLargeText && styles.comparisonText}>
+    <SplitRow
+      trailing={
+        <Button
+          variant="link"
+          label="Compare"
+          onPress={openComparison}
+          style={styles.compare}
+        />
+      }>
+      <Text>
         Switching could cost {formatPence(offer.switchingSavingPence)} less
         overall.
       </Text>
-      <Button
-        variant="link"
-        label="Compare"
-        onPress={openComparison}
-        style={styles.compare}
-      />
-    </View>
+    </SplitRow>
   );
 }
 
@@ -149,12 +150,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   oldPrice: {textDecorationLine: 'line-through'},
-  comparison: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
-  comparisonText: {flex: 1},
   compare: {marginVertical: -spacing.md},
 });
