@@ -14,5 +14,5 @@ def _start_on_10_january():
 
 
 @pytest.fixture
-def sync(runtime, user):
+def sync_test_account(runtime, user):
     return partial(sync_rows, runtime, user)

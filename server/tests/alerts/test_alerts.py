@@ -32,88 +32,90 @@ def list_kinds(client):
     return [alert["kind"] for alert in fetch_alerts(client)]
 
 
-def test_one_alert_covers_a_group_of_duplicates(sync, client):
-    sync(DUPLICATES)
+def test_one_alert_covers_a_group_of_duplicates(sync_test_account, client):
+    sync_test_account(DUPLICATES)
 
     [alert] = fetch_alerts(client)
     assert (alert["kind"], alert["merchant"]) == ("duplicate", "Reelhouse")
     assert [charge["date"] for charge in alert["charges"]] == ["2027-01-06", "2027-01-07"]
 
 
-def test_duplicate_prefills_a_claim_for_one_charge(sync, client, session):
+def test_duplicate_prefills_a_claim_for_one_charge(sync_test_account, client, session):
     provider = create_provider(session, name="Reelhouse")
-    sync(DUPLICATES)
+    sync_test_account(DUPLICATES)
 
     prefill = fetch_alerts(client)[0]["prefill"]
     assert (prefill["type"], prefill["disputeReason"]) == ("dispute", "duplicate_charge")
     assert (prefill["claimedPence"], prefill["provider"]["id"]) == (999, str(provider.id))
 
 
-def test_refunded_duplicate_has_no_alert(sync, client):
-    sync(DUPLICATES)
-    sync([*DUPLICATES, build_charge("2027-01-09", -999, "REFUND REELHOUSE")])
+def test_refunded_duplicate_has_no_alert(sync_test_account, client):
+    sync_test_account(DUPLICATES)
+    sync_test_account([*DUPLICATES, build_charge("2027-01-09", -999, "REFUND REELHOUSE")])
 
     assert fetch_alerts(client) == []
 
 
-def test_rise_prefills_a_bill_task(sync, client):
-    sync(build_monthly_charges("2026-10-03", [2400, 2400, 2400, 2800]))
+def test_rise_prefills_a_bill_task(sync_test_account, client):
+    sync_test_account(build_monthly_charges("2026-10-03", [2400, 2400, 2400, 2800]))
 
     [alert] = fetch_alerts(client)
     assert (alert["kind"], alert["risePercent"]) == ("rising", 17)
     assert (alert["prefill"]["type"], alert["prefill"]["costPence"]) == ("bill", 2800)
 
 
-def test_rise_that_was_reversed_is_a_recurring_alert(sync, client):
-    sync(build_monthly_charges("2026-10-03", [2400, 2400, 3100, 2400]))
+def test_rise_that_was_reversed_is_a_recurring_alert(sync_test_account, client):
+    sync_test_account(build_monthly_charges("2026-10-03", [2400, 2400, 3100, 2400]))
 
     assert list_kinds(client) == ["recurring"]
 
 
-def test_series_that_ended_has_no_alert(sync, client):
-    sync([*build_monthly_charges("2026-06-03", [999] * 3), build_charge("2027-01-05", 120, "BUS")])
+def test_series_that_ended_has_no_alert(sync_test_account, client):
+    sync_test_account(
+        [*build_monthly_charges("2026-06-03", [999] * 3), build_charge("2027-01-05", 120, "BUS")]
+    )
 
     assert fetch_alerts(client) == []
 
 
-def test_dismissed_series_stays_dismissed_next_month(sync, client):
+def test_dismissed_series_stays_dismissed_next_month(sync_test_account, client):
     rows = build_monthly_charges("2026-10-03", [999, 999, 1299, 1299])
-    sync(rows[:3])
+    sync_test_account(rows[:3])
     dismiss_first_alert(client)
-    sync(rows)
+    sync_test_account(rows)
 
     assert fetch_alerts(client) == []
     assert len(fetch_alerts(client, isDismissed=True)) == 1
 
 
-def test_dismissed_series_returns_when_it_rises(sync, client):
+def test_dismissed_series_returns_when_it_rises(sync_test_account, client):
     rows = build_monthly_charges("2026-10-03", [999, 999, 999, 1299])
-    sync(rows[:3])
+    sync_test_account(rows[:3])
     dismiss_first_alert(client)
-    sync(rows)
+    sync_test_account(rows)
 
     assert list_kinds(client) == ["rising"]
 
 
-def test_ignoring_a_merchant_hides_its_later_duplicates(sync, client, session):
-    sync(OLD_DUPLICATES)
+def test_ignoring_a_merchant_hides_its_later_duplicates(sync_test_account, client, session):
+    sync_test_account(OLD_DUPLICATES)
     dismiss_first_alert(client, ignoresMerchant=True)
-    sync(DUPLICATES)
+    sync_test_account(DUPLICATES)
 
     assert fetch_alerts(client) == []
     assert len(list_records(session, Notification)) == 1
 
 
-def test_restoring_an_alert_stops_ignoring_its_merchant(sync, client):
-    sync(OLD_DUPLICATES + DUPLICATES)
+def test_restoring_an_alert_stops_ignoring_its_merchant(sync_test_account, client):
+    sync_test_account(OLD_DUPLICATES + DUPLICATES)
 
     client.delete(dismiss_first_alert(client, ignoresMerchant=True))
 
     assert list_kinds(client) == ["duplicate"] * 2
 
 
-def test_another_user_cannot_see_or_change_an_alert(sync, client, other_client):
-    sync(DUPLICATES)
+def test_another_user_cannot_see_or_change_an_alert(sync_test_account, client, other_client):
+    sync_test_account(DUPLICATES)
     path = f"/alerts/{fetch_alerts(client)[0]['id']}/dismissal"
 
     assert fetch_alerts(other_client) == []
@@ -121,8 +123,8 @@ def test_another_user_cannot_see_or_change_an_alert(sync, client, other_client):
     assert other_client.delete(path).status_code == 404
 
 
-def test_alert_shows_its_task_and_leaves_the_count(sync, client, session, user):
-    sync(OLD_DUPLICATES + DUPLICATES)
+def test_alert_shows_its_task_and_leaves_the_count(sync_test_account, client, session, user):
+    sync_test_account(OLD_DUPLICATES + DUPLICATES)
     task = create_task(session, user, alert_id=fetch_alerts(client)[0]["id"])
 
     assert [alert["task"] and alert["task"]["id"] for alert in fetch_alerts(client)] == [
@@ -136,8 +138,8 @@ def test_alert_shows_its_task_and_leaves_the_count(sync, client, session, user):
     }
 
 
-def test_alert_reopens_when_its_outcome_is_overturned(sync, client, session, user):
-    sync(DUPLICATES)
+def test_alert_reopens_when_its_outcome_is_overturned(sync_test_account, client, session, user):
+    sync_test_account(DUPLICATES)
     operator = create_operator(session)
     task = create_approved_task(session, user, alert_id=fetch_alerts(client)[0]["id"])
     confirm_success(session, task)
@@ -150,9 +152,9 @@ def test_alert_reopens_when_its_outcome_is_overturned(sync, client, session, use
     assert fetch_alerts(client)[0]["task"] is None
 
 
-def test_series_shows_a_task_that_was_started_elsewhere(sync, client, session, user):
+def test_series_shows_a_task_that_was_started_elsewhere(sync_test_account, client, session, user):
     task = create_task(session, user, "bill")
-    sync(build_monthly_charges("2026-11-03", [4200] * 3, "DD BRIGHTLINE 00412"))
+    sync_test_account(build_monthly_charges("2026-11-03", [4200] * 3, "DD BRIGHTLINE 00412"))
 
     assert fetch_alerts(client)[0]["task"]["id"] == str(task.id)
 
@@ -167,18 +169,20 @@ def test_sync_of_two_accounts_notifies_once(runtime, user, session):
     assert notification.body.startswith("Reelhouse took £9.99 more than once.")
 
 
-def test_repeated_sync_keeps_the_alert_and_does_not_notify(sync, client, session):
-    sync(DUPLICATES)
+def test_repeated_sync_keeps_the_alert_and_does_not_notify(sync_test_account, client, session):
+    sync_test_account(DUPLICATES)
     alerts = fetch_alerts(client)
-    sync(DUPLICATES)
+    sync_test_account(DUPLICATES)
 
     assert fetch_alerts(client) == alerts
     assert len(list_records(session, Notification)) == 1
 
 
-def test_lists_take_four_queries(sync, client, runtime):
+def test_lists_take_four_queries(sync_test_account, client, runtime):
     names = ("GYM", "RENT", "WATER")
-    sync([row for name in names for row in build_monthly_charges("2026-11-03", [500] * 3, name)])
+    sync_test_account(
+        [row for name in names for row in build_monthly_charges("2026-11-03", [500] * 3, name)]
+    )
 
     for path in ("/alerts", "/subscriptions"):
         with record_queries(runtime) as statements:

@@ -11,7 +11,7 @@ PAYMENTS = build_monthly_charges("2026-11-15", [1200] * 5, "DD REELHOUSE LTD 004
 
 
 @pytest.fixture
-def cancel(session, user):
+def create_completed_cancellation(session, user):
     def complete_cancellation(name="Reelhouse", merchant_key=None, **outcome_fields):
         provider = create_provider(session, name=name)
         task = create_approved_task(
@@ -39,17 +39,24 @@ def list_reported_dates(client):
     ],
 )
 def test_charges_after_the_final_payment_are_reported(
-    cancel, sync, client, end_date, final_payment_pence, expected_dates
+    create_completed_cancellation,
+    sync_test_account,
+    client,
+    end_date,
+    final_payment_pence,
+    expected_dates,
 ):
-    cancel(end_date=end_date, final_payment_pence=final_payment_pence)
-    sync(PAYMENTS)
+    create_completed_cancellation(end_date=end_date, final_payment_pence=final_payment_pence)
+    sync_test_account(PAYMENTS)
 
     assert list_reported_dates(client) == expected_dates
 
 
-def test_alert_replaces_the_series_alert_and_prefills_a_dispute(cancel, sync, client):
-    cancel(final_payment_pence=1200)
-    sync(PAYMENTS)
+def test_alert_replaces_the_series_alert_and_prefills_a_dispute(
+    create_completed_cancellation, sync_test_account, client
+):
+    create_completed_cancellation(final_payment_pence=1200)
+    sync_test_account(PAYMENTS)
 
     [prefill] = [alert["prefill"] for alert in fetch_alerts(client)]
     assert (prefill["disputeReason"], prefill["claimedPence"]) == (
@@ -59,37 +66,49 @@ def test_alert_replaces_the_series_alert_and_prefills_a_dispute(cancel, sync, cl
     assert (prefill["cancellationDate"], prefill["incidentDate"]) == ("2027-01-10", "2027-02-15")
 
 
-def test_merchant_key_identifies_a_provider_with_another_name(cancel, sync, client):
-    cancel(name="RH Media Group", merchant_key="reelhouse")
-    sync(PAYMENTS[:3])
+def test_merchant_key_identifies_a_provider_with_another_name(
+    create_completed_cancellation, sync_test_account, client
+):
+    create_completed_cancellation(name="RH Media Group", merchant_key="reelhouse")
+    sync_test_account(PAYMENTS[:3])
 
     assert list_reported_dates(client) == ["01-15"]
 
 
-def test_another_plan_with_the_merchant_is_not_reported(cancel, sync, client):
-    cancel()
-    sync(PAYMENTS[:2] + build_monthly_charges("2026-11-02", [699] * 5))
+def test_another_plan_with_the_merchant_is_not_reported(
+    create_completed_cancellation, sync_test_account, client
+):
+    create_completed_cancellation()
+    sync_test_account(PAYMENTS[:2] + build_monthly_charges("2026-11-02", [699] * 5))
 
     assert list_reported_dates(client) == []
 
 
-def test_shopping_at_the_merchant_is_not_reported(cancel, sync, client):
-    cancel()
-    sync([*PAYMENTS[:3], build_charge("2026-12-01", 4510), build_charge("2027-01-22", 3820)])
+def test_shopping_at_the_merchant_is_not_reported(
+    create_completed_cancellation, sync_test_account, client
+):
+    create_completed_cancellation()
+    sync_test_account(
+        [*PAYMENTS[:3], build_charge("2026-12-01", 4510), build_charge("2027-01-22", 3820)]
+    )
 
     assert list_reported_dates(client) == ["01-15"]
 
 
-def test_subscription_leaves_the_list_when_its_cancellation_succeeds(sync, client, session, user):
+def test_subscription_leaves_the_list_when_its_cancellation_succeeds(
+    sync_test_account, client, session, user
+):
     task = create_approved_task(session, user, "cancellation")
-    sync(build_monthly_charges("2026-10-15", [1200] * 3, "BRIGHTLINE"))
+    sync_test_account(build_monthly_charges("2026-10-15", [1200] * 3, "BRIGHTLINE"))
     confirm_success(session, task)
 
     assert client.get("/subscriptions").json()["subscriptions"] == []
 
 
-def test_series_cancelled_before_the_first_sync_has_no_alert(cancel, sync, client):
-    cancel()
-    sync(build_monthly_charges("2026-10-15", [1200] * 3))
+def test_series_cancelled_before_the_first_sync_has_no_alert(
+    create_completed_cancellation, sync_test_account, client
+):
+    create_completed_cancellation()
+    sync_test_account(build_monthly_charges("2026-10-15", [1200] * 3))
 
     assert fetch_alerts(client) == []

@@ -79,8 +79,8 @@ def test_deleting_an_import_keeps_rows_that_another_contains(client, session):
     assert sorted(row.amount_pence for row in list_records(session, Transaction)) == [200, 300, 400]
 
 
-def test_deleting_an_import_keeps_synced_rows_and_updates_flags(sync, client, session):
-    sync(DUPLICATES[:1])
+def test_deleting_an_import_keeps_synced_rows_and_updates_flags(sync_test_account, client, session):
+    sync_test_account(DUPLICATES[:1])
     import_rows(client, DUPLICATES, "Bank current")
 
     client.delete(f"/statements/{fetch_imports(client)[0]['id']}")

@@ -29,9 +29,9 @@ def test_predict_next_date(payment_days, today, expected_day):
     assert predict_next_date(payment_dates, parse_day(today)) == parse_day(expected_day)
 
 
-def test_subscriptions_are_totalled_and_ordered_by_next_date(sync, client):
+def test_subscriptions_are_totalled_and_ordered_by_next_date(sync_test_account, client):
     gym_rows = build_monthly_charges("2026-10-20", [3000, 3000, 3500], "GYM")
-    sync(build_monthly_charges("2026-11-06", [999] * 3) + gym_rows)
+    sync_test_account(build_monthly_charges("2026-11-06", [999] * 3) + gym_rows)
 
     body = client.get("/subscriptions").json()
     assert [row["nextExpectedDate"] for row in body["subscriptions"]] == [
@@ -41,8 +41,8 @@ def test_subscriptions_are_totalled_and_ordered_by_next_date(sync, client):
     assert (body["monthlyTotalPence"], body["yearlyTotalPence"]) == (4499, 53988)
 
 
-def test_dismissed_series_is_still_a_subscription(sync, client):
-    sync(build_monthly_charges("2026-11-06", [999] * 3))
+def test_dismissed_series_is_still_a_subscription(sync_test_account, client):
+    sync_test_account(build_monthly_charges("2026-11-06", [999] * 3))
     client.put(f"/alerts/{fetch_alerts(client)[0]['id']}/dismissal", json={})
 
     assert client.get("/subscriptions").json()["monthlyTotalPence"] == 999
