@@ -33,12 +33,12 @@ def drop_database(database_url: str) -> None:
 
 
 @contextmanager
-def open_scratch_database(server_url: str) -> Iterator[str]:
-    """Yield the URL of a new, migrated database, and drop it afterwards."""
+def open_scratch_database(server_url: str, revision: str = "head") -> Iterator[str]:
+    """Yield the URL of a new database migrated to `revision`, and drop it afterwards."""
     database_url = replace_database_name(server_url, f"tuppence_scratch_{uuid4().hex[:12]}")
     create_database_if_absent(database_url)
     try:
-        migrate_database(database_url)
+        migrate_database(database_url, revision)
         yield database_url
     finally:
         drop_database(database_url)

@@ -22,5 +22,5 @@ def create_alembic_config(database_url: str) -> Config:
     return config
 
 
-def migrate_database(database_url: str) -> None:
-    command.upgrade(create_alembic_config(database_url), "head")
+def migrate_database(database_url: str, revision: str = "head") -> None:
+    command.upgrade(create_alembic_config(database_url), revision)
