@@ -6,42 +6,9 @@ import httpx2
 import pytest
 
 from tests.support.basket import add_new_offer, list_basket_items
-from tests.support.catalog import create_retailer
 from tests.support.checkouts import build_product_page, list_fee_amounts, prepare_checkouts
-from tuppence.catalog.models import CheckoutRoute
+from tests.support.ucp import CONTINUE_URL, PROFILE_URL, SESSIONS_URL, build_profile, build_refusal, build_session, build_totals, create_ucp_retailer
 from tuppence.core.http_client import PublicHttpClient
-
-PROFILE_URL = "https://shop.example/.well-known/ucp"
-SESSIONS_URL = "https://api.shop.example/ucp/checkout-sessions"
-CONTINUE_URL = "https://shop.example/checkout/1"
-
-
-def build_profile(**fields):
-    services = [
-        {"transport": "mcp", "endpoint": "https://api.shop.example/mcp"},
-        {"transport": "rest", "endpoint": "https://api.shop.example/ucp"},
-    ]
-    metadata = {"version": "2026-08-25", "services": {"dev.ucp.shopping": services}}
-    return httpx2.Response(200, json={"ucp": metadata | fields})
-
-
-def build_totals(**amount_by_type):
-    return [{"type": name, "amount": amount} for name, amount in amount_by_type.items()]
-
-
-def build_session(**fields):
-    defaults = {
-        "currency": "GBP",
-        "line_items": [{"item": {"id": "mug"}, "quantity": 2}],
-        "totals": build_totals(subtotal=4000, fulfillment=400, total=4400),
-        "continue_url": CONTINUE_URL,
-    }
-    return httpx2.Response(201, json=defaults | fields)
-
-
-def build_refusal(code):
-    message = {"type": "error", "code": code, "severity": "unrecoverable"}
-    return httpx2.Response(200, json={"messages": [message], "continue_url": CONTINUE_URL})
 
 
 def build_redirect(url):
@@ -55,12 +22,7 @@ def refuse_connection(_request):
 @pytest.fixture(autouse=True)
 def offer(client, session, responses_by_url):
     responses_by_url.update({PROFILE_URL: build_profile(), SESSIONS_URL: build_session()})
-    retailer = create_retailer(
-        session,
-        checkout_route=CheckoutRoute.UCP,
-        website_url="https://shop.example",
-        delivery_pence=400,
-    )
+    retailer = create_ucp_retailer(session)
     return add_new_offer(client, session, 2, retailer=retailer, sku="mug", price_pence=2000)
 
 
@@ -152,6 +114,7 @@ def test_usable_session_is_ready(client, runtime, responses_by_url, fields):
         (build_refusal("unknown_code"), "retailer_error"),
         (build_session(currency="EUR"), "retailer_error"),
         (build_session(totals=[]), "retailer_error"),
+        (build_session(line_items=[]), "retailer_error"),
         (build_session(continue_url="shop://checkout"), "retailer_error"),
         (httpx2.Response(200, html="<p>Maintenance</p>"), "retailer_error"),
         (httpx2.Response(503), "retailer_error"),

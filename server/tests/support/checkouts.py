@@ -37,8 +37,8 @@ def create_ready_checkouts(client, session, runtime, *subtotals_pence):
     return prepare_checkouts(client, runtime)
 
 
-def report_failure(client, checkout, reason="sold_out"):
-    return client.post(f"/checkouts/{checkout['id']}/failure", json={"reason": reason})
+def report_failure(client, checkout, reason="sold_out", **fields):
+    return client.post(f"/checkouts/{checkout['id']}/failure", json={"reason": reason, **fields})
 
 
 def record_payment(client, checkout, **fields):

@@ -4,6 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, joinedload
 
 from tuppence.basket.models import (
@@ -109,20 +110,31 @@ def move_items(session: Session, user_id: UUID, moves: Iterable[BasketMove]) -> 
             session.delete(item)
 
 
-def restore_failed_items(
-    session: Session, user_id: UUID, failed_items: Iterable[BasketItem]
-) -> None:
+def restore_items(session: Session, user_id: UUID, restored_items: Iterable[BasketItem]) -> None:
     """Put a failed checkout's lines back. Line limits do not apply, so that none is lost."""
     _begin_change(session, user_id)
     items = {item.offer_id: item for item in list_items(session, user_id)}
-    expires_at = get_now() + OFFER_FAILURE_LIFETIME
-    for failed_item in failed_items:
-        offer_id = failed_item.offer_id
-        if item := items.get(offer_id):
-            item.quantity = min(item.quantity + failed_item.quantity, MAX_QUANTITY)
+    for restored_item in restored_items:
+        if item := items.get(restored_item.offer_id):
+            item.quantity = min(item.quantity + restored_item.quantity, MAX_QUANTITY)
         else:
-            session.add(failed_item)
-        session.merge(OfferFailure(user_id=user_id, offer_id=offer_id, expires_at=expires_at))
+            session.add(restored_item)
+
+
+def record_offer_failures(session: Session, user_id: UUID, offer_ids: Iterable[UUID]) -> None:
+    expires_at = get_now() + OFFER_FAILURE_LIFETIME
+    rows = [
+        {"user_id": user_id, "offer_id": offer_id, "expires_at": expires_at}
+        for offer_id in offer_ids
+    ]
+    session.execute(
+        insert(OfferFailure)
+        .values(rows)
+        .on_conflict_do_update(
+            index_elements=[OfferFailure.user_id, OfferFailure.offer_id],
+            set_={"expires_at": expires_at},
+        )
+    )
 
 
 def _begin_change(session: Session, user_id: UUID) -> None:

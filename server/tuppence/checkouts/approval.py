@@ -66,8 +66,8 @@ def approve_basket(
     )
     session.add(approval)
     session.flush()
-    for checkout in approval.checkouts:
-        enqueue_job(session, PREPARE_CHECKOUT_JOB, checkout.id)
+    # One job prepares all of the approval's checkouts.
+    enqueue_job(session, PREPARE_CHECKOUT_JOB, approval.checkouts[0].id)
     names = ", ".join(group.retailer.name for group in quote.available_groups)
     create_fee_charge(session, user_id, FeeSourceType.BASKET, approval.id, quote.fee_pence, names)
     announce_change(session, user_id, Tag.BASKET, Tag.CHECKOUTS)

@@ -1,6 +1,7 @@
-"""Takes a checkout from `preparing` to `ready` or `failed`."""
+"""Takes checkouts from `preparing` to `ready` or `failed`."""
 
 import logging
+from concurrent.futures import ThreadPoolExecutor, as_completed
 from datetime import timedelta
 from uuid import UUID
 
@@ -11,6 +12,7 @@ from tuppence.checkouts import service
 from tuppence.checkouts.adapters.base import (
     CheckoutAdapter,
     CheckoutError,
+    CheckoutFailure,
     CheckoutRequest,
     PreparedCheckout,
 )
@@ -25,29 +27,39 @@ from tuppence.users.models import User
 from tuppence.users.service import lock_user
 
 PREPARATION_TIMEOUT = timedelta(minutes=2)
+# The retailer contradicted the catalog, so the restored items need current prices.
+CATALOG_FAILURE_REASONS = {FailureReason.SOLD_OUT, FailureReason.PRICE_INCREASED}
+
+Outcome = PreparedCheckout | CheckoutFailure
 
 logger = logging.getLogger(__name__)
 
 
 def prepare_checkout(runtime: Runtime, checkout_id: UUID) -> None:
+    """Prepare it and the rest of its approval concurrently, so that none waits for another."""
+    approval_id = select(Checkout.approval_id).filter_by(id=checkout_id).scalar_subquery()
+    statement = select(Checkout).filter_by(approval_id=approval_id, status=CheckoutStatus.PREPARING)
     with runtime.open_transaction() as session:
-        checkout = session.get(Checkout, checkout_id)
-        if checkout is None or checkout.status is not CheckoutStatus.PREPARING:
+        checkouts = list(session.scalars(statement))
+        if not checkouts:
             return
-        request = build_checkout_request(checkout, session.get_one(User, checkout.user_id))
+        user = session.get_one(User, checkouts[0].user_id)
 
-    outcome: PreparedCheckout | FailureReason
-    try:
-        outcome = _create_adapter(runtime, checkout.route).prepare_checkout(request)
-    except CheckoutError as error:
-        logger.warning("checkout %s failed: %s", checkout_id, error)
-        outcome = error.reason
-    _record_outcome(runtime, checkout, outcome)
+    outdated_offer_ids: set[UUID] = set()
+    # The threads only call retailers, so the job needs one database connection at a time.
+    with ThreadPoolExecutor(len(checkouts)) as executor:
+        checkouts_by_future = {
+            executor.submit(_run_adapter, runtime, checkout, user): checkout
+            for checkout in checkouts
+        }
+        for future in as_completed(checkouts_by_future):
+            checkout, outcome = checkouts_by_future[future], future.result()
+            _record_outcome(runtime, checkout, outcome)
+            if isinstance(outcome, CheckoutFailure) and outcome.reason in CATALOG_FAILURE_REASONS:
+                outdated_offer_ids.update(line.offer_id for line in service.list_lines(checkout))
 
-    if outcome in (FailureReason.SOLD_OUT, FailureReason.PRICE_INCREASED):
-        # The retailer contradicted the catalog, so the restored items need current prices.
-        offer_ids = {line.offer_id for line in request.lines}
-        refresh_basket_offers(runtime, checkout.user_id, lambda offer: offer.id in offer_ids)
+    if outdated_offer_ids:
+        refresh_basket_offers(runtime, user.id, lambda offer: offer.id in outdated_offer_ids)
 
 
 def fail_overdue_checkouts(runtime: Runtime) -> None:
@@ -59,10 +71,23 @@ def fail_overdue_checkouts(runtime: Runtime) -> None:
     with runtime.open_transaction() as session:
         checkouts = list(session.scalars(statement))
     for checkout in checkouts:
-        _record_outcome(runtime, checkout, FailureReason.RETAILER_ERROR)
+        _record_outcome(runtime, checkout, CheckoutFailure(FailureReason.RETAILER_ERROR))
 
 
-def build_checkout_request(checkout: Checkout, user: User) -> CheckoutRequest:
+def _run_adapter(runtime: Runtime, checkout: Checkout, user: User) -> Outcome:
+    adapter = _create_adapter(runtime, checkout.route)
+    try:
+        return adapter.prepare_checkout(_build_request(checkout, user))
+    except CheckoutError as error:
+        logger.warning("checkout %s failed: %s", checkout.id, error)
+        return error.failure
+    except Exception:
+        # One retailer's response must not fail the approval's other checkouts.
+        logger.exception("adapter of checkout %s raised an exception", checkout.id)
+        return CheckoutFailure(FailureReason.RETAILER_ERROR)
+
+
+def _build_request(checkout: Checkout, user: User) -> CheckoutRequest:
     return CheckoutRequest(
         checkout_id=checkout.id,
         website_url=checkout.retailer.website_url.rstrip("/"),
@@ -88,15 +113,13 @@ def _create_adapter(runtime: Runtime, route: CheckoutRoute) -> CheckoutAdapter:
             return UcpAdapter(runtime.adapters.http_client, runtime.settings.public_url)
 
 
-def _record_outcome(
-    runtime: Runtime, detached_checkout: Checkout, outcome: PreparedCheckout | FailureReason
-) -> None:
+def _record_outcome(runtime: Runtime, detached_checkout: Checkout, outcome: Outcome) -> None:
     with runtime.open_transaction() as session:
         lock_user(session, detached_checkout.user_id)
         checkout = session.get(Checkout, detached_checkout.id)
         if checkout is None or checkout.status is not CheckoutStatus.PREPARING:
             return
-        if isinstance(outcome, FailureReason):
+        if isinstance(outcome, CheckoutFailure):
             service.mark_failed(session, checkout, outcome)
         else:
             service.mark_ready(session, checkout, outcome)

@@ -10,6 +10,7 @@ from tuppence.basket.suggestions import load_basket
 from tuppence.basket.views import build_basket_view
 from tuppence.catalog.price_refetch import is_offer_stale
 from tuppence.checkouts import service
+from tuppence.checkouts.adapters.base import CheckoutFailure
 from tuppence.checkouts.adapters.ucp_profile import PROFILE_PATH, build_platform_profile
 from tuppence.checkouts.approval import approve_basket
 from tuppence.checkouts.models import CheckoutStatus
@@ -92,7 +93,7 @@ def report_checkout_failure(
 ) -> CheckoutView:
     """Record that the user could not buy, and refund this retailer's share of the fee."""
     checkout = service.lock_checkout(session, user.id, checkout_id)
-    service.mark_failed(session, checkout, body.reason)
+    service.mark_failed(session, checkout, CheckoutFailure(body.reason, body.offer_ids))
     return build_checkout_view(checkout, load_basket(session, user.id))
 
 

@@ -39,12 +39,18 @@ class CheckoutFailureInput(ApiModel):
     reason: Literal[
         FailureReason.SOLD_OUT, FailureReason.PRICE_INCREASED, FailureReason.BROKEN_LINK
     ]
+    # The lines that had sold out or cost more, if the user knows.
+    offer_ids: list[UUID] = Field(default_factory=list)
 
 
 class CheckoutLine(PurchaseLine):
     product_url: str
     # The id by which the checkout's route names this item.
     retailer_item_id: str
+    # False on every line if the failure was the whole checkout's, or its line is unknown.
+    is_failure_cause: bool = False
+    # Set if the retailer has some of the item, but fewer than `quantity`.
+    stock_count: int | None = None
 
 
 class PolicyLink(ApiModel):
@@ -65,8 +71,11 @@ class CheckoutView(ApiModel):
     policy_links: list[PolicyLink]
     failure_reason: FailureReason | None
     refund_pence: int
-    # For a failed checkout: whether the basket still holds its items, and who else sells them.
+    # These three describe a failed checkout's items that the basket still holds.
     has_items_in_basket: bool
+    # The basket items that failed: those that caused the failure if known, or else all.
+    failed_item_ids: list[UUID]
+    # Who else sells the failed items.
     alternative: AlternativeView | None
     order_id: UUID | None
     paid_pence: int | None

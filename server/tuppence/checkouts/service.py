@@ -8,12 +8,12 @@ from sqlalchemy import Select, or_, select
 from sqlalchemy.orm import Session
 
 from tuppence.basket.models import BasketItem
-from tuppence.basket.service import restore_failed_items
-from tuppence.checkouts.adapters.base import PreparedCheckout
-from tuppence.checkouts.models import Checkout, CheckoutStatus, FailureReason
+from tuppence.basket.service import record_offer_failures, restore_items
+from tuppence.checkouts.adapters.base import CheckoutFailure, PreparedCheckout
+from tuppence.checkouts.models import Checkout, CheckoutStatus
 from tuppence.checkouts.schemas import CheckoutLine, CheckoutPaymentInput
 from tuppence.core.clock import get_now
-from tuppence.core.errors import ConflictError, NotFoundError
+from tuppence.core.errors import ConflictError, InvalidInputError, NotFoundError
 from tuppence.core.live_updates import announce_change
 from tuppence.core.ownership import get_owned_record
 from tuppence.core.pagination import PageRequest, RecordPage, fetch_page
@@ -57,6 +57,13 @@ def list_lines(checkout: Checkout) -> list[CheckoutLine]:
     return [CheckoutLine.model_validate(line) for line in checkout.lines]
 
 
+def list_failed_offer_ids(checkout: Checkout) -> list[UUID]:
+    """Return the offers that caused the failure or, if none is known to have, every offer."""
+    lines = list_lines(checkout)
+    causes = [line for line in lines if line.is_failure_cause]
+    return [line.offer_id for line in causes or lines]
+
+
 def mark_ready(session: Session, checkout: Checkout, prepared: PreparedCheckout) -> None:
     _require_status(checkout, CheckoutStatus.PREPARING)
     checkout.status = CheckoutStatus.READY
@@ -84,12 +91,12 @@ def mark_paid(session: Session, checkout: Checkout, payment: CheckoutPaymentInpu
     _finish_checkout(session, checkout, CheckoutStatus.PAID)
 
 
-def mark_failed(session: Session, checkout: Checkout, reason: FailureReason) -> None:
+def mark_failed(session: Session, checkout: Checkout, failure: CheckoutFailure) -> None:
     """Refund its share of the fee and restore its items. A repeated call changes nothing."""
     if checkout.status is CheckoutStatus.FAILED:
         return
     _require_status(checkout, CheckoutStatus.PREPARING, CheckoutStatus.READY)
-    checkout.failure_reason = reason
+    _record_failure_cause(checkout, failure)
     checkout.retailer_link = None
     checkout.refund_pence = _calculate_refund(session, checkout)
     if charge := get_fee_charge(session, FeeSourceType.BASKET, checkout.approval_id):
@@ -103,7 +110,8 @@ def mark_failed(session: Session, checkout: Checkout, reason: FailureReason) -> 
         )
         for line in list_lines(checkout)
     ]
-    restore_failed_items(session, checkout.user_id, items)
+    restore_items(session, checkout.user_id, items)
+    record_offer_failures(session, checkout.user_id, list_failed_offer_ids(checkout))
     _finish_checkout(session, checkout, CheckoutStatus.FAILED)
 
 
@@ -121,6 +129,18 @@ def _select_listed_checkouts(user_id: UUID) -> Select[Checkout]:
         ~Checkout.is_removed,
         or_(Checkout.finished_at.is_(None), is_recent),
     )
+
+
+def _record_failure_cause(checkout: Checkout, failure: CheckoutFailure) -> None:
+    lines = list_lines(checkout)
+    if not set(failure.offer_ids) <= {line.offer_id for line in lines}:
+        detail = f"offerIds must all be lines of checkout {checkout.id}"
+        raise InvalidInputError("invalid_request", detail)
+    for line in lines:
+        line.is_failure_cause = line.offer_id in failure.offer_ids
+        line.stock_count = failure.stock_count_by_offer_id.get(line.offer_id)
+    checkout.lines = [line.model_dump(mode="json", round_trip=True) for line in lines]
+    checkout.failure_reason = failure.reason
 
 
 def _calculate_refund(session: Session, checkout: Checkout) -> int:

@@ -6,7 +6,7 @@ from tuppence.basket.suggestions import Basket
 from tuppence.basket.views import build_alternative_view
 from tuppence.checkouts.models import Checkout, CheckoutApproval, CheckoutStatus
 from tuppence.checkouts.schemas import ApprovalView, CheckoutView
-from tuppence.checkouts.service import list_lines
+from tuppence.checkouts.service import list_failed_offer_ids, list_lines
 
 
 def build_approval_view(approval: CheckoutApproval) -> ApprovalView:
@@ -21,6 +21,8 @@ def build_approval_view(approval: CheckoutApproval) -> ApprovalView:
 def build_checkout_view(checkout: Checkout, basket: Basket) -> CheckoutView:
     lines = list_lines(checkout)
     restored_items = _list_restored_items(checkout, basket)
+    failed_offer_ids = list_failed_offer_ids(checkout)
+    failed_items = [item for item in restored_items if item.offer_id in failed_offer_ids]
     return CheckoutView(
         id=checkout.id,
         retailer=checkout.retailer,
@@ -35,7 +37,8 @@ def build_checkout_view(checkout: Checkout, basket: Basket) -> CheckoutView:
         failure_reason=checkout.failure_reason,
         refund_pence=checkout.refund_pence,
         has_items_in_basket=bool(restored_items),
-        alternative=build_alternative_view(basket, restored_items),
+        failed_item_ids=[item.id for item in failed_items],
+        alternative=build_alternative_view(basket, failed_items),
         order_id=checkout.order.id if checkout.order else None,
         paid_pence=checkout.order.total_pence if checkout.order else None,
     )

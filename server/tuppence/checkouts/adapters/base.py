@@ -1,5 +1,6 @@
 """The interface that every checkout route implements."""
 
+from collections.abc import Collection, Mapping
 from dataclasses import dataclass, field
 from typing import Protocol
 from uuid import UUID
@@ -32,12 +33,21 @@ class PreparedCheckout:
     policy_links: list[PolicyLink] = field(default_factory=list)
 
 
+@dataclass(frozen=True)
+class CheckoutFailure:
+    reason: FailureReason
+    # The lines that caused it, if known.
+    offer_ids: Collection[UUID] = ()
+    # For those of which the retailer has some, but too few.
+    stock_count_by_offer_id: Mapping[UUID, int] = field(default_factory=dict)
+
+
 class CheckoutError(Exception):
     """The checkout cannot be prepared. `detail` is logged, so it must hold no personal data."""
 
-    def __init__(self, reason: FailureReason, detail: str) -> None:
+    def __init__(self, failure: CheckoutFailure, detail: str) -> None:
         super().__init__(detail)
-        self.reason = reason
+        self.failure = failure
 
 
 class CheckoutAdapter(Protocol):

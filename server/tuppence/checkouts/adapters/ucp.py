@@ -1,7 +1,6 @@
 """Creates a Universal Commerce Protocol checkout session, which only the user completes."""
 
 import asyncio
-from collections import Counter
 from typing import Any, TypeVar
 from uuid import uuid4
 
@@ -9,7 +8,6 @@ import httpx2
 from pydantic import BaseModel, ValidationError
 
 from tuppence.checkouts.adapters.base import (
-    CheckoutError,
     CheckoutRequest,
     PreparedCheckout,
     get_country_code,
@@ -22,23 +20,8 @@ from tuppence.checkouts.adapters.ucp_schemas import (
     CheckoutSession,
     ProfileMetadata,
 )
-from tuppence.checkouts.models import FailureReason
-from tuppence.checkouts.schemas import PolicyLink
+from tuppence.checkouts.adapters.ucp_session import create_retailer_error, parse_session
 from tuppence.core.http_client import FetchError, PublicHttpClient
-
-WEB_URL_PREFIXES = ("https://", "http://")
-FAILURE_REASON_BY_CODE = {
-    "out_of_stock": FailureReason.SOLD_OUT,
-    "item_unavailable": FailureReason.SOLD_OUT,
-    "address_undeliverable": FailureReason.ADDRESS_UNDELIVERABLE,
-}
-TITLE_BY_LINK_TYPE = {
-    "terms_of_service": "Terms",
-    "privacy_policy": "Privacy",
-    "refund_policy": "Refunds",
-    "shipping_policy": "Delivery",
-    "faq": "Help",
-}
 
 DocumentT = TypeVar("DocumentT", bound=BaseModel)
 
@@ -52,11 +35,8 @@ class UcpAdapter:
         try:
             checkout_session = asyncio.run(self._create_session(request))
         except FetchError as error:
-            raise _create_retailer_error(str(error)) from None
-        _check_usability(checkout_session)
-        _check_quantities(checkout_session, request)
-        _check_total(checkout_session, request)
-        return PreparedCheckout(checkout_session.continue_url, _list_policy_links(checkout_session))
+            raise create_retailer_error(str(error)) from None
+        return parse_session(checkout_session, request)
 
     async def _create_session(self, request: CheckoutRequest) -> CheckoutSession:
         endpoint = await self._discover_endpoint(request.website_url)
@@ -79,22 +59,22 @@ class UcpAdapter:
         for service in profile.services.get(SHOPPING_SERVICE, []):
             if profile.version == UCP_VERSION and service.transport == "rest" and service.endpoint:
                 return service.endpoint.rstrip("/")
-        raise _create_retailer_error(f"profile has no REST endpoint for version {UCP_VERSION}")
+        raise create_retailer_error(f"profile has no REST endpoint for version {UCP_VERSION}")
 
     async def _fetch_profile(self, url: str) -> ProfileMetadata:
         response = await self._http_client.fetch_response(url)
         if response.url != url:
-            raise _create_retailer_error("profile request was redirected, which UCP forbids")
+            raise create_retailer_error("profile request was redirected, which UCP forbids")
         return _parse_response(BusinessProfile, response).ucp
 
 
 def _parse_response(model: type[DocumentT], response: httpx2.Response) -> DocumentT:
     if not response.is_success:
-        raise _create_retailer_error(f"{model.__name__} response has status {response.status_code}")
+        raise create_retailer_error(f"{model.__name__} response has status {response.status_code}")
     try:
         return model.model_validate_json(response.content)
     except ValidationError:
-        raise _create_retailer_error(f"{model.__name__} response is malformed") from None
+        raise create_retailer_error(f"{model.__name__} response is malformed") from None
 
 
 def _build_request_body(request: CheckoutRequest) -> dict[str, Any]:
@@ -122,52 +102,3 @@ def _build_request_body(request: CheckoutRequest) -> dict[str, Any]:
             "methods": [{"type": "shipping", "destinations": [omit_empty_values(destination)]}]
         },
     }
-
-
-def _check_usability(checkout_session: CheckoutSession) -> None:
-    """Other errors, such as a missing phone number, are resolved on the retailer's page."""
-    errors = [message for message in checkout_session.messages if message.type == "error"]
-    for error in errors:
-        if error.code in FAILURE_REASON_BY_CODE:
-            raise CheckoutError(FAILURE_REASON_BY_CODE[error.code], f"error code is {error.code}")
-    if any(error.severity == "unrecoverable" for error in errors):
-        raise _create_retailer_error("session has an unrecoverable error")
-    if not checkout_session.continue_url.startswith(WEB_URL_PREFIXES):
-        raise _create_retailer_error("continue_url is missing or is not HTTP")
-
-
-def _check_quantities(checkout_session: CheckoutSession, request: CheckoutRequest) -> None:
-    """A retailer that is short of stock can lower a quantity with only a warning."""
-    quantities: Counter[str] = Counter()
-    for line_item in checkout_session.line_items:
-        quantities[line_item.item.id] += line_item.quantity
-    for line in request.lines:
-        if quantities[line.retailer_item_id] < line.quantity:
-            detail = f"session has fewer than {line.quantity} of offer {line.offer_id}"
-            raise CheckoutError(FailureReason.SOLD_OUT, detail)
-
-
-def _check_total(checkout_session: CheckoutSession, request: CheckoutRequest) -> None:
-    amounts = {total.type: total.amount for total in checkout_session.totals}
-    if checkout_session.currency != "GBP" or "total" not in amounts:
-        raise _create_retailer_error("session has no total in GBP")
-    # The total omits delivery until a delivery option is selected.
-    live_total_pence = amounts["total"] + (
-        0 if "fulfillment" in amounts else request.delivery_pence
-    )
-    if live_total_pence > request.subtotal_pence:
-        detail = f"live total {live_total_pence} exceeds the approved {request.subtotal_pence}"
-        raise CheckoutError(FailureReason.PRICE_INCREASED, detail)
-
-
-def _list_policy_links(checkout_session: CheckoutSession) -> list[PolicyLink]:
-    return [
-        PolicyLink(title=title, url=link.url)
-        for link in checkout_session.links
-        if (title := link.title or TITLE_BY_LINK_TYPE.get(link.type))
-        and link.url.startswith(WEB_URL_PREFIXES)
-    ]
-
-
-def _create_retailer_error(detail: str) -> CheckoutError:
-    return CheckoutError(FailureReason.RETAILER_ERROR, detail)

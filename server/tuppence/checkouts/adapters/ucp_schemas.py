@@ -21,6 +21,7 @@ class BusinessProfile(BaseModel):
 
 class Item(BaseModel):
     id: str
+    price: int = 0
 
 
 class LineItem(BaseModel):
@@ -43,6 +44,8 @@ class Message(BaseModel):
     type: str
     code: str | None = None
     severity: str | None = None
+    # A JSONPath, such as "$.line_items[0]".
+    path: str | None = None
 
 
 class CheckoutSession(BaseModel):
