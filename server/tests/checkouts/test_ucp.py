@@ -7,7 +7,16 @@ import pytest
 
 from tests.support.basket import add_new_offer, list_basket_items
 from tests.support.checkouts import build_product_page, list_fee_amounts, prepare_checkouts
-from tests.support.ucp import CONTINUE_URL, PROFILE_URL, SESSIONS_URL, build_profile, build_refusal, build_session, build_totals, create_ucp_retailer
+from tests.support.ucp import (
+    CONTINUE_URL,
+    PROFILE_URL,
+    SESSIONS_URL,
+    build_profile,
+    build_refusal,
+    build_session,
+    build_totals,
+    create_ucp_retailer,
+)
 from tuppence.core.http_client import PublicHttpClient
 
 

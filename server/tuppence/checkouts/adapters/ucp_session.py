@@ -69,7 +69,9 @@ def _check_stock(
                 offer_id: count for offer_id, count in counts_by_offer_id.items() if count > 0
             },
         )
-        raise CheckoutError(failure, f"session lacks stock of {len(counts_by_offer_id)} known lines")
+        raise CheckoutError(
+            failure, f"session lacks stock of {len(counts_by_offer_id)} known lines"
+        )
 
 
 def _check_usability(checkout_session: CheckoutSession, errors: list[Message]) -> None:
