@@ -45,6 +45,17 @@ test('chat', async ({page}) => {
   await captureScreen(page, 'chat-invalid');
 });
 
+test('chat with a hidden product', async ({page}) => {
+  await openApp(page, {session: await createAccount(), path: 'chat'});
+  await sendMessage(page, 'A kettle', 'Best match');
+
+  await page.getByText('Best match').click();
+  await page.getByRole('button', {name: 'Not for me'}).click();
+  await page.getByRole('button', {name: 'Hide this product'}).click();
+  await expect(page.getByText('You hid this one')).toBeVisible();
+  await captureAllSizes(page, 'chat-hidden-product');
+});
+
 test('chat sheets', async ({page}) => {
   await openApp(page, {
     session: await createAccount(),

@@ -26,12 +26,12 @@ def delete_conversation(conversation_id: UUID, session: DatabaseSession, user: C
     service.delete_conversation(session, user.id, conversation_id)
 
 
-@router.get("/{conversation_id}/messages")
+@router.get("/{conversation_id}/messages", tags=[Tag.PRODUCTS])
 def list_messages(
     conversation_id: UUID, session: DatabaseSession, user: CurrentUser, page: PageQuery
 ) -> MessagePage:
     messages = service.list_messages(session, user.id, conversation_id, page)
-    items = build_message_views(session, messages.items)
+    items = build_message_views(session, user.id, messages.items)
     return MessagePage(items=items, next_cursor=messages.next_cursor)
 
 
@@ -46,4 +46,4 @@ def send_message(
     """The first message creates the conversation, so a client can start one offline."""
     engine = runtime.adapters.assistant_engine
     messages = service.send_message(session, engine, user.id, conversation_id, body)
-    return build_message_views(session, messages)
+    return build_message_views(session, user.id, messages)

@@ -35,6 +35,8 @@ class RecommendationView(ApiModel):
     product: ProductCard
     reason: str
     ribbon: str | None
+    # The user has since said "Not for me". It keeps its index, to which "the second" refers.
+    is_hidden: bool
 
 
 class ConstraintView(ApiModel):

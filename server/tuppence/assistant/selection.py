@@ -70,9 +70,11 @@ def search_catalog(
 
 
 def _narrow_preferences(preferences: Preferences, request: ShoppingRequest) -> Preferences:
-    """What the user asks for now outranks their profile, and a gift ignores the profile."""
-    if request.is_gift or request.ignores_taste:
+    """What the user asks for now outranks their profile, which a gift ignores."""
+    if request.ignores_taste:
         return Preferences()
+    if request.is_gift:
+        return Preferences(disliked_variant_group_ids=preferences.disliked_variant_group_ids)
     if request.reference:
         preferences = replace(preferences, styles=[], likes=[])
     requested_text = stem_text(" ".join([request.subject, *request.requirements]))

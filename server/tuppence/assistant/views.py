@@ -1,5 +1,6 @@
 """Builds response bodies from records."""
 
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import select
@@ -19,13 +20,24 @@ from tuppence.assistant.schemas import (
 from tuppence.catalog.models import Product
 from tuppence.catalog.schemas import ProductCard
 from tuppence.catalog.views import build_product_card
+from tuppence.taste.feedback import select_disliked_variant_groups
 
 
-def build_message_views(session: Session, messages: list[Message]) -> list[MessageView]:
-    """Cards carry current prices, which one query loads for all `messages`."""
+class _Card(NamedTuple):
+    product: ProductCard
+    is_disliked: bool
+
+
+def build_message_views(
+    session: Session, user_id: UUID, messages: list[Message]
+) -> list[MessageView]:
+    """Cards carry current prices and dislikes, which one query loads for all `messages`."""
     product_ids = {product_id for message in messages for product_id in message.product_ids}
-    products = session.scalars(select(Product).where(Product.id.in_(product_ids)))
-    cards_by_id = {product.id: build_product_card(product) for product in products}
+    in_disliked_group = Product.variant_group_id.in_(select_disliked_variant_groups(user_id))
+    rows = session.execute(select(Product, in_disliked_group).where(Product.id.in_(product_ids)))
+    cards_by_id = {
+        product.id: _Card(build_product_card(product), is_disliked) for product, is_disliked in rows
+    }
     return [
         MessageView(
             id=message.id,
@@ -39,7 +51,7 @@ def build_message_views(session: Session, messages: list[Message]) -> list[Messa
     ]
 
 
-def _build_reply_view(message: Message, cards_by_id: dict[UUID, ProductCard]) -> ReplyView | None:
+def _build_reply_view(message: Message, cards_by_id: dict[UUID, _Card]) -> ReplyView | None:
     if message.role is MessageRole.USER:
         return None
     reply = Reply(text=message.text, **message.details)
@@ -48,7 +60,12 @@ def _build_reply_view(message: Message, cards_by_id: dict[UUID, ProductCard]) ->
     gift_label = describe_gift(request)
     return ReplyView(
         recommendations=[
-            RecommendationView(product=card, reason=item.reason, ribbon=item.ribbon)
+            RecommendationView(
+                product=card.product,
+                reason=item.reason,
+                ribbon=item.ribbon,
+                is_hidden=card.is_disliked and not request.ignores_taste,
+            )
             for item in reply.recommendations
             if (card := cards_by_id.get(item.product_id))
         ],

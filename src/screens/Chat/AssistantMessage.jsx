@@ -8,6 +8,7 @@ import {ProductGrid} from '../../components/ProductGrid';
 import {Text} from '../../components/Text';
 import {spacing} from '../../theme';
 import {DestinationButton} from './DestinationButton';
+import {HiddenCard} from './HiddenCard';
 
 function ConstraintChips({constraints, onSend}) {
   return (
@@ -46,12 +47,13 @@ export const AssistantMessage = memo(function AssistantMessageContent({
       {recommendations.length > 0 && (
         <View style={styles.inset}>
           <ProductGrid>
-            {recommendations.map(recommendation => (
-              <ProductCard
-                key={recommendation.product.id}
-                {...recommendation}
-              />
-            ))}
+            {recommendations.map(({isHidden, ...card}) =>
+              isHidden ? (
+                <HiddenCard key={card.product.id} />
+              ) : (
+                <ProductCard key={card.product.id} {...card} />
+              ),
+            )}
           </ProductGrid>
         </View>
       )}

@@ -9,6 +9,7 @@ import {
   MESSAGES_PATH,
 } from '../../../test/support/fixtures/chat';
 import {renderScreen} from '../../../test/support/renderScreen';
+import {api as appApi} from '../../api';
 import {ProductImage} from '../../components/ProductImage';
 import {networkChanged} from '../../store/connectivitySlice';
 import {createUuid} from '../../utils/createUuid';
@@ -161,9 +162,37 @@ it('re-renders no card while the user types', async () => {
     items: buildExchange({}, {recommendations}),
   });
   await screen.findByText('Lowest price here');
-  ProductImage.mockClear();
+  const renderCount = ProductImage.mock.calls.length;
 
   await user.type(screen.getByLabelText('Message'), 'blue');
 
-  expect(ProductImage).not.toHaveBeenCalled();
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('blue');
+  expect(renderCount).toBeGreaterThan(0);
+  expect(ProductImage).toHaveBeenCalledTimes(renderCount);
+});
+
+it('replaces a card once its product is hidden', async () => {
+  const recommendation = buildRecommendation();
+  const {api, store} = await renderChat({
+    items: buildExchange({}, {recommendations: [recommendation]}),
+  });
+  await screen.findByText(recommendation.product.title);
+  const recommendations = [{...recommendation, isHidden: true}];
+  api.routes[`GET ${MESSAGES_PATH}`] = {
+    items: buildExchange({}, {recommendations}),
+    nextCursor: null,
+  };
+  api.routes['PUT /products/product-1/dislike'] = null;
+
+  await act(() =>
+    store.dispatch(
+      appApi.endpoints.dislikeProduct.initiate({
+        productId: 'product-1',
+        dislikeInput: {reason: null},
+      }),
+    ),
+  );
+
+  expect(await screen.findByText('You hid this one')).toBeOnTheScreen();
+  expect(screen.queryByText(recommendation.product.title)).toBeNull();
 });
