@@ -3,8 +3,8 @@
 import re
 from email.message import Message
 
+from tuppence.core.phrases import compile_phrases
 from tuppence.mail.mime import get_subject
-from tuppence.mail.patterns import compile_phrases
 
 MAIL_SYSTEM_SENDER = re.compile(
     r"mailer.?daemon|post.?master|mail.delivery.(?:sub)?(?:system|service)|<>$", re.IGNORECASE

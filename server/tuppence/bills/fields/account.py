@@ -11,7 +11,7 @@ from tuppence.bills.fields.mentions import (
     has_low_confidence,
 )
 from tuppence.bills.reading.layout import Cell
-from tuppence.mail.patterns import compile_phrases
+from tuppence.core.phrases import compile_phrases
 
 CERTAIN_SCORE = 3
 IDENTIFIER_LENGTHS = range(4, 31)

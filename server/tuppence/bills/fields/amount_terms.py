@@ -8,8 +8,7 @@ import re
 from enum import Enum, auto
 
 from tuppence.bills.fields.dates import DATE, PARTIAL_DATE, RANGE_SEPARATOR
-from tuppence.mail.language.dates import DAY, MONTH
-from tuppence.mail.patterns import compile_phrases
+from tuppence.core.phrases import DAY, MONTH, compile_phrases
 
 PLACEHOLDER = "¤"
 

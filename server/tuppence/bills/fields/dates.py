@@ -5,7 +5,7 @@ from datetime import UTC, date, datetime
 
 from dateutil import parser
 
-from tuppence.mail.language.dates import DAY, MONTH
+from tuppence.core.phrases import DAY, MONTH
 
 DATE = (
     rf"(?:{DAY}(?: of)?[ -]?{MONTH}[.,]?[ -]?(?:20)?\d\d|{MONTH} {DAY},? 20\d\d"

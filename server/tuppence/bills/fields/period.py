@@ -7,8 +7,7 @@ from tuppence.bills.fields.dates import DATE, PARTIAL_DATE, RANGE_SEPARATOR, par
 from tuppence.bills.fields.mentions import find_mentions
 from tuppence.bills.reading.layout import Cell
 from tuppence.core.dates import MONTHS_PER_YEAR
-from tuppence.mail.language.dates import MONTH
-from tuppence.mail.patterns import compile_phrases
+from tuppence.core.phrases import MONTH, compile_phrases
 
 DAYS_PER_MONTH = 30.4
 MONTHS_PER_QUARTER = 3

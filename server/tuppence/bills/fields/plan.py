@@ -5,8 +5,7 @@ from collections.abc import Iterator, Sequence
 
 from tuppence.bills.fields.mentions import Finding, has_low_confidence
 from tuppence.bills.reading.layout import Cell
-from tuppence.mail.language.dates import MONTH
-from tuppence.mail.patterns import compile_phrases
+from tuppence.core.phrases import MONTH, compile_phrases
 
 MAX_NAME_LENGTH = 60
 

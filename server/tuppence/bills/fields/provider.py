@@ -13,8 +13,7 @@ from itertools import dropwhile, islice, takewhile
 
 from tuppence.bills.fields.mentions import Finding
 from tuppence.bills.reading.layout import Cell
-from tuppence.mail.language.dates import MONTH
-from tuppence.mail.patterns import compile_phrases
+from tuppence.core.phrases import MONTH, compile_phrases
 from tuppence.providers.directory import DirectoryEntry, load_directory
 from tuppence.providers.names import ProviderMatcher, normalize_name
 

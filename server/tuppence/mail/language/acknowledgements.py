@@ -1,6 +1,6 @@
 """Recognizes, by its text, an automatic reply that has no header to mark it."""
 
-from tuppence.mail.patterns import compile_phrases
+from tuppence.core.phrases import compile_phrases
 
 AUTOMATIC_NOTICE = compile_phrases(
     r"auto(?:mated|matic|-generated)?[ -]?(?:reply|response|acknowledge?ment)",

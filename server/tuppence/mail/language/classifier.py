@@ -3,6 +3,7 @@
 from dataclasses import replace
 from datetime import date
 
+from tuppence.core.phrases import compile_phrases
 from tuppence.mail.language.acknowledgements import ACKNOWLEDGEMENT, AUTOMATIC_NOTICE
 from tuppence.mail.language.amounts import AmountRole
 from tuppence.mail.language.confirmations import find_confirmations
@@ -30,7 +31,6 @@ from tuppence.mail.language.selection import (
 from tuppence.mail.language.sentences import Clause, Document, split_document
 from tuppence.mail.language.terms import add_cancellation_terms, add_offer_terms, find_cost_pence
 from tuppence.mail.parsed_reply import ParsedReply, ReplyKind
-from tuppence.mail.patterns import compile_phrases
 
 ADDITION = compile_phrases(r"also|as well|too|in addition|on top|plus")
 

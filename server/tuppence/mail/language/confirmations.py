@@ -3,12 +3,12 @@
 import re
 from datetime import date, timedelta
 
+from tuppence.core.phrases import MONTH, compile_phrases
 from tuppence.mail.language.context import is_plain_statement
-from tuppence.mail.language.dates import DATE, MONTH, find_date
+from tuppence.mail.language.dates import DATE, find_date
 from tuppence.mail.language.outcomes import OUTCOME_PHRASES
 from tuppence.mail.language.sentences import Clause, Document
 from tuppence.mail.parsed_reply import ReplyKind
-from tuppence.mail.patterns import compile_phrases
 
 MAX_SENTENCE_LENGTH = 400
 MAX_OUTCOME_AGE = timedelta(days=10)

@@ -6,9 +6,8 @@ to list them, so a clause counts only if everything around the phrase is known t
 
 import re
 
-from tuppence.mail.language.dates import MONTH
+from tuppence.core.phrases import MONTH, compile_phrases
 from tuppence.mail.language.grammar import DETERMINER, MODIFIERS, NOUN_PHRASE, RELATIVE_CLAUSE
-from tuppence.mail.patterns import compile_phrases
 
 INTRODUCTIONS = (
     r"and|as(?= $)|so|but|however|therefore|accordingly|instead|yes|ok|okay|right|anyway|also",

@@ -1,10 +1,10 @@
 """Finds anything elsewhere in a reply that puts a stated outcome in doubt."""
 
+from tuppence.core.phrases import compile_phrases
 from tuppence.mail.language.amounts import NON_REFUNDABLE_POSTAGE
 from tuppence.mail.language.outcomes import OUTCOME_PHRASES
 from tuppence.mail.language.sentences import Clause, Document
 from tuppence.mail.parsed_reply import ReplyKind
-from tuppence.mail.patterns import compile_phrases
 
 RETRACTION = compile_phrases(
     r"(?:ignore|disregard) (?:that|this|the|my|our)|spoke too soon|correction|scratch that",

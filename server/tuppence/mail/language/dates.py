@@ -6,11 +6,8 @@ from datetime import date, datetime, time
 from dateutil import parser
 from dateutil.relativedelta import relativedelta
 
-MONTH = (
-    r"(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?"
-    r"|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)"
-)
-DAY = r"\d\d?(?:st|nd|rd|th)?"
+from tuppence.core.phrases import DAY, MONTH
+
 DATE = re.compile(
     rf"\b(?:(?:{DAY} (?:of )?{MONTH}|{MONTH} {DAY})(?:,? 20\d\d)?|\d\d?/\d\d?/(?:20)?\d\d)\b"
 )

@@ -1,12 +1,12 @@
 """Recognizes a proposal that awaits the customer's decision."""
 
+from tuppence.core.phrases import compile_phrases
 from tuppence.mail.language.amounts import find_amounts
 from tuppence.mail.language.confirmations import NEGATION
 from tuppence.mail.language.contradictions import OPEN_CASE
 from tuppence.mail.language.refusals import REFUSAL
 from tuppence.mail.language.requests import INFORMATION_REQUEST
 from tuppence.mail.language.sentences import Clause, Document
-from tuppence.mail.patterns import compile_phrases
 
 VOUCHER = compile_phrases(
     r"(?:e-?)?vouchers?|(?:e-?)?gift ?(?:card|certificate)s?|coupons?|credit note|wallet|points",

@@ -1,8 +1,8 @@
 """Recognizes a refusal, and a final one that opens the way to an ombudsman."""
 
+from tuppence.core.phrases import compile_phrases
 from tuppence.mail.language.contradictions import OPEN_CASE
 from tuppence.mail.language.sentences import Document
-from tuppence.mail.patterns import compile_phrases
 
 REFUSAL = compile_phrases(
     r"(?:cannot|unable to|not (?:be )?able to|will not|not (?:in a position|prepared|going) to)"

@@ -1,7 +1,7 @@
 """Recognizes what a provider asks for: information, a phone call or the account holder."""
 
+from tuppence.core.phrases import compile_phrases
 from tuppence.mail.language.sentences import Document
-from tuppence.mail.patterns import compile_phrases
 
 EVIDENCE = (
     r"(?:photo|picture|image|video|screenshot|proof|evidence|receipt|detail|information|cop[yi]"

@@ -2,11 +2,11 @@
 
 import re
 
+from tuppence.core.phrases import compile_phrases
 from tuppence.mail.language.amounts import Amount, AmountRole, find_amounts, get_unique_pence
 from tuppence.mail.language.confirmations import CONDITION, NEGATION
 from tuppence.mail.language.offers import VOUCHER
 from tuppence.mail.language.sentences import Clause, Document
-from tuppence.mail.patterns import compile_phrases
 
 CHARGE_ROLES = (AmountRole.EXIT_FEE, AmountRole.SETUP_COST, AmountRole.FINAL_PAYMENT)
 TOTAL_BEFORE = re.compile(r"\b(?:total(?:ling)?|making|leaving|net)\b[^£,]{0,20}$")

@@ -3,8 +3,8 @@
 import re
 from dataclasses import dataclass
 
+from tuppence.core.phrases import compile_phrases
 from tuppence.mail.language.normalization import normalize_text
-from tuppence.mail.patterns import compile_phrases
 
 GREETING = re.compile(r"(?:dear|hi|hello|hey|good \w+)\b[\w .'/-]{0,30}[,!]?$", re.IGNORECASE)
 SIGN_OFF = re.compile(

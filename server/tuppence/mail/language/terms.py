@@ -3,11 +3,11 @@
 from dataclasses import replace
 from datetime import date, timedelta
 
+from tuppence.core.phrases import compile_phrases
 from tuppence.mail.language.amounts import AmountRole, find_amounts
 from tuppence.mail.language.dates import DATE, find_date
 from tuppence.mail.language.sentences import Document
 from tuppence.mail.parsed_reply import ParsedReply
-from tuppence.mail.patterns import compile_phrases
 
 # A cancellation can be backdated, so an end date without a year may lie this far in the past.
 MAX_BACKDATING = timedelta(days=60)

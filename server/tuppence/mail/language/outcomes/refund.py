@@ -1,3 +1,4 @@
+from tuppence.core.phrases import compile_phrases
 from tuppence.mail.language.grammar import (
     ADVERBS,
     COMPLEMENT,
@@ -11,7 +12,6 @@ from tuppence.mail.language.grammar import (
     WENT,
 )
 from tuppence.mail.language.outcomes.phrases import OutcomePhrases
-from tuppence.mail.patterns import compile_phrases
 
 REFUND = rf"(?:refund|(?<=two )refunds|reimbursement|repayment)\b{NOT_COMPOUND}"
 MONEY = (

@@ -1,3 +1,4 @@
+from tuppence.core.phrases import compile_phrases
 from tuppence.mail.language.grammar import (
     ADVERBS,
     COMPLEMENT,
@@ -13,7 +14,6 @@ from tuppence.mail.language.grammar import (
     WENT,
 )
 from tuppence.mail.language.outcomes.phrases import OutcomePhrases
-from tuppence.mail.patterns import compile_phrases
 
 # "A new teapot" is a replacement; "a new invoice" and "another driver" are not.
 ITEM = (
