@@ -54,7 +54,7 @@ def classify_text(text: str, subject: str, sent_date: date) -> ParsedReply:
         return _read_open_reply(reply, document, sent_date)
 
     kind = _select_outcome(list(confirmations), document, subject)
-    if kind is None or _is_in_doubt(document, kind, confirmations[kind]):
+    if kind is None or is_contradicted(document, kind, confirmations) or _awaits_customer(document):
         return reply
     try:
         return _read_outcome(replace(reply, kind=kind), document, confirmations[kind], sent_date)
@@ -80,10 +80,9 @@ def _select_outcome(kinds: list[ReplyKind], document: Document, subject: str) ->
     return candidates[0] if len(candidates) == 1 else None
 
 
-def _is_in_doubt(document: Document, kind: ReplyKind, clauses: list[Clause]) -> bool:
+def _awaits_customer(document: Document) -> bool:
     return bool(
-        is_contradicted(document, kind, clauses)
-        or ACCOUNT_HOLDER_ONLY.search(document.body)
+        ACCOUNT_HOLDER_ONLY.search(document.body)
         or ACCEPTANCE_REQUEST.search(document.body)
         or is_information_request(document)
     )

@@ -6,6 +6,7 @@ from datetime import date, timedelta
 from tuppence.core.phrases import MONTH, compile_phrases
 from tuppence.mail.language.context import is_plain_statement
 from tuppence.mail.language.dates import DATE, find_date
+from tuppence.mail.language.markers import CONDITION, NEGATION, TEMPORAL_CONDITION
 from tuppence.mail.language.outcomes import OUTCOME_PHRASES
 from tuppence.mail.language.sentences import Clause, Document
 from tuppence.mail.parsed_reply import ReplyKind
@@ -15,43 +16,39 @@ MAX_OUTCOME_AGE = timedelta(days=10)
 # A date without a year, after a past-tense verb, lies within this period before the reply.
 PAST_DATE_RANGE = timedelta(days=330)
 
-CONDITION = compile_phrases(
-    r"if|unless|whether|provided|providing|assuming|subject to|(?:as|so) long as|on condition",
-    r"should you|in the event|in principle|provisional(?:ly)?|temporar(?:y|ily)|pending",
-)
-TEMPORAL_CONDITION = compile_phrases(
-    r"once(?! again)|when(?:ever)?|where|as soon as|before(?! noon| midday| \d)"
-    r"|by the time|in cases?",
-    rf"until(?! (?:the )?(?:\d|end|{MONTH}))",
-    r"after(?! (?:review|look|check|speak|investigat|consider)\w*| (?:a|our|careful) "
-    r"| (?:receiving|inspecting) your)",
-)
+REASON = re.compile(r"(?:as(?! soon| long)|since|because) [^,;]+, ")
+# Before an outcome, these make it something other than the sender's own statement.
 REPORTED_SPEECH = compile_phrases(
-    r"(?<!as )(?:you|they) (?:say|state|claim|suggest|mention|confirm|report|ask)\w*|says|said"
-    r"|saying",
-    r"state[sd]|stating|claims that|suggests?|told|(?<!to )tells?|mentioned|wrote"
-    r"|(?<!please be )advise[sd]|according to",
-    r"believes?|thinks?|thought|assum\w+|underst(?:and|ood)(?!.*\bso\b)|(?<!rest )assure[sd]"
-    r"|informed",
+    # "The seller tells us that ..."
+    r"(?<!as )(?:you|they) (?:say|state|claim|suggest|mention|confirm|report|ask)\w*",
+    r"says|said|saying|state[sd]|stating|claims that|suggests?|told|(?<!to )tells?|mentioned|wrote",
+    r"(?<!please be )advise[sd]|according to",
+    # "We believe that ..."
+    r"believes?|thinks?|thought|assum\w+|underst(?:and|ood)(?!.*\bso\b)",
+    r"(?<!rest )assure[sd]|informed",
+    # "Please check that ..."
     r"(?:please|you|to|cannot|not) (?:check|ensure|verify)|(?:please|you|us to) confirm",
+    # "We cannot see that ..."
     r"(?:cannot|not|unable to)(?: \w+){0,3} (?:confirm|say|see|guarantee|mean|true|case|sure)",
     r"no (?:record|evidence|sign|trace)|(?:appears|seems|looks like|apparently|hope|wish)",
     r"(?:incorrect|wrong|untrue) (?:that|to)|shows? as|for example|e\.g",
 )
-NEGATION = compile_phrases(r"no|(?<!why )not|never|neither|nor|none|nothing|cannot|unable|without")
 HISTORY = compile_phrases(
-    r"already(?! on (?:its|the) way)|previous(?:ly)?(?! (?:price|monthly|£))"
-    rf"|last (?:time|year|month|{MONTH})",
-    rf"(?<!starting )(?<!starts )(?<!beginning )in (?:{MONTH}|20\d\d)"
-    r"|(?:weeks?|months?|years?) ago|in the past|originally",
+    r"already(?! on (?:its|the) way)|previous(?:ly)?(?! (?:price|monthly|£))",
+    rf"last (?:time|year|month|{MONTH})",
+    rf"(?<!starting )(?<!starts )(?<!beginning )in (?:{MONTH}|20\d\d)",
+    r"(?:weeks?|months?|years?) ago|in the past|originally",
     r"earlier (?:this year|order|claim|email|message)|twice",
 )
+# The outcome concerns another order, another person or another payer.
 OTHER_CASE = compile_phrases(
     r"(?:another|different|other|separate|unrelated|old|second|duplicate|test|someone else's)"
     r" (?:order|account|customer|claim|case|subscription|membership|plan|contract|package)s?",
-    r"(?:friend|partner|neighbour|husband|wife)'s|to us|to our (?:bank|account)|(?:by|from)"
-    r" (?:the|your) bank",
+    r"(?:friend|partner|neighbour|husband|wife)'s",
+    r"to us|to our (?:bank|account)|(?:by|from) (?:the|your) bank",
 )
+# "... was refunded on 14 October", or a sentence that opens "On 14 October".
+OUTCOME_DATE = re.compile(rf"(?:^|(?:ed|paid|sent|£\d+|card|you) )on (?:\w+ )?{DATE.pattern}")
 
 
 def find_confirmations(document: Document, sent_date: date) -> dict[ReplyKind, list[Clause]]:
@@ -107,8 +104,12 @@ def _is_current(clause: Clause, sent_date: date) -> bool:
 
 
 def _get_governing_prefix(clause: Clause) -> str:
-    """In "you were told to wait, but I have refunded it", "told" stops at "but"."""
-    return "" if clause.text.startswith(("but ", "so ")) else clause.prefix
+    """In "you were told to wait, but I have refunded it", "told" stops at "but".
+
+    Likewise "seems" stays within the reason in "as it seems to be lost, I have refunded it".
+    """
+    is_independent = clause.text.startswith(("but ", "so ")) or REASON.fullmatch(clause.prefix)
+    return "" if is_independent else clause.prefix
 
 
 def _is_inside_quotation(prefix: str) -> bool:
@@ -118,6 +119,6 @@ def _is_inside_quotation(prefix: str) -> bool:
 def _has_old_date(clause: Clause, sent_date: date) -> bool:
     opens_with_date = clause.sentence.startswith("on ")
     text = clause.sentence if opens_with_date else clause.text
-    match = re.search(rf"(?:^|(?:ed|paid|sent|£\d+|card|you) )on (?:\w+ )?{DATE.pattern}", text)
+    match = OUTCOME_DATE.search(text)
     outcome_date = find_date(match[0], sent_date - PAST_DATE_RANGE) if match else None
     return outcome_date is not None and sent_date - outcome_date > MAX_OUTCOME_AGE

@@ -9,17 +9,21 @@ import re
 from tuppence.core.phrases import MONTH, compile_phrases
 from tuppence.mail.language.grammar import DETERMINER, MODIFIERS, NOUN_PHRASE, RELATIVE_CLAUSE
 
+# What may come before the phrase.
 INTRODUCTIONS = (
+    # Connectives and interjections.
     r"and|as(?= $)|so|but|however|therefore|accordingly|instead|yes|ok|okay|right|anyway|also",
     r"(?:the )?(?:good|great) news(?: is)?|(?:that is )?(?:all )?(?:done|sorted|set)|rest assured",
     r"no (?:problem|worries)|sorry|apologies|thanks|thank you|hi(?:ya)?|hello|hey|yep",
     r"now|today|this morning|our (?:\w+ )?(?:team|department) (?:confirms|ha(?:s|ve) confirmed)",
+    # "I can confirm that ..."
     r"(?:i|we) (?:can |hereby |write to |(?:am|are) writing to |would like to )?(?:now )?confirm",
     r"(?:this (?:email |letter )?is|just(?: a (?:quick )?note)?|(?:i|we) (?:just )?(?:wanted|write)"
     r"|(?:(?:i am|we are) )?(?:pleased|happy|glad|delighted|writing))"
     r" to(?: confirm| say| advise| (?:tell|inform) you| let you know)?",
     r"this (?:email |letter )?(?:is(?: confirmation)?|confirms)?"
     r"|please (?:note|be advised|accept this \w+ as)",
+    # "As requested", "following our review"
     r"as (?:requested|agreed|promised|discussed|a result|an apology|you asked)",
     r"(?:as|since|because) (?:you|the|it|this)(?: [\w']+){1,7}(?= $)",
     r"(?:just )?(?:letting you know|confirming)|(?:i am|we are) confirming",
@@ -37,14 +41,17 @@ LEAD_IN = re.compile(
 PLAIN_WORD = r"(?!(?:to|into|by|from|as|for|and|with|of|paper|error|theory)\b)[\w£'-]+"
 # Parts after the phrase that may hold other words, such as the name of a product.
 OPEN_ENDED_PARTS = (
+    # The object: "you the deposit", "that you paid", "for the blue lamp", "on your Visa card".
     rf"^(?: you)? {NOUN_PHRASE}(?=\W*$| (?:in|to|for|at|\())",
     rf"^{RELATIVE_CLAUSE}\b",
     rf"\b(?:for|of|covering|including) (?:both \w+|{NOUN_PHRASE})(?: {PLAIN_WORD}){{0,4}}"
     rf"(?: and (?:the|your) {PLAIN_WORD}(?=\W*$))?",
     rf"(?:\b(?:on|at|via|under|using|in (?:the|an?))|, with)(?: {PLAIN_WORD}){{1,5}}",
+    # "... and it will show on Friday"
     r"\b(?:and|it) (?:will|should|is (?:due|expected)(?: to)?|normally|usually)(?: \w+ly)?"
     r" (?:appear|show|arrive|reach|land|clear|take|start|stop|end|cease|apply|run|last|not renew"
     r"|be (?:with|back|in|delivered|reflected|visible|disconnected|dispatched|switched off)).*",
+    # A second action, a reason or an aside.
     r"\band (?:deleted|updated your|(?:sent (?:you )?)?a (?:confirmation|receipt)|ended)\b.*",
     r"\b(?:rather than|instead of|with no change|as a (?:thank you|loyal|valued)|to say sorry)\b.*",
     r", (?:this time|starts|starting|effective|representing|bin|keep|enjoy|good luck|cheers)\b.*",
@@ -54,6 +61,7 @@ OPEN_ENDED_PARTS = (
     r"|\((?=[^)]*\d)[^)]*\)",
 )
 OPEN_ENDED_PART = re.compile("|".join(OPEN_ENDED_PARTS))
+# Every other word after the phrase must be one of these.
 HARMLESS_WORD = compile_phrases(
     # Function words.
     r"an?|the|your|our|this|that|it|we|you|us|one|all|any|both|each|same|and|no|not|there|here",
@@ -73,7 +81,7 @@ HARMLESS_WORD = compile_phrases(
     # The money and where it went.
     r"full|total|altogether|lot|including|amount|difference|price|cost|fee|vat|free|extra|worth",
     r"paid|took|taken|(?:over)?charged?|billed|original|payments?|method|form|card|credit|debit",
-    r"visa|mastercard|amex|paypal|bank|account|ending|used|came|file|bacs|transfer|direct",
+    r"visa|mastercard|amex|paypal|bank|account|ending|used|came|file|bacs|faster|transfer|direct",
     # The plan.
     r"plan|deal|tariff|contract|subscription|membership|package|line|broadband|bill|monthly|new",
     r"minimum|fixed|term|set-up|discount|normally|down|making|bringing|taking|rising|renew",

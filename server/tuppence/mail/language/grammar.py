@@ -5,14 +5,20 @@ ADVERBS = (
     r"|permanently|immediately|indeed|accordingly|this morning|this afternoon|of course"
     r"|this day|both|finally|manually|promptly|formally|instead|gone ahead and|went ahead and) )*"
 )
-# "I have", "we", "... and have", or a note that starts with its verb.
-WE_HAVE = (
-    r"(?:(?:i|we|(?:our|the(?= warehouse)) (?:\w+ )?(?:team|department|warehouse)"
+SENDER = (
+    r"(?:i|we|(?:our|the(?= warehouse)) (?:\w+ )?(?:team|department|warehouse)"
     r"|the company|my (?:colleague|manager))"
-    rf" {ADVERBS}(?:have |has )?"
-    rf"|^|(?<=^hi, )|(?<=^sorted, )|(?<=^done, )"
+)
+# The sender as the subject of a past-tense verb.
+WE_HAVE = (
+    # "I have refunded"
+    rf"(?:{SENDER} {ADVERBS}(?:have |has )?"
+    # "Refunded", "Done, refunded"
+    r"|^|(?<=^hi, )|(?<=^sorted, )|(?<=^done, )"
+    # "... and have refunded", "I have checked and refunded"
     rf"|(?:^|(?<=and )|(?<=so ))have |(?:i|we) have [^,]{{3,60}}? and ){ADVERBS}"
 )
+# "has now been", "was approved and"
 HAS_BEEN = rf"(?:(?:has|have) {ADVERBS}been|was|were) {ADVERBS}(?:\w+ed and )?"
 IS = rf"(?:is|are) {ADVERBS}"
 DETERMINER = r"(?:an?|the|your|that|this|their|his|her)"
@@ -24,12 +30,14 @@ PAPERWORK = (
     r"|password|invoice|receipt|return|notification|alert|check|investigation|complaint|estimate"
     r"|status|voucher|queue|list\b)"
 )
+# After a noun, this rules out "refund request".
 NOT_COMPOUND = rf"(?!'s|[ -]{PAPERWORK})"
 # A word of a noun phrase, so neither a verb nor the start of another clause.
 PHRASE_WORD = (
     r"(?!(?:is|are|was|were|has|have|had|be|been|will|would|can|could|should|may|might|must|ought"
     r"|i|we|they|and|or|not|no|which)\b)[\w£%#'+/-]+"
 )
+# Up to four words before a noun.
 MODIFIERS = (
     rf"(?:(?!(?:for|to|of|on|in|from|with|about|regarding) |{PAPERWORK}){PHRASE_WORD} ){{0,4}}?"
 )
@@ -50,4 +58,15 @@ COMPLEMENT = (
 )
 NOUN_PHRASE = rf"{DETERMINER} {MODIFIERS}(?!{PAPERWORK}){PHRASE_WORD}"
 WENT = rf"(?:(?:has|have) {ADVERBS}gone|went)"
+# A negation, and the few words between it and its verb.
 NOT = r"(?:not|cannot|unable to|never|no longer)(?: (?!need |hesitate )[\w']+){0,4}?"
+# "3-5 working days", "a couple of weeks"
+PERIOD = r"(?:[\w-]+ ){1,5}(?:hours|days?|weeks?)"
+# "on Friday", "by 19 January"
+ON_DAY = r"(?:tomorrow|(?:on|by|this) (?:\w+day|\d\w*))"
+NO_FURTHER_PAYMENT = (
+    r"(?:will not (?:renew|be renewed)"
+    r"|will not (?:(?:be|get) (?:charged|billed)|\w+ you|pay|take) (?:again|any\w*)"
+    r"|(?:no|not \w+ any) (?:further|more)(?: \w+ or)? (?:payments?|charges?|bills?|money)"
+    r"|nothing (?:more|further|else) (?:to pay|will|is))"
+)

@@ -11,10 +11,12 @@ MONEY = re.compile(
 SUBSTITUTIONS = [
     (re.compile(pattern), replacement)
     for pattern, replacement in (
+        # Punctuation and emphasis.
         (r"[’‘`]", "'"),
         (r"[“”]", '"'),
         (r" ?— ?| – | -- ", " - "),
         (r"[*_]", ""),
+        # Contractions. "'s" is expanded only where it cannot be a possessive.
         (r"\b(?:can'?t|can not)\b", "cannot"),
         (r"\b(?:won'?t|shan't)\b", "will not"),
         (r"\b(is|are|was|were|ha[sd]|have|do|does|did|[cw]ould|should)n'?t\b", r"\1 not"),
@@ -26,12 +28,15 @@ SUBSTITUTIONS = [
         (r"'s(?= (?:now |just |all |already )?(?:been|gone)\b)", " has"),
         (r"\b(it|that|there|what|here|everything)'s\b|\b(that)s\b", r"\1\2 is"),
         (r"'s(?= (?:now|all|on its|on the way|in the post|back|done|cancelled|closed)\b)", " is"),
+        # Spelling.
         (r"\bcanceled\b", "cancelled"),
         (r"\bdespatch", "dispatch"),
         (r"\be-mail", "email"),
         (r"\b(?:pls|plz|kindly)\b", "please"),
+        # A full stop in an abbreviation would end the sentence.
         (r"\b(mrs?|ms|dr|ref|approx|inc|incl|e\.g|i\.e)\.", r"\1"),
         (r"\bno\.(?= ?[a-z]{0,3}\d)", "number"),
+        # Periods.
         (
             r"(£\d+) ?(?:(?:/ ?|per |each |every |a )(?:calendar )?(?:month|mth|mo|m)|p/?c?m"
             r"|monthly)\b",

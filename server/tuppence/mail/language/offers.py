@@ -2,14 +2,14 @@
 
 from tuppence.core.phrases import compile_phrases
 from tuppence.mail.language.amounts import find_amounts
-from tuppence.mail.language.confirmations import NEGATION
-from tuppence.mail.language.contradictions import OPEN_CASE
+from tuppence.mail.language.markers import NEGATION, OPEN_CASE
 from tuppence.mail.language.refusals import REFUSAL
 from tuppence.mail.language.requests import INFORMATION_REQUEST
 from tuppence.mail.language.sentences import Clause, Document
 
 VOUCHER = compile_phrases(
     r"(?:e-?)?vouchers?|(?:e-?)?gift ?(?:card|certificate)s?|coupons?|credit note|wallet|points",
+    r"(?:my|your \w+|your) rewards",
     r"(?:store|shop|account|bill|goodwill|service|site|in|as|a|of|£\d+) credit"
     r"(?! card| or debit|.{0,40} your (?:card|visa|mastercard|bank))",
     r"(?:discount|promo) code|(?:account|store) balance|to spend",
@@ -23,33 +23,45 @@ BENEFIT = compile_phrases(
     REPLACEMENT.pattern,
 )
 EXCLUSION = compile_phrases(r"(?:rather than|instead of) (?:\w+ ){0,2}$")
-# "Before we can refund £30, ..." proposes nothing.
+# "Before we can refund £30, ..." and "we can then refund £30" propose nothing.
 PURPOSE = compile_phrases(r"(?:before|so|so that|whether|see if|see what) (?:we|i) $|once|until")
-PROPOSAL = compile_phrases(
+CAN = (
     r"(?:can|could|(?:able|happy|like|love|willing|prepared|pleased|glad|ready(?! to go)"
-    r"|in a position|authorised) to"
-    r"|(?:can|could|may) i)(?:,? \w+,?)?"
-    r" (?:offer|do|give|reduce|lower|drop|bring|take|knock|move|switch|put|pay|refund|match|go|pop"
+    r"|in a position|authorised) to|(?:can|could|may) i)"
+)
+CONCEDE = (
+    r"(?:offer|do|give|reduce|lower|drop|bring|take|knock|move|switch|put|pay|refund|match|go|pop"
     r"|apply|cut|send|replace|stretch|meet|get|keep|issue|add|credit|settle|extend|come|arrange"
     r"|contribute|manage|tempt|cover|make|let you have|reimburse|return|discount|hold|fix|freeze"
-    r"|pause|waive|halve|lock|set|provide|award|compensate|swap|exchange|throw in|renew)",
-    r"(?:i|we) (?:are offering|am offering|offer|propose|suggest)|to offer|on offer|an idea"
-    r"|\d+% off",
+    r"|pause|waive|halve|lock|set|provide|award|compensate|swap|exchange|throw in|renew)"
+)
+PROPOSAL = compile_phrases(
+    # "I could perhaps drop it to £20"
+    rf"{CAN}(?:,? (?!then )\w+,?)? {CONCEDE}",
+    # "Our best offer is £20"
+    r"(?:i|we) (?:are offering|am offering|offer|propose|suggest)|to offer|on offer|\d+% off",
+    r"an idea|(?:one|an|another) (?:option|alternative) (?:is|would)|what (?:i|we) do have",
     r"(?:our|my|best|final|revised|an|this) (?:\w+ )?(?:offer|proposal)",
     r"(?:best|lowest) (?:\w+ )?(?:price|deal)|what if|should you wish|stay (?:and|for|with us)",
-    r"(?:how|what) about|why not|how does"
-    r"|would you (?:accept|like|consider|be|take|prefer|stay|settle)",
-    r"(?:eligible|qualify) for|available (?:to you|at|for|as)|you (?:could|can)"
-    r" (?:have|stay|either)",
+    # "How about £20?"
+    r"(?:how|what) about|why not|how does",
+    r"would you (?:accept|like|consider|be|take|prefer|stay|settle)",
+    # "You qualify for £20 if you renew"
+    r"(?:eligible|qualify) for|available (?:to you|at|for|as)",
+    r"you (?:could|can) (?:have|stay|either)",
     r"if you (?:stay|agree|accept|renew|re-?contract|sign|commit|keep|take|switch|move)",
-    r"(?:that|which|it|this|price|bill) would|^would|in (?:full and final )?settlement",
+    r"(?:that|which|it|this|price|bill) would|would (?:take|bring) (?:you|it)|^would",
+    r"in (?:full and final )?settlement",
 )
+# Asks for a decision, so nothing in the reply is final.
 ACCEPTANCE_REQUEST = compile_phrases(
-    r"(?:shall|should) (?:i|we)|(?:like|want) (?:me|us) to|say (?:the word|yes)",
+    r"(?:shall|should) (?:i|we)|(?:like|want) (?:me|us) to|which (?:suits|works)",
+    r"say (?:the word|yes)",
     r"reply (?:with )?\W?(?:yes|accept)|reply (?:\w+ )?to (?:claim|move|switch|take|get)",
     r"(?<!following )(?<!you for )your (?:acceptance|go-ahead|ok|say-so)",
     r"(?<!have )to (?:accept|go ahead|proceed|take (?:it|this) up)|do you accept|acceptable\?",
-    r"(?:are you|you are|would you be) interested|interested\?|what do you (?:think|say)",
+    r"(?:are you|you are|would you be) interested|interested\?|of interest\?",
+    r"what do you (?:think|say)",
     r"(?:if|does|would) (?:that|this) (?:works?|suits?|helps?|sounds?|be ok\w*|is ok\w*)",
     r"if you (?:accept|agree|are happy|would like (?:to take )?(?:it|this|that)|want it)",
     r"which (?:\w+ )?(?:you would|would you|do you|you) (?:prefer|rather|like|choose)",

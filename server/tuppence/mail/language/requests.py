@@ -7,22 +7,27 @@ EVIDENCE = (
     r"(?:photo|picture|image|video|screenshot|proof|evidence|receipt|detail|information|cop[yi]"
     r"|authority|postcode|date of birth|(?:order|account|serial|membership|reference) number)\w*"
 )
+COULD_YOU = (
+    r"(?:please|(?:could|can|would|will) you|need you to|ask (?:you to|that you)|are you able to"
+    r"|you mind|if you (?:could|can|would)|you will need to)"
+)
+PROVIDE = (
+    r"(?:(?:re-?)?send|provid|confirm|suppl|shar|attach|tell|forward|verify|upload|clarify|giv"
+    r"|reply with|advise|complete|fill|describe|email|furnish|submit|explain|specify|answer|quote"
+    r"|check(?! your (?:statement|bank|inbox|spam)))\w*"
+)
 INFORMATION_REQUEST = compile_phrases(
-    r"(?:please|(?:could|can|would|will) you|need you to|ask (?:you to|that you)"
-    r"|are you able to|you mind"
-    r"|if you (?:could|can|would)|you will need to)(?: please| also| just| first| \w+ly){0,2}"
-    r" (?:(?:re-?)?send|provid|confirm|suppl|shar|attach|tell|forward|verify|upload|clarify|giv"
-    r"|reply with"
-    r"|advise|complete|fill|describe|email|furnish|submit|explain|specify|answer|quote"
-    r"|check(?! your (?:statement|bank|inbox|spam)))\w*",
-    r"(?:we|i) (?:(?!not )\w+ ){0,2}(?:need|require)"
+    # "Could you also send ..."
+    rf"{COULD_YOU}(?: please| also| just| first| \w+ly){{0,2}} {PROVIDE}",
+    # "We need your ..."
+    r"(?:we|i) (?:(?!not )\w+ ){0,2}(?:need|require|must have)"
     r" (?:the|your|an?|some|more|further|to (?:see|know|verify|confirm (?:the|your)))",
     r"(?:(?<!no )(?<!not )need|require|send (?:us|me|over)|without|on receipt of|missing"
-    r"|grateful for)"
-    rf"\b.{{0,30}} {EVIDENCE}",
+    rf"|grateful for)\b.{{0,30}} {EVIDENCE}",
     r"(?:as soon as|once|if) you (?:confirm|provide|supply|tell us|send (?:us|me)) (?:your|the|a)",
     r"would (?:help|be helpful|be useful) to (?:see|have|know)",
     r"let (?:me|us) (?:have|know (?:the|your|which|what|when|where|how many))",
+    # An imperative: "Send us ..."
     r"(?:(?m:^)|(?<=, ))(?:just )?"
     r"(?:send|attach|confirm (?:the|your)|upload|tell (?:us|me)|reply with)",
     rf"{EVIDENCE}.{{0,30}} (?:is|are) (?:required|needed)",

@@ -4,18 +4,20 @@ import re
 
 from tuppence.core.phrases import compile_phrases
 from tuppence.mail.language.amounts import Amount, AmountRole, find_amounts, get_unique_pence
-from tuppence.mail.language.confirmations import CONDITION, NEGATION
+from tuppence.mail.language.markers import CONDITION, NEGATION
 from tuppence.mail.language.offers import VOUCHER
 from tuppence.mail.language.sentences import Clause, Document
 
 CHARGE_ROLES = (AmountRole.EXIT_FEE, AmountRole.SETUP_COST, AmountRole.FINAL_PAYMENT)
 TOTAL_BEFORE = re.compile(r"\b(?:total(?:ling)?|making|leaving|net)\b[^£,]{0,20}$")
 TOTAL_AFTER = re.compile(r" (?:in total|in all|altogether|total)\b")
+# A sum in such a clause may be the refund.
 REFUND_CONTEXT = compile_phrases(
     r"refund\w*|^(?:the )?(?:amount|sum|total)|^it (?:is|was|comes) "
     r"|^£\d+(?: to|\W*$)|^(?:which|that) (?:is|was|comes to)|(?:see|receive|expect|get)"
     r"|(?:appear|show|reach|arrive|land|clear)|back|^(?:so(?: that is)?|a total of) £\d+"
 )
+# The refund needs no sum of its own, since it is all of one named elsewhere.
 FULL_REFUND = compile_phrases(
     r"in full|full (?:refund|amount)|(?:refunded|reversed|returned) (?:it|this|that)"
     r"|^(?:it|(?:this|that)(?: charge| payment| amount)?) has"
@@ -23,6 +25,7 @@ FULL_REFUND = compile_phrases(
 PRICE_CONTEXT = compile_phrases(
     r"new|now|price|rate|pay|paying|payments?|bills?|costs?|down to|makes it|will be"
 )
+# The stated sum may not be what is paid.
 DEDUCTION = compile_phrases(r"less|minus|deduct\w+|excluding|except|half|\d+ ?%|each|per")
 ONE_OFF_BILL = re.compile(
     r"\b(?:one-off|(?:next|first) (?:bill|payment) (?:will be|is))[^£]{0,12}$"
@@ -47,6 +50,7 @@ def select_refund_pence(document: Document, clauses: list[Clause]) -> int | None
 
     values = sorted({amount.pence for amount in amounts})
     stated_values = {amount.pence for amount in find_amounts(clauses)}
+    # "We have refunded £56: £50 for the coat and £6 for postage."
     is_itemized = len(values) > 2 and values[-1] == sum(values[:-1]) and values[-1] in stated_values
     has_deduction = any(DEDUCTION.search(clause.text) for clause in clauses)
     if has_deduction or 0 in values or (len(values) > 1 and not is_itemized):
@@ -93,11 +97,16 @@ def _find_refunded_charges(document: Document, clauses: list[Clause]) -> list[Am
     if not any(FULL_REFUND.search(clause.text) for clause in clauses):
         raise AmbiguousAmountError("the refund has no amount and is not stated to be in full")
     factual_clauses = _list_factual_clauses(document)
-    return find_amounts(clauses, AmountRole.BASELINE) or [
+    charges = [
         amount
         for role in (AmountRole.PRINCIPAL, *CHARGE_ROLES)
         for amount in find_amounts(factual_clauses, role)
     ]
+    return (
+        find_amounts(clauses, AmountRole.BASELINE)
+        or charges
+        or find_amounts(factual_clauses, AmountRole.BASELINE)
+    )
 
 
 def _list_factual_clauses(document: Document) -> list[Clause]:

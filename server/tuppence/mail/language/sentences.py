@@ -13,12 +13,21 @@ SIGN_OFF = re.compile(
     r"[,.!]?$",
     re.IGNORECASE,
 )
-POSTSCRIPT = re.compile(r"(?:p\.?s|n\.?b|update|edit|correction|important)\b")
+# "Priya", "Thanks, Jo", "The Larkwave team", "Customer Care | Larkwave"
+SIGNATURE = re.compile(r"(?:(?:[A-Z][a-z'-]*|regards|wishes|team|&)(?:[ ,|-]+|$)){1,8}")
+# After a sign-off, a paragraph is the writer's own if it is marked so, personal or about the case.
+POSTSCRIPT = compile_phrases(
+    r"^(?:p\.?s|n\.?b|update|edit|correction|important|just|only|no|not|but|however)",
+    r"i|me|my|oops|sorry|apologies|actually|the above|withdrawn",
+    r"(?:your|the|this) (?:refund|replacement|cancellation|discount|money)(?! polic)",
+)
 LIST_ITEM = re.compile(r"(?:[-*•]|\d\d?[.)]) ")
 TABLE_ROW = re.compile(r"[A-Z][\w ()/-]{1,30}(?::\s|\t| {2})\s*\S.{0,30}$")
 SENTENCE_BOUNDARY = re.compile(r"(?<=[.!?])(?<!\.\.) ")
 CLAUSE_BOUNDARY = re.compile(
+    # A dash or a subordinating conjunction.
     r"; | - |,? (?=(?:but|so|although|though|however|because|whereas) )"
+    # A comma, "and" or "as" before a new subject.
     r"|, (?=(?:and|as|which|i|we|it|you|your|the|a) )"
     r"| (?=(?:and|as) (?:i|we|it|you|your|there|no|nothing|have also|also) )"
     r"| (?=and (?:the|an?|our|my) (?:[\w£]+ ){1,4}(?:is|are|has|have|was|will|should) )"
@@ -30,15 +39,24 @@ LEGAL_NOTICE = re.compile(
 BOILERPLATE = compile_phrases(
     r"(?:email|message)\b.{0,40} confidential|intended recipient|capable of acceptance",
     r"received this (?:email |message )?in error|registered (?:in england|office)",
-    r"refer a friend|unsubscribe|how did we do|(?:survey|feedback|trustpilot)|anything else",
+    r"refer a friend|unsubscribe|how did we do|anything else (?:i|we|you|that)|need anything else",
+    r"^(?!.*\b(?:refund|money|replacement|cancellation|discount)).*(?:survey|feedback|trustpilot)",
     r"^(?:if|should) you\b.{0,40}(?:com(?:e|ing) back|re-?join|change your mind|return to us)\w*",
 )
-COURTESY = compile_phrases(
-    r"(?:(?:please |just |do )*(?:let (?:me|us) know|get in touch|contact us|shout) )?"
-    r"(?:if|should) (?:you (?:have|need) (?:any|further|more)\w*"
+# "If you have any questions, let us know" is neither a condition nor a request.
+CONTACT_US = (
+    r"(?:please |just |do |feel free to |do not hesitate to )*"
+    r"(?:let (?:me|us) know|get (?:back )?in touch|contact (?:me|us)|shout|reply|call us|quote)"
+)
+CONTINGENCY = (
+    r"(?:if|should) (?:you (?:have|need) (?:any|further|more|help)\w*"
     r"|you (?:do not|cannot|have not) (?:see|seen|receive|received) (?:it|the money)"
-    r"|it (?:does|has|is) not (?:arrive|appear|show|land|there|turn)\w*)[^,.;]{0,80}"
-    r"(?:,? (?:please |just |do )*(?:let (?:me|us) know|reply|call us|contact us)[^,.;]{0,40})?",
+    r"|(?:it|the \w+) (?:does|has|have|is) not (?:arrive|appear|show|land|there|turn|reach)\w*"
+    r"|you (?:remain|are(?: still)?) (?:unhappy|dissatisfied)|there are any (?:problems|issues)"
+    r"|(?:it|the (?:first|original))(?: \w+){0,2} turns? up)"
+)
+COURTESY = compile_phrases(
+    rf"(?:{CONTACT_US} )?{CONTINGENCY}[^,.;]{{0,80}}(?:,? {CONTACT_US}[^,.;]{{0,50}})?",
     r"(?:sorry|apologi[sz]e|apologies) (?:if|that|for) [^,.;:-]{0,30}?(?:delay|confusion|wait)",
 )
 
@@ -57,19 +75,23 @@ class Document:
     clauses: list[Clause]
     body: str
     footer: str
+    # The sentences that are only a name or a job title.
+    signatures: set[str]
 
 
 def split_document(text: str) -> Document:
     lines = [line.strip() for line in text.splitlines()]
     footer_index = _find_footer_index(lines)
-    footer_paragraphs = _join_paragraphs(lines[footer_index:])
-    postscripts = filter(POSTSCRIPT.match, footer_paragraphs)
-    sentences = _split_sentences([*_join_paragraphs(lines[:footer_index]), *postscripts])
+    body_paragraphs = _join_paragraphs(lines[:footer_index])
+    footer_paragraphs = list(map(normalize_text, _join_paragraphs(lines[footer_index:])))
+    postscripts = filter(POSTSCRIPT.search, footer_paragraphs)
+    sentences = _split_sentences([*map(normalize_text, body_paragraphs), *postscripts])
     return Document(
         sentences=sentences,
         clauses=[clause for sentence in sentences for clause in _split_clauses(sentence)],
         body="\n".join(sentences),
         footer="\n".join(_split_sentences(footer_paragraphs)),
+        signatures=set(map(normalize_text, filter(SIGNATURE.fullmatch, body_paragraphs))),
     )
 
 
@@ -93,7 +115,7 @@ def _join_paragraphs(lines: list[str]) -> list[str]:
             paragraphs.append([])
         paragraphs[-1].append(re.sub(r":? ?\t", ": ", line))
         previous_line = line
-    return [normalize_text(" ".join(paragraph)) for paragraph in paragraphs if any(paragraph)]
+    return [" ".join(paragraph).strip() for paragraph in paragraphs if any(paragraph)]
 
 
 def _split_sentences(paragraphs: list[str]) -> list[str]:

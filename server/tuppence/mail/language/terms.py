@@ -74,7 +74,7 @@ def find_cost_pence(document: Document, role: AmountRole) -> int | None:
 def _find_term_months(document: Document) -> int | None:
     # "You have been with us for 3 years" is no term, so sentences with a price come first.
     sentences = sorted(document.sentences, key=lambda sentence: "£" not in sentence)
-    match = TERM.search("\n".join(item for item in sentences if "have been" not in item))
+    match = TERM.search("\n".join(text for text in sentences if "have been" not in text))
     if match is None:
         return None
     count, unit = filter(None, match.groups())

@@ -1,4 +1,7 @@
+"""The wording of a cancellation."""
+
 from tuppence.core.phrases import compile_phrases
+from tuppence.mail.language.amounts import EXIT_FEE, FINAL_PAYMENT
 from tuppence.mail.language.grammar import (
     ADVERBS,
     COMPLEMENT,
@@ -6,6 +9,7 @@ from tuppence.mail.language.grammar import (
     HAS_BEEN,
     IS,
     MODIFIERS,
+    NO_FURTHER_PAYMENT,
     NOT,
     NOT_COMPOUND,
     WE_HAVE,
@@ -56,11 +60,8 @@ PHRASES = OutcomePhrases(
         rf"you {HAS_BEEN}unsubscribed(?: from \w+)?|you are no longer (?:a member|subscribed)",
     ),
     evidence=compile_phrases(
-        r"will not (?:renew|be renewed"
-        r"|(?:(?:be|get) (?:charged|billed)|\w+ you|pay|take) (?:again|any\w*))",
-        r"no (?:further|more)(?: \w+ or)? (?:payments?|charges?|bills?|money)",
-        r"nothing (?:more|further|else) (?:to pay|will|is)"
-        r"|as (?:you (?:have )?)?(?:requested|asked)",
+        NO_FURTHER_PAYMENT,
+        r"as (?:you (?:have )?)?(?:requested|asked)",
         rf"(?:notice|request) (?:{HAS_BEEN}|received and )?(?:accepted|processed|actioned)",
         r"cancelled (?:it |this |that )?for you|(?:stopped|cancelled) (?:the|your) direct debit",
         r"(?:accepted|processed) your (?:\w+ ){0,2}(?:notice|request to cancel)",
@@ -81,5 +82,18 @@ PHRASES = OutcomePhrases(
         # Something other than the service was cancelled.
         r"(?:newsletter|marketing|email|mailing) subscription|(?:online|web|forum) account"
         rf" (?:{HAS_BEEN}|{IS}){CANCELLED}|(?:payment|instalment) plan|is separate|unaffected",
+    ),
+    routine=compile_phrases(
+        # The remaining period.
+        r"(?:still )?(?:\w+ )?(?:access|use|using|keep|enjoy|watch\w*|active|runs?|welcome"
+        r"|covered|working|available)\b.{0,40} (?:until|till|up to)",
+        r"re-?join|come back|welcome|if you want to keep",
+        # Payments.
+        NO_FURTHER_PAYMENT,
+        rf"(?:£\d+\b.{{0,40}})?(?:{FINAL_PAYMENT}|(?:no (?:\w+ )?)?{EXIT_FEE})(?:.{{0,25}} £\d+)?",
+        r"you (?:will )?owe £\d+|not cancel (?:your|the) direct debit.*",
+        r"(?:(?:unfortunately|afraid).{0,20})?(?:cannot|unable to|not) (?:\w+ )?refund.*",
+        # Equipment.
+        r"(?:you (?:will )?)?(?:needs? to|must) (?:be (?:back|returned)|return (?:the|your))",
     ),
 )

@@ -13,3 +13,5 @@ class OutcomePhrases:
     evidence: re.Pattern[str]
     # Puts the outcome in doubt, wherever it appears.
     denial: re.Pattern[str]
+    # Follows the outcome without affecting it, though it has the form of a reservation.
+    routine: re.Pattern[str]

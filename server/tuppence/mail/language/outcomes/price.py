@@ -1,3 +1,5 @@
+"""The wording of a lower price."""
+
 from tuppence.core.phrases import compile_phrases
 from tuppence.mail.language.grammar import (
     ADVERBS,
@@ -84,9 +86,19 @@ PHRASES = OutcomePhrases(
     ),
     denial=compile_phrases(
         rf"{NOT} (?:appl(?:y|ied)|reduce|lower|discount)\w*",
-        r"unchanged|(?:stays?|remains?) (?:at|the same|£\d+)|has (?:now )?(?:expired|ended)",
+        rf"(?:{PRICE}|it)\b.{{0,20}} (?:unchanged|(?:stays?|remains?) the same)",
+        r"(?:stays?|remains?) (?:at|£\d+)|has (?:now )?(?:expired|ended)",
         r"this month only|this time|this month's|as a one-off|annual price change|inflation",
         r"ran out|run out|as before|as usual|(?:now|back) on (?:our|the) (?:standard|full|normal)",
         r"increased|gone up|risen|up from|would (?:be|pay|cost|come)|quot(?:e|ation)",
+    ),
+    routine=compile_phrases(
+        # The price, which `selection` checks, and its terms.
+        r"(?:is|pay|paying|be|to|at|now|from|was|rate of|price of) (?:just |only )?(?:a one-off )?"
+        r"£\d+(?: a month)?(?: instead of(?: £\d+)?)?",
+        r"sav(?:e|es|ing)\b.{0,10} £\d+|(?:goes up|rises?|increases?) by £\d+",
+        r"£\d+ (?:[\w-]+ )?(?:fee|cost)|(?:fee|cost|charge) of £\d+",
+        r"(?:fixed|locked in|runs?|lasts?|applies|held|valid) (?:for|until)|after (?:that|which)",
+        r"no (?:[\w-]+ ){1,2}(?:fees?|costs?|charges?|contract|term)|(?:first|next) bill",
     ),
 )

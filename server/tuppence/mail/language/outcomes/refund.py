@@ -1,4 +1,7 @@
+"""The wording of a refund."""
+
 from tuppence.core.phrases import compile_phrases
+from tuppence.mail.language.amounts import NON_REFUNDABLE_POSTAGE
 from tuppence.mail.language.grammar import (
     ADVERBS,
     COMPLEMENT,
@@ -6,6 +9,7 @@ from tuppence.mail.language.grammar import (
     HAS_BEEN,
     IS,
     MODIFIERS,
+    NO_FURTHER_PAYMENT,
     NOT,
     NOT_COMPOUND,
     WE_HAVE,
@@ -50,7 +54,7 @@ PHRASES = OutcomePhrases(
         rf"(?<=ed and )(?:£\d+ {REFUNDED}|a refund of £\d+ {ISSUED})",
         # "Your refund has been issued"
         rf"{WE_HAVE}(?:{ISSUED}|given|sorted|done) (?:you )?{MODIFIERS}{REFUND}",
-        rf"{WE_HAVE}(?:put|pushed) {MODIFIERS}{REFUND}{COMPLEMENT} through",
+        rf"{WE_HAVE}(?:put|pushed|popped) {MODIFIERS}{REFUND}{COMPLEMENT} through",
         rf"{REFUND}{COMPLEMENT} {HAS_BEEN}(?:{ISSUED}|(?:{TRANSFERRED}|applied) {TO_CUSTOMER})",
         rf"{REFUND}{COMPLEMENT} (?:{WENT} (?:through|out|back)|(?:has )?left our (?:bank|account))",
         rf"{REFUND}{COMPLEMENT} {IS}(?:completed?|done|sorted|confirmed|on (?:its|the) way)",
@@ -87,5 +91,12 @@ PHRASES = OutcomePhrases(
         # The money may have gone from the customer to the provider.
         rf"(?:sent|made|issued|put) {MODIFIERS}(?:charge|fee) (?:to|on)",
         rf"(?:your|the) {MODIFIERS}payment{COMPLEMENT} was made|made to your credit card",
+    ),
+    routine=compile_phrases(
+        NON_REFUNDABLE_POSTAGE,
+        NO_FURTHER_PAYMENT,
+        # Any sum but a new charge, since `selection` checks that the sums agree.
+        r"(?<!charged a )(?<!charge of )(?<!charged )(?<!fee of )£\d+"
+        r"(?! (?!delivery )(?:\w+ )?(?:fee|charge))",
     ),
 )

@@ -1,3 +1,5 @@
+"""The wording of a replacement."""
+
 from tuppence.core.phrases import compile_phrases
 from tuppence.mail.language.grammar import (
     ADVERBS,
@@ -8,6 +10,7 @@ from tuppence.mail.language.grammar import (
     MODIFIERS,
     NOT,
     NOT_COMPOUND,
+    ON_DAY,
     PAPERWORK,
     PHRASE_WORD,
     WE_HAVE,
@@ -46,7 +49,6 @@ IN_TRANSIT = (
     rf"|{HAS_BEEN}(?:handed to|collected by|picked up by))"
 )
 TODAY = r"(?=.* (?:today|now|tonight|this afternoon))"
-ON_DAY = r"(?:tomorrow|(?:on|by|this) (?:\w+day|\d\w*))"
 
 PHRASES = OutcomePhrases(
     topic=compile_phrases(r"replacement|claim"),
@@ -80,5 +82,10 @@ PHRASES = OutcomePhrases(
         # "The right size was sent" defends the original order.
         rf"(?:(?:correct|right) {ITEM} (?:was|were)|we {DISPATCHED} (?:you )?the (?:correct|right))"
         r"(?!.* (?:today|this morning|this afternoon|yesterday))",
+    ),
+    routine=compile_phrases(
+        r"needs? (?:to be (?:at home|in)|to sign|a signature)|refuse the delivery",
+        r"(?:once|when) it (?:ships|is (?:on its way|out for)|has (?:been scanned|shipped|left))",
+        r"no (?:extra )?(?:cost|charge)|not be charged|normally £\d+(?: plus £\d+)?",
     ),
 )
