@@ -41,7 +41,7 @@ DatabaseSession = Annotated[Session, Depends(open_session, scope="function")]
 
 
 async def limit_file_concurrency(connection: HTTPConnection) -> AsyncIterator[None]:
-    """Queue requests that decode a file, so that they exhaust neither memory nor threads."""
+    """Queue requests that decode or build a file, so that they cannot exhaust the memory."""
     async with connection.app.state.file_semaphore:
         yield
 

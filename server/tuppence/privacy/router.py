@@ -10,7 +10,7 @@ from fastapi.responses import StreamingResponse
 
 from tuppence.core.rate_limits import RateLimit, enforce_rate_limit
 from tuppence.core.tags import Tag
-from tuppence.dependencies import DatabaseSession
+from tuppence.dependencies import FILE_CONCURRENCY_LIMIT, DatabaseSession
 from tuppence.privacy.deletion import close_account, preview_deletion
 from tuppence.privacy.export import write_export
 from tuppence.privacy.schemas import DeletionPreview
@@ -26,7 +26,7 @@ CHUNK_SIZE_BYTES = 256 * 1024
 router = APIRouter()
 
 
-@router.get("/me/export", response_class=StreamingResponse)
+@router.get("/me/export", response_class=StreamingResponse, dependencies=[FILE_CONCURRENCY_LIMIT])
 def export_account(session: DatabaseSession, user: CurrentUser) -> StreamingResponse:
     enforce_rate_limit(session, EXPORT_LIMIT, str(user.id))
     # Uploads can be too large for memory, and a slow download must not hold a transaction.
