@@ -10,6 +10,10 @@ from tuppence.banking.statements.errors import StatementError
 from tuppence.banking.statements.parser import read_statement
 
 HEADER = "Date,Description,Amount\n"
+TRANSFER_HEADER = (
+    "Status,Direction,Created on,Source fee amount,Source name,Source amount (after fees),"
+    "Source currency,Target name,Target amount (after fees),Target currency\n"
+)
 EXPECTED_ROWS = [
     build_charge("2026-03-02", 450, "BAKERY"),
     build_charge("2026-03-25", -120000, "REFUND"),
@@ -37,6 +41,12 @@ LAYOUTS = {
     "no header, balance": "02/03/2026,DD,BAKERY,-4.50,5.50\n25/03/2026,BP,REFUND,1200.00,1205.50",
     "no header, split": "02/03/2026,1234,BAKERY,4.50,,5.50\n25/03/2026,1234,REFUND,,1200,1205.50",
     "no header, title": "Account,12345678\n02/03/2026,BAKERY,-4.50\n25/03/2026,REFUND,1200",
+    "labeled records": "From: 01/03/2026 to 31/03/2026\r\n\r\nDate:\xa002/03/2026\r\n"
+    "Description:\xa0BAKERY\r\nAmount:\xa0-4.50 GBP\r\nBalance:\xa05.50 GBP\r\n\t\r\n"
+    "Date: 25/03/2026\r\nDescription: REFUND\r\nAmount: 1200.00\r\nBalance: 1205.50",
+    "transfers": TRANSFER_HEADER
+    + "COMPLETED,OUT,2026-03-02 09:15:00,0.07,Sam,4.43,GBP,BAKERY,5,EUR\n"
+    "COMPLETED,IN,2026-03-25 10:00:00,3.10,REFUND,1380,EUR,Sam,1200.0,GBP",
     "unknown header": "When,Who,How much\n02/03/2026,BAKERY,-4.50\n25/03/2026,REFUND,1200",
 }
 
@@ -115,6 +125,25 @@ def test_status_marks_pending_rows_and_drops_declined_ones():
     ]
 
 
+def test_conversion_counts_on_its_sterling_side():
+    text = (
+        f"{TRANSFER_HEADER}COMPLETED,NEUTRAL,2026-03-02,0.41,Sam,99.59,GBP,Sam,115,EUR\n"
+        "COMPLETED,NEUTRAL,2026-03-09,0.20,Sam,57.30,EUR,Sam,50,GBP"
+    )
+    assert list_amounts(text) == [10000, -5000]
+
+
+@pytest.mark.parametrize("status", ["CANCELLED", "REFUNDED"])
+def test_outgoing_transfer_that_was_undone_is_left_out(status):
+    text = f"{LAYOUTS['transfers']}\n{status},OUT,2026-03-26,0,Sam,20,GBP,J LEE,20,GBP"
+    assert parse_statement(text.encode()) == EXPECTED_ROWS
+
+
+@pytest.mark.parametrize("label", ["gbp", "GBP.", "£", "Sterling"])
+def test_spellings_of_sterling(label):
+    assert list_amounts(f"Date,Name,Amount,Currency\n01/03/2026,BUS,-2,{label}") == [200]
+
+
 def test_rows_in_other_currencies_are_counted_and_left_out():
     text = "Date,Name,Amount,Currency\n01/03/2026,BUS,-2,GBP\n02/03/2026,TRAM,-3,EUR"
     statement = read_statement(text.encode())
@@ -128,6 +157,9 @@ def test_rows_in_other_currencies_are_counted_and_left_out():
         (HEADER, "empty", None),
         ("%PDF-1.7", "not_csv", None),
         ("Date: 01/03/2026\nAmount: -2.00", "not_csv", None),
+        (HEADER + "01/03/2026,,-2.00", "not_csv", None),
+        (LAYOUTS["labeled records"] + "\nDate: 26/03/2026\nDescription: BU", "malformed_row", 12),
+        (TRANSFER_HEADER + "COMPLETED,UP,2026-03-02,0,Sam,2,GBP,BUS,2,GBP", "invalid_amount", 2),
         (HEADER + "01/03/2026,BUS,-€2.00", "not_gbp", 2),
         ("Date,Name,Amount (EUR)\n01/03/2026,BUS,-2.00", "not_gbp", None),
         ("Date,Name,Amount,Currency\n01/03/2026,BUS,-2.00,USD", "not_gbp", None),

@@ -1,7 +1,7 @@
 """Parses a statement's amount cells, with their signs and CR or DR markers."""
 
 import re
-from dataclasses import dataclass
+from typing import NamedTuple
 
 from tuppence.banking.statements.columns import FOREIGN_CURRENCY_PATTERN
 from tuppence.banking.statements.errors import StatementError, StatementErrorCode
@@ -22,8 +22,7 @@ _SIGN_PATTERN = re.compile(rf"(?<!\d)[{_MINUS_SIGNS}+(']|[{_MINUS_SIGNS}+)](?!\d
 _BLANK_PATTERN = re.compile(rf"[{_MINUS_SIGNS}\u2014£\s]*|N/?A|NULL", re.IGNORECASE)
 
 
-@dataclass(frozen=True)
-class Amount:
+class Amount(NamedTuple):
     # With the sign that the file gives it.
     pence: int
     # MONEY_OUT or MONEY_IN, if the file states it.

@@ -2,7 +2,7 @@
 
 from itertools import pairwise
 
-from tuppence.banking.statements.amounts import DIRECTIONS_BY_MARKER, is_amount, parse_amount
+from tuppence.banking.statements.amounts import is_amount, parse_amount
 from tuppence.banking.statements.columns import FOREIGN_CURRENCY_PATTERN, Columns
 from tuppence.banking.statements.errors import StatementError, StatementErrorCode
 from tuppence.core.dates import parse_month_first_date, parse_uk_date
@@ -14,9 +14,9 @@ def is_date(text: str) -> bool:
     return bool(parse_uk_date(text) or parse_month_first_date(text))
 
 
-def infer_columns(rows: list[list[str]]) -> Columns:
-    """`rows` have equal lengths, and each has a date."""
-    cells_by_index = dict(enumerate(zip(*rows, strict=True)))
+def infer_columns(cells_by_column: list[Cells]) -> Columns:
+    """The columns have equal lengths, and each row has a date."""
+    cells_by_index = dict(enumerate(cells_by_column))
     date_indexes = [index for index, cells in cells_by_index.items() if all(map(is_date, cells))]
     others = {index: cells for index, cells in cells_by_index.items() if index not in date_indexes}
     money = _select_money_columns(others)
@@ -37,15 +37,6 @@ def infer_columns(rows: list[list[str]]) -> Columns:
     )
     _assign_money_columns(columns, money)
     return columns
-
-
-def find_direction_column(rows: list[list[str]], excluded_indexes: list[int]) -> int | None:
-    """Find a column of markers such as CR and DR, which often has no heading."""
-    for index in sorted(set(range(len(rows[0]))) - set(excluded_indexes)):
-        values = (row[index].upper() for row in rows if row[index])
-        if next(values, "") in DIRECTIONS_BY_MARKER and set(values) <= set(DIRECTIONS_BY_MARKER):
-            return index
-    return None
 
 
 def _select_money_columns(cells_by_index: dict[int, Cells]) -> dict[int, Cells]:

@@ -62,9 +62,14 @@ class Columns:
         return [index for index in (self.amount, self.paid_out, self.paid_in) if index is not None]
 
 
+def normalize_headings(headings: list[str]) -> list[str]:
+    """Convert "Amount (GBP)" to "amount"."""
+    return [normalize_heading(re.sub(r"\([^()]*\)", "", heading)) for heading in headings]
+
+
 def map_headings(headings: list[str]) -> Columns | None:
     """Return None unless `headings` name a date, a description and the amounts."""
-    names = [normalize_heading(re.sub(r"\([^()]*\)", "", heading)) for heading in headings]
+    names = normalize_headings(headings)
 
     def list_indexes(patterns: tuple[str, ...]) -> list[int]:
         return [

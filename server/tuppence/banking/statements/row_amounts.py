@@ -7,27 +7,47 @@ from tuppence.banking.statements.amounts import (
     Amount,
     parse_amount,
 )
-from tuppence.banking.statements.column_inference import find_direction_column
 from tuppence.banking.statements.columns import Columns
-from tuppence.banking.statements.table import Row, pad_rows
+from tuppence.banking.statements.rows import Row
 
 
 def parse_amounts(rows: list[Row], columns: Columns) -> list[Amount]:
     if columns.amount is None:
         return _parse_split_columns(rows, columns)
 
-    direction_index = find_direction_column(pad_rows(rows), columns.descriptions)
-    amounts = []
-    for row in rows:
-        amount = parse_amount(row.get_cell(columns.amount), row.line_number)
-        direction = DIRECTIONS_BY_MARKER.get(row.get_cell(direction_index).upper())
-        amounts.append(Amount(amount.pence, direction) if direction else amount)
+    amounts = _parse_cells(rows, columns.amount)
+    if (direction_index := _find_direction_column(rows, columns.descriptions)) is not None:
+        markers = (row.get_cell(direction_index).upper() for row in rows)
+        amounts = [
+            Amount(amount.pence, DIRECTIONS_BY_MARKER[marker]) if marker else amount
+            for amount, marker in zip(amounts, markers, strict=True)
+        ]
     return _complete_directions(amounts)
 
 
 def parse_fees(rows: list[Row], columns: Columns) -> list[int]:
     """Return each row's fee in pence, money out positive. Without a fee column, each is zero."""
     return [0] * len(rows) if columns.fee is None else _parse_column(rows, columns.fee)
+
+
+def _parse_cells(rows: list[Row], index: int | None) -> list[Amount]:
+    """Parse each distinct text once. An error names the first line that has it."""
+    texts = [row.get_cell(index) for row in rows]
+    amounts_by_text = {}
+    for row, text in zip(rows, texts, strict=True):
+        if text not in amounts_by_text:
+            amounts_by_text[text] = parse_amount(text, row.line_number)
+    return [amounts_by_text[text] for text in texts]
+
+
+def _find_direction_column(rows: list[Row], excluded_indexes: list[int]) -> int | None:
+    """Find a column of markers such as CR and DR, which often has no heading."""
+    column_count = max(len(row.cells) for row in rows)
+    for index in sorted(set(range(column_count)) - set(excluded_indexes)):
+        values = (cell.upper() for row in rows if (cell := row.get_cell(index)))
+        if next(values, "") in DIRECTIONS_BY_MARKER and set(values) <= set(DIRECTIONS_BY_MARKER):
+            return index
+    return None
 
 
 def _parse_split_columns(rows: list[Row], columns: Columns) -> list[Amount]:
@@ -41,7 +61,7 @@ def _parse_split_columns(rows: list[Row], columns: Columns) -> list[Amount]:
 
 def _parse_column(rows: list[Row], index: int | None) -> list[int]:
     """Make the column's usual sign positive. A value with the other sign is a reversal."""
-    values = [parse_amount(row.get_cell(index), row.line_number).pence for row in rows]
+    values = [amount.pence for amount in _parse_cells(rows, index)]
     is_negated = sum(value < 0 for value in values) > sum(value > 0 for value in values)
     return [-value for value in values] if is_negated else values
 

@@ -3,7 +3,7 @@
 from datetime import date
 
 from tuppence.banking.statements.errors import StatementError, StatementErrorCode
-from tuppence.banking.statements.table import Row
+from tuppence.banking.statements.rows import Row
 from tuppence.core.dates import is_month_first_date, parse_month_first_date, parse_uk_date
 
 VALID_YEARS = range(1970, 2100)
@@ -11,10 +11,16 @@ VALID_YEARS = range(1970, 2100)
 
 def parse_dates(rows: list[Row], column_index: int) -> list[date]:
     """Dates are day-first, unless one such as "01/31/2027" proves the file to be month-first."""
+    first_rows = {row.get_cell(column_index): row for row in reversed(rows)}
+    distinct_rows = sorted(first_rows.values(), key=lambda row: row.line_number)
     month_first_row = next(
-        (row for row in rows if is_month_first_date(row.get_cell(column_index))), None
+        (row for row in distinct_rows if is_month_first_date(row.get_cell(column_index))), None
     )
-    return [_parse_row_date(row, column_index, month_first_row) for row in rows]
+    dates_by_text = {
+        row.get_cell(column_index): _parse_row_date(row, column_index, month_first_row)
+        for row in distinct_rows
+    }
+    return [dates_by_text[row.get_cell(column_index)] for row in rows]
 
 
 def _parse_row_date(row: Row, column_index: int, month_first_row: Row | None) -> date:
