@@ -3,13 +3,10 @@
 import re
 import unicodedata
 from collections.abc import Iterable
-from functools import lru_cache
 from itertools import groupby
 
 from tuppence.banking import merchant_words
 from tuppence.core.accents import remove_accents
-
-CACHE_SIZE = 20_000
 
 
 def _join_alternatives(phrases: Iterable[str]) -> str:
@@ -34,10 +31,12 @@ _DATE_OR_TIME = (
 # Three digits, or two with letters between them. "O2", "BEER52" and "PARCEL2GO" are names.
 _REFERENCE = r"(?:[A-Z]*\d){3}|[A-Z]*\d[A-Z]+\d"
 
+# Three digits can start a name, as in "365 GAMES". More are a card or a reference.
 _PREFIX_PATTERN = re.compile(
     rf"""(?:
         [^\w]+
-        | (?=\d)(?:(?:{_DATE_OR_TIME})(?:\ (?:C|CD|D)(?=\ [^&]))? | \d{{3,}}\b)
+        | (?=\d)(?:(?:{_DATE_OR_TIME})(?:\ (?:C|CD|D)(?=\ [^&]))? | (?:0\d\d|\d{{4,}})\b)
+        | \d{{3}}(?=\ (?:\d|(?:{_METHOD})\b|(?:{_PROCESSOR})[ _]*\*))
         | (?=[\w.]+\ ?\*)(?:{_PROCESSOR})[ _]*\*
         | (?:{_METHOD}|PAYMENT(?=\ TO\ )|SO(?=\ (?!ENERGY)))
           (?:\ (?:PAYMENT|TO|AT|FROM|ON|VIA|REF)\b)*(?![\w'])
@@ -67,17 +66,17 @@ _CARD_COLUMNS_PATTERN = re.compile(r"(.{22}) \S.{12} [A-Z]{3}")
 
 def normalize_merchant(description: str) -> str:
     """Return a key that is equal for lines of one merchant. It is empty if the line is masked."""
-    return _build_key(_extract_name_text(description))
+    return build_merchant_key(extract_name_text(description))
 
 
 def format_merchant_name(description: str) -> str:
     """Return the name for a user to read: "DD WENDLE WATER LTD 0042" gives "Wendle Water"."""
-    words = _split_name(_extract_name_text(description))
+    words = _split_name(extract_name_text(description))
     name = " ".join(map(_format_word, words))
     return name[:1].upper() + name[1:]
 
 
-def _extract_name_text(description: str) -> str:
+def extract_name_text(description: str) -> str:
     """Cut the payment method, processor, dates and references from both ends."""
     if "  " in description and (columns := _CARD_COLUMNS_PATTERN.fullmatch(description)):
         description = columns[1]
@@ -90,8 +89,7 @@ def _extract_name_text(description: str) -> str:
     return name_text[: suffix.start()] if suffix else name_text
 
 
-@lru_cache(maxsize=CACHE_SIZE)
-def _build_key(name_text: str) -> str:
+def build_merchant_key(name_text: str) -> str:
     words = _split_name(remove_accents(name_text))
     name = " ".join(words).removeprefix("THE ").replace("&", "AND").replace("+", "PLUS")
     return "".join(filter(str.isalnum, name)).lower()

@@ -3,18 +3,22 @@
 from bisect import bisect_left, bisect_right
 from collections import Counter
 from collections.abc import Iterable
+from itertools import pairwise
 
 from tuppence.banking.charge_groups import ChargeGroup
 from tuppence.banking.series_links import (
+    MAX_MONTH_DAYS,
     MAX_PRICE_CHANGE_RATIO,
     MEAN_MONTH_DAYS,
     MIN_GAP_DAYS,
+    MIN_MONTH_DAYS,
     Link,
     build_chains,
 )
 
 MIN_SERIES_LENGTH = 3
 MAX_COINCIDENCE_LENGTH = 4
+MAX_QUIET_MONTH_COUNT = 6
 MAX_MEAN_DEVIATION_DAYS = 3
 # A payment can be this late, and a 30-day cycle gains half a day on each calendar month.
 MAX_DELAY_DAYS = 3.5
@@ -54,15 +58,15 @@ def find_series(groups: list[ChargeGroup]) -> list[Series]:
         *(chain for chain in irregular_chains if _is_isolated(chain, other_days)),
         *(chain for chain in regular_chains if _is_one_of_two(chain, other_days, noise_days)),
     ]
-    other_amounts = Counter(
-        group.amount_pence for group in _exclude_chains(groups, accepted_chains)
-    )
-    other_count = other_amounts.total()
+    other_groups = _exclude_chains(groups, accepted_chains)
+    other_amounts = Counter(group.amount_pence for group in other_groups)
+    visit_amounts = _count_visit_amounts(groups, other_groups) if accepted_chains else Counter()
     return [
         _list_groups(chain)
         for chain in accepted_chains
-        if not _is_coincidence(chain, other_count)
+        if not _is_coincidence(chain, len(other_groups))
         and not _is_usual_order(chain, other_amounts, noise_days)
+        and not _is_among_visits(chain, visit_amounts)
     ]
 
 
@@ -153,6 +157,33 @@ def _is_usual_order(chain: Chain, other_amounts: Counter[int], noise_days: list[
         len(chain) + 1 <= MAX_COINCIDENCE_LENGTH
         and _count_days_around(chain, noise_days) > len(chain) + 1
         and any(other_amounts[group.amount_pence] for group in _list_groups(chain))
+    )
+
+
+def _count_visit_amounts(
+    groups: list[ChargeGroup], other_groups: list[ChargeGroup]
+) -> Counter[int]:
+    """Count those of `other_groups` that are too near a neighbor in `groups` to be monthly."""
+    near_pairs = (pair for pair in pairwise(groups) if pair[1].day - pair[0].day < MIN_GAP_DAYS)
+    visits = {group for pair in near_pairs for group in pair}.intersection(other_groups)
+    return Counter(group.amount_pence for group in visits)
+
+
+def _is_among_visits(chain: Chain, visit_amounts: Counter[int]) -> bool:
+    """A shop that is visited often has quiet months too. Its chains keep no exact billing day."""
+    charge_count = len(chain) + 1
+    if charge_count > MAX_QUIET_MONTH_COUNT or all(map(_is_on_billing_day, chain)):
+        return False
+    if _has_fixed_price(chain):
+        amounts = {group.amount_pence for group in _list_groups(chain)}
+        return sum(visit_amounts[amount] for amount in amounts) > charge_count
+    return visit_amounts.total() > charge_count
+
+
+def _is_on_billing_day(link: Link) -> bool:
+    return (
+        link.month_count == 1
+        and MIN_MONTH_DAYS <= link.later.day - link.earlier.day <= MAX_MONTH_DAYS
     )
 
 
