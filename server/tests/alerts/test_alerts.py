@@ -1,3 +1,5 @@
+import pytest
+
 from tests.support.jobs import run_due_jobs
 from tests.support.providers import create_provider
 from tests.support.records import list_records, record_queries
@@ -178,13 +180,49 @@ def test_repeated_sync_keeps_the_alert_and_does_not_notify(sync_test_account, cl
     assert len(list_records(session, Notification)) == 1
 
 
-def test_lists_take_four_queries(sync_test_account, client, runtime):
-    names = ("GYM", "RENT", "WATER")
+def test_alert_counts_all_its_charges_and_shows_the_last_six(sync_test_account, client):
+    sync_test_account(build_spaced_charges("2027-01-01", 1, [280] * 8))
+
+    [alert] = fetch_alerts(client)
+    assert alert["chargeCount"] == 8
+    assert [charge["date"][-1] for charge in alert["charges"]] == list("345678")
+
+
+def test_dismissed_series_stays_dismissed_under_its_full_name(sync_test_account, client):
+    sync_test_account(build_monthly_charges("2026-10-03", [999] * 3, "HARROWBY HOME INSU"))
+    dismiss_first_alert(client)
+    sync_test_account([build_charge("2027-01-03", 999, "HARROWBY HOME INSURANCE")])
+
+    [alert] = fetch_alerts(client, isDismissed=True)
+    assert (alert["merchant"], alert["chargeCount"]) == ("Harrowby Home Insurance", 4)
+
+
+def test_ignored_merchant_stays_ignored_when_its_full_name_appears(sync_test_account, client):
+    sync_test_account(build_spaced_charges("2026-11-02", 0, [450] * 2, "KINGSMERE BUS COMP"))
+    dismiss_first_alert(client, ignoresMerchant=True)
+    sync_test_account(build_spaced_charges("2027-01-06", 0, [450] * 2, "KINGSMERE BUS COMPANY"))
+
+    assert fetch_alerts(client) == []
+
+
+@pytest.mark.parametrize(
+    ("path", "expected_count"),
+    [
+        ("/alerts", 4),
+        ("/alerts?isDismissed=true", 4),
+        ("/alerts/summary", 2),
+        ("/subscriptions", 4),
+    ],
+)
+def test_query_count_is_fixed(sync_test_account, client, runtime, path, expected_count):
+    names = ("GYM", "RENT", "WATER", "PHONE")
     sync_test_account(
         [row for name in names for row in build_monthly_charges("2026-11-03", [500] * 3, name)]
     )
+    dismiss_first_alert(client)
+    dismiss_first_alert(client)
 
-    for path in ("/alerts", "/subscriptions"):
-        with record_queries(runtime) as statements:
-            client.get(path)
-        assert len(statements) == 4
+    with record_queries(runtime) as statements:
+        client.get(path).raise_for_status()
+
+    assert len(statements) == expected_count

@@ -6,6 +6,7 @@ from tests.support.transactions import (
     build_spaced_charges,
     fetch_alerts,
     import_rows,
+    store_rows,
 )
 from tuppence.banking.models import BankAccount, Transaction
 
@@ -113,6 +114,23 @@ def test_list_takes_two_queries(client, runtime):
         fetch_imports(client)
 
     assert len(statements) == 2
+
+
+def test_import_query_count_does_not_depend_on_its_rows(client, runtime):
+    counts = []
+    for pair_count in (2, 200):
+        rows = build_spaced_charges("2020-01-01", 10, [280] * pair_count) * 2
+        with record_queries(runtime) as statements:
+            import_rows(client, rows, f"Account {pair_count}")
+        counts.append(len(statements))
+
+    assert counts[0] == counts[1]
+
+
+def test_import_counts_only_its_own_accounts_alerts(client, runtime, user):
+    store_rows(runtime, user.id, DUPLICATES)
+
+    assert import_rows(client, ROWS)["newAlertCount"] == 0
 
 
 def test_simultaneous_imports_of_one_statement_store_each_row_once(client, session):

@@ -130,6 +130,24 @@ def test_usual_order_at_a_cafe_is_no_series():
     assert format_flags(usual_orders, other_orders) == ".... ........"
 
 
+def test_truncated_name_continues_a_series():
+    earlier = build_monthly_charges("2026-01-04", [2100] * 2, "HARROWBY HOME INSU")
+    later = build_monthly_charges("2026-03-04", [2100, 2500], "HARROWBY HOME INSURANCE")
+    assert format_flags(earlier, later) == "RR R^"
+
+
+@pytest.mark.parametrize("amounts_pence", [[1500] * 3, [1500, 1500, 1620]])
+def test_quiet_months_at_a_frequently_visited_shop_are_no_series(amounts_pence):
+    busy_weeks = build_spaced_charges("2026-01-05", 6, [1500] * 8)
+    quiet_months = build_spaced_charges("2026-06-01", 32, amounts_pence)
+    assert format_flags(busy_weeks, quiet_months) == "........ ..."
+
+
+def test_plan_that_follows_frequent_visits_is_a_series():
+    visits = build_spaced_charges("2026-01-05", 6, [1500] * 8)
+    assert format_flags(visits, build_monthly_charges("2026-06-01", [1500] * 3)) == "........ RRR"
+
+
 def test_frequent_shopping_is_no_series():
     assert {format_flags(build_shopping_trips(seed, 40)) for seed in range(100)} == {"." * 40}
 

@@ -4,7 +4,9 @@ from dateutil.relativedelta import relativedelta
 
 from tests.support.jobs import run_due_jobs
 from tuppence.banking import ledger
+from tuppence.banking.connections.sync import REFRESH_ALERTS_JOB
 from tuppence.banking.transactions import BankTransaction
+from tuppence.core.outbox import enqueue_job
 
 
 def build_charge(iso_date, amount_pence=999, description="REELHOUSE", **fields):
@@ -34,6 +36,7 @@ def store_rows(runtime, user_id, rows, external_key="current"):
         account = ledger.get_or_create_account(
             session, user_id, external_key=external_key, name=f"Bank {external_key}"
         )
+        enqueue_job(session, REFRESH_ALERTS_JOB, user_id)
         return ledger.store_transactions(session, account, rows)
 
 

@@ -6,7 +6,7 @@ from datetime import date, timedelta
 
 from dateutil.relativedelta import relativedelta
 
-from tuppence.alerts.findings import RECENT_CHARGE_COUNT, SERIES_END_DELAY
+from tuppence.alerts.findings import SERIES_END_DELAY
 
 # The last payment may have been taken early, so the next is at least this long after it.
 MIN_INTERVAL = timedelta(days=15)
@@ -17,7 +17,7 @@ def predict_next_date(payment_dates: Sequence[date], today: date) -> date | None
     last_date = payment_dates[-1]
     if today - last_date > SERIES_END_DELAY:
         return None
-    billing_day = _find_billing_day(payment_dates[-RECENT_CHARGE_COUNT:])
+    billing_day = _find_billing_day(payment_dates)
     earliest_date = max(last_date + MIN_INTERVAL, today)
     # `relativedelta` moves day 31 to the last day of a shorter month.
     candidates = (earliest_date + relativedelta(months=count, day=billing_day) for count in (0, 1))

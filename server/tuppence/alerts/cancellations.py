@@ -12,8 +12,8 @@ from tuppence.alerts.task_links import COST_TOLERANCE_PERCENT
 from tuppence.banking.charge_groups import ChargeGroup
 from tuppence.banking.flags import MerchantCharges
 from tuppence.banking.merchants import normalize_merchant
-from tuppence.banking.models import Transaction
 from tuppence.banking.series import Series
+from tuppence.banking.transactions import LedgerRow
 from tuppence.core.clock import get_uk_date
 from tuppence.tasks.enums import DisputeReason, OutcomeKind, TaskStatus
 from tuppence.tasks.models import Task
@@ -74,8 +74,8 @@ def find_cancelled_series(cancellation: Cancellation, merchant: MerchantCharges)
 
 
 def list_unexpected_charges(
-    cancellation: Cancellation, merchant: MerchantCharges, rows: Sequence[Transaction]
-) -> list[Transaction]:
+    cancellation: Cancellation, merchant: MerchantCharges, rows: Sequence[LedgerRow]
+) -> list[LedgerRow]:
     groups = _list_later_groups(cancellation, merchant)
     charges = [
         rows[index] for index in sorted(index for group in groups for index in group.indexes)
@@ -91,7 +91,7 @@ def list_unexpected_charges(
     return [charge for charge in charges if charge.date > cancellation.recovered_date]
 
 
-def _find_charge(charges: list[Transaction], amount_pence: int | None) -> Transaction | None:
+def _find_charge(charges: list[LedgerRow], amount_pence: int | None) -> LedgerRow | None:
     return next((charge for charge in charges if charge.amount_pence == amount_pence), None)
 
 

@@ -2,8 +2,8 @@ from uuid import UUID
 
 from tuppence.alerts.models import Alert, AlertKind
 from tuppence.alerts.refresh import refresh_alerts
-from tuppence.alerts.service import list_visible_alerts
-from tuppence.banking.ledger import REFRESH_ALERTS_JOB
+from tuppence.alerts.service import count_visible_alerts, find_most_urgent_alert
+from tuppence.banking.connections.sync import REFRESH_ALERTS_JOB
 from tuppence.core.money import format_pence
 from tuppence.notifications.models import NotificationKind
 from tuppence.notifications.service import notify_user
@@ -24,20 +24,19 @@ TEXTS_BY_KIND = {
 def refresh_user_alerts(runtime: Runtime, user_id: UUID) -> None:
     """One run covers every account, so a sync of several accounts notifies once."""
     with runtime.open_transaction() as session:
-        new_alerts = list_visible_alerts(session, user_id, refresh_alerts(session, user_id))
-        if new_alerts:
-            title, body = _describe_alerts(new_alerts)
+        alert_ids = refresh_alerts(session, user_id)
+        if alert := find_most_urgent_alert(session, alert_ids):
+            title, body = _describe_alerts(alert, count_visible_alerts(session, alert_ids))
             kind = NotificationKind.BANK_ALERT
             notify_user(session, user_id, kind, title=title, body=body, path=ALERTS_PATH)
 
 
-def _describe_alerts(alerts: list[Alert]) -> tuple[str, str]:
-    first_alert, *other_alerts = alerts
+def _describe_alerts(first_alert: Alert, alert_count: int) -> tuple[str, str]:
     title, template = TEXTS_BY_KIND[first_alert.kind]
     amount = format_pence(first_alert.amount_pence)
     body = template.format(merchant=first_alert.merchant, amount=amount)
-    if other_alerts:
-        return f"{len(alerts)} new alerts", f"{body} We spotted {len(other_alerts)} more too."
+    if alert_count > 1:
+        return f"{alert_count} new alerts", f"{body} We spotted {alert_count - 1} more too."
     return title, body
 
 

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import BigInteger, Column, ForeignKey, Index, Table
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from tuppence.banking.models import BankAccount, Transaction
+from tuppence.banking.models import BankAccount
 from tuppence.core.database import Base, OwnerId, PrimaryKey
 from tuppence.providers.models import Provider
 
@@ -63,9 +63,6 @@ class Alert(Base):
 
     account: Mapped[BankAccount] = relationship(lazy="joined", innerjoin=True)
     provider: Mapped[Provider | None] = relationship(lazy="joined")
-    charges: Mapped[list[Transaction]] = relationship(
-        secondary=alert_charges, order_by=(Transaction.date, Transaction.id)
-    )
 
 
 class IgnoredMerchant(Base):

@@ -1,7 +1,8 @@
 """Chooses the task that answers an alert, and fills it in."""
 
+from tuppence.alerts.charges import ChargeSummary
 from tuppence.alerts.models import Alert, AlertKind
-from tuppence.alerts.schemas import AlertPrefill
+from tuppence.alerts.schemas import AlertPrefill, ChargeView
 from tuppence.core.dates import format_long_date
 from tuppence.core.money import format_pence
 from tuppence.providers.models import Sector
@@ -20,7 +21,7 @@ ESSENTIAL_SECTORS = (
 )
 
 
-def build_prefill(alert: Alert) -> AlertPrefill:
+def build_prefill(alert: Alert, summary: ChargeSummary) -> AlertPrefill:
     prefill = AlertPrefill(
         type=_choose_task_type(alert),
         alert_id=alert.id,
@@ -31,12 +32,12 @@ def build_prefill(alert: Alert) -> AlertPrefill:
     if alert.kind is AlertKind.DUPLICATE:
         prefill.dispute_reason = DisputeReason.DUPLICATE_CHARGE
         prefill.claimed_pence = alert.amount_pence
-        prefill.incident_date = alert.charges[-1].date
-        prefill.description = _describe_duplicate(alert)
+        prefill.incident_date = summary.recent_charges[-1].date
+        prefill.description = _describe_duplicate(summary.recent_charges[-2:])
     elif alert.kind is AlertKind.CHARGED_AFTER_CANCELLATION:
         prefill.dispute_reason = DisputeReason.CHARGED_AFTER_CANCELLATION
         prefill.claimed_pence = alert.amount_pence
-        prefill.incident_date = alert.charges[0].date
+        prefill.incident_date = summary.first_date
         prefill.cancellation_date = alert.cancellation_date
     else:
         prefill.cost_pence = alert.amount_pence
@@ -52,9 +53,9 @@ def _choose_task_type(alert: Alert) -> TaskType:
     return TaskType.DISPUTE
 
 
-def _describe_duplicate(alert: Alert) -> str:
-    first_date, second_date = (format_long_date(charge.date) for charge in alert.charges[-2:])
-    amount = format_pence(alert.amount_pence)
+def _describe_duplicate(charges: list[ChargeView]) -> str:
+    first_date, second_date = format_long_date(charges[0].date), format_long_date(charges[-1].date)
+    amount = format_pence(charges[-1].amount_pence)
     if first_date == second_date:
         return f"I was charged {amount} twice on {first_date}."
     return f"I was charged {amount} on {first_date} and again on {second_date}."

@@ -1,13 +1,14 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import and_, delete, exists, func, or_, select
+from sqlalchemy import and_, case, delete, exists, func, or_, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import Session, selectinload
+from sqlalchemy.orm import Session
 
 from tuppence.alerts.models import SERIES_KINDS, Alert, AlertKind, IgnoredMerchant
 from tuppence.alerts.schemas import AlertSummary
 from tuppence.alerts.task_links import IS_TASK_FOR_ALERT
+from tuppence.banking.bulk_sql import match_ids
 from tuppence.banking.models import BankAccount
 from tuppence.core.errors import InvalidInputError
 from tuppence.core.live_updates import announce_change
@@ -25,31 +26,33 @@ _IS_DISMISSED = or_(Alert.dismissed, and_(Alert.kind == AlertKind.DUPLICATE, _IS
 def list_alerts(
     session: Session, user_id: UUID, page: PageRequest, *, is_dismissed: bool
 ) -> RecordPage[Alert]:
-    statement = (
-        select(Alert)
-        .where(Alert.user_id == user_id, _IS_DISMISSED if is_dismissed else ~_IS_DISMISSED)
-        .options(selectinload(Alert.charges))
+    statement = select(Alert).where(
+        Alert.user_id == user_id, _IS_DISMISSED if is_dismissed else ~_IS_DISMISSED
     )
     return fetch_page(session, statement, page, time_column=Alert.occurred_at, id_column=Alert.id)
 
 
-def list_visible_alerts(session: Session, user_id: UUID, alert_ids: list[UUID]) -> list[Alert]:
-    """Return those of `alert_ids` that are not dismissed or ignored, most urgent first."""
-    statement = select(Alert).where(Alert.user_id == user_id, ~_IS_DISMISSED)
-    id_set = set(alert_ids)
-    alerts = session.scalars(statement.order_by(Alert.occurred_at.desc()))
-    selected_alerts = (alert for alert in alerts if alert.id in id_set)
-    return sorted(selected_alerts, key=lambda alert: list(AlertKind).index(alert.kind))
+def count_visible_alerts(session: Session, alert_ids: list[UUID]) -> int:
+    """Count those of `alert_ids` that are not dismissed or ignored."""
+    statement = select(func.count()).where(match_ids(Alert.id, alert_ids), ~_IS_DISMISSED)
+    return session.scalars(statement).one()
+
+
+def find_most_urgent_alert(session: Session, alert_ids: list[UUID]) -> Alert | None:
+    """Choose among those of `alert_ids` that are not dismissed or ignored."""
+    urgency = case({kind.value: index for index, kind in enumerate(AlertKind)}, value=Alert.kind)
+    statement = select(Alert).where(match_ids(Alert.id, alert_ids), ~_IS_DISMISSED)
+    return session.scalar(statement.order_by(urgency, Alert.occurred_at.desc()).limit(1))
 
 
 def list_series_alerts(session: Session, user_id: UUID) -> Sequence[Alert]:
     """Dismissing an alert does not stop the payments, so dismissed series are included."""
-    statement = (
-        select(Alert)
-        .where(Alert.user_id == user_id, Alert.kind.in_(SERIES_KINDS))
-        .options(selectinload(Alert.charges))
-    )
+    statement = select(Alert).where(Alert.user_id == user_id, Alert.kind.in_(SERIES_KINDS))
     return session.scalars(statement).all()
+
+
+def list_ignored_keys(session: Session, user_id: UUID) -> set[str]:
+    return set(session.scalars(select(IgnoredMerchant.merchant_key).filter_by(user_id=user_id)))
 
 
 def summarize_alerts(session: Session, user_id: UUID) -> AlertSummary:

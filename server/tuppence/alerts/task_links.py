@@ -7,6 +7,7 @@ from sqlalchemy import and_, func, or_, select
 from sqlalchemy.orm import Session
 
 from tuppence.alerts.models import SERIES_KINDS, Alert
+from tuppence.banking.bulk_sql import match_ids
 from tuppence.tasks.enums import TaskStatus, TaskType
 from tuppence.tasks.models import Task, TaskOutcome
 
@@ -38,7 +39,7 @@ def load_tasks_by_alert_id(session: Session, alerts: Sequence[Alert]) -> dict[UU
     statement = (
         select(Alert.id, Task)
         .join(Task, IS_TASK_FOR_ALERT)
-        .where(Alert.id.in_([alert.id for alert in alerts]))
+        .where(match_ids(Alert.id, (alert.id for alert in alerts)))
         .order_by(Task.created_at)
     )
     return dict(session.execute(statement).all())

@@ -1,21 +1,40 @@
 """Stores an account's transactions so that overlapping batches neither lose nor double a row."""
 
-from collections.abc import Sequence
-from datetime import timedelta
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass, fields
+from operator import attrgetter
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, insert, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
-from tuppence.banking.flags import compute_flags
-from tuppence.banking.matching import MAX_BOOKING_DELAY_DAYS, match_transactions
+from tuppence.banking.bulk_sql import copy_rows
+from tuppence.banking.flags import MerchantCharges, analyze_charges, list_flags
+from tuppence.banking.matching import match_transactions
 from tuppence.banking.models import BankAccount, Transaction
-from tuppence.banking.transactions import BankTransaction
-from tuppence.core.outbox import enqueue_job
+from tuppence.banking.transactions import BankTransaction, LedgerRow
 from tuppence.users.service import lock_user
 
-# Handled by the alerts feature, which imports this one.
-REFRESH_ALERTS_JOB = "refresh_user_alerts"
+COLUMN_NAMES = [field.name for field in fields(LedgerRow)]
+
+_get_values = attrgetter(*COLUMN_NAMES)
+
+
+@dataclass(frozen=True)
+class Ledger:
+    """An account's rows in date order, and their analysis, from which flags and alerts follow."""
+
+    account: BankAccount
+    rows: list[LedgerRow]
+    merchants: list[MerchantCharges]
+
+
+@dataclass(frozen=True)
+class MergeResult:
+    ledger: Ledger
+    # The rows of the batch that the account already held, and those that were new.
+    known_rows: list[LedgerRow]
+    added_rows: list[LedgerRow]
 
 
 def get_or_create_account(
@@ -41,76 +60,87 @@ def store_transactions(
     """
     lock_user(session, account.user_id)
     session.execute(delete(Transaction).filter_by(account_id=account.id, is_pending=True))
-    booked = [row for row in transactions if not row.is_pending]
-    _, added_ids = merge_booked_transactions(session, account, booked, is_synced=True)
-    _insert_rows(session, account, [row for row in transactions if row.is_pending], is_synced=True)
-    update_flags(session, account)
-    enqueue_job(session, REFRESH_ALERTS_JOB, account.user_id)
-    return len(added_ids)
+    result = merge_transactions(session, account, transactions, is_synced=True)
+    return sum(not row.is_pending for row in result.added_rows)
 
 
-def merge_booked_transactions(
+def merge_transactions(
     session: Session, account: BankAccount, batch: Sequence[BankTransaction], *, is_synced: bool
-) -> tuple[list[UUID], list[UUID]]:
-    """Return the ids of the rows that were already stored, and of those that were added."""
-    if not batch:
-        return [], []
-    stored_rows = _list_overlapping_rows(session, account, batch)
+) -> MergeResult:
+    """Add the rows of `batch` that the account lacks, and update its flags."""
+    stored_rows = _load_rows(session, account)
     matches = match_transactions(batch, stored_rows, is_synced=is_synced)
+    changed_rows = set()
     if is_synced:
-        for index, stored_row in matches.items():
-            stored_row.is_synced = True
-            stored_row.external_id = batch[index].external_id
-            stored_row.date = batch[index].date
-            stored_row.description = batch[index].description
-    new_rows = [row for index, row in enumerate(batch) if index not in matches]
-    added_ids = _insert_rows(session, account, new_rows, is_synced=is_synced)
-    return [row.id for row in matches.values()], added_ids
+        changed_rows = {row for index, row in matches.items() if _apply_sync(row, batch[index])}
+    added_rows = [
+        _build_row(transaction, is_synced=is_synced)
+        for index, transaction in enumerate(batch)
+        if index not in matches
+    ]
+
+    ledger = _build_ledger(account, stored_rows + added_rows)
+    changed_rows |= _apply_flags(ledger).difference(added_rows)
+    _update_rows(session, changed_rows)
+    _insert_rows(session, account, added_rows)
+    return MergeResult(ledger, list(matches.values()), added_rows)
 
 
-def list_transactions(session: Session, account: BankAccount) -> Sequence[Transaction]:
-    statement = select(Transaction).filter_by(account_id=account.id)
-    return session.scalars(statement.order_by(Transaction.date, Transaction.id)).all()
+def refresh_flags(session: Session, account: BankAccount) -> Ledger:
+    ledger = _build_ledger(account, _load_rows(session, account))
+    _update_rows(session, _apply_flags(ledger))
+    return ledger
 
 
-def update_flags(session: Session, account: BankAccount) -> None:
-    rows = list_transactions(session, account)
-    for row, flag in zip(rows, compute_flags(rows), strict=True):
+def _load_rows(session: Session, account: BankAccount) -> list[LedgerRow]:
+    columns = Transaction.__table__.c
+    statement = select(*(columns[name] for name in COLUMN_NAMES)).filter_by(account_id=account.id)
+    return [LedgerRow(*values) for values in session.execute(statement).all()]
+
+
+def _build_row(transaction: BankTransaction, *, is_synced: bool) -> LedgerRow:
+    return LedgerRow(
+        id=uuid4(),
+        date=transaction.date,
+        amount_pence=transaction.amount_pence,
+        description=transaction.description,
+        is_pending=transaction.is_pending,
+        external_id=transaction.external_id,
+        is_synced=is_synced,
+    )
+
+
+def _build_ledger(account: BankAccount, rows: list[LedgerRow]) -> Ledger:
+    sorted_rows = sorted(rows, key=lambda row: (row.date, row.id.int))
+    return Ledger(account, sorted_rows, analyze_charges(sorted_rows))
+
+
+def _apply_sync(row: LedgerRow, synced: BankTransaction) -> bool:
+    """Give `row` the bank's latest values, and return whether any differed."""
+    previous_values = _get_values(row)
+    row.is_synced = True
+    row.external_id = synced.external_id
+    row.date = synced.date
+    row.amount_pence = synced.amount_pence
+    row.description = synced.description
+    return _get_values(row) != previous_values
+
+
+def _apply_flags(ledger: Ledger) -> set[LedgerRow]:
+    """Return the rows whose flag changed."""
+    changed_rows = set()
+    for row, flag in zip(ledger.rows, list_flags(ledger.merchants, len(ledger.rows)), strict=True):
         if row.flag is not flag:
             row.flag = flag
-    session.flush()
+            changed_rows.add(row)
+    return changed_rows
 
 
-def _list_overlapping_rows(
-    session: Session, account: BankAccount, batch: Sequence[BankTransaction]
-) -> Sequence[Transaction]:
-    start_date, end_date = min(row.date for row in batch), max(row.date for row in batch)
-    margin = timedelta(days=MAX_BOOKING_DELAY_DAYS)
-    statement = select(Transaction).where(
-        Transaction.account_id == account.id,
-        ~Transaction.is_pending,
-        Transaction.date.between(start_date - margin, end_date + margin),
-    )
-    return session.scalars(statement.order_by(Transaction.id)).all()
+def _update_rows(session: Session, rows: Collection[LedgerRow]) -> None:
+    values = [dict(zip(COLUMN_NAMES, _get_values(row), strict=True)) for row in rows]
+    session.execute(update(Transaction), values)
 
 
-def _insert_rows(
-    session: Session, account: BankAccount, rows: Sequence[BankTransaction], *, is_synced: bool
-) -> list[UUID]:
-    rows_by_id = {uuid4(): row for row in rows}
-    values = [
-        {
-            "id": row_id,
-            "account_id": account.id,
-            "date": row.date,
-            "amount_pence": row.amount_pence,
-            "description": row.description,
-            "is_pending": row.is_pending,
-            "external_id": row.external_id,
-            "is_synced": is_synced,
-        }
-        for row_id, row in rows_by_id.items()
-    ]
-    if values:
-        session.execute(insert(Transaction).execution_options(render_nulls=True), values)
-    return list(rows_by_id)
+def _insert_rows(session: Session, account: BankAccount, rows: list[LedgerRow]) -> None:
+    values = ((account.id, *_get_values(row)) for row in rows)
+    copy_rows(session, Transaction.__tablename__, ["account_id", *COLUMN_NAMES], values)

@@ -3,10 +3,11 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, exists, func, insert, select
+from sqlalchemy import delete, exists, func, select
 from sqlalchemy.orm import Session
 
-from tuppence.banking.ledger import merge_booked_transactions, update_flags
+from tuppence.banking.bulk_sql import copy_rows
+from tuppence.banking.ledger import Ledger, MergeResult, merge_transactions, refresh_flags
 from tuppence.banking.models import (
     BankAccount,
     StatementImport,
@@ -43,11 +44,11 @@ def save_import(
     *,
     account_name: str,
     file_name: str,
-) -> int:
-    """Return the number of `booked_rows` that the account did not already hold."""
+) -> MergeResult:
+    """Add the new rows to the named account. A repeat of an import is not listed again."""
     lock_user(session, user_id)
     account = _get_or_create_named_account(session, user_id, account_name)
-    known_ids, added_ids = merge_booked_transactions(session, account, booked_rows, is_synced=False)
+    result = merge_transactions(session, account, booked_rows, is_synced=False)
     fields = {
         "user_id": user_id,
         "account_id": account.id,
@@ -56,40 +57,40 @@ def save_import(
         "end_date": max(row.date for row in booked_rows),
         "transaction_count": len(booked_rows),
     }
-    is_repeat = not added_ids and session.scalar(select(StatementImport.id).filter_by(**fields))
-    if is_repeat:
-        return 0
+    if not result.added_rows and session.scalar(select(StatementImport.id).filter_by(**fields)):
+        return result
 
     statement_import = StatementImport(**fields)
     session.add(statement_import)
     session.flush()
-    session.execute(
-        insert(statement_transactions).values(import_id=statement_import.id),
-        [{"transaction_id": row_id} for row_id in known_ids + added_ids],
-    )
-    update_flags(session, account)
+    import_id = statement_import.id
+    links = ((import_id, row.id) for row in result.known_rows + result.added_rows)
+    copy_rows(session, statement_transactions.name, ["import_id", "transaction_id"], links)
     announce_change(session, user_id, Tag.STATEMENTS)
-    return len(added_ids)
+    return result
 
 
-def delete_import(session: Session, user_id: UUID, import_id: UUID) -> None:
-    """Delete the import, and the rows that no other statement or connection reported."""
+def delete_import(session: Session, user_id: UUID, import_id: UUID) -> Ledger | None:
+    """Delete the import, and the rows that no other statement or connection reported.
+
+    Return the account's ledger, or None if the account went with its last statement.
+    """
     lock_user(session, user_id)
     statement_import = get_owned_record(session, StatementImport, import_id, user_id)
     account = statement_import.account
     session.delete(statement_import)
     session.flush()
+    announce_change(session, user_id, Tag.STATEMENTS, Tag.ALERTS)
 
     has_imports = session.scalar(select(exists().where(StatementImport.account_id == account.id)))
     if account.external_key is None and not has_imports:
         session.delete(account)
         session.flush()
-    else:
-        is_imported = exists().where(statement_transactions.c.transaction_id == Transaction.id)
-        unsynced_rows = delete(Transaction).filter_by(account_id=account.id, is_synced=False)
-        session.execute(unsynced_rows.where(~is_imported))
-        update_flags(session, account)
-    announce_change(session, user_id, Tag.STATEMENTS)
+        return None
+    is_imported = exists().where(statement_transactions.c.transaction_id == Transaction.id)
+    unsynced_rows = delete(Transaction).filter_by(account_id=account.id, is_synced=False)
+    session.execute(unsynced_rows.where(~is_imported).execution_options(synchronize_session=False))
+    return refresh_flags(session, account)
 
 
 def _get_or_create_named_account(session: Session, user_id: UUID, name: str) -> BankAccount:

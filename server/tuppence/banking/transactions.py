@@ -1,9 +1,9 @@
-"""A transaction as a bank or a statement reports it, and the flags that it can get."""
+"""A transaction as it is reported and as it is stored, and the flags that it can get."""
 
 import datetime
 from dataclasses import dataclass
 from enum import StrEnum
-from typing import Protocol
+from uuid import UUID
 
 
 class Flag(StrEnum):
@@ -24,16 +24,18 @@ class BankTransaction:
     external_id: str | None = None
 
 
-class TransactionFields(Protocol):
-    """What a BankTransaction and a stored row have in common."""
+@dataclass(slots=True, eq=False)
+class LedgerRow:
+    """The columns of a stored `Transaction`. An account can have too many for ORM objects."""
 
-    @property
-    def date(self) -> datetime.date: ...
-    @property
-    def amount_pence(self) -> int: ...
-    @property
-    def description(self) -> str: ...
-    @property
-    def is_pending(self) -> bool: ...
-    @property
-    def external_id(self) -> str | None: ...
+    id: UUID
+    date: datetime.date
+    amount_pence: int
+    description: str
+    is_pending: bool
+    external_id: str | None
+    is_synced: bool
+    flag: Flag = Flag.NONE
+
+
+AnyTransaction = BankTransaction | LedgerRow

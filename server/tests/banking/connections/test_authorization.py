@@ -120,6 +120,13 @@ def test_list_runs_two_queries(client, runtime):
     assert len(statements) == 2
 
 
+def test_institution_list_runs_no_query(client, runtime):
+    with record_queries(runtime) as statements:
+        client.get("/institutions").raise_for_status()
+
+    assert statements == []
+
+
 def test_callback_page_links_to_the_app(anonymous_client):
     page = anonymous_client.get("/app/bank-callback").text
 

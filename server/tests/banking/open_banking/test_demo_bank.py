@@ -71,6 +71,23 @@ def test_failure_on_second_page_stores_nothing(demo_bank, client, runtime, sessi
     assert list_records(session, Transaction) == []
 
 
+@pytest.mark.parametrize(
+    "response",
+    [
+        httpx2.Response(500, json={"Errors": [{"ErrorCode": "U000", "Message": "20484417"}]}),
+        httpx2.Response(200, json={"Data": {"Transaction": [{"Status": ["20484417"]}]}}),
+        httpx2.Response(200, json={"Data": {}, "Links": {"Next": "//other.example/20484417"}}),
+    ],
+)
+def test_failed_sync_logs_no_bank_data(demo_bank, client, runtime, caplog, response):
+    demo_bank.responses_by_substring["/transactions"] = response
+
+    connect_bank(client, runtime)
+
+    assert "sync of connection" in caplog.text
+    assert "20484417" not in caplog.text
+
+
 def test_sync_after_failure_on_second_page_loses_no_row(demo_bank, client, runtime, session):
     demo_bank.responses_by_substring["page=2"] = httpx2.Response(500)
     connect_bank(client, runtime)

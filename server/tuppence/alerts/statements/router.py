@@ -6,8 +6,8 @@ from uuid import UUID
 from fastapi import APIRouter, File
 from fastapi.responses import JSONResponse
 
-from tuppence.alerts.refresh import refresh_alerts
-from tuppence.alerts.service import list_visible_alerts
+from tuppence.alerts.refresh import refresh_account_alerts
+from tuppence.alerts.service import count_visible_alerts
 from tuppence.alerts.statements.previews import build_preview, list_booked_rows
 from tuppence.alerts.statements.schemas import (
     StatementErrorBody,
@@ -71,11 +71,11 @@ def import_statement(
 
     file_name = f"{sanitize_stem(form.file.filename or '')}.csv"
     with runtime.open_transaction() as session:
-        added_count = statement_imports.save_import(
+        result = statement_imports.save_import(
             session, user_id, rows, account_name=form.account_name, file_name=file_name
         )
-        new_alerts = list_visible_alerts(session, user_id, refresh_alerts(session, user_id))
-    return StatementImportResult(added_count=added_count, new_alert_count=len(new_alerts))
+        alert_count = count_visible_alerts(session, refresh_account_alerts(session, result.ledger))
+    return StatementImportResult(added_count=len(result.added_rows), new_alert_count=alert_count)
 
 
 @router.get("", tags=[Tag.STATEMENTS])
@@ -89,8 +89,8 @@ def list_statements(
 
 @router.delete("/{import_id}", tags=[Tag.STATEMENTS, Tag.ALERTS], status_code=HTTPStatus.NO_CONTENT)
 def delete_statement(import_id: UUID, session: DatabaseSession, user: CurrentUser) -> None:
-    statement_imports.delete_import(session, user.id, import_id)
-    refresh_alerts(session, user.id)
+    if ledger := statement_imports.delete_import(session, user.id, import_id):
+        refresh_account_alerts(session, ledger)
 
 
 def _read_file(runtime: Runtime, user_id: UUID, form: StatementFileInput) -> Statement:

@@ -30,10 +30,13 @@ from tuppence.banking.provider import (
 from tuppence.banking.transactions import BankTransaction
 from tuppence.core.clock import get_now, get_today, get_uk_date
 from tuppence.core.live_updates import announce_change
+from tuppence.core.outbox import enqueue_job
 from tuppence.core.tags import Tag
 from tuppence.runtime import Runtime
 from tuppence.settings import Settings
 
+# Handled by the alerts feature, which imports this one.
+REFRESH_ALERTS_JOB = "refresh_user_alerts"
 INITIAL_HISTORY = relativedelta(months=13)
 # Banks book some rows under an earlier date.
 SYNC_OVERLAP = timedelta(days=14)
@@ -78,6 +81,7 @@ def store_sync(
             session, connection.user_id, external_key=account.external_key, name=account.name
         )
         ledger.store_transactions(session, stored_account, transactions)
+    enqueue_job(session, REFRESH_ALERTS_JOB, connection.user_id)
     connection.account_names = [account.name for account in transactions_by_account]
     connection.last_synced_at = get_now()
     _finish_sync(session, connection, SyncStatus.IDLE, get_now() + SYNC_INTERVAL)
