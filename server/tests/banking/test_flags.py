@@ -137,15 +137,18 @@ def test_truncated_name_continues_a_series():
 
 
 @pytest.mark.parametrize("amounts_pence", [[1500] * 3, [1500, 1500, 1620]])
-def test_quiet_months_at_a_frequently_visited_shop_are_no_series(amounts_pence):
-    busy_weeks = build_spaced_charges("2026-01-05", 6, [1500] * 8)
-    quiet_months = build_spaced_charges("2026-06-01", 32, amounts_pence)
-    assert format_flags(busy_weeks, quiet_months) == "........ ..."
+def test_irregular_chain_after_frequent_charges_is_no_series(amounts_pence):
+    frequent_rows = build_spaced_charges("2026-01-05", 6, [1500] * 8)
+    chain_rows = build_spaced_charges("2026-06-01", 32, amounts_pence)
+    assert format_flags(frequent_rows, chain_rows) == "........ ..."
 
 
-def test_plan_that_follows_frequent_visits_is_a_series():
-    visits = build_spaced_charges("2026-01-05", 6, [1500] * 8)
-    assert format_flags(visits, build_monthly_charges("2026-06-01", [1500] * 3)) == "........ RRR"
+def test_exact_billing_day_after_frequent_charges_is_a_series():
+    frequent_rows = build_spaced_charges("2026-01-05", 6, [1500] * 8)
+    assert (
+        format_flags(frequent_rows, build_monthly_charges("2026-06-01", [1500] * 3))
+        == "........ RRR"
+    )
 
 
 def test_frequent_shopping_is_no_series():

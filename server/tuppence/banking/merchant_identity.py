@@ -15,7 +15,9 @@ MIN_TRUNCATED_LENGTH = 14
 # Bounds the comparisons per name, which keeps the running time linear.
 MAX_COMPLETION_COUNT = 10
 
-_TRUNCATED_SUFFIX_PATTERN = re.compile(r" (?:L|LT|LI|LIM|LIMI|LIMIT|LIMITE|P|PL)$")
+_TRUNCATED_SUFFIX_PATTERN = re.compile(
+    r" (?:L|LT|LI|LIM|LIMI|LIMIT|LIMITE|P|PL)$|\.(?:C|G|GO|N|NE|O|OR)$"
+)
 
 
 @dataclass(slots=True, eq=False)
@@ -68,7 +70,7 @@ def _list_full_names(name: str, sorted_names: list[str]) -> list[str]:
     start = bisect_right(sorted_names, name)
     later_names = sorted_names[start : start + MAX_COMPLETION_COUNT]
     full_names = [other for other in later_names if _is_truncation(name, other)]
-    # A whole "LTD" is never part of a name text, so the full name is the shorter one.
+    # A whole "LTD" or ".COM" is never part of a name text, so the full name is the shorter one.
     if suffix := _TRUNCATED_SUFFIX_PATTERN.search(name):
         full_names.append(name[: suffix.start()])
     return full_names

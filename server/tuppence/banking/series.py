@@ -18,7 +18,7 @@ from tuppence.banking.series_links import (
 
 MIN_SERIES_LENGTH = 3
 MAX_COINCIDENCE_LENGTH = 4
-MAX_QUIET_MONTH_COUNT = 6
+MAX_SHOPPING_CHAIN_LENGTH = 6
 MAX_MEAN_DEVIATION_DAYS = 3
 # A payment can be this late, and a 30-day cycle gains half a day on each calendar month.
 MAX_DELAY_DAYS = 3.5
@@ -40,6 +40,8 @@ def find_series(groups: list[ChargeGroup]) -> list[Series]:
     if len(groups) < MIN_SERIES_LENGTH:
         return []
     chains = [chain for chain in build_chains(groups) if _is_long_enough(chain)]
+    if not chains:
+        return []
     order_days = _list_days_outside(groups, chains)
     chains = [_trim_orders(chain, order_days) for chain in chains]
     fixed_chains, regular_chains, irregular_chains = [], [], []
@@ -60,13 +62,13 @@ def find_series(groups: list[ChargeGroup]) -> list[Series]:
     ]
     other_groups = _exclude_chains(groups, accepted_chains)
     other_amounts = Counter(group.amount_pence for group in other_groups)
-    visit_amounts = _count_visit_amounts(groups, other_groups) if accepted_chains else Counter()
+    frequent_amounts = _count_frequent_amounts(groups, other_groups)
     return [
         _list_groups(chain)
         for chain in accepted_chains
         if not _is_coincidence(chain, len(other_groups))
         and not _is_usual_order(chain, other_amounts, noise_days)
-        and not _is_among_visits(chain, visit_amounts)
+        and not _is_frequent_shopping(chain, frequent_amounts)
     ]
 
 
@@ -160,24 +162,24 @@ def _is_usual_order(chain: Chain, other_amounts: Counter[int], noise_days: list[
     )
 
 
-def _count_visit_amounts(
+def _count_frequent_amounts(
     groups: list[ChargeGroup], other_groups: list[ChargeGroup]
 ) -> Counter[int]:
-    """Count those of `other_groups` that are too near a neighbor in `groups` to be monthly."""
+    """Count, by amount, the `other_groups` within MIN_GAP_DAYS of a neighbor in `groups`."""
     near_pairs = (pair for pair in pairwise(groups) if pair[1].day - pair[0].day < MIN_GAP_DAYS)
-    visits = {group for pair in near_pairs for group in pair}.intersection(other_groups)
-    return Counter(group.amount_pence for group in visits)
+    near_groups = {group for pair in near_pairs for group in pair}.intersection(other_groups)
+    return Counter(group.amount_pence for group in near_groups)
 
 
-def _is_among_visits(chain: Chain, visit_amounts: Counter[int]) -> bool:
-    """A shop that is visited often has quiet months too. Its chains keep no exact billing day."""
+def _is_frequent_shopping(chain: Chain, frequent_amounts: Counter[int]) -> bool:
+    """True for a short chain without an exact billing day, if frequent charges outnumber it."""
     charge_count = len(chain) + 1
-    if charge_count > MAX_QUIET_MONTH_COUNT or all(map(_is_on_billing_day, chain)):
+    if charge_count > MAX_SHOPPING_CHAIN_LENGTH or all(map(_is_on_billing_day, chain)):
         return False
     if _has_fixed_price(chain):
         amounts = {group.amount_pence for group in _list_groups(chain)}
-        return sum(visit_amounts[amount] for amount in amounts) > charge_count
-    return visit_amounts.total() > charge_count
+        return sum(frequent_amounts[amount] for amount in amounts) > charge_count
+    return frequent_amounts.total() > charge_count
 
 
 def _is_on_billing_day(link: Link) -> bool:

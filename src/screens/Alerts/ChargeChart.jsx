@@ -9,7 +9,7 @@ const MAX_BAR_HEIGHT = 48;
 const MIN_BAR_HEIGHT = 4;
 const AMOUNT_LABEL_WIDTH = 96;
 const MAX_LABEL_FONT_SCALE = 1.2;
-/** Larger amounts are rounded to the pound, so that neighbouring labels do not overlap. */
+/** Larger amounts are rounded to the pound, so that neighboring labels do not overlap. */
 const MAX_EXACT_LABEL_PENCE = 9999;
 
 function formatBarAmount(amountPence) {
@@ -59,7 +59,7 @@ export function ChargeChart({alert: {charges, kind, occurredDate}}) {
     kind === 'rising'
       ? charges.findIndex(charge => charge.date === occurredDate)
       : Infinity;
-  const labelledIndexes = [riseIndex - 1, riseIndex, charges.length - 1];
+  const labeledIndexes = [riseIndex - 1, riseIndex, charges.length - 1];
   const description = charges
     .map(
       charge =>
@@ -75,7 +75,7 @@ export function ChargeChart({alert: {charges, kind, occurredDate}}) {
           charge={charge}
           maxPence={Math.max(...amounts)}
           isRisen={index >= riseIndex}
-          hasAmount={labelledIndexes.includes(index)}
+          hasAmount={labeledIndexes.includes(index)}
         />
       ))}
     </View>
