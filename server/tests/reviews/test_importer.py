@@ -4,7 +4,7 @@ import pytest
 from click.testing import CliRunner
 
 from tests.support.catalog import create_offer, create_product
-from tests.support.records import list_records
+from tests.support.records import list_records, record_queries
 from tests.support.reviews import GTIN, build_review_xml, create_review, write_review_feed
 from tuppence.cli import cli
 from tuppence.reviews.importer import BATCH_SIZE, import_reviews
@@ -58,6 +58,46 @@ def test_import_reviews_updates_edited_review_in_place(session, product, import_
     import_feed(build_review_xml(content="Broke in a week."))
 
     assert [review.content for review in list_records(session, Review)] == ["Broke in a week."]
+
+
+def test_import_reviews_updates_rating_of_edited_review(product, import_feed):
+    import_feed(build_review_xml())
+
+    import_feed(build_review_xml(overall="<overall>2</overall>"))
+
+    assert product.review_score == 2
+
+
+def test_import_reviews_rates_new_variant_from_unchanged_feed(session, product, import_feed):
+    import_feed(build_review_xml())
+    sibling = create_product(session, variant_group_id=product.variant_group_id)
+
+    import_feed(build_review_xml())
+
+    assert sibling.review_count == 1
+
+
+def test_import_reviews_writes_no_product_for_unchanged_feed(runtime, product, import_feed):
+    review = build_review_xml(overall='<overall max="10">8</overall>')
+    import_feed(review)
+
+    with record_queries(runtime) as queries:
+        import_feed(review)
+
+    assert not [query for query in queries if query.startswith("UPDATE products")]
+
+
+def test_import_reviews_has_fixed_query_count(runtime, session, import_feed):
+    offers = [create_offer(session, sku=f"sku-{index}") for index in range(5)]
+    reviews = [
+        build_review_xml(offer.sku, product_ids=f"<sku>{offer.sku}</sku>", product_url=offer.url)
+        for offer in offers
+    ]
+
+    with record_queries(runtime) as queries:
+        import_feed(*reviews)
+
+    assert len(queries) == 10
 
 
 def test_import_reviews_removes_withdrawn_review(session, product, import_feed):

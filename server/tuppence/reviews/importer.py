@@ -5,21 +5,24 @@ from dataclasses import dataclass, field
 from itertools import islice
 from pathlib import Path
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import Uuid, any_, delete, func, literal, select, tuple_, update
+from pydantic_core import to_json
+from sqlalchemy import JSON, Uuid, any_, delete, func, literal, literal_column, select, tuple_
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.orm import Session
 
 from tuppence.catalog.locks import lock_catalog
-from tuppence.catalog.models import Product
 from tuppence.reviews.feed import FeedReview, RejectedReview, parse_review_feed, read_publisher_name
 from tuppence.reviews.matching import ProductMatcher
 from tuppence.reviews.models import Review
-from tuppence.reviews.praise import update_praise
+from tuppence.reviews.product_ratings import update_product_ratings
 
 BATCH_SIZE = 1000
 _CONTENT_FIELDS = ("author_name", "written_at", "rating", "title", "content", "pros", "cons")
+
+# A review's `external_id` and `product_id`.
+_ReviewKey = tuple[str, UUID]
 
 
 @dataclass
@@ -41,18 +44,22 @@ def import_reviews(session: Session, path: Path) -> ReviewImportReport:
     publisher = read_publisher_name(path)
     lock_catalog(session)
     report = ReviewImportReport()
-    product_ids_by_review: dict[UUID, UUID] = {}
+    saved_keys: set[_ReviewKey] = set()
+    changed_product_ids: set[UUID] = set()
     reviews = _iterate_valid_reviews(path, report)
     while batch := list(islice(reviews, BATCH_SIZE)):
         rows = _build_rows(session, publisher, batch, report)
-        product_ids_by_review |= _upsert_reviews(session, rows)
+        saved_keys.update((row["external_id"], row["product_id"]) for row in rows)
+        changed_product_ids |= _upsert_reviews(session, rows)
 
-    if product_ids_by_review:
+    if saved_keys:
         removed_product_ids = _delete_withdrawn_reviews(
-            session, publisher, set(product_ids_by_review), report.errors
+            session, publisher, saved_keys, report.errors
         )
         report.removed_count = len(removed_product_ids)
-        _update_ratings(session, {*product_ids_by_review.values(), *removed_product_ids})
+        changed_product_ids.update(removed_product_ids)
+        product_ids = changed_product_ids | {product_id for _, product_id in saved_keys}
+        update_product_ratings(session, product_ids, changed_product_ids)
     report.errors.sort(key=lambda error: error.line_number)
     return report
 
@@ -82,59 +89,40 @@ def _build_rows(
         report.imported_count += 1
         values = {name: getattr(review, name) for name in ("external_id", *_CONTENT_FIELDS)}
         for product_id in product_ids:
-            rows.append({"publisher": publisher, "product_id": product_id, **values})
+            rows.append({"id": uuid4(), "publisher": publisher, "product_id": product_id, **values})
     return rows
 
 
-def _upsert_reviews(session: Session, rows: list[dict[str, Any]]) -> dict[UUID, UUID]:
-    """Return each saved review's product id, by review id."""
+def _upsert_reviews(session: Session, rows: list[dict[str, Any]]) -> set[UUID]:
+    """Return the product ids of the reviews that are new or edited."""
     if not rows:
-        return {}
-    statement = insert(Review)
+        return set()
+    # One JSON parameter costs far less to send than a parameter for each value.
+    records = func.json_populate_recordset(
+        literal_column("NULL::reviews"), literal(to_json(rows).decode()).cast(JSON)
+    ).table_valued(*rows[0])
+    statement = insert(Review).from_select(list(rows[0]), select(records))
+    values = {name: statement.excluded[name] for name in _CONTENT_FIELDS}
     upsert = statement.on_conflict_do_update(
         index_elements=[Review.publisher, Review.external_id, Review.product_id],
-        set_={name: statement.excluded[name] for name in _CONTENT_FIELDS},
-    ).returning(Review.id, Review.product_id)
-    return {row.id: row.product_id for row in session.connection().execute(upsert, rows)}
+        set_=values,
+        where=tuple_(*(getattr(Review, name) for name in values)) != tuple_(*values.values()),
+    ).returning(Review.product_id)
+    return set(session.scalars(upsert))
 
 
 def _delete_withdrawn_reviews(
-    session: Session, publisher: str, saved_ids: set[UUID], errors: Sequence[RejectedReview]
+    session: Session, publisher: str, saved_keys: set[_ReviewKey], errors: Sequence[RejectedReview]
 ) -> Sequence[UUID]:
     """Return the deleted reviews' product ids. A rejected review keeps its earlier version."""
     rejected_ids = {error.external_id for error in errors}
-    rows = session.execute(select(Review.id, Review.external_id).filter_by(publisher=publisher))
+    columns = select(Review.id, Review.external_id, Review.product_id)
     withdrawn_ids = [
-        row.id for row in rows if row.id not in saved_ids and row.external_id not in rejected_ids
+        review_id
+        for review_id, external_id, product_id in session.execute(
+            columns.filter_by(publisher=publisher)
+        )
+        if (external_id, product_id) not in saved_keys and external_id not in rejected_ids
     ]
     statement = delete(Review).where(Review.id == any_(literal(withdrawn_ids, ARRAY(Uuid))))
     return session.scalars(statement.returning(Review.product_id)).all()
-
-
-def _update_ratings(session: Session, product_ids: set[UUID]) -> None:
-    """Recalculate the rating and praise of every variant in the groups of `product_ids`."""
-    group_ids = select(Product.variant_group_id).where(
-        Product.id == any_(literal(list(product_ids), ARRAY(Uuid)))
-    )
-    ratings = (
-        select(
-            Product.variant_group_id,
-            func.coalesce(func.round(func.avg(Review.rating), 2), 0).label("score"),
-            func.count(Review.id).label("review_count"),
-        )
-        .outerjoin(Review)
-        .where(Product.variant_group_id.in_(group_ids))
-        .group_by(Product.variant_group_id)
-        .subquery()
-    )
-    session.execute(
-        update(Product)
-        .where(
-            Product.variant_group_id == ratings.c.variant_group_id,
-            tuple_(Product.review_score, Product.review_count)
-            != tuple_(ratings.c.score, ratings.c.review_count),
-        )
-        .values(review_score=ratings.c.score, review_count=ratings.c.review_count)
-    )
-    variants = session.scalars(select(Product).where(Product.variant_group_id.in_(group_ids)))
-    update_praise(session, variants)

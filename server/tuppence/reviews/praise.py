@@ -1,14 +1,9 @@
-"""The aspect that a product's reviews praise most, stored so that cards need read no review."""
+"""Words the aspect that a product's reviews praise most, as a card's reason."""
 
-from collections.abc import Iterable
 from decimal import Decimal
 from typing import Protocol
 
-from sqlalchemy.orm import Session
-
-from tuppence.catalog.models import Product
 from tuppence.catalog.ratings import PRIOR_REVIEW_SCORE
-from tuppence.reviews.service import summarize_product_reviews
 
 MIN_PRAISE_COUNT = 3
 
@@ -35,13 +30,6 @@ class PraisedProduct(Protocol):
     def praised_aspect(self) -> str: ...
     @property
     def praise_count(self) -> int: ...
-
-
-def update_praise(session: Session, products: Iterable[Product]) -> None:
-    for product in products:
-        highlight = summarize_product_reviews(session, product).most_praised
-        product.praised_aspect = highlight.aspect if highlight else ""
-        product.praise_count = highlight.review_count if highlight else 0
 
 
 def describe_praise(product: PraisedProduct) -> str | None:

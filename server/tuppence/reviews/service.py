@@ -1,6 +1,9 @@
 from collections import Counter
+from itertools import groupby
+from typing import Any
+from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Row, Select, func, select, true
 from sqlalchemy.orm import Session
 
 from tuppence.catalog.models import Product
@@ -8,11 +11,12 @@ from tuppence.core.pagination import PageRequest, RecordPage, fetch_page
 from tuppence.reviews.models import Review
 from tuppence.reviews.opinions import ReviewText
 from tuppence.reviews.schemas import ReviewSummary, StarCount
-from tuppence.reviews.summary import MIN_REVIEW_COUNT, TextSummary, summarize_reviews
+from tuppence.reviews.summary import EMPTY_SUMMARY, MIN_REVIEW_COUNT, TextSummary, summarize_reviews
 
 # The distribution counts every review; the text summary reads this many of the newest.
 MAX_SUMMARIZED_REVIEW_COUNT = 300
 
+_TEXT_COLUMNS = (Review.rating, Review.content, Review.title, Review.pros, Review.cons)
 _rounded_rating = func.round(Review.rating)
 
 
@@ -35,12 +39,43 @@ def get_review_summary(session: Session, product: Product) -> ReviewSummary:
 
 
 def summarize_product_reviews(session: Session, product: Product) -> TextSummary:
-    reviews = list_reviews(session, product, PageRequest(limit=MAX_SUMMARIZED_REVIEW_COUNT)).items
+    group_id = product.variant_group_id
+    return summarize_variant_groups(session, [group_id])[group_id]
+
+
+def summarize_variant_groups(session: Session, group_ids: list[UUID]) -> dict[UUID, TextSummary]:
+    """Return each group's summary, reading the reviews in one query."""
+    product_name = func.concat_ws(" ", Product.brand, Product.title, Product.product_type)
+    groups = (
+        select(Product.variant_group_id, func.min(product_name).label("product_name"))
+        .where(Product.variant_group_id.in_(group_ids))
+        .group_by(Product.variant_group_id)
+        .subquery()
+    )
+    reviews = (
+        select(Review.id, Review.written_at, *_TEXT_COLUMNS)
+        .join(Product)
+        .where(Product.variant_group_id == groups.c.variant_group_id)
+        .order_by(Review.written_at.desc(), Review.id.desc())
+        .limit(MAX_SUMMARIZED_REVIEW_COUNT)
+        .lateral()
+    )
+    rows = session.execute(
+        select(groups, reviews)
+        .join_from(groups, reviews, true())
+        .order_by(groups.c.variant_group_id, reviews.c.written_at.desc(), reviews.c.id.desc())
+    )
+    return dict.fromkeys(group_ids, EMPTY_SUMMARY) | {
+        group_id: _summarize_rows(list(group_rows))
+        for group_id, group_rows in groupby(rows, key=lambda row: row.variant_group_id)
+    }
+
+
+def _summarize_rows(rows: list[Row[*tuple[Any, ...]]]) -> TextSummary:
     texts = [
-        ReviewText(float(review.rating), review.content, review.title, review.pros, review.cons)
-        for review in reviews
+        ReviewText(float(row.rating), row.content, row.title, row.pros, row.cons) for row in rows
     ]
-    return summarize_reviews(texts, f"{product.brand} {product.title} {product.product_type}")
+    return summarize_reviews(texts, rows[0].product_name)
 
 
 def _count_stars(session: Session, product: Product) -> list[StarCount]:

@@ -1,4 +1,4 @@
-"""Summarises the text of a product's reviews."""
+"""Summarizes the text of a product's reviews."""
 
 from collections import Counter, defaultdict
 from collections.abc import Sequence
@@ -38,10 +38,13 @@ class TextSummary:
     main_caveat: ReviewHighlight | None
 
 
+EMPTY_SUMMARY = TextSummary([], None, None)
+
+
 def summarize_reviews(reviews: Sequence[ReviewText], product_name: str = "") -> TextSummary:
     """Report only what several reviews agree on; fewer than MIN_REVIEW_COUNT give nothing."""
     if len(reviews) < MIN_REVIEW_COUNT:
-        return TextSummary([], None, None)
+        return EMPTY_SUMMARY
 
     part_names = find_part_names(reviews, product_name)
     opinions_by_aspect = defaultdict(list)
