@@ -104,6 +104,13 @@ def test_blank_or_overlong_message_is_refused(chat, client, message_text):
     assert client.post(chat.path, json=build_message(message_text)).status_code == 422
 
 
+def test_reply_runs_a_fixed_number_of_queries(chat, runtime):
+    with record_queries(runtime) as statements:
+        chat.send_message("mug")
+
+    assert len(statements) == 20
+
+
 def test_lists_run_a_fixed_number_of_queries(chat, client, runtime):
     for message_text in ("mug", "kettle", "lamp"):
         chat.send_message(message_text)

@@ -140,6 +140,15 @@ def test_question_about_a_card_is_answered_from_its_listing(chat):
     assert "“It is not dishwasher safe.”" in reply["text"]
 
 
+@pytest.mark.parametrize(
+    "text", ["a kettle, the last one broke", "a kettle, paid £9 for the last one"]
+)
+def test_earlier_purchase_is_not_taken_for_a_card(chat, text):
+    chat.send_message("mug")
+
+    assert chat.send_message(text)["titles"] == ["Steel kettle"]
+
+
 def test_comparison_gives_the_price_of_both_cards(chat):
     chat.send_message("cheapest mug")
 

@@ -6,11 +6,11 @@ from collections.abc import Iterable
 from tuppence.assistant.constraints import remove_constraint
 from tuppence.assistant.engine import Prompt
 from tuppence.assistant.parsing.budget import Budget, merge_budgets
-from tuppence.assistant.query_parser import ShoppingQuery, list_traits, parse_shopping_query
+from tuppence.assistant.query_parser import ShoppingQuery, parse_shopping_query
 from tuppence.assistant.request import ShoppingRequest
 from tuppence.catalog.trait_vocabulary import COLORS, MATERIALS, STYLES
 from tuppence.search.lexicon import is_product_noun, list_interest_products
-from tuppence.search.terms import ALTERNATIVE_SEPARATOR
+from tuppence.search.terms import ALTERNATIVE_SEPARATOR, list_traits
 from tuppence.search.words import singularize_word
 
 # These bound the work that one message can cause. Exclusions are never dropped.
@@ -36,7 +36,7 @@ def extract_inspiration(text: str) -> tuple[bool, str]:
 
 def start_browsing(previous: ShoppingRequest, subject: str) -> ShoppingRequest:
     """As the answer to a question, browsing keeps the budget and gift. Otherwise it is new."""
-    request = _start_afresh(previous) if previous.is_specific else previous
+    request = _reset_request(previous) if previous.is_specific else previous
     return request.replace_fields(subject=subject, is_open_ended=True)
 
 
@@ -46,11 +46,11 @@ def select_base_request(
     """Return what the message keeps of `previous`."""
     has_new_recipient = query.recipient not in (None, "him", "her", previous.recipient)
     if query.is_gift and previous.recipient and has_new_recipient:
-        return _start_afresh(remove_constraint(previous, "gift"))
+        return _reset_request(remove_constraint(previous, "gift"))
     if not query.subject:
         has_purpose = query.is_gift or any(map(list_interest_products, query.hints))
         is_new = has_purpose and previous.is_specific and _NEW_REQUEST_PATTERN.search(text)
-        return _start_afresh(previous) if is_new else previous
+        return _reset_request(previous) if is_new else previous
     if not previous.subject and (previous.is_gift or not previous.is_specific):
         return previous
     is_alternative = (
@@ -58,10 +58,10 @@ def select_base_request(
         or _SWAP_PATTERN.search(text)
         or (previous.is_gift and _PROPOSAL_PATTERN.search(text))
     )
-    return _clear_product(previous) if is_alternative else _start_afresh(previous)
+    return _clear_product(previous) if is_alternative else _reset_request(previous)
 
 
-def _start_afresh(previous: ShoppingRequest) -> ShoppingRequest:
+def _reset_request(previous: ShoppingRequest) -> ShoppingRequest:
     """Keep only what the user set with the budget field and the gift toggle."""
     prompt = Prompt(
         text="",

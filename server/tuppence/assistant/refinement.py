@@ -3,14 +3,13 @@
 from tuppence.assistant.constraints import remove_constraint
 from tuppence.assistant.dialog import merge_requirements, set_budget_maximum
 from tuppence.assistant.parsing.follow_ups import Action, FollowUp
-from tuppence.assistant.query_parser import list_traits
 from tuppence.assistant.request import ReferenceProduct, ShoppingRequest
 from tuppence.catalog.models import Product
 from tuppence.catalog.trait_vocabulary import COLORS
 from tuppence.search.matching import ProductText
 from tuppence.search.measurements import read_main_size
 from tuppence.search.query import SortOrder
-from tuppence.search.terms import TermRole, build_term, split_phrases
+from tuppence.search.terms import TermRole, build_term, list_traits, split_phrases
 from tuppence.search.words import split_words
 
 PENCE_PER_POUND = 100

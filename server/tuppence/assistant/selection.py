@@ -29,6 +29,8 @@ class Selection:
     terms: list[Term]
     # Requested words that no product on offer is known to satisfy.
     unmet_terms: list[Term]
+    # A candidate was left out for the user's taste or for its brand.
+    has_excluded_candidates: bool
 
 
 def select_products(
@@ -47,8 +49,13 @@ def select_products(
         products = _mix_in_companions(session, request, preferences, seen_group_ids, products)
     elif not is_one_kind and request.sort_order is SortOrder.BEST_MATCH:
         products = diversify_types(products)
-    has_more = len(products) > MAX_RECOMMENDATION_COUNT
-    return Selection(products[:MAX_RECOMMENDATION_COUNT], has_more, result.terms, unmet_terms)
+    return Selection(
+        products=products[:MAX_RECOMMENDATION_COUNT],
+        has_more=len(products) > MAX_RECOMMENDATION_COUNT,
+        terms=result.terms,
+        unmet_terms=unmet_terms,
+        has_excluded_candidates=result.has_excluded_candidates,
+    )
 
 
 def search_catalog(

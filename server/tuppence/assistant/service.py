@@ -70,14 +70,11 @@ def send_message(
     if message.state is MessageState.SENT:
         return [session.get_one(Message, _derive_reply_id(message)), message]
 
+    reply = _request_reply(session, engine, conversation, message)
     message.sent_at = _advance_clock(conversation)
     session.add(message)
     announce_change(session, user_id, Tag.CONVERSATIONS)
-    prompt = Prompt(text=message.text, **message.details)
-    state = _load_dialog_state(session, conversation)
-    try:
-        reply = engine.reply(session, prompt, state, load_preferences(session, user_id))
-    except AssistantTimeoutError:
+    if reply is None:
         return [message]
 
     if reply.likes or reply.dislikes:
@@ -92,12 +89,25 @@ def _get_or_create_conversation(
     session: Session, user_id: UUID, conversation_id: UUID, first_text: str
 ) -> Conversation:
     title = capitalize_first_letter(" ".join(first_text.split()))[:MAX_TITLE_LENGTH]
-    session.execute(
+    new_conversation = session.scalar(
         insert(Conversation)
         .values(id=conversation_id, user_id=user_id, title=title, updated_at=get_now())
         .on_conflict_do_nothing()
+        .returning(Conversation)
     )
-    return get_owned_record(session, Conversation, conversation_id, user_id)
+    return new_conversation or get_owned_record(session, Conversation, conversation_id, user_id)
+
+
+def _request_reply(
+    session: Session, engine: AssistantEngine, conversation: Conversation, message: Message
+) -> Reply | None:
+    """Return None if the engine times out."""
+    prompt = Prompt(text=message.text, **message.details)
+    state = _load_dialog_state(session, conversation)
+    try:
+        return engine.reply(session, prompt, state, load_preferences(session, conversation.user_id))
+    except AssistantTimeoutError:
+        return None
 
 
 def _load_dialog_state(session: Session, conversation: Conversation) -> DialogState:

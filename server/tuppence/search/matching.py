@@ -1,7 +1,7 @@
 """Decides where a term occurs in a product, and what that says about the product."""
 
 import re
-from functools import cached_property
+from functools import cached_property, lru_cache
 
 from tuppence.catalog.models import Product
 from tuppence.catalog.trait_terms import extract_terms, list_families
@@ -76,17 +76,20 @@ class ProductText:
 
     def is_named_by(self, head: Term) -> bool:
         """Return whether the product is a `head`. A table lamp is a lamp, and not a table."""
-        title = _TITLE_TAIL_PATTERN.sub("", self.product.title)
-        return self.has_type(head) or _has_head_noun(title, head)
+        return self.has_type(head) or _has_head_noun(
+            _TITLE_TAIL_PATTERN.sub("", self.product.title), head.singular_variants
+        )
 
     def has_type(self, head: Term) -> bool:
-        return _has_head_noun(self.product.product_type, head)
+        return _has_head_noun(self.product.product_type, head.singular_variants)
 
 
-def _has_head_noun(name: str, head: Term) -> bool:
+# A search tests each candidate several times, and most candidates share a type.
+@lru_cache(maxsize=2000)
+def _has_head_noun(name: str, head_variants: frozenset[str]) -> bool:
     for part in _LIST_SEPARATOR_PATTERN.split(name):
         text = f" {singularize_text(part)} "
-        for variant in head.singular_variants:
+        for variant in head_variants:
             _, occurrence, tail = text.rpartition(f" {variant} ")
             if occurrence and tail.partition(" ")[0] not in PRODUCT_NOUNS:
                 return True

@@ -3,6 +3,7 @@
 from collections import Counter
 from dataclasses import dataclass
 from itertools import pairwise
+from typing import NamedTuple
 
 from tuppence.catalog.models import Product
 from tuppence.search.matching import ProductText
@@ -40,17 +41,26 @@ class Match:
         return self.text.product
 
 
+class _WeightedQuery(NamedTuple):
+    term_weights: dict[Term, float]
+    head: Term | None
+    # The stems of each pair of adjacent terms.
+    phrases: list[str]
+
+
 def score_candidates(
     candidates: list[ProductText], inverse_frequencies: dict[Term, float]
 ) -> list[Match]:
     """The query's product type is inferred from the types of the best candidates."""
     term_weights = _normalize_term_weights(inverse_frequencies)
-    matches = [Match(text, _score_text(text, term_weights)) for text in candidates]
+    head = find_head(list(term_weights))
+    phrases = [stem_text(f"{left.text} {right.text}") for left, right in pairwise(term_weights)]
+    query = _WeightedQuery(term_weights, head, phrases)
+    matches = [Match(text, _score_text(text, query)) for text in candidates]
     matches.sort(key=lambda match: (-match.relevance, -match.product.review_count))
     sample = matches[:TYPE_SAMPLE_SIZE]
     type_counts = Counter(match.product.product_type for match in sample)
     # Without a head, or with alternatives for it, the query has no single type.
-    head = find_head(list(term_weights))
     weight = TYPE_SHARE_WEIGHT / len(sample) if sample and head and not head.has_alternatives else 0
     return [
         Match(match.text, match.relevance + weight * type_counts[match.product.product_type])
@@ -67,15 +77,14 @@ def _normalize_term_weights(inverse_frequencies: dict[Term, float]) -> dict[Term
     return {term: weight / total for term, weight in weights.items()}
 
 
-def _score_text(text: ProductText, term_weights: dict[Term, float]) -> float:
-    signals = _measure_signals(text, term_weights)
+def _score_text(text: ProductText, query: _WeightedQuery) -> float:
+    signals = _measure_signals(text, query)
     return sum(SIGNAL_WEIGHTS[name] * value for name, value in signals.items())
 
 
-def _measure_signals(text: ProductText, term_weights: dict[Term, float]) -> dict[str, float]:
-    head = find_head(list(term_weights))
+def _measure_signals(text: ProductText, query: _WeightedQuery) -> dict[str, float]:
+    term_weights, head, phrases = query
     found = [(term, weight) for term, weight in term_weights.items() if text.has_anywhere(term)]
-    phrases = [stem_text(f"{left.text} {right.text}") for left, right in pairwise(term_weights)]
     name, labels = text.title + text.product_type, text.product_type + text.labels
     verbatim_coverage = sum(weight for term, weight in found if stem_text(term.text) in text.title)
     return {

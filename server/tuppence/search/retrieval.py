@@ -1,10 +1,11 @@
 """Fetches a bounded number of candidates, so that the catalog's size barely affects latency.
 
 Each tier is a looser text condition than the one before. Within a tier the most reviewed products
-come first.
+come first, unless the query sorts by price.
 """
 
-from collections.abc import Collection, Iterable, Iterator
+import operator
+from collections.abc import Iterable, Iterator, Sequence, Set
 from typing import NamedTuple
 from uuid import UUID
 
@@ -15,9 +16,13 @@ from sqlalchemy import (
     SQLColumnExpression,
     Uuid,
     all_,
+    any_,
+    asc,
+    desc,
     func,
     literal,
     select,
+    true,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
@@ -26,15 +31,25 @@ from tuppence.catalog.models import Product
 from tuppence.search.query import SearchQuery, SortOrder
 from tuppence.search.terms import Term, TermRole
 
-TIER_SIZE = 60
+PAGE_SIZE = 60
 LEADING_PRODUCT_COUNT = 15_000
 MAX_TEXT_LOOKUP_COUNT = 1000
-MAX_SORTED_MATCH_COUNT = 1000
+MAX_MATCH_COUNT = 400
 MAX_RELAXED_TERM_COUNT = 3
+# A price sort reads up to the price of the leading match at each of these ranks, then the rest.
+PRICE_BOUND_RANKS = (10, PAGE_SIZE)
 
-_PRICE_ORDERINGS = {
-    SortOrder.LOWEST_PRICE: Product.best_total_pence.asc(),
-    SortOrder.HIGHEST_PRICE: Product.best_total_pence.desc(),
+# The most reviewed products. The covering index holds these columns, so no row is read.
+_LEADING_PRODUCTS = (
+    select(Product.id, Product.name_vector, Product.best_total_pence, Product.variant_group_id)
+    .order_by(Product.review_count.desc(), Product.id.desc())
+    .limit(LEADING_PRODUCT_COUNT)
+    .subquery()
+)
+# The direction of the sort, and the comparison that is true up to a given price.
+_PRICE_SORTS = {
+    SortOrder.LOWEST_PRICE: (asc, operator.le),
+    SortOrder.HIGHEST_PRICE: (desc, operator.ge),
 }
 
 
@@ -75,68 +90,94 @@ def fetch_candidate_pages(
 ) -> Iterator[list[Product]]:
     """Each page leaves out the variants of the products on earlier pages."""
     seen_group_ids = set(query.excluded_group_ids)
-    while query.sort_order not in _PRICE_ORDERINGS:
-        leading_ids = _select_leading_ids(query, tier, seen_group_ids).limit(TIER_SIZE)
-        products = _load_products(session, leading_ids)
-        if len(products) < TIER_SIZE:
-            break
-        yield products
-        seen_group_ids.update(product.variant_group_id for product in products)
-
-    # This reads every match, so it runs once for all the remaining pages.
-    statement = _select_all_matches(query, tier, seen_group_ids).limit(MAX_SORTED_MATCH_COUNT)
-    matches = session.execute(statement).all()
-    while unseen_ids := [key for key, group_id in matches if group_id not in seen_group_ids]:
-        products = _load_products(session, unseen_ids[:TIER_SIZE])
-        yield products
-        seen_group_ids.update(product.variant_group_id for product in products)
-
-
-def _select_leading_ids(
-    query: SearchQuery, tier: Tier, excluded_group_ids: Collection[UUID]
-) -> Select[UUID]:
-    """Scan the start of the covering index, which is enough for common terms."""
-    leading = (
-        select(Product.id, Product.name_vector, Product.best_total_pence, Product.variant_group_id)
-        .order_by(Product.review_count.desc(), Product.id.desc())
-        .limit(LEADING_PRODUCT_COUNT)
-        .subquery()
+    generate_pages = (
+        _generate_pages_by_price if query.sort_order in _PRICE_SORTS else _generate_pages_by_reviews
     )
-    product_ids = select(leading.c.id).where(
-        *_list_conditions(leading, query, tier, excluded_group_ids)
+    for products in generate_pages(session, query, tier, seen_group_ids):
+        yield products
+        seen_group_ids.update(product.variant_group_id for product in products)
+
+
+def _generate_pages_by_reviews(
+    session: Session, query: SearchQuery, tier: Tier, seen_group_ids: Set[UUID]
+) -> Iterator[list[Product]]:
+    """Read the leading products first, and the others only if those have too few matches."""
+    while True:
+        leading = _select_leading_matches(query, tier, seen_group_ids).limit(PAGE_SIZE).subquery()
+        products = _load_products(session, Product.id.in_(select(leading.c.id)))
+        if products:
+            yield products
+        if len(products) < PAGE_SIZE:
+            break
+
+    # With a limit or an order inside the CTE, the planner can scan the table for a rare match.
+    matches = _select_matches(query, tier, seen_group_ids).cte().prefix_with("MATERIALIZED")
+    sample = select(matches).limit(MAX_MATCH_COUNT).subquery()
+    statement = select(sample).order_by(sample.c.review_count.desc(), sample.c.id.desc())
+    yield from _split_into_pages(session, statement, seen_group_ids)
+
+
+def _generate_pages_by_price(
+    session: Session, query: SearchQuery, tier: Tier, seen_group_ids: Set[UUID]
+) -> Iterator[list[Product]]:
+    """The leading products' prices give bounds, so that few matches need to be read and sorted."""
+    direction, is_within = _PRICE_SORTS[query.sort_order]
+    leading = _select_leading_matches(query, tier, seen_group_ids).subquery()
+    price = leading.c.best_total_pence
+    prices = session.scalars(select(price).order_by(direction(price)).limit(PAGE_SIZE)).all()
+    bounds = [
+        is_within(Product.best_total_pence, prices[rank - 1])
+        for rank in PRICE_BOUND_RANKS
+        if rank <= len(prices)
+    ]
+    for bound in [*bounds, true()]:
+        statement = (
+            _select_matches(query, tier, seen_group_ids)
+            .where(bound)
+            .order_by(direction(Product.best_total_pence), Product.id)
+            .limit(MAX_MATCH_COUNT)
+        )
+        yield from _split_into_pages(session, statement, seen_group_ids)
+
+
+def _split_into_pages(
+    session: Session, statement: Select[UUID, UUID, int], seen_group_ids: Set[UUID]
+) -> Iterator[list[Product]]:
+    rows = session.execute(statement).all()
+    while unseen_ids := [row.id for row in rows if row.variant_group_id not in seen_group_ids]:
+        yield _load_products(session, Product.id == any_(_bind_ids(unseen_ids[:PAGE_SIZE])))
+
+
+def _select_leading_matches(
+    query: SearchQuery, tier: Tier, excluded_group_ids: Set[UUID]
+) -> Select[UUID, int]:
+    """Scan the start of the covering index, which is enough for common terms."""
+    matches = select(_LEADING_PRODUCTS.c.id, _LEADING_PRODUCTS.c.best_total_pence).where(
+        *_list_conditions(_LEADING_PRODUCTS, query, tier, excluded_group_ids)
     )
     if not tier.text_terms:
-        return product_ids
-    named = product_ids.limit(MAX_TEXT_LOOKUP_COUNT).subquery()
+        return matches
+    named = matches.limit(MAX_TEXT_LOOKUP_COUNT).subquery()
     vector = select(Product.search_vector).where(Product.id == named.c.id).correlate(named)
-    return select(named.c.id).where(_match_terms(vector.scalar_subquery(), tier.text_terms))
+    return select(named).where(_match_terms(vector.scalar_subquery(), tier.text_terms))
 
 
-def _select_all_matches(
-    query: SearchQuery, tier: Tier, excluded_group_ids: Collection[UUID]
-) -> Select[UUID, UUID]:
-    """Sort every match from the GIN indexes, which is quick for rare terms."""
+def _select_matches(
+    query: SearchQuery, tier: Tier, excluded_group_ids: Set[UUID]
+) -> Select[UUID, UUID, int]:
+    """Search the whole catalog through the GIN indexes."""
     conditions = _list_conditions(Product.__table__, query, tier, excluded_group_ids)
     if tier.text_terms:
         conditions.append(_match_terms(Product.search_vector, tier.text_terms))
-    statement = select(Product.id, Product.variant_group_id).where(*conditions)
-    if query.sort_order in _PRICE_ORDERINGS:
-        return statement.order_by(_PRICE_ORDERINGS[query.sort_order], Product.id)
-    # Otherwise the planner can walk the whole table in review order, looking for a rare match.
-    matches = (
-        statement.add_columns(Product.review_count).cte(nesting=True).prefix_with("MATERIALIZED")
-    )
-    return select(matches.c.id, matches.c.variant_group_id).order_by(
-        matches.c.review_count.desc(), matches.c.id.desc()
-    )
+    return select(Product.id, Product.variant_group_id, Product.review_count).where(*conditions)
 
 
 def _list_conditions(
-    products: FromClause, query: SearchQuery, tier: Tier, excluded_group_ids: Collection[UUID]
+    products: FromClause, query: SearchQuery, tier: Tier, excluded_group_ids: Set[UUID]
 ) -> list[ColumnElement[bool]]:
     conditions = [
         products.c.best_total_pence >= (query.min_total_pence or 0),
-        products.c.variant_group_id != all_(literal(list(excluded_group_ids), ARRAY(Uuid))),
+        products.c.variant_group_id != all_(_bind_ids(excluded_group_ids)),
     ]
     if query.max_total_pence is not None:
         conditions.append(products.c.best_total_pence <= query.max_total_pence)
@@ -145,8 +186,12 @@ def _list_conditions(
     return conditions
 
 
-def _load_products(session: Session, product_ids: list[UUID] | Select[UUID]) -> list[Product]:
-    return list(session.scalars(select(Product).where(Product.id.in_(product_ids))))
+def _load_products(session: Session, condition: ColumnElement[bool]) -> list[Product]:
+    return list(session.scalars(select(Product).where(condition)))
+
+
+def _bind_ids(ids: Iterable[UUID]) -> ColumnElement[Sequence[UUID]]:
+    return literal(list(ids), ARRAY(Uuid))
 
 
 def _match_terms(vector: SQLColumnExpression[str], terms: Iterable[Term]) -> ColumnElement[bool]:

@@ -98,6 +98,12 @@ def split_phrases(text: str) -> list[str]:
     return [phrase for phrase in group_phrases(split_words(text)) if phrase not in STOP_WORDS]
 
 
+def list_traits(requirements: list[str], vocabulary: frozenset[str]) -> list[str]:
+    """Return the canonical names in `vocabulary` that `requirements` ask for."""
+    phrases = (phrase for text in requirements for phrase in text.split(ALTERNATIVE_SEPARATOR))
+    return [name for name in map(get_trait_name, phrases) if name and name in vocabulary]
+
+
 def find_head(terms: list[Term]) -> Term | None:
     return next((term for term in terms if term.role is TermRole.HEAD), None)
 

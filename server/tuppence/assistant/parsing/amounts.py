@@ -3,7 +3,11 @@
 import re
 from decimal import Decimal
 
+from tuppence.assistant.parsing.patterns import compile_alternatives
+
 NUMBER = r"\d+(?:\.\d+)?"
+# Asserts that the next digit does not continue a word, a number or a price such as "£20-30".
+NOT_IN_AMOUNT = r"(?<![£\d.a-z])(?<!£\d-)(?<!£\d\d-)"
 
 _ONES = (
     "one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|thirteen|fourteen|fifteen"
@@ -27,11 +31,13 @@ _WEIGHED_PRODUCT = r" (?:dumbbell|kettlebell|weight|loaf|hammer|bowling|bag of|l
 
 # Applied before number words become digits.
 _IDIOMS = [
+    # "1,200" is 1200.
     (r"(?<=\d),(?=\d{3}\b)", ""),
     (r"\bfourty\b", "forty"),
     # Both ends of "two to three hundred" and "£1-2k" take the multiplier.
     (rf"\b({_ONES}|\d)( to | or |-)((?:{_ONES}|\d)( hundred| thousand| grand|k))\b", r"\1\4\2\3"),
     (r"\b(?:a )?couple (?:of )?(?=hundred|thousand|grand\b|quid|pounds|tenners)", "two "),
+    # "One fifty" is 150.
     (rf"\b(one|two|three|four) ({_TENS})\b", r"\1 hundred \2"),
     (r"\bhalf a grand\b", "£500"),
     (r"\b(?:a grand and a half|one and a half grand)\b", "£1500"),
@@ -43,22 +49,28 @@ _IDIOMS = [
     (r"\b(under|than|to|max|spend) a score\b", r"\1 £20"),
     (r"\b(\d+) hundred\b", r"\g<1>00"),
     (r"\b(\d+) thousand\b", r"\g<1>000"),
+    # Elsewhere "a" and "one" are not numbers.
     (r"\b(than|under|over) a(?= (?:metre|litre|kilo)\b)", r"\1 1"),
     (r"\bone(?=[ -](?:seater|year|litre|person|man|cup|metre)\b)", "1"),
 ]
-# Applied afterwards.
+# Applied after number words become digits.
 _CURRENCY_FORMS = [
     (r"\b(\d+) tenners\b", r"£\g<1>0"),
+    # "25£", "£ 25" and "gbp25" are £25.
     (rf"(?<![£\d.])({NUMBER}) ?£(?! ?\d)", r"£\1"),
     (r"(?:£|\bgbp) ?(?=\d)", "£"),
+    # "12 pounds 50" is £12.50.
     (rf"£?\b(\d+) {_CURRENCY} (\d\d)\b(?= ?(?:$|[,.!?]|max|tops|or ))", r"£\1.\2"),
+    # "40-odd quid" is £40odd, and a "10 pound dumbbell" has no price.
     (rf"£?\b({NUMBER})(?:[ -]?(ish|odd))?[ -]?{_CURRENCY}(?!{_WEIGHED_PRODUCT})", r"£\1\2"),
 ]
-_THOUSANDS_PATTERN = re.compile(
-    rf"£({NUMBER}) ?k\b|£?\b({NUMBER}) grand\b"
-    r"|(?:(?<=k-)|(?<=k to )|(?<=under )|(?<=up to )|(?<=than )|(?<=budget )"
-    rf"|(?<=max ))({NUMBER})k\b"
-    rf"|\b({NUMBER})k(?= (?:max|tops|budget))"
+# Each alternative captures the number in its only group. "4k" needs a cue, as it can be a screen.
+_THOUSANDS_PATTERN = compile_alternatives(
+    rf"£({NUMBER}) ?k\b",
+    rf"£?\b({NUMBER}) grand\b",
+    r"(?:(?<=k-)|(?<=k to )|(?<=under )|(?<=up to )|(?<=than )|(?<=budget )|(?<=max ))"
+    rf"({NUMBER})k\b",
+    rf"\b({NUMBER})k(?= (?:max|tops|budget))",
 )
 _PENCE_PATTERN = re.compile(r"(?<![£\d.])(\d{1,2}) ?(?:p|pence)\b")
 

@@ -1,9 +1,10 @@
-"""Extracts the numbers that are not prices: sizes, counts and ages."""
+"""Extracts sizes and counts, such as "28 cm" and "2 slice"."""
 
 import re
 
-from tuppence.assistant.parsing.amounts import NUMBER
+from tuppence.assistant.parsing.amounts import NOT_IN_AMOUNT, NUMBER
 from tuppence.assistant.parsing.bounds import BOUND_PREFIX, BOUND_SUFFIX, Bound, read_bound
+from tuppence.assistant.parsing.patterns import compile_alternatives
 from tuppence.search.measurements import AXIS_PATTERN, UNIT_PATTERN
 
 _OTHER_UNITS = (
@@ -13,46 +14,27 @@ _OTHER_UNITS = (
 )
 # A stop word, which keeps the words on either side of a size apart.
 _PLACEHOLDER = " per "
-_START = r"(?<![£\d.a-z])(?<!£\d-)(?<!£\d\d-)"
 _QUANTITY_PATTERN = re.compile(
-    rf"(?:{BOUND_PREFIX})?(?:between )?{_START}(?:(?P<start>{NUMBER}) ?(?:-|to|and) ?)?"
+    rf"(?:{BOUND_PREFIX})?(?:between )?{NOT_IN_AMOUNT}"
+    rf"(?:(?P<range_start>{NUMBER}) ?(?:-|to|and) ?)?"
     rf"(?P<number>{NUMBER})[ -]?(?P<unit>{UNIT_PATTERN}|{_OTHER_UNITS})\b(?!/)"
-    rf"(?: (?P<axis>{AXIS_PATTERN})\b)?(?:{BOUND_SUFFIX}(?! ?\d))?"
+    rf"(?: (?P<axis>{AXIS_PATTERN})\b)?"
+    # In "4 people max 200", "max" belongs to the next number.
+    rf"(?:{BOUND_SUFFIX}(?! ?\d))?"
 )
-_NAMED_SIZE_PATTERN = re.compile(
-    rf"\b(?:size|uk|eu|spf|set of|pack of) ?{NUMBER}\b(?:[-/]\d+\b)?(?![\d.]* ?(?:tog|cm))"
-    rf"|{_START}{NUMBER} ?(?:cm|')? ?(?:x|by) ?{NUMBER}(?: ?x ?{NUMBER})?(?: ?(?:cm|mm|m|ft)\b)?"
+_NAMED_SIZE_PATTERN = compile_alternatives(
+    # "Size 12-14", but not "king size 13.5 tog".
+    rf"\b(?:size|uk|eu|spf|set of|pack of) ?{NUMBER}\b(?:[-/]\d+\b)?(?![\d.]* ?(?:tog|cm))",
+    # "160 x 230 cm".
+    rf"{NOT_IN_AMOUNT}{NUMBER} ?(?:cm|')? ?(?:x|by) ?{NUMBER}(?: ?x ?{NUMBER})?"
+    r"(?: ?(?:cm|mm|m|ft)\b)?",
 )
 # The size of something else: "a bag that fits my 15 inch laptop".
 _OTHER_OBJECT_BEFORE_PATTERN = re.compile(r"\b(?:(?:fits?|holds?|takes?) an?|my|our) $")
-_BOUND_WORDS = {
-    (Bound.UPPER, True): "under",
-    (Bound.UPPER, False): "up to",
-    (Bound.LOWER, True): "over",
-    (Bound.LOWER, False): "at least",
-}
+_STRICT_BOUND_WORDS = {Bound.UPPER: "under", Bound.LOWER: "over"}
+_INCLUSIVE_BOUND_WORDS = {Bound.UPPER: "up to", Bound.LOWER: "at least"}
 _AXES_BY_COMPARISON = {"taller": "tall", "shorter": "tall", "wider": "wide", "longer": "long"}
 _INCH_MARK_PATTERN = re.compile(r"(?<=\d)(?: ?(?:\"|'')|in\b)")
-_AGE_PATTERN = re.compile(
-    rf"{_START}(?:\d+ ?(?:-|to|and) ?)?(?P<years>\d+)[ -]?(?:years?|yrs?|y/?o)\b(?:[ -]olds?\b)?"
-    rf"|{_START}(?:\d+ ?- ?)?(?P<months>\d+)[ -]?months?\b(?:[ -]olds?\b)?"
-    r"|\b(?:age[ds]?|turn(?:ing|s|ed)|(?:s?he|who)(?:'?s| is|'ll be| will be)|i'?m"
-    r"|(?:kids?|child(?:ren)?|m[ae]n|wom[ae]n|someone|people) (?=under|over))"
-    r" ?(?:over |under |nearly |only )?(?P<age>\d\d?)\b(?: ?(?:-|to) ?\d+|\+)?"
-    r"|\b\d+ (?:working )?(?:days?|weeks?)\b"
-    r"|\b(?:under|over)[ -]\d+'?s\b|\bin (?:his|her|their|my) \d0'?s\b"
-)
-
-
-def extract_age(text: str) -> tuple[int | None, str]:
-    """Return the first age in years, and `text` without its ages and durations."""
-    ages = (
-        0 if match["months"] else int(match["years"] or match["age"])
-        for match in _AGE_PATTERN.finditer(text)
-        if match["age"] or re.search(r"old|y/?o", match[0])
-    )
-    remainder = _AGE_PATTERN.sub(lambda match: " birthday , " if "turn" in match[0] else " ", text)
-    return next(ages, None), remainder
 
 
 def extract_sizes(text: str) -> tuple[list[str], str]:
@@ -69,9 +51,16 @@ def extract_sizes(text: str) -> tuple[list[str], str]:
 
 
 def _format_quantity(match: re.Match[str]) -> str:
-    bound = read_bound(match)
     comparison = match["upper"] or match["lower"] or ""
-    is_strict = bool(comparison and not match["negation"])
-    prefix = f"{match['start']} to" if match["start"] else bound and _BOUND_WORDS[bound, is_strict]
     axis = match["axis"] or _AXES_BY_COMPARISON.get(comparison.partition(" ")[0])
-    return " ".join(filter(None, [prefix, match["number"], match["unit"], axis]))
+    return " ".join(filter(None, [_format_bound(match), match["number"], match["unit"], axis]))
+
+
+def _format_bound(match: re.Match[str]) -> str | None:
+    if match["range_start"]:
+        return f"{match['range_start']} to"
+    bound = read_bound(match)
+    if bound is None:
+        return None
+    is_strict = (match["upper"] or match["lower"]) and not match["negation"]
+    return (_STRICT_BOUND_WORDS if is_strict else _INCLUSIVE_BOUND_WORDS)[bound]

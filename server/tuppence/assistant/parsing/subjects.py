@@ -13,15 +13,20 @@ from tuppence.search.terms import ALTERNATIVE_SEPARATOR, COLLECTIVE_NOUNS
 _CLAUSE_END = r"\b[a-z ]*$"
 _REQUEST_CUE_PATTERN = re.compile(
     r"\b(?:needs?|wants?|(?:looking|searching|shopping|hunting|hoping) for|after|find|show|buy|get"
-    rf"|recommend\w*|suggest\w*|(?:id|would|should) (?:like|love)|fancy|sell|replace){_CLAUSE_END}"
+    rf"|recommend\w*|suggest\w*|(?:id|would|should) (?:like|love)|fancy|sell"
+    rf"|replace|replacement for|is there){_CLAUSE_END}"
 )
 _CONTEXT_CUE_PATTERN = re.compile(
-    rf"\b(?:for|in|on|at|to|near|beside|between|under|over|above|my|our|given|go with){_CLAUSE_END}"
+    r"\b(?:for|in|on|at|to|near|beside|between|under|over|above|go with"
+    rf"|my|our|given|bought|seen){_CLAUSE_END}"
 )
 _FEATURE_CUE_PATTERN = re.compile(
     r"(?<!go )(?<!goes )(?<!and )\b(?:with|by|that has|must have|(?:must|to|should) be)(?: an?)?$"
 )
 _PURPOSE_CUE_PATTERN = re.compile(r"thing\b|\b(?:one|ideas?|with|(?:for|in|on) (?:my|our|the))\b")
+_MATERIAL_CUE_PATTERN = re.compile(r"\b(?:in|of|from|something)$")
+# "An" or "a new".
+_ARTICLE_PATTERN = re.compile(r"\ban?(?: [a-z]+)?$")
 # Most listings mention one of these, so it would rank products by chance.
 _VAGUE_LOCATIONS = ("room", "home", "house", "flat", "place", "space")
 _CONJUNCTION_PATTERN = re.compile(r"(?:and|or)(?: maybe)?(?: an?| some)?")
@@ -35,15 +40,20 @@ class Chunk(NamedTuple):
 
     @property
     def nouns(self) -> list[str]:
-        """A final "glass" or "iron" is the product, and not its material."""
+        """The tokens that are not adjectives, colors, materials or styles."""
         *modifiers, last = self.tokens
-        is_material = self.prefix.endswith(("in", "of", "from", "something")) or (
-            not modifiers and not self.prefix.endswith(("a", "an"))
-        )
-        is_noun = not (is_descriptive(last) or (last.isdigit() and not modifiers)) or (
-            is_product_noun(last) and " " not in last and not is_material
-        )
-        return [token for token in modifiers if not is_descriptive(token)] + [last] * is_noun
+        nouns = [token for token in modifiers if not is_descriptive(token)]
+        return [*nouns, last] if self._ends_with_noun else nouns
+
+    @property
+    def _ends_with_noun(self) -> bool:
+        *modifiers, last = self.tokens
+        if not is_descriptive(last):
+            return bool(modifiers) or not last.isdigit()
+        # A material is the product in "a glass" and "steam iron", but not in "in glass".
+        if " " in last or _MATERIAL_CUE_PATTERN.search(self.prefix):
+            return False
+        return is_product_noun(last) and bool(modifiers or _ARTICLE_PATTERN.search(self.prefix))
 
     @property
     def names_product(self) -> bool:
@@ -60,15 +70,14 @@ class Wording:
 def analyze_wording(text: str) -> Wording:
     chunks = _split_chunks(split_tokens(text))
     subject_chunks = _find_subject_chunks(chunks)
-    wording = Wording(ALTERNATIVE_SEPARATOR.join(" ".join(item.nouns) for item in subject_chunks))
+    subject = ALTERNATIVE_SEPARATOR.join(" ".join(chunk.nouns) for chunk in subject_chunks)
+    wording = Wording(subject)
     for chunk in chunks:
         if chunk in subject_chunks:
             _add_requirements(wording, chunk, excluded_tokens=chunk.nouns)
-        elif _is_feature(chunk) or not (
-            chunk.nouns or re.search(r"\b(my|our|for)\b", chunk.prefix)
-        ):
+        elif _is_feature(chunk) or _is_description(chunk):
             _add_requirements(wording, chunk, excluded_tokens=[])
-        elif not (wording.subject and chunk.tokens[-1] in _VAGUE_LOCATIONS):
+        elif _is_useful_hint(chunk, subject):
             wording.hints.append(" ".join(chunk.tokens))
     return wording
 
@@ -83,6 +92,7 @@ def _split_chunks(tokens: list[str]) -> list[Chunk]:
             # "Salt and pepper mills" is one phrase.
             chunks[-1].tokens.extend([prefix, *group])
         elif chunks and prefix == "of" and chunks[-1].tokens[-1] in COLLECTIVE_NOUNS:
+            # "A pair of boots" asks for boots.
             chunks[-1].tokens[-1:] = group
         else:
             chunks.append(Chunk(prefix, list(group)))
@@ -98,11 +108,14 @@ def _find_subject_chunks(chunks: list[Chunk]) -> list[Chunk]:
     ]
     if not candidates:
         # "My kettle has broken" and "£40 for a kettle" both ask for a kettle.
-        named_chunks = (chunk for chunk in chunks if chunk.names_product)
-        return [chunk for chunk in named_chunks if not _PURPOSE_CUE_PATTERN.search(chunk.prefix)][
-            :1
+        products = [
+            chunk
+            for chunk in chunks
+            if chunk.names_product and not _PURPOSE_CUE_PATTERN.search(chunk.prefix)
         ]
-    subject = max(candidates, key=lambda chunk: chunk.names_product + _is_requested(chunk))
+        return products[:1]
+    # A known product and a cue such as "need" each count one. The earliest chunk wins a tie.
+    subject = max(candidates, key=lambda chunk: sum([chunk.names_product, _is_requested(chunk)]))
     alternatives = [subject]
     for chunk in chunks[chunks.index(subject) + 1 :]:
         if not (_CONJUNCTION_PATTERN.fullmatch(chunk.prefix) and chunk.names_product):
@@ -137,6 +150,16 @@ def _is_context(chunk: Chunk) -> bool:
 
 def _is_feature(chunk: Chunk) -> bool:
     return bool(_FEATURE_CUE_PATTERN.search(chunk.prefix))
+
+
+def _is_description(chunk: Chunk) -> bool:
+    """True for the color in "a mug, in green", and false in "polish for my silver"."""
+    return not chunk.nouns and not re.search(r"\b(?:my|our|for)\b", chunk.prefix)
+
+
+def _is_useful_hint(chunk: Chunk, subject: str) -> bool:
+    is_vague = bool(subject) and chunk.tokens[-1] in _VAGUE_LOCATIONS
+    return not is_vague and not all(map(str.isdigit, chunk.tokens))
 
 
 def _is_added_feature(chunk: Chunk, chunks: list[Chunk]) -> bool:

@@ -1,7 +1,7 @@
 """Explains an empty result: we do not stock the product, or a constraint is in the way."""
 
 from collections.abc import Iterator
-from itertools import islice
+from itertools import chain, islice
 from typing import NamedTuple
 
 from sqlalchemy.orm import Session
@@ -15,7 +15,6 @@ from tuppence.assistant.constraints import (
     remove_constraint,
 )
 from tuppence.assistant.engine import DialogState, Reply, Suggestion
-from tuppence.assistant.query_parser import list_traits
 from tuppence.assistant.refinement import round_up_to_pound
 from tuppence.assistant.replies.questions import (
     suggest_categories,
@@ -23,10 +22,11 @@ from tuppence.assistant.replies.questions import (
     suggest_related_types,
 )
 from tuppence.assistant.request import ShoppingRequest
-from tuppence.assistant.selection import select_products
+from tuppence.assistant.selection import Selection, select_products
 from tuppence.catalog.trait_vocabulary import COLORS, MATERIALS
 from tuppence.core.money import format_pence
 from tuppence.search.query import SortOrder
+from tuppence.search.terms import list_traits
 from tuppence.taste.preferences import Preferences
 
 # Testing a constraint costs one search.
@@ -51,19 +51,26 @@ _FILTERS_RELAXATION = Relaxation(
 )
 
 
-def explain_no_match(session: Session, state: DialogState, preferences: Preferences) -> Reply:
+def explain_no_match(
+    session: Session, state: DialogState, preferences: Preferences, selection: Selection
+) -> Reply:
+    """`selection` is the empty result of `state.request`."""
     request = state.request
     unfiltered_request = remove_constraint(request, "filters")
     if not (request.subject or request.topics):
         unfiltered_request = unfiltered_request.replace_fields(
             requirements=request.requirements[:1]
         )
-    if not select_products(session, unfiltered_request, Preferences()).products:
+    was_filtered = request != unfiltered_request or selection.has_excluded_candidates
+    if not (was_filtered and _has_products(session, unfiltered_request)):
         return _report_not_stocked(session, request)
-    relaxations = list(islice(_find_relaxations(session, request, preferences), MAX_OFFER_COUNT))
-    if not relaxations:
-        is_taste_only = request == unfiltered_request
-        relaxations = [_TASTE_RELAXATION if is_taste_only else _FILTERS_RELAXATION]
+
+    is_blocked_by_taste = selection.has_excluded_candidates and _has_products(session, request)
+    candidates = chain(
+        [_TASTE_RELAXATION] if is_blocked_by_taste else [],
+        _find_relaxations(session, request, preferences),
+    )
+    relaxations = list(islice(candidates, MAX_OFFER_COUNT)) or [_FILTERS_RELAXATION]
     return Reply(
         text=relaxations[0].explanation,
         answers=[relaxation.offer for relaxation in relaxations],
@@ -71,12 +78,15 @@ def explain_no_match(session: Session, state: DialogState, preferences: Preferen
     )
 
 
+def _has_products(session: Session, request: ShoppingRequest) -> bool:
+    """The user's taste is ignored."""
+    return bool(select_products(session, request, Preferences()).products)
+
+
 def _find_relaxations(
     session: Session, request: ShoppingRequest, preferences: Preferences
 ) -> Iterator[Relaxation]:
     """Yield an offer for each constraint whose removal alone gives a match."""
-    if select_products(session, remove_constraint(request, TASTE_KEY), preferences).products:
-        yield _TASTE_RELAXATION
     constraints = [
         item for item in list_constraints(request) if item.key.startswith(_RELAXABLE_KEYS)
     ]

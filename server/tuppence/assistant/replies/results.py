@@ -5,12 +5,12 @@ from collections import Counter
 from tuppence.assistant.constraints import SORT_LABELS, describe_budget
 from tuppence.assistant.engine import DialogState, Recommendation, Reply, Suggestion
 from tuppence.assistant.parsing.follow_ups import ORDINALS
-from tuppence.assistant.query_parser import list_traits
 from tuppence.assistant.reasons import find_best_rated, list_reasons
 from tuppence.assistant.request import ShoppingRequest
 from tuppence.assistant.selection import Selection
 from tuppence.catalog.trait_vocabulary import COLOR_FAMILIES, COLORS
 from tuppence.search.query import SortOrder
+from tuppence.search.terms import list_traits
 
 _PAIRED_NOUNS = ("boots", "earrings", "gloves", "headphones", "shoes", "socks", "sunglasses")
 _COUNT_WORDS = ["one", "two", "three", "four", "five", "six"]

@@ -1,7 +1,8 @@
 """Replies that involve no search."""
 
 from tuppence.assistant.engine import Destination, DialogState, Reply, Suggestion
-from tuppence.assistant.parsing.topics import TasteStatement, Topic
+from tuppence.assistant.parsing.taste_statements import TasteStatement
+from tuppence.assistant.parsing.topics import Topic
 
 _STARTERS = [Suggestion(text="Inspire me"), Suggestion(text="Find a gift")]
 _DESTINATION_REPLIES = {
