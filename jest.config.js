@@ -27,5 +27,6 @@ module.exports = {
       testMatch: ['<rootDir>/test/acceptance/**/*.test.jsx'],
       setupFilesAfterEnv: ['./test/support/setUpAcceptanceTests.js'],
     },
+    {displayName: 'scripts', roots: ['<rootDir>/dev/scripts'], transform: {}},
   ],
 };

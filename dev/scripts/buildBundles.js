@@ -4,14 +4,13 @@ const {execFileSync} = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
 
-const DEVELOPMENT_PATH_PATTERN = /^(dev|test)\/|^src\/.*\.test\.jsx?$/;
+const {checkBytecodeSize, checkSources} = require('./checkBundle');
+
 const EXAMPLE_API_URL = 'https://api.tuppence.example';
-const MAX_BYTECODE_MEGABYTES = 5.5;
 const HERMES_COMPILER_PATHS = {
   'darwin-arm64': 'osx-bin/hermesc',
   'darwin-x64': 'osx-bin/hermesc',
   'linux-x64': 'linux64-bin/hermesc',
-  'win32-x64': 'win64-bin/hermesc.exe',
 };
 
 function buildBundle(platform) {
@@ -37,14 +36,6 @@ function buildBundle(platform) {
   return bundlePath;
 }
 
-function listDevelopmentSources(bundlePath) {
-  const {sections} = JSON.parse(fs.readFileSync(`${bundlePath}.map`, 'utf8'));
-  return sections
-    .flatMap(section => section.map.sources)
-    .map(source => path.relative('.', source))
-    .filter(source => DEVELOPMENT_PATH_PATTERN.test(source));
-}
-
 /** Uses the flags of a native release build. */
 function compileBytecode(compilerPath, bundlePath) {
   const bytecodePath = `${bundlePath}.hbc`;
@@ -64,28 +55,19 @@ function compileBytecode(compilerPath, bundlePath) {
   return bytecodePath;
 }
 
-function checkBytecodeSize(bundlePath) {
-  const host = `${process.platform}-${process.arch}`;
-  if (!HERMES_COMPILER_PATHS[host]) {
-    console.log(`Bytecode size is unchecked: hermesc has no build for ${host}`);
-    return;
-  }
-  const bytecodePath = compileBytecode(HERMES_COMPILER_PATHS[host], bundlePath);
-  const megabytes = fs.statSync(bytecodePath).size / 1e6;
-  const summary = `${bytecodePath}: ${megabytes.toFixed(2)} MB of bytecode`;
-  if (megabytes > MAX_BYTECODE_MEGABYTES) {
-    throw new Error(`${summary} exceeds ${MAX_BYTECODE_MEGABYTES} MB`);
-  }
-  console.log(summary);
-}
-
+const host = `${process.platform}-${process.arch}`;
 for (const platform of ['android', 'ios']) {
   const bundlePath = buildBundle(platform);
-  const developmentSources = listDevelopmentSources(bundlePath);
-  if (developmentSources.length > 0) {
-    throw new Error(`${bundlePath} contains ${developmentSources.join(', ')}`);
+  checkSources(`${bundlePath}.map`);
+  console.log(`${bundlePath}: no development code`);
+  if (HERMES_COMPILER_PATHS[host]) {
+    const bytecodePath = compileBytecode(
+      HERMES_COMPILER_PATHS[host],
+      bundlePath,
+    );
+    const megabytes = checkBytecodeSize(bytecodePath);
+    console.log(`${bytecodePath}: ${megabytes.toFixed(2)} MB of bytecode`);
+  } else {
+    console.log(`Bytecode size is unchecked: hermesc has no build for ${host}`);
   }
-  const megabytes = (fs.statSync(bundlePath).size / 1e6).toFixed(2);
-  console.log(`${bundlePath}: ${megabytes} MB, no development code`);
-  checkBytecodeSize(bundlePath);
 }
