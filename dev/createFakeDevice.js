@@ -45,6 +45,12 @@ export function createFakeDevice({
     },
   };
 
+  const localFiles = {
+    deletionCount: 0,
+    async deleteAll() {
+      localFiles.deletionCount += 1;
+    },
+  };
   return {
     camera: createFakeCamera(),
     clipboard: {copiedTexts, copyText: text => copiedTexts.push(text)},
@@ -60,6 +66,7 @@ export function createFakeDevice({
       simulateLink: path => linkEmitter.emit(linkPrefix + path),
       simulateShare: fileUrl => linkEmitter.emit(fileUrl),
     },
+    localFiles,
     network: {
       subscribe(listener) {
         listener(hasNetwork);

@@ -1,6 +1,6 @@
 let fileCount = 0;
 
-/** Describes a File as src/device/localFile.js describes a file on a phone. */
+/** Describes a File as src/device/localFiles.js describes a file on a phone. */
 export function describeFile(file, uri) {
   return {name: file.name, sizeBytes: file.size, uri, formPart: file};
 }

@@ -3,7 +3,7 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {api, useGetAccountQuery} from './api';
 import {OFFLINE_QUERIES} from './api/offlineQueries';
-import {useNotificationCleanup} from './notifications/useNotificationCleanup';
+import {useSessionCleanup} from './hooks/useSessionCleanup';
 import {useNotificationDisplay} from './notifications/useNotificationDisplay';
 import {usePermissionSync} from './notifications/usePermissionSync';
 import {useStorePickSchedule} from './notifications/useStorePickSchedule';
@@ -34,7 +34,7 @@ export function AccountSync() {
   const {currentData: account} = useGetAccountQuery(undefined, {
     skip: !sessionToken,
   });
-  useNotificationCleanup();
+  useSessionCleanup();
   return account?.isProfileComplete ? (
     <SignedInSync key={sessionToken} />
   ) : null;

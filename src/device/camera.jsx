@@ -7,7 +7,7 @@ import {
   usePhotoOutput,
 } from 'react-native-vision-camera';
 
-import {describeLocalFile} from './localFile';
+import {storeLocalFile} from './localFiles';
 
 /** Returns the rear camera, which has `hasTorch`, or undefined if there is none. */
 function useRearCamera() {
@@ -25,7 +25,7 @@ function Viewfinder({ref, rearCamera, isActive, isTorchOn, onError, style}) {
   useImperativeHandle(ref, () => ({
     async capturePhoto(name) {
       const {filePath} = await photoOutput.capturePhotoToFile({}, {});
-      return describeLocalFile(`file://${encodeURI(filePath)}`, name);
+      return storeLocalFile(filePath, name);
     },
   }));
 

@@ -6,6 +6,7 @@ import {filePicker} from './filePicker';
 import {fileSharing} from './fileSharing';
 import {haptics} from './haptics';
 import {createLinks} from './links';
+import {localFiles} from './localFiles';
 import {createNetwork} from './network';
 import {createNotifications} from './notifications';
 
@@ -18,6 +19,7 @@ export function createDevice({apiUrl, linkPrefixes}) {
     fileSharing,
     haptics,
     links: createLinks(linkPrefixes),
+    localFiles,
     network: createNetwork(apiUrl),
     notifications: createNotifications(),
     WebView,

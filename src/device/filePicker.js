@@ -6,7 +6,7 @@ import {
 } from '@react-native-documents/picker';
 import {Platform} from 'react-native';
 
-import {describeLocalFile} from './localFile';
+import {storeLocalFile} from './localFiles';
 
 const PICKER_TYPES_BY_FORMAT = {
   // Android's file providers disagree on the type of a CSV file.
@@ -28,7 +28,7 @@ async function importFile(url, name) {
   if (copy.status === 'error') {
     throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
   }
-  return describeLocalFile(copy.localUri, fileName);
+  return storeLocalFile(decodeURIComponent(copy.localUri), fileName);
 }
 
 /** `formats` are keys of PICKER_TYPES_BY_FORMAT. Resolves to null if the user cancels. */

@@ -1,11 +1,8 @@
-import {
-  CachesDirectoryPath,
-  downloadFile,
-  exists,
-  unlink,
-} from '@dr.pogodin/react-native-fs';
+import {CachesDirectoryPath, downloadFile} from '@dr.pogodin/react-native-fs';
 import {errorCodes, saveDocuments} from '@react-native-documents/picker';
 import {Platform, Share} from 'react-native';
+
+import {convertPathToUri, deleteIfPresent} from './localFiles';
 
 const OK_STATUS = 200;
 // The server builds the whole file before it sends the first byte.
@@ -47,13 +44,11 @@ async function shareDownload({url, headers, fileName, mimeType}) {
       readTimeout: READ_TIMEOUT_MS,
     }).promise;
     if (statusCode === OK_STATUS) {
-      await shareFile(`file://${encodeURI(path)}`, fileName, mimeType);
+      await shareFile(convertPathToUri(path), fileName, mimeType);
     }
     return statusCode;
   } finally {
-    if (await exists(path)) {
-      await unlink(path);
-    }
+    await deleteIfPresent(path);
   }
 }
 
