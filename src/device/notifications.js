@@ -8,6 +8,7 @@ import {Linking, Platform} from 'react-native';
 import escapeHtml from 'validator/lib/escape';
 
 import {colors} from '../theme';
+import {createSerialQueue} from '../utils/createSerialQueue';
 
 const IS_ANDROID = Platform.OS === 'android';
 const UPDATES_CHANNEL = {
@@ -108,13 +109,8 @@ function listenForPresses() {
 
 /** A notification is `{id, title, body, path}`; a scheduled one adds `timestamp`. */
 export function createNotifications() {
-  let lastOperation = Promise.resolve();
-
-  // Operations run in order, so that one in progress cannot outlast a later cancellation.
-  function enqueueOperation(operation) {
-    lastOperation = lastOperation.then(operation, operation);
-    return lastOperation;
-  }
+  // An operation in progress must not outlast a later cancellation.
+  const enqueueOperation = createSerialQueue();
 
   return {
     cancelAll: () => enqueueOperation(() => notifee.cancelAllNotifications()),

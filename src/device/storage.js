@@ -1,5 +1,7 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 
+import {createSerialQueue} from '../utils/createSerialQueue';
+
 const CHUNK_COUNT = 16;
 const LOW_SURROGATE_PATTERN = /[\uDC00-\uDFFF]/;
 
@@ -26,6 +28,8 @@ function getChunk(value, index) {
  */
 export function createStorage() {
   const storage = createAsyncStorage('tuppence');
+  // AsyncStorage runs each call on its own thread, so an older write could commit last.
+  const enqueueWrite = createSerialQueue();
   return {
     async getItem(key) {
       const chunkKeys = listChunkKeys(key);
@@ -37,8 +41,9 @@ export function createStorage() {
         chunkKey,
         getChunk(value, index),
       ]);
-      return storage.setMany(Object.fromEntries(entries));
+      return enqueueWrite(() => storage.setMany(Object.fromEntries(entries)));
     },
-    removeItem: key => storage.removeMany(listChunkKeys(key)),
+    removeItem: key =>
+      enqueueWrite(() => storage.removeMany(listChunkKeys(key))),
   };
 }

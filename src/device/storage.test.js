@@ -39,3 +39,32 @@ it('does not split a surrogate pair between rows', async () => {
 
   expect(characters).toEqual(Array(9).fill('🎁'));
 });
+
+it('keeps the newer value when an older write is slower', async () => {
+  const nativeStorage = createAsyncStorage('tuppence');
+  const setMany = nativeStorage.setMany.bind(nativeStorage);
+  jest.spyOn(nativeStorage, 'setMany').mockImplementationOnce(async entries => {
+    await new Promise(setImmediate);
+    await setMany(entries);
+  });
+  const storage = createStorage();
+
+  await Promise.all([
+    storage.setItem('state', 'signed in'),
+    storage.setItem('state', 'signed out'),
+  ]);
+
+  expect(await storage.getItem('state')).toBe('signed out');
+});
+
+it('accepts a write after one that failed', async () => {
+  jest
+    .spyOn(createAsyncStorage('tuppence'), 'setMany')
+    .mockRejectedValueOnce(new Error('disk is full'));
+  const storage = createStorage();
+  await expect(storage.setItem('state', 'first')).rejects.toThrow();
+
+  await storage.setItem('state', 'second');
+
+  expect(await storage.getItem('state')).toBe('second');
+});
