@@ -2,6 +2,7 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 
 import {createFakeDevice} from '../dev/createFakeDevice';
+import {STORAGE_KEY} from '../test/support/createTestStore';
 import {failToConnect, mockApi} from '../test/support/fakeApi';
 import {FakeWebSocket} from '../test/support/FakeWebSocket';
 import {buildOrder} from '../test/support/fixtures/orders';
@@ -16,6 +17,7 @@ import {
 } from '../test/support/fixtures/tasks';
 import {renderApp} from '../test/support/renderApp';
 import {api} from './api';
+import {signedOut} from './store/sessionSlice';
 
 const TASKS = [
   buildTask(),
@@ -78,6 +80,10 @@ function changeAppState(state) {
     ),
   );
 }
+
+beforeEach(() => {
+  AppState.currentState = 'active';
+});
 
 it.each([
   ['basket', 'Kiln vase'],
@@ -151,4 +157,20 @@ it('closes the socket in the background and reconnects in the foreground', async
     true,
     false,
   ]);
+});
+
+it('writes the cache when the app enters the background', async () => {
+  const {storage} = await startOnline();
+
+  await changeAppState('background');
+
+  expect(await storage.getItem(STORAGE_KEY)).toContain('Kiln stoneware vase');
+});
+
+it('deletes photographed and picked files on sign-out', async () => {
+  const {device, store} = await startOnline();
+
+  await act(async () => store.dispatch(signedOut()));
+
+  expect(device.localFiles.deletionCount).toBe(1);
 });

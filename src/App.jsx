@@ -9,7 +9,7 @@ export function App({device, store, persistor}) {
   return (
     <AppProviders device={device} store={store} persistor={persistor}>
       <StatusBar barStyle="dark-content" />
-      <BackgroundSync />
+      <BackgroundSync persistor={persistor} />
       <AccountSync />
       <RootNavigator />
     </AppProviders>

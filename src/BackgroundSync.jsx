@@ -9,17 +9,24 @@ import {useIsOffline} from './hooks/useIsOffline';
 import {useMessageQueueFlush} from './hooks/useMessageQueueFlush';
 import {networkChanged} from './store/connectivitySlice';
 
-/** Keeps the store in step with the network and the server. Renders nothing. */
-export function BackgroundSync() {
+/** Synchronizes the store with the network, the server and storage. Renders nothing. */
+export function BackgroundSync({persistor}) {
   const dispatch = useDispatch();
   const {network} = useDevice();
+  const isForeground = useIsForeground();
   const isOffline = useIsOffline();
 
   useEffect(
     () => network.subscribe(hasNetwork => dispatch(networkChanged(hasNetwork))),
     [dispatch, network],
   );
-  useServerConnection(useIsForeground());
+  // The system can end a background app before the next periodic write.
+  useEffect(() => {
+    if (!isForeground) {
+      persistor.flush();
+    }
+  }, [isForeground, persistor]);
+  useServerConnection(isForeground);
   useMessageQueueFlush();
   useAnnouncement(isOffline && 'You’re offline');
 

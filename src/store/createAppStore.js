@@ -6,7 +6,7 @@ import {configSlice} from './configSlice';
 import {connectivitySlice} from './connectivitySlice';
 import {messageQueueSlice} from './messageQueueSlice';
 import {notificationPermissionSlice} from './notificationPermissionSlice';
-import {createPersistConfig} from './persistence';
+import {createPersistConfig, createPersistenceMiddleware} from './persistence';
 import {sessionMiddleware} from './sessionMiddleware';
 import {sessionSlice} from './sessionSlice';
 
@@ -28,7 +28,13 @@ export function createAppStore({apiUrl, storage}) {
       getDefaultMiddleware({
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(api.middleware, sessionMiddleware),
+      }).concat(
+        api.middleware,
+        // It precedes sessionMiddleware, so that one write ends a session and clears its cache.
+        createPersistenceMiddleware(() => persistor),
+        sessionMiddleware,
+      ),
   });
-  return {store, persistor: persistStore(store)};
+  const persistor = persistStore(store);
+  return {store, persistor};
 }

@@ -1,7 +1,6 @@
-import {waitForRehydration} from '../../dev/waitForRehydration';
+import {createTestStore} from '../../test/support/createTestStore';
 import {
   failToConnect,
-  FAKE_API_URL,
   mockApi,
   respondWithError,
 } from '../../test/support/fakeApi';
@@ -10,22 +9,14 @@ import {
   CONVERSATION_ID,
   MESSAGES_PATH,
 } from '../../test/support/fixtures/chat';
-import {createFakeStorage} from '../../test/support/renderWithStore';
-import {createAppStore} from './createAppStore';
 import {flushMessageQueue} from './flushMessageQueue';
 import {messageQueued, selectUnsentMessages} from './messageQueueSlice';
 import {sessionStarted, signedOut} from './sessionSlice';
 
 const SEND_ROUTE = `POST ${MESSAGES_PATH}`;
 
-async function startStore(storage) {
-  const {store, persistor} = createAppStore({apiUrl: FAKE_API_URL, storage});
-  await waitForRehydration(persistor);
-  return {store, persistor};
-}
-
-async function queueTwoMessages(storage = createFakeStorage()) {
-  const {store, persistor} = await startStore(storage);
+async function queueTwoMessages() {
+  const {storage, store} = await createTestStore();
   store.dispatch(sessionStarted({sessionToken: 'token-1', userId: 'user-1'}));
   for (const id of ['first', 'second']) {
     const input = {id, text: id};
@@ -37,7 +28,7 @@ async function queueTwoMessages(storage = createFakeStorage()) {
       }),
     );
   }
-  return {store, persistor};
+  return {storage, store};
 }
 
 function listStates(store) {
@@ -46,10 +37,8 @@ function listStates(store) {
 
 it('sends messages once and in order after a restart', async () => {
   const api = mockApi({[SEND_ROUTE]: ({body}) => buildExchange(body)});
-  const storage = createFakeStorage();
-  const {persistor} = await queueTwoMessages(storage);
-  await persistor.flush();
-  const {store} = await startStore(storage);
+  const {storage} = await queueTwoMessages();
+  const {store} = await createTestStore({storage});
 
   await store.dispatch(flushMessageQueue());
   await store.dispatch(flushMessageQueue());

@@ -21,7 +21,7 @@ export async function renderScreen(
   function Root(props) {
     return (
       <AppProviders {...props}>
-        <BackgroundSync />
+        <BackgroundSync persistor={props.persistor} />
         <Stack.Navigator screenOptions={{headerShown: false}}>
           <Stack.Screen
             name="Subject"

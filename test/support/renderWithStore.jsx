@@ -6,11 +6,9 @@ import {
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 
 import {createFakeDevice} from '../../dev/createFakeDevice';
-import {waitForRehydration} from '../../dev/waitForRehydration';
 import {api} from '../../src/api';
-import {createAppStore} from '../../src/store/createAppStore';
 import {sessionStarted} from '../../src/store/sessionSlice';
-import {FAKE_API_URL} from './fakeApi';
+import {createTestStore} from './createTestStore';
 import {buildSession} from './fixtures/account';
 
 const INSETS = {top: 47, bottom: 34, left: 0, right: 0};
@@ -24,31 +22,16 @@ afterEach(async () => {
     .forEach(store => store.dispatch(api.util.resetApiState()));
 });
 
-export function createFakeStorage() {
-  const values = new Map();
-  return {
-    getItem: async key => values.get(key) ?? null,
-    setItem: async (key, value) => values.set(key, value),
-    removeItem: async key => values.delete(key),
-  };
-}
-
 /**
  * Renders `<Root device store persistor>` as an entry point would. Pass `session: null` to
  * start signed out or, with an earlier render's `storage`, to simulate a restart.
  */
 export async function renderWithStore(
   Root,
-  {
-    apiUrl = FAKE_API_URL,
-    session = buildSession(),
-    device = createFakeDevice(),
-    storage = createFakeStorage(),
-  } = {},
+  {session = buildSession(), device = createFakeDevice(), ...storeOptions} = {},
 ) {
-  const {store, persistor} = createAppStore({apiUrl, storage});
+  const {persistor, storage, store} = await createTestStore(storeOptions);
   openStores.push(store);
-  await waitForRehydration(persistor);
   if (session) {
     store.dispatch(sessionStarted(session));
   }

@@ -1,5 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 
+import {STORAGE_KEY} from '../../../test/support/createTestStore';
 import {mockApi, respondWithError} from '../../../test/support/fakeApi';
 import {renderApp} from '../../../test/support/renderApp';
 
@@ -45,7 +46,7 @@ it('clears the phone’s storage after deletion', async () => {
   await screen.findByText('Your account has been deleted.');
   await act(() => persistor.flush());
 
-  expect(await storage.getItem('persist:tuppence')).not.toMatch(
+  expect(await storage.getItem(STORAGE_KEY)).not.toMatch(
     /Sam Taylor|session-token/,
   );
 });
