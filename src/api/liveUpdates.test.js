@@ -1,8 +1,7 @@
 import {FakeWebSocket} from '../../test/support/FakeWebSocket';
 import {connectLiveUpdates} from './liveUpdates';
 
-function connectWithFakeTimers() {
-  jest.useFakeTimers();
+function connectWithMocks() {
   const callbacks = {
     onReady: jest.fn(),
     onChange: jest.fn(),
@@ -22,7 +21,7 @@ function closeLastSocket(code) {
 }
 
 it('sends the token in the first message and not in the URL', () => {
-  connectWithFakeTimers();
+  connectWithMocks();
   const [socket] = FakeWebSocket.instances;
 
   socket.onopen();
@@ -34,7 +33,7 @@ it('sends the token in the first message and not in the URL', () => {
 });
 
 it('waits longer after each failed connection', () => {
-  connectWithFakeTimers();
+  connectWithMocks();
   for (const ceilingMs of [1000, 2000]) {
     closeLastSocket(1006);
     jest.advanceTimersByTime(ceilingMs);
@@ -47,7 +46,7 @@ it('waits longer after each failed connection', () => {
 });
 
 it('stops reconnecting when the session is refused', () => {
-  const {onUnauthorized} = connectWithFakeTimers();
+  const {onUnauthorized} = connectWithMocks();
 
   closeLastSocket(4401);
   jest.runAllTimers();
@@ -57,7 +56,7 @@ it('stops reconnecting when the session is refused', () => {
 });
 
 it('closes a socket that opens after the disconnection', () => {
-  connectWithFakeTimers().disconnect();
+  connectWithMocks().disconnect();
   const [socket] = FakeWebSocket.instances;
   socket.isClosed = false;
 

@@ -1,6 +1,6 @@
 import {formatRecentDate, formatShortDate, parseTypedDate} from './dates';
 
-beforeEach(() => jest.useFakeTimers({now: new Date('2027-07-02T12:00:00Z')}));
+beforeEach(() => jest.setSystemTime(new Date('2027-07-02T12:00:00Z')));
 
 it('formats an instant as its UK date', () => {
   expect(formatShortDate('2027-06-10T23:30:00Z')).toBe('11 Jun');

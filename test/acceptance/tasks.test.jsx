@@ -3,19 +3,14 @@ import {act, screen} from '@testing-library/react-native';
 import {renderLiveApp} from '../support/renderApp';
 import {callApi, createAccount} from '../support/stack';
 
-/** The rendered app receives live updates while a request is in flight. */
-function callApiInAct(route, options) {
-  return act(() => callApi(route, options));
-}
-
 async function fetchOnlyTask(session) {
-  const {items} = await callApiInAct('GET /tasks', {session});
+  const {items} = await callApi('GET /tasks', {session});
   expect(items).toHaveLength(1);
   return items[0];
 }
 
 async function listTaskFeeAmounts(session) {
-  const {items} = await callApiInAct('GET /fees', {session});
+  const {items} = await callApi('GET /fees', {session});
   return items
     .filter(charge => charge.sourceType === 'task')
     .map(charge => charge.amountPence);
@@ -30,10 +25,10 @@ async function openScenarioTask(scenario) {
 }
 
 async function postOperatorAction(task, action, body) {
-  const session = await callApiInAct('POST /dev/sessions', {
+  const session = await callApi('POST /dev/sessions', {
     body: {email: 'operator@example.com'},
   });
-  await callApiInAct(`POST /operator/tasks/${task.id}/${action}`, {
+  await callApi(`POST /operator/tasks/${task.id}/${action}`, {
     session,
     body,
   });

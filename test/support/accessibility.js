@@ -8,14 +8,11 @@ export async function listAccessibilityViolations(page, impacts = ALL_IMPACTS) {
     await page.evaluate(axe.source);
   }
   const violations = await page.evaluate(async () => {
-    // The phone draws the status bar, and frames hold other companies' pages.
-    const results = await window.axe.run(
-      {exclude: '#status-bar'},
-      {
-        iframes: false,
-        resultTypes: ['violations'],
-      },
-    );
+    // Frames hold other companies' pages.
+    const results = await window.axe.run({
+      iframes: false,
+      resultTypes: ['violations'],
+    });
     return results.violations;
   });
   return violations

@@ -1,3 +1,5 @@
+import './failOnConsole';
+
 import {configure} from '@testing-library/react-native';
 import NodeWebSocket from 'ws';
 
@@ -10,3 +12,14 @@ global.WebSocket = class extends NodeWebSocket {
     this.on('error', () => this.terminate());
   }
 };
+
+beforeEach(() => {
+  // The server's responses and live updates arrive at any time, so `act` cannot enclose them.
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+// redux-persist cannot stop its write interval, which would delay the worker's exit.
+const setIntervalSpy = jest.spyOn(global, 'setInterval');
+afterAll(() =>
+  setIntervalSpy.mock.results.forEach(({value}) => clearInterval(value)),
+);

@@ -1,3 +1,5 @@
+import './failOnConsole';
+
 import {configure} from '@testing-library/react-native';
 
 import {mockApi} from './fakeApi';
@@ -9,8 +11,10 @@ global.WebSocket = FakeWebSocket;
 global.XMLHttpRequest = FakeXMLHttpRequest;
 
 beforeEach(() => {
+  // A real timer could update React outside `act`. The fake API's streams need these three.
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
   FakeWebSocket.instances = [];
   mockApi();
 });
-
-afterEach(() => jest.useRealTimers());

@@ -34,11 +34,11 @@ it('shows a change while it is being saved', async () => {
   await disableSwitch();
 
   await waitFor(() =>
-    expect(api.listRequests(SAVE_ROUTE)).toMatchObject([
-      {body: {isEnabled: false}},
-    ]),
+    expect(screen.getByLabelText(SWITCH_LABEL)).not.toBeChecked(),
   );
-  expect(screen.getByLabelText(SWITCH_LABEL)).not.toBeChecked();
+  expect(api.listRequests(SAVE_ROUTE)).toMatchObject([
+    {body: {isEnabled: false}},
+  ]);
 });
 
 it('rolls back a change that fails', async () => {
