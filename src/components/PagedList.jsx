@@ -8,6 +8,10 @@ import {colors, spacing} from '../theme';
 import {Button} from './Button';
 import {QueryBoundary} from './QueryBoundary';
 
+function getItemId(item) {
+  return item.id;
+}
+
 function NextPageFooter({query}) {
   if (query.isFetchingNextPage) {
     return (
@@ -56,7 +60,9 @@ export function PagedList({
     return (
       <ListComponent
         data={items}
-        keyExtractor={item => item.id}
+        keyExtractor={getItemId}
+        // Rows then render only when their item or `renderItem` changes.
+        strictMode
         onEndReached={loadNextPage}
         onEndReachedThreshold={1}
         windowSize={7}
