@@ -103,6 +103,23 @@ it('opens a listed notification and marks it as read', async () => {
   ]);
 });
 
+it('marks nothing as read when a notification arrives in the open list', async () => {
+  const first = buildNotification({isClaimable: false});
+  const {server, user} = await startApp({items: [first]});
+  await user.press(
+    await screen.findByRole('button', {name: 'Notifications, 1 new'}),
+  );
+  server.routes['GET /notifications'] = buildNotificationPage([
+    {...first, id: 'notification-2', title: 'Brightline replied'},
+    first,
+  ]);
+
+  await announceChange('Notifications');
+
+  expect(await screen.findByText('Brightline replied')).toBeVisible();
+  expect(server.listRequests('POST /notifications/read')).toEqual([]);
+});
+
 it.each([
   'approveTask',
   'completeTasteTest',

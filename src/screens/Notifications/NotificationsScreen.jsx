@@ -1,5 +1,5 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback} from 'react';
+import {useCallback, useEffect, useRef} from 'react';
 
 import {
   flattenPages,
@@ -23,14 +23,19 @@ function renderNotification({item}) {
 function useMarkReadOnBlur(notifications) {
   const [markRead] = useMarkNotificationsReadMutation();
   const newestId = notifications.find(item => !item.isRead)?.id;
+  // As a dependency, a new id would run the cleanup while the screen is still focused.
+  const newestIdRef = useRef(newestId);
+  useEffect(() => {
+    newestIdRef.current = newestId;
+  }, [newestId]);
   useFocusEffect(
     useCallback(
       () => () => {
-        if (newestId) {
-          markRead({readMarkerInput: {newestId}});
+        if (newestIdRef.current) {
+          markRead({readMarkerInput: {newestId: newestIdRef.current}});
         }
       },
-      [markRead, newestId],
+      [markRead],
     ),
   );
 }
