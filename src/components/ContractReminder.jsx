@@ -9,7 +9,7 @@ import {IconTile} from './IconTile';
 import {Text} from './Text';
 
 /** Offers a reminder before `contractEndDate`. Renders nothing without one, or if it is too near. */
-export function ContractReminder({provider, contractEndDate, style}) {
+export function ContractReminder({provider, contractEndDate}) {
   const {currentData} = useListContractRemindersQuery(undefined, {
     skip: !provider?.isUk || !contractEndDate,
   });
@@ -34,7 +34,7 @@ export function ContractReminder({provider, contractEndDate, style}) {
       candidate.contractEndDate === contractEndDate,
   );
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={styles.card}>
       <IconTile
         icon={reminder ? 'bell-check-outline' : 'bell-outline'}
         tone={reminder ? 'success' : 'primary'}

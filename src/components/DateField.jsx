@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
-import {Keyboard, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {
   formatDateForInput,
@@ -43,11 +43,6 @@ export function DateField({control, name, allowsFuture = true, ...props}) {
   const {field} = useController(controllerProps);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
 
-  function openCalendar() {
-    Keyboard.dismiss();
-    setIsCalendarOpen(true);
-  }
-
   function selectDate(date) {
     field.onChange(formatDateForInput(date));
     setIsCalendarOpen(false);
@@ -65,7 +60,7 @@ export function DateField({control, name, allowsFuture = true, ...props}) {
             icon="calendar-outline"
             label="Choose from a calendar"
             color="primary"
-            onPress={openCalendar}
+            onPress={() => setIsCalendarOpen(true)}
             style={styles.button}
           />
         }

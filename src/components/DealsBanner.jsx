@@ -34,7 +34,7 @@ function describeComparison({status, results: [best]}, sector) {
  * are optional: `planName`, `speedMbps`, `dataGb`, `contractEndDate`, and the `billId` or
  * unapproved `taskId` to which Compare can save a speed or data allowance.
  */
-export function DealsBanner({provider, billId, taskId, style, ...plan}) {
+export function DealsBanner({provider, billId, taskId, ...plan}) {
   const navigation = useNavigation();
   const comparisonArguments = buildComparisonArguments({
     ...plan,
@@ -66,7 +66,6 @@ export function DealsBanner({provider, billId, taskId, style, ...plan}) {
           taskId,
         })
       }
-      style={style}
       {...describeComparison(comparison, provider.sector)}
     />
   );

@@ -2,9 +2,8 @@ import {useForm} from 'react-hook-form';
 
 import {useSubmit} from '../hooks/useSubmit';
 import {BottomSheet} from './BottomSheet';
-import {Button} from './Button';
-import {FieldError} from './FieldError';
 import {FormField} from './FormField';
+import {SheetSubmit} from './SheetSubmit';
 
 /** Edits one text value. `onSave` takes the text and returns a promise. */
 export function EditFieldSheet({
@@ -18,24 +17,20 @@ export function EditFieldSheet({
   ...fieldProps
 }) {
   const form = useForm({values: {text: value}});
-  const {submit, isSubmitting, errorMessage} = useSubmit(
-    form,
-    async ({text}) => {
-      await onSave(text);
-      onClose();
-    },
-  );
+  const submission = useSubmit(form, async ({text}) => {
+    await onSave(text);
+    onClose();
+  });
   return (
     <BottomSheet isOpen={isOpen} onClose={onClose} title={title}>
       <Field
         control={form.control}
         name="text"
         enterKeyHint="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
         {...fieldProps}
       />
-      <FieldError message={errorMessage} />
-      <Button label={submitLabel} isLoading={isSubmitting} onPress={submit} />
+      <SheetSubmit label={submitLabel} submission={submission} />
     </BottomSheet>
   );
 }

@@ -41,7 +41,7 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 52,
+    minHeight: sizes.header,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: spacing.xs,

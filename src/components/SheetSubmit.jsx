@@ -1,7 +1,7 @@
 import {Button} from './Button';
 import {FieldError} from './FieldError';
 
-/** A sheet's error and main button. `submission` is the result of useSubmit. */
+/** A form's error and main button. `submission` is the result of useSubmit. */
 export function SheetSubmit({label, submission}) {
   const {submit, isSubmitting, errorMessage} = submission;
   return (

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
-import {spacing} from '../theme';
+import {sizes, spacing} from '../theme';
 import {Text} from './Text';
 
 /** The large title of a tab's screen. */
@@ -17,7 +17,7 @@ export function TabHeader({title, color, action}) {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 52,
+    minHeight: sizes.header,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

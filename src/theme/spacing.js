@@ -10,4 +10,4 @@ export const spacing = {
 
 export const radii = {badge: 4, control: 8, card: 12, sheet: 16, round: 999};
 
-export const sizes = {control: 48, touchTarget: 44};
+export const sizes = {control: 48, header: 52, touchTarget: 44};

@@ -4,11 +4,11 @@ import {maxLengths, useSuggestProviderMutation} from '../../api';
 import {useSubmit} from '../../hooks/useSubmit';
 import {getSectorIcon, getSectorLabel, sectors} from '../../utils/sectors';
 import {nameRules} from '../../utils/validation';
-import {Button} from '../Button';
 import {Checkbox} from '../Checkbox';
 import {ChoiceField} from '../ChoiceField';
 import {FieldError} from '../FieldError';
 import {FormField} from '../FormField';
+import {SheetSubmit} from '../SheetSubmit';
 
 const SECTOR_OPTIONS = sectors.map(sector => ({
   value: sector,
@@ -39,10 +39,8 @@ export function AddProviderForm({initialName, onAdded}) {
   const form = useForm({
     defaultValues: {name: initialName, sector: null, isUk: false},
   });
-  const {submit, isSubmitting, errorMessage} = useSubmit(
-    form,
-    async providerSuggestionInput =>
-      onAdded(await suggestProvider({providerSuggestionInput}).unwrap()),
+  const submission = useSubmit(form, async providerSuggestionInput =>
+    onAdded(await suggestProvider({providerSuggestionInput}).unwrap()),
   );
   return (
     <>
@@ -63,8 +61,7 @@ export function AddProviderForm({initialName, onAdded}) {
         rules={{required: 'Choose the closest kind.'}}
       />
       <UkConfirmationField control={form.control} />
-      <FieldError message={errorMessage} />
-      <Button label="Add company" isLoading={isSubmitting} onPress={submit} />
+      <SheetSubmit label="Add company" submission={submission} />
     </>
   );
 }

@@ -9,7 +9,7 @@ import {RowSkeleton} from '../skeleton/RowSkeleton';
 import {SkeletonGroup} from '../skeleton/SkeletonGroup';
 import {ProviderRow} from './ProviderRow';
 
-// A result for each keystroke would evict orders and tasks from the persisted cache.
+// A result for each keystroke would evict other queries from the persisted cache.
 api.enhanceEndpoints({endpoints: {searchProviders: {keepUnusedDataFor: 0}}});
 
 export function ProviderResults({search, onSelect, onAdd}) {

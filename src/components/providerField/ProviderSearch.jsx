@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Keyboard, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {maxLengths} from '../../api';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
@@ -16,11 +16,6 @@ export function ProviderSearch({initialSearch, onSelect, ...fieldProps}) {
   const [text, setText] = useState(initialSearch.slice(0, MAX_NAME_LENGTH));
   const [isAdding, setIsAdding] = useState(false);
   const search = useDebouncedValue(text.trim());
-
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsAdding(true);
-  }
 
   return (
     <>
@@ -39,7 +34,7 @@ export function ProviderSearch({initialSearch, onSelect, ...fieldProps}) {
           <ProviderResults
             search={search}
             onSelect={onSelect}
-            onAdd={openSheet}
+            onAdd={() => setIsAdding(true)}
           />
         </Card>
       )}

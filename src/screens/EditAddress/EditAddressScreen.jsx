@@ -12,14 +12,13 @@ import {
   buildAddressInput,
   getAddressFormValues,
 } from '../../components/AddressFields';
-import {Button} from '../../components/Button';
 import {Checkbox} from '../../components/Checkbox';
 import {DiscardChangesSheet} from '../../components/DiscardChangesSheet';
-import {FieldError} from '../../components/FieldError';
 import {FormField} from '../../components/FormField';
 import {FormLayout} from '../../components/FormLayout';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
+import {SheetSubmit} from '../../components/SheetSubmit';
 import {useSubmit} from '../../hooks/useSubmit';
 import {nameRules} from '../../utils/validation';
 import {RemoveAddressButton} from './RemoveAddressButton';
@@ -50,11 +49,7 @@ export function EditAddressScreen({navigation, route}) {
     setIsFinished(true);
   }
 
-  const {submit, isSubmitting, errorMessage} = useSubmit(
-    form,
-    saveAddress,
-    ADDRESS_FIELD_BY_ERROR_CODE,
-  );
+  const submission = useSubmit(form, saveAddress, ADDRESS_FIELD_BY_ERROR_CODE);
 
   // Leaves after the render in which DiscardChangesSheet stops blocking.
   useEffect(() => {
@@ -81,16 +76,7 @@ export function EditAddressScreen({navigation, route}) {
       }
       offlineMessage="You’re offline. Reconnect to save.">
       <FormLayout
-        actions={
-          <>
-            <FieldError message={errorMessage} />
-            <Button
-              label="Save address"
-              isLoading={isSubmitting}
-              onPress={submit}
-            />
-          </>
-        }>
+        actions={<SheetSubmit label="Save address" submission={submission} />}>
         <FormField
           control={form.control}
           name="recipientName"
@@ -101,7 +87,7 @@ export function EditAddressScreen({navigation, route}) {
           enterKeyHint="next"
           onSubmitEditing={() => form.setFocus('line1')}
         />
-        <AddressFields form={form} onSubmit={submit} />
+        <AddressFields form={form} onSubmit={submission.submit} />
         {!address?.isDefault && (
           <Controller
             control={form.control}

@@ -2,9 +2,8 @@ import {useEffect} from 'react';
 import {useForm} from 'react-hook-form';
 
 import {ADDRESS_FIELD_BY_ERROR_CODE} from '../../components/AddressFields';
-import {Button} from '../../components/Button';
-import {FieldError} from '../../components/FieldError';
 import {FormLayout} from '../../components/FormLayout';
+import {SheetSubmit} from '../../components/SheetSubmit';
 import {useSubmit} from '../../hooks/useSubmit';
 
 const FIELD_BY_ERROR_CODE = {
@@ -15,11 +14,7 @@ const FIELD_BY_ERROR_CODE = {
 /** The form of one step. It copies its values to `draftRef`, so going back loses nothing. */
 export function StepForm({Fields, draftRef, needsEmail, submitLabel, onSave}) {
   const form = useForm({defaultValues: draftRef.current});
-  const {submit, isSubmitting, errorMessage} = useSubmit(
-    form,
-    onSave,
-    FIELD_BY_ERROR_CODE,
-  );
+  const submission = useSubmit(form, onSave, FIELD_BY_ERROR_CODE);
 
   useEffect(
     () =>
@@ -34,17 +29,12 @@ export function StepForm({Fields, draftRef, needsEmail, submitLabel, onSave}) {
 
   return (
     <FormLayout
-      actions={
-        <>
-          <FieldError message={errorMessage} />
-          <Button
-            label={submitLabel}
-            isLoading={isSubmitting}
-            onPress={submit}
-          />
-        </>
-      }>
-      <Fields form={form} needsEmail={needsEmail} onSubmit={submit} />
+      actions={<SheetSubmit label={submitLabel} submission={submission} />}>
+      <Fields
+        form={form}
+        needsEmail={needsEmail}
+        onSubmit={submission.submit}
+      />
     </FormLayout>
   );
 }

@@ -1,8 +1,7 @@
 import {useForm} from 'react-hook-form';
 
-import {Button} from '../../components/Button';
-import {FieldError} from '../../components/FieldError';
 import {FormField} from '../../components/FormField';
+import {SheetSubmit} from '../../components/SheetSubmit';
 import {useSubmit} from '../../hooks/useSubmit';
 
 const FIELD_BY_ERROR_CODE = {
@@ -13,7 +12,7 @@ const FIELD_BY_ERROR_CODE = {
 /** One field and its button. `onSubmit` takes the trimmed text and returns a promise. */
 export function SignInForm({label, submitLabel, onSubmit, ...fieldProps}) {
   const form = useForm({defaultValues: {recipient: ''}});
-  const {submit, isSubmitting, errorMessage} = useSubmit(
+  const submission = useSubmit(
     form,
     ({recipient}) => onSubmit(recipient.trim()),
     FIELD_BY_ERROR_CODE,
@@ -27,11 +26,10 @@ export function SignInForm({label, submitLabel, onSubmit, ...fieldProps}) {
         isLabelHidden
         placeholder={label}
         enterKeyHint="send"
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
         {...fieldProps}
       />
-      <FieldError message={errorMessage} />
-      <Button label={submitLabel} isLoading={isSubmitting} onPress={submit} />
+      <SheetSubmit label={submitLabel} submission={submission} />
     </>
   );
 }
