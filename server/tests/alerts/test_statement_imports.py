@@ -1,3 +1,5 @@
+from sqlalchemy import text
+
 from tests.support.concurrency import run_concurrently
 from tests.support.records import list_records, record_queries
 from tests.support.transactions import (
@@ -9,6 +11,7 @@ from tests.support.transactions import (
     store_rows,
 )
 from tuppence.banking.models import BankAccount, Transaction
+from tuppence.banking.statement_imports import save_import
 
 DUPLICATES = [build_charge("2027-01-06")] * 2
 ROWS = build_spaced_charges("2026-12-01", 1, [100, 200, 300, 400])
@@ -125,6 +128,22 @@ def test_import_query_count_does_not_depend_on_its_rows(client, runtime):
         counts.append(len(statements))
 
     assert counts[0] == counts[1]
+
+
+def test_large_import_does_not_reuse_plans_for_a_small_table(session, user):
+    def save_rows(row_count, account_name):
+        rows = build_spaced_charges("2020-01-01", 0, range(1, row_count + 1))
+        save_import(session, user.id, rows, account_name=account_name, file_name="a.csv")
+
+    save_rows(10, "First")
+    session.execute(text("ANALYZE transactions"))
+    save_rows(10, "Second")
+    query = text("SELECT pg_stat_get_xact_numscans('transactions'::regclass)")
+    previous_scan_count = session.scalar(query)
+
+    save_rows(2000, "Third")
+
+    assert session.scalar(query) - previous_scan_count < 10
 
 
 def test_import_counts_only_its_own_accounts_alerts(client, runtime, user):

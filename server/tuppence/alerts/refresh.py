@@ -45,6 +45,8 @@ def _list_findings(session: Session, ledger: Ledger) -> list[Finding]:
 
     findings: list[Finding] = []
     for merchant in ledger.merchants:
+        if not (merchant.has_flags or cancellations):
+            continue
         payee = _build_payee(merchant.identity, matcher, ignored_keys)
         own_cancellations = [
             cancellation

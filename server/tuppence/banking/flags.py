@@ -21,6 +21,10 @@ class MerchantCharges:
     series_list: list[Series]
     credit_indexes: list[int]
 
+    @property
+    def has_flags(self) -> bool:
+        return bool(self.series_list) or any(len(group.indexes) > 1 for group in self.groups)
+
 
 def compute_flags(transactions: Sequence[AnyTransaction]) -> list[Flag]:
     """Return one flag per transaction, in order."""
