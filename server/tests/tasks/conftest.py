@@ -4,9 +4,13 @@ import pytest
 
 from tests.support.fees import create_payment_method
 from tests.support.jobs import run_due_jobs
-from tests.support.tasks import create_approved_task, create_operator
+from tests.support.tasks import create_approved_task, create_operator, open_locked_task
 from tests.support.users import create_user
+from tuppence.mail.reply_parser import ParsedReply, ReplyKind
+from tuppence.tasks.enums import EmailStatus
 from tuppence.tasks.letters.release import release_held_letters
+from tuppence.tasks.models import TaskEmail
+from tuppence.tasks.replies.routing import apply_reply
 
 MONDAY_4_JANUARY = datetime(2027, 1, 4, 10, tzinfo=UTC)
 
@@ -59,3 +63,16 @@ def save_address(runtime, session, operator):
         run_due_jobs(runtime)
 
     return save_address
+
+
+@pytest.fixture
+def receive_reply(session):
+    """A function that applies a verified reply which is already parsed."""
+
+    def receive_reply(task, kind, amount_pence=None, text="Hello.", **fields):
+        reply = ParsedReply(ReplyKind(kind), amount_pence, text, **fields)
+        email = TaskEmail(status=EmailStatus.RECEIVED, subject="Re:", body=text, is_verified=True)
+        with open_locked_task(session, task):
+            apply_reply(session, task, email, reply, "cases+token@tuppence.example")
+
+    return receive_reply

@@ -114,6 +114,15 @@ def test_email_provider_sends_the_text_and_leaves_the_queue(
     assert task.queue_reason is None
 
 
+def test_email_provider_keeps_an_approved_referral_queued(session, task, run_operation):
+    with open_locked_task(session, task):
+        queue_task(session, task, QueueReason.ESCALATION_APPROVED)
+
+    run_operation(operations.email_provider, "The case number is 123.")
+
+    assert task.queue_reason == "escalation_approved"
+
+
 def test_new_queue_reason_ends_a_snooze_and_keeps_the_age(session, task, run_operation):
     queued_at = task.queued_at
     run_operation(operations.snooze_task, get_now() + timedelta(days=1))

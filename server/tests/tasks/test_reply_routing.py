@@ -4,27 +4,8 @@ import pytest
 
 from tests.support.jobs import run_due_jobs
 from tests.support.providers import create_provider
-from tests.support.tasks import enter_offer, fetch_task, open_locked_task, post_decision
-from tuppence.mail.reply_parser import ParsedReply, ReplyKind
+from tests.support.tasks import enter_offer, fetch_task, post_decision
 from tuppence.providers.models import DisputeScheme
-from tuppence.tasks.enums import EmailStatus
-from tuppence.tasks.models import TaskEmail
-from tuppence.tasks.replies.routing import apply_reply
-
-REPLY_ADDRESS = "cases+token@tuppence.example"
-
-
-@pytest.fixture
-def receive_reply(session):
-    """A function that applies a verified reply which is already parsed."""
-
-    def receive_reply(task, kind, amount_pence=None, text="Hello.", **fields):
-        reply = ParsedReply(ReplyKind(kind), amount_pence, text, **fields)
-        email = TaskEmail(status=EmailStatus.RECEIVED, subject="Re:", body=text, is_verified=True)
-        with open_locked_task(session, task):
-            apply_reply(session, task, email, reply, REPLY_ADDRESS)
-
-    return receive_reply
 
 
 @pytest.fixture
@@ -191,7 +172,7 @@ def test_account_holder_refusal_gives_the_user_their_own_letter(client, start_ta
     decision = fetch_task(client, task)["decision"]
     assert decision["recipientAddress"] == "help@brightline.example"
     assert "I pay £12.00 a month." in decision["letter"]["body"]
-    assert REPLY_ADDRESS in decision["letter"]["body"]
+    assert "cases+token@tuppence.example" in decision["letter"]["body"]
 
 
 def test_second_account_holder_refusal_goes_to_an_operator(client, start_task, receive_reply):

@@ -17,12 +17,24 @@ from tuppence.tasks.decisions.requests import (
     request_escalation,
     send_decision_reminder,
 )
-from tuppence.tasks.enums import Decision, EventKind, LetterKind, QueueReason, TaskStatus
+from tuppence.tasks.enums import (
+    Decision,
+    EmailStatus,
+    EventKind,
+    LetterKind,
+    QueueReason,
+    TaskStatus,
+)
 from tuppence.tasks.letters.composition import compose_letter
-from tuppence.tasks.letters.dispatch import queue_letter
+from tuppence.tasks.letters.dispatch import (
+    UNSENT_STATUSES,
+    discard_unsent_letters,
+    has_letter_in_status,
+    queue_letter,
+)
 from tuppence.tasks.models import Task, TaskEvent, TaskOffer
 from tuppence.tasks.operator_queue import queue_task
-from tuppence.tasks.status import lock_task
+from tuppence.tasks.status import lock_task_if_exists
 from tuppence.tasks.timeline import add_event
 
 FOLLOW_UP_WORKING_DAYS = 5
@@ -41,6 +53,15 @@ def schedule_follow_up(task: Task) -> None:
 def reset_follow_ups(task: Task) -> None:
     task.follow_up_count = 0
     task.follow_up_date = None
+    discard_unsent_letters(task, LetterKind.FOLLOW_UP)
+
+
+def is_waiting_for_provider(task: Task) -> bool:
+    return (
+        task.status is TaskStatus.IN_PROGRESS
+        and task.queued_at is None
+        and not has_letter_in_status(task, *UNSENT_STATUSES)
+    )
 
 
 def enqueue_due_tasks(runtime: Runtime) -> None:
@@ -64,9 +85,9 @@ def enqueue_due_tasks(runtime: Runtime) -> None:
 def advance_task(runtime: Runtime, task_id: UUID) -> None:
     """Take the step that is due, if one still is."""
     with runtime.open_transaction() as session:
-        if session.get(Task, task_id) is None:
-            return  # The account was deleted.
-        task = lock_task(session, task_id)
+        task = lock_task_if_exists(session, task_id)
+        if task is None:
+            return
         if has_offer_expired(task):
             expire_offer(session, task)
         elif _is_due(task.decision_reminder_date):
@@ -75,12 +96,12 @@ def advance_task(runtime: Runtime, task_id: UUID) -> None:
             return
         elif _is_due(task.escalation_date):
             request_escalation(session, task)
-        elif _is_due(task.follow_up_date) and task.queued_at is None and _is_working_day():
+        elif _is_due(task.follow_up_date) and is_waiting_for_provider(task) and _is_working_day():
             send_follow_up(session, task)
 
 
 def send_follow_up(session: Session, task: Task) -> None:
-    """Chase the provider or, after the last follow-up, queue the task for an operator."""
+    """Send a follow-up or, after the last one, queue the task for an operator."""
     task.follow_up_date = None
     if task.follow_up_count >= MAX_FOLLOW_UP_COUNT:
         body = "One of our team will try another way to reach them."
@@ -89,7 +110,9 @@ def send_follow_up(session: Session, task: Task) -> None:
         return
 
     task.follow_up_count += 1
-    previous_at = max(event.at for event in task.events if event.kind is EventKind.MESSAGE_SENT)
+    previous_at = max(
+        event.at for event in task.events if event.email and event.email.status is EmailStatus.SENT
+    )
     letter = compose_letter(
         session,
         task,

@@ -24,7 +24,7 @@ from tuppence.tasks.enums import (
 )
 from tuppence.tasks.follow_ups import reset_follow_ups, schedule_follow_up
 from tuppence.tasks.letters.composition import compose_letter
-from tuppence.tasks.letters.dispatch import has_letter_in_status, queue_letter
+from tuppence.tasks.letters.dispatch import dequeue_unless_held, has_letter_in_status, queue_letter
 from tuppence.tasks.models import Task
 from tuppence.tasks.operator_queue import dequeue_task, queue_task
 from tuppence.tasks.outcomes.closing import complete_task
@@ -67,7 +67,7 @@ def add_note(
 def email_provider(session: Session, task: Task, operator: User, body: str) -> None:
     """The letter adds the greeting, the account details and the signature to `body`."""
     require_status(task, *ACTIVE_STATUSES)
-    _leave_queue(session, task)
+    _dequeue_handled_task(session, task)
     reset_follow_ups(task)
     letter = compose_letter(session, task, LetterKind.OPERATOR, text=body)
     queue_letter(session, task, LetterKind.OPERATOR, letter, operator=operator)
@@ -75,7 +75,7 @@ def email_provider(session: Session, task: Task, operator: User, body: str) -> N
 
 def enter_offer(session: Session, task: Task, operator: User, fields: TaskOfferInput) -> None:
     requests.present_offer(session, task, build_offer(task, fields), operator=operator)
-    _leave_queue(session, task)
+    _dequeue_handled_task(session, task)
 
 
 def ask_customer(
@@ -87,7 +87,7 @@ def ask_customer(
     else:
         kind, title = DecisionKind.OPERATOR_QUESTION, "Our team has a question"
     requests.request_decision(session, task, kind, title, body, operator=operator)
-    _leave_queue(session, task)
+    _dequeue_handled_task(session, task)
 
 
 def can_escalate(task: Task) -> bool:
@@ -100,11 +100,11 @@ def propose_escalation(session: Session, task: Task, operator: User) -> None:
     if not can_escalate(task):
         raise ConflictError("escalation_unavailable", f"no dispute scheme covers task {task.id}")
     requests.request_escalation(session, task, operator=operator)
-    _leave_queue(session, task)
+    _dequeue_handled_task(session, task)
 
 
 def withdraw_request(session: Session, task: Task, operator: User) -> None:
-    """The task is queued, since a follow-up would wrongly chase a provider that has replied."""
+    """The task is queued, since a follow-up would wrongly go to a provider that has replied."""
     require_status(task, TaskStatus.NEEDS_DECISION)
     requests.close_pending_request(session, task, Decision.SUPERSEDED)
     add_event(session, task, EventKind.NOTE, "We no longer need your answer", operator=operator)
@@ -132,7 +132,7 @@ def confirm_outcome(
     add_internal_note(session, task, operator, "How it was verified", verification)
 
 
-def _leave_queue(session: Session, task: Task) -> None:
-    """A task with a held letter stays queued, since only an operator can release it."""
-    if not has_letter_in_status(task, EmailStatus.HELD):
-        dequeue_task(session, task)
+def _dequeue_handled_task(session: Session, task: Task) -> None:
+    """An approved referral stays queued, since no email or question completes it."""
+    if task.queue_reason is not QueueReason.ESCALATION_APPROVED:
+        dequeue_unless_held(session, task)

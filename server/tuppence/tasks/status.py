@@ -1,5 +1,6 @@
 """The transition table, and the lock that every change to a task takes first."""
 
+from contextlib import suppress
 from uuid import UUID
 
 from sqlalchemy import select
@@ -41,10 +42,18 @@ def lock_owned_task(session: Session, user_id: UUID, task_id: UUID) -> Task:
 
 def lock_task(session: Session, task_id: UUID) -> Task:
     """Lock a task on behalf of an operator or a job."""
-    user_id = session.scalar(select(Task.user_id).filter_by(id=task_id))
-    if user_id is None:
+    task = lock_task_if_exists(session, task_id)
+    if task is None:
         raise NotFoundError(Task.__name__, task_id)
-    return lock_owned_task(session, user_id, task_id)
+    return task
+
+
+def lock_task_if_exists(session: Session, task_id: UUID) -> Task | None:
+    """Return None if the task's account was deleted, before or while waiting for the lock."""
+    if user_id := session.scalar(select(Task.user_id).filter_by(id=task_id)):
+        with suppress(NotFoundError):
+            return lock_owned_task(session, user_id, task_id)
+    return None
 
 
 def can_change_status(task: Task, status: TaskStatus) -> bool:

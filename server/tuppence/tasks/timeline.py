@@ -45,7 +45,7 @@ def add_event(
 
 
 def add_internal_note(
-    session: Session, task: Task, operator: User, title: str, body: str = ""
+    session: Session, task: Task, operator: User | None, title: str, body: str = ""
 ) -> None:
     add_event(session, task, EventKind.NOTE, title, body, operator=operator, is_internal=True)
 

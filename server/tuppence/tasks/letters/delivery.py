@@ -16,10 +16,11 @@ from tuppence.runtime import Runtime
 from tuppence.settings import Settings
 from tuppence.tasks.enums import ACTIVE_STATUSES, EmailStatus, LetterKind, QueueReason
 from tuppence.tasks.follow_ups import schedule_follow_up
-from tuppence.tasks.letters.dispatch import get_hold_reason
+from tuppence.tasks.letters.composition import OPENING_LETTER_KINDS
+from tuppence.tasks.letters.dispatch import dequeue_unless_held, get_hold_reason, hold_letter
 from tuppence.tasks.models import Task, TaskEmail, TaskEvent
-from tuppence.tasks.operator_queue import dequeue_task, queue_task
-from tuppence.tasks.status import announce_task_change, lock_task
+from tuppence.tasks.operator_queue import queue_task
+from tuppence.tasks.status import announce_task_change, lock_task_if_exists
 from tuppence.uploads.models import Upload
 
 SENDER_NAME = "Tuppence"
@@ -27,6 +28,7 @@ SENDER_NAME = "Tuppence"
 SEND_FAILURE_TIMEOUT = timedelta(hours=1)
 # Asking for a lower price is not a complaint, so no ombudsman would take it.
 COMPLAINT_KINDS = (LetterKind.CLAIM, LetterKind.CANCELLATION)
+OFFER_RESPONSE_KINDS = {LetterKind.ACCEPTANCE, LetterKind.COUNTER_REQUEST}
 
 
 def build_reply_address(settings: Settings, task: Task) -> str:
@@ -38,9 +40,9 @@ def send_letter(runtime: Runtime, event_id: UUID) -> None:
     """An SMTP error propagates, so that the outbox retries with the same Message-ID."""
     with runtime.open_transaction() as session:
         task_id = session.scalar(select(TaskEvent.task_id).filter_by(id=event_id))
-        if task_id is None:
-            return  # The account was deleted.
-        task = lock_task(session, task_id)
+        task = lock_task_if_exists(session, task_id) if task_id else None
+        if task is None:
+            return
         letter = session.get_one(TaskEmail, event_id)
         if not _start_attempt(session, runtime.settings, task, letter):
             return
@@ -50,8 +52,8 @@ def send_letter(runtime: Runtime, event_id: UUID) -> None:
     runtime.adapters.retailer_contact.send_message(message)
 
     with runtime.open_transaction() as session:
-        task = lock_task(session, task_id)
-        record_letter_sent(session, task, session.get_one(TaskEmail, event_id))
+        if task := lock_task_if_exists(session, task.id):
+            record_letter_sent(session, task, session.get_one(TaskEmail, event_id))
 
 
 def record_letter_sent(session: Session, task: Task, letter: TaskEmail) -> None:
@@ -60,7 +62,7 @@ def record_letter_sent(session: Session, task: Task, letter: TaskEmail) -> None:
     session.get_one(TaskEvent, letter.event_id).at = get_now()
     announce_task_change(session, task)
     if task.queue_reason is QueueReason.SEND_FAILED:
-        dequeue_task(session, task)
+        dequeue_unless_held(session, task)
     if task.status not in ACTIVE_STATUSES:
         return
     schedule_follow_up(task)
@@ -70,19 +72,30 @@ def record_letter_sent(session: Session, task: Task, letter: TaskEmail) -> None:
 
 
 def _start_attempt(session: Session, settings: Settings, task: Task, letter: TaskEmail) -> bool:
-    """Address `letter` and return True, unless it is sent, discarded or must now be held."""
+    """Address `letter` and return True, unless it is sent, obsolete or must now be held."""
     if letter.status not in (EmailStatus.QUEUED, EmailStatus.SENDING):
+        return False
+    if _is_superseded(task, letter):
+        letter.status = EmailStatus.DISCARDED
+        announce_task_change(session, task)
         return False
     provider = task.require_provider()
     if hold_reason := get_hold_reason(provider):
-        letter.status = EmailStatus.HELD
-        queue_task(session, task, hold_reason)
+        hold_letter(session, task, letter, hold_reason)
         announce_task_change(session, task)
         return False
     letter.status = EmailStatus.SENDING
     letter.address = provider.contact_email
     letter.message_id = f"<{letter.event_id}@{settings.reply_address.partition('@')[2]}>"
     return True
+
+
+def _is_superseded(task: Task, letter: TaskEmail) -> bool:
+    """True if `letter` was held or retried until the user gave an instruction that replaces it."""
+    later_kinds = {later.letter_kind for later in task.letters[task.letters.index(letter) + 1 :]}
+    if letter.letter_kind is OPENING_LETTER_KINDS[task.type]:
+        return LetterKind.ACCEPTANCE in later_kinds
+    return letter.letter_kind in OFFER_RESPONSE_KINDS and bool(later_kinds & OFFER_RESPONSE_KINDS)
 
 
 def _queue_if_overdue(session: Session, task: Task, letter: TaskEmail) -> None:

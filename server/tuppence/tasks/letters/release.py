@@ -1,11 +1,14 @@
 """Sends the mail that waited for a provider's address, or bounced from its previous one."""
 
+from uuid import UUID
+
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tuppence.core.outbox import enqueue_job
 from tuppence.providers.eligibility import is_claim_restricted
 from tuppence.providers.models import Provider
+from tuppence.runtime import Runtime
 from tuppence.tasks.enums import (
     ACTIVE_STATUSES,
     EmailStatus,
@@ -17,14 +20,13 @@ from tuppence.tasks.letters.composition import OPENING_LETTER_KINDS, compose_ope
 from tuppence.tasks.letters.dispatch import (
     SEND_LETTER_JOB,
     get_hold_reason,
-    has_letter_in_status,
     queue_letter,
     queue_opening_letter,
 )
-from tuppence.tasks.models import Task, TaskEmail
+from tuppence.tasks.models import Task, TaskEmail, TaskEvent
 from tuppence.tasks.operator_queue import dequeue_task
 from tuppence.tasks.schemas.outputs import Letter
-from tuppence.tasks.status import announce_task_change, lock_task
+from tuppence.tasks.status import announce_task_change, lock_task_if_exists
 from tuppence.tasks.timeline import add_internal_note
 from tuppence.users.models import User
 
@@ -33,9 +35,9 @@ HOLD_REASONS = (QueueReason.NO_CONTACT_ADDRESS, QueueReason.UNCHECKED_PROVIDER)
 BLOCKING_REASONS = (*HOLD_REASONS, QueueReason.BOUNCED)
 # These refer to an earlier letter, so that one is resent instead.
 SUPPLEMENTARY_KINDS = (LetterKind.FOLLOW_UP, LetterKind.OPERATOR)
-REGULATED_CLAIM_NOTE = (
-    "Mail held: this is a regulated claim",
-    "We aren’t FCA authorised. Close the task and point the customer to the Financial Ombudsman.",
+REGULATED_CLAIM_TITLE = "Mail held: this is a regulated claim"
+REGULATED_CLAIM_BODY = (
+    "We aren’t FCA authorised. Close the task and point the customer to the Financial Ombudsman."
 )
 
 
@@ -43,68 +45,79 @@ def release_held_letters(
     session: Session, provider: Provider, operator: User, *, is_fca_authorised: bool
 ) -> int:
     """Return the number of tasks released."""
-    tasks = _lock_blocked_tasks(session, provider)
-    if hold_reason := get_hold_reason(provider):
-        _update_hold_reasons(session, tasks, hold_reason)
-        return 0
-    # The operator may have corrected the sector under which the user's claim was approved.
-    is_restricted = is_claim_restricted(provider.sector, is_fca_authorised=is_fca_authorised)
-    released_count = 0
-    for task in tasks:
-        if is_restricted and task.type is TaskType.DISPUTE and task.status in ACTIVE_STATUSES:
-            add_internal_note(session, task, operator, *REGULATED_CLAIM_NOTE)
-        else:
-            _release_task(session, task, operator)
-            released_count += 1
-    return released_count
-
-
-def _lock_blocked_tasks(session: Session, provider: Provider) -> list[Task]:
-    statement = select(Task.id).where(Task.provider_id == provider.id, Task.queued_at.is_not(None))
-    # A fixed lock order keeps two simultaneous releases from deadlocking.
-    task_ids = session.scalars(statement.order_by(Task.user_id, Task.id)).all()
-    tasks = [lock_task(session, task_id) for task_id in task_ids]
-    return [
-        task
+    has_held_letter = Task.events.any(TaskEvent.email.has(status=EmailStatus.HELD))
+    statement = (
+        select(Task.id)
+        .where(Task.provider_id == provider.id)
+        .where(has_held_letter | (Task.queue_reason == QueueReason.BOUNCED))
+        # A fixed lock order keeps two simultaneous releases from deadlocking.
+        .order_by(Task.user_id, Task.id)
+    )
+    tasks = [lock_task_if_exists(session, task_id) for task_id in session.scalars(statement).all()]
+    return sum(
+        _release_task(session, task, operator, is_fca_authorised=is_fca_authorised)
         for task in tasks
-        if has_letter_in_status(task, EmailStatus.HELD) or _has_bounced_from_previous_address(task)
-    ]
-
-
-def _has_bounced_from_previous_address(task: Task) -> bool:
-    return (
-        task.status in ACTIVE_STATUSES
-        and task.queue_reason is QueueReason.BOUNCED
-        and task.require_provider().contact_email != task.letters[-1].address
+        if task is not None
     )
 
 
-def _update_hold_reasons(session: Session, tasks: list[Task], hold_reason: QueueReason) -> None:
-    for task in tasks:
-        if task.queue_reason in HOLD_REASONS and task.queue_reason is not hold_reason:
-            task.queue_reason = hold_reason
-            announce_task_change(session, task)
+def recheck_provider(runtime: Runtime, task_id: UUID) -> None:
+    """Release a letter that was held, or bounced, too late for an edit of its provider to see."""
+    # Wait for an uncommitted edit. It locks users next, so this transaction must lock none.
+    with runtime.open_transaction() as session:
+        statement = select(Provider.id).join(Task).where(Task.id == task_id)
+        session.execute(statement.with_for_update(read=True, of=Provider))
+    with runtime.open_transaction() as session:
+        if task := lock_task_if_exists(session, task_id):
+            _release_task(session, task, None, is_fca_authorised=runtime.settings.fca_authorised)
 
 
-def _release_task(session: Session, task: Task, operator: User) -> None:
-    if held_letters := [letter for letter in task.letters if letter.status is EmailStatus.HELD]:
-        for letter in held_letters:
-            _release_letter(session, task, letter)
-    else:
+def _release_task(
+    session: Session, task: Task, operator: User | None, *, is_fca_authorised: bool
+) -> bool:
+    """Return whether any mail was released."""
+    provider = task.require_provider()
+    held_letters = [letter for letter in task.letters if letter.status is EmailStatus.HELD]
+    if not held_letters and not _has_bounced_from_previous_address(task):
+        return False
+    if hold_reason := get_hold_reason(provider):
+        _update_hold_reason(session, task, hold_reason)
+        return False
+    # The operator may have corrected the sector under which the user's claim was approved.
+    is_restricted = is_claim_restricted(provider.sector, is_fca_authorised=is_fca_authorised)
+    if is_restricted and task.type is TaskType.DISPUTE and task.status in ACTIVE_STATUSES:
+        if task.events[-1].title != REGULATED_CLAIM_TITLE:
+            add_internal_note(session, task, operator, REGULATED_CLAIM_TITLE, REGULATED_CLAIM_BODY)
+        return False
+
+    for letter in held_letters:
+        _release_letter(session, task, letter)
+    if not held_letters:
         _resend_latest_letter(session, task)
-    title = f"Mail released to {task.require_provider().contact_email}"
-    add_internal_note(session, task, operator, title)
+    add_internal_note(session, task, operator, f"Mail released to {provider.contact_email}")
     announce_task_change(session, task)
     if task.queue_reason in BLOCKING_REASONS:
         dequeue_task(session, task)
+    return True
+
+
+def _has_bounced_from_previous_address(task: Task) -> bool:
+    """A letter without an address has had no attempt, so it will go to the current one."""
+    return (
+        task.status in ACTIVE_STATUSES
+        and task.queue_reason is QueueReason.BOUNCED
+        and task.letters[-1].address not in (None, task.require_provider().contact_email)
+    )
+
+
+def _update_hold_reason(session: Session, task: Task, hold_reason: QueueReason) -> None:
+    if task.queue_reason in HOLD_REASONS and task.queue_reason is not hold_reason:
+        task.queue_reason = hold_reason
+        announce_task_change(session, task)
 
 
 def _release_letter(session: Session, task: Task, letter: TaskEmail) -> None:
     if letter.letter_kind is OPENING_LETTER_KINDS[task.type]:
-        if task.accepted_offer is not None:
-            # It would contradict the user's acceptance of an offer that was made by phone.
-            letter.status = EmailStatus.DISCARDED
-            return
         # A right or a deal that it cites may have expired while it was held.
         letter.body = compose_opening_letter(session, task).body
     letter.status = EmailStatus.QUEUED

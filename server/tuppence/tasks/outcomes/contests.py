@@ -44,10 +44,13 @@ def refund_fee(session: Session, task: Task, operator: User, explanation: str) -
 def dismiss_contest(session: Session, task: Task, operator: User, explanation: str) -> None:
     """Record that the outcome did happen. The user reads `explanation`."""
     outcome = _require_outcome(task)
-    if outcome.is_contested:
-        outcome.is_contested = False
-        dequeue_task(session, task)
-        _announce_ruling(session, task, operator, "We checked, and it went through", explanation)
+    if not outcome.is_contested:
+        return
+    if task.queued_at is None:
+        raise ConflictError("task_status_changed", f"contest of task {task.id} is already upheld")
+    outcome.is_contested = False
+    dequeue_task(session, task)
+    _announce_ruling(session, task, operator, "We checked, and it went through", explanation)
 
 
 def _announce_ruling(session: Session, task: Task, operator: User, title: str, body: str) -> None:

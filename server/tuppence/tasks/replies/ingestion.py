@@ -18,7 +18,7 @@ from tuppence.tasks.enums import EmailStatus
 from tuppence.tasks.letters.delivery import build_reply_address
 from tuppence.tasks.models import Task, TaskEmail, TaskEvent
 from tuppence.tasks.replies.routing import apply_reply
-from tuppence.tasks.status import lock_task
+from tuppence.tasks.status import lock_task_if_exists
 
 MAX_HEADER_LENGTH = 500
 REFERENCE_PATTERN = re.compile(rf"\bTP-[{REFERENCE_ALPHABET}]{{{REFERENCE_LENGTH}}}\b")
@@ -36,11 +36,11 @@ def ingest_reply(runtime: Runtime, raw_message: bytes) -> None:
     with runtime.open_transaction() as session:
         thread_task_id = _find_thread_task_id(session, envelope)
         task_id = thread_task_id or _find_mentioned_task_id(session, envelope)
-        if task_id is None:
+        task = lock_task_if_exists(session, task_id) if task_id else None
+        if task is None:
             logger.warning("an inbound message matches no task")
             return
 
-        task = lock_task(session, task_id)
         is_verified = thread_task_id is not None and is_verified_sender(
             raw_message, runtime.settings.mail_authserv_id, task.require_provider().reply_domains
         )

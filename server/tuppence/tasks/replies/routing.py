@@ -2,14 +2,16 @@
 
 from sqlalchemy.orm import Session
 
+from tuppence.core.outbox import enqueue_job
 from tuppence.mail.reply_parser import ParsedReply, ReplyKind
 from tuppence.notifications.models import NotificationKind
 from tuppence.tasks.decisions import requests
 from tuppence.tasks.enums import ACTIVE_STATUSES, DecisionKind, QueueReason, TaskStatus
 from tuppence.tasks.follow_ups import reset_follow_ups
 from tuppence.tasks.letters.composition import compose_opening_letter
+from tuppence.tasks.letters.dispatch import RECHECK_PROVIDER_JOB, dequeue_unless_held
 from tuppence.tasks.models import Task, TaskEmail, TaskEvent
-from tuppence.tasks.operator_queue import dequeue_task
+from tuppence.tasks.operator_queue import REASONS_RESOLVED_BY_REPLY
 from tuppence.tasks.outcomes.closing import complete_task
 from tuppence.tasks.replies.interpretation import (
     OUTCOME_KINDS_BY_REPLY,
@@ -18,13 +20,6 @@ from tuppence.tasks.replies.interpretation import (
 )
 from tuppence.tasks.replies.recording import record_automatic_reply, record_reply
 from tuppence.tasks.timeline import notify_owner
-
-# An operator would only have asked the provider for the reply that has now arrived.
-REASONS_RESOLVED_BY_REPLY = (
-    QueueReason.NO_REPLY,
-    QueueReason.OFFER_EXPIRED,
-    QueueReason.OFFER_REJECTED,
-)
 
 
 def apply_reply(
@@ -36,6 +31,8 @@ def apply_reply(
         record_reply(session, task, email)
     elif reply.kind is ReplyKind.BOUNCE:
         record_reply(session, task, email, QueueReason.BOUNCED)
+        # An operator may already have replaced the address.
+        enqueue_job(session, RECHECK_PROVIDER_JOB, task.id)
     elif not email.is_verified:
         record_reply(session, task, email, QueueReason.UNVERIFIED_SENDER)
     else:
@@ -51,7 +48,7 @@ def _apply_verified_reply(
     elif event := _ask_user(session, task, reply, reply_address):
         event.email = email
         if task.queue_reason in REASONS_RESOLVED_BY_REPLY:
-            dequeue_task(session, task)
+            dequeue_unless_held(session, task)
     elif reply.requires_phone_call:
         record_reply(session, task, email, QueueReason.PHONE_CALL_NEEDED)
     elif reply.kind is ReplyKind.REFUSAL:

@@ -5,8 +5,8 @@ from datetime import date
 from tuppence.core.dates import format_weekday_date
 from tuppence.providers.escalation import get_escalation_route
 from tuppence.tasks.enums import EmailStatus, OutcomeKind, QueueReason, TaskStatus, TaskType
-from tuppence.tasks.follow_ups import MAX_FOLLOW_UP_COUNT
-from tuppence.tasks.letters.dispatch import UNSENT_STATUSES, has_letter_in_status
+from tuppence.tasks.follow_ups import MAX_FOLLOW_UP_COUNT, is_waiting_for_provider
+from tuppence.tasks.letters.dispatch import has_letter_in_status
 from tuppence.tasks.models import Task
 from tuppence.tasks.schemas.outputs import TaskProgressView
 
@@ -60,7 +60,7 @@ def build_progress_view(task: Task) -> TaskProgressView:
         task.status is TaskStatus.SUCCEEDED,
     ]
     completed_numbers = [number for number, is_completed in enumerate(steps, 1) if is_completed]
-    next_step_date = _get_next_step_date(task)
+    next_step_date = task.follow_up_date if is_waiting_for_provider(task) else None
     return TaskProgressView(
         status_label=_get_status_label(task),
         completed_step_count=max(completed_numbers, default=0),
@@ -81,19 +81,10 @@ def _get_status_label(task: Task) -> str:
     return OUTCOME_LABELS[task.outcome.kind]
 
 
-def _get_next_step_date(task: Task) -> date | None:
-    is_waiting_for_provider = (
-        task.status is TaskStatus.IN_PROGRESS
-        and task.queued_at is None
-        and not has_letter_in_status(task, *UNSENT_STATUSES)
-    )
-    return task.follow_up_date if is_waiting_for_provider else None
-
-
 def _describe_wait(task: Task, follow_up_date: date) -> str:
     subject = "them to confirm" if task.accepted_offer else "their reply"
-    is_chasing = task.follow_up_count < MAX_FOLLOW_UP_COUNT
-    action = "We’ll chase" if is_chasing else "Our team steps in"
+    has_follow_up_left = task.follow_up_count < MAX_FOLLOW_UP_COUNT
+    action = "We’ll chase" if has_follow_up_left else "Our team steps in"
     return f"Waiting for {subject}. {action} on {format_weekday_date(follow_up_date)}."
 
 
