@@ -20,7 +20,9 @@ def test_tasks_are_hidden_from_other_users(other_client, session, user):
     assert other_client.get(f"/tasks/{task.id}").status_code == 404
 
 
-@pytest.mark.parametrize(("path", "expected_query_count"), [("/tasks", 4), ("/savings", 4)])
+@pytest.mark.parametrize(
+    ("path", "expected_query_count"), [("/tasks", 4), ("/savings", 4), ("/savings/items", 2)]
+)
 def test_query_count_is_fixed(client, runtime, session, start_task, path, expected_query_count):
     for _ in range(2):
         enter_offer(session, start_task("bill"))

@@ -1,9 +1,17 @@
-from datetime import date
+from datetime import date, timedelta
+from random import Random
 
 import pytest
 
+from tests.support.providers import create_provider
+from tests.support.records import list_records
 from tests.support.tasks import confirm_success, create_task, enter_offer, post_decision
-from tuppence.tasks.savings import build_savings_view
+from tuppence.core.clock import get_now
+from tuppence.core.pagination import DEFAULT_PAGE_SIZE
+from tuppence.tasks.enums import OutcomeKind
+from tuppence.tasks.models import Task, TaskOutcome
+from tuppence.tasks.savings import calculate_saving
+from tuppence.tasks.views.savings import build_savings_view
 
 
 @pytest.fixture
@@ -24,6 +32,79 @@ def complete_offer(client, session, start_task):
         confirm_success(session, task)
 
     return complete_offer
+
+
+@pytest.fixture
+def long_history(session, user):
+    """400 succeeded tasks with seeded terms, confirmed from December 2026 to April 2027."""
+    random = Random(0)
+    provider = create_provider(session)
+    tasks = []
+    for index in range(400):
+        confirmed_date = date(2026, 12, 1) + timedelta(days=random.randrange(150))
+        outcome = TaskOutcome(
+            kind=random.choice(
+                [OutcomeKind.REFUND, OutcomeKind.LOWER_PRICE, OutcomeKind.CANCELLATION]
+            ),
+            amount_pence=random.randrange(3000),
+            term_months=random.choice([None, 12]),
+            setup_pence=random.randrange(2000),
+            annual_rise_pence=random.randrange(400),
+            exit_fee_pence=random.randrange(2000),
+            end_date=random.choice([None, confirmed_date + timedelta(random.randrange(-9, 30))]),
+            confirmed_date=confirmed_date,
+            is_contested=False,
+            is_fee_refunded=index % 10 == 0,
+        )
+        task = Task(
+            user_id=user.id,
+            reference=f"TP-{index}",
+            reply_token=str(index),
+            type="bill",
+            status="succeeded",
+            provider=provider,
+            monthly_cost_pence=random.randrange(3000, 6000),
+            outcome_pence=1,
+            fee_pence=random.randrange(1000),
+            closed_at=get_now() - timedelta(days=index),
+            outcome=outcome,
+        )
+        tasks.append(task)
+    session.add_all(tasks)
+    session.commit()
+    return list_records(session, Task, user_id=user.id)
+
+
+@pytest.mark.parametrize(
+    "today",
+    [date(2027, 1, 15), date(2027, 2, 28), date(2027, 4, 30), date(2028, 2, 29), date(2029, 5, 1)],
+)
+def test_totals_equal_the_sum_over_every_task(long_history, read_savings, today):
+    expected = [calculate_saving(task, task.outcome, today) for task in long_history]
+
+    savings = read_savings(today)
+
+    assert savings.saved_pence == sum(saving.saved_pence for saving in expected)
+    assert savings.monthly_pence == sum(saving.monthly_pence for saving in expected)
+    assert savings.fees_pence == sum(saving.fee_pence for saving in expected)
+
+
+def test_savings_include_only_the_first_page(client, long_history):
+    items = client.get("/savings").json()["items"]
+
+    assert len(items) == DEFAULT_PAGE_SIZE
+    assert items == client.get("/savings/items").json()["items"]
+
+
+def test_pages_list_every_saving_newest_first(client, long_history):
+    task_ids, params = [], {"limit": 100}
+    for _ in range(4):
+        page = client.get("/savings/items", params=params).json()
+        task_ids += [item["taskId"] for item in page["items"]]
+        params["cursor"] = page["nextCursor"]
+
+    expected = sorted(long_history, key=lambda task: task.closed_at, reverse=True)
+    assert (task_ids, params["cursor"]) == ([str(task.id) for task in expected], None)
 
 
 def test_refund_counts_at_once_less_its_fee(client, session, start_task):

@@ -18,10 +18,10 @@ from tuppence.tasks.enums import TaskStatus, TaskType
 from tuppence.tasks.models import Task
 from tuppence.tasks.outcomes import closing
 from tuppence.tasks.outcomes.contests import contest_outcome
-from tuppence.tasks.savings import build_savings_view
 from tuppence.tasks.schemas.inputs import ContestInput, DecisionInput, TaskApprovalInput, TaskInput
-from tuppence.tasks.schemas.outputs import SavingsView, TaskPage, TaskView
+from tuppence.tasks.schemas.outputs import SavingsView, TaskPage, TaskSavingPage, TaskView
 from tuppence.tasks.status import lock_owned_task
+from tuppence.tasks.views.savings import build_saving_page, build_savings_view
 from tuppence.tasks.views.tasks import build_task_view
 from tuppence.users.dependencies import CurrentUser
 
@@ -31,16 +31,21 @@ APPROVAL_LIMIT = RateLimit("task_approvals_per_user", max_count=30, window=timed
 router = APIRouter(tags=[Tag.TASKS])
 
 
-def lock_task(task_id: UUID, session: DatabaseSession, user: CurrentUser) -> Task:
+def lock_requested_task(task_id: UUID, session: DatabaseSession, user: CurrentUser) -> Task:
     return lock_owned_task(session, user.id, task_id)
 
 
-LockedTask = Annotated[Task, Depends(lock_task)]
+LockedTask = Annotated[Task, Depends(lock_requested_task)]
 
 
 @router.get("/savings")
 def get_savings(session: DatabaseSession, user: CurrentUser) -> SavingsView:
     return build_savings_view(session, user.id)
+
+
+@router.get("/savings/items")
+def list_savings(page: PageQuery, session: DatabaseSession, user: CurrentUser) -> TaskSavingPage:
+    return build_saving_page(session, user.id, page)
 
 
 @router.get("/tasks")

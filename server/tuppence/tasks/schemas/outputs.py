@@ -192,12 +192,17 @@ class TaskSavingView(ApiModel):
     net_pence: int
 
 
+class TaskSavingPage(Page[TaskSavingView]):
+    pass
+
+
 class SavingsView(ApiModel):
     # `saved_pence` less `fees_pence`, and never below zero.
     total_pence: int
     saved_pence: int
     fees_pence: int
     monthly_pence: int
+    # The first page of `GET /savings/items`. The totals cover every page.
     items: list[TaskSavingView]
     # The number of tasks of each type that await an approval or a decision.
     attention_counts: dict[TaskType, int]
