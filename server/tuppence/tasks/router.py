@@ -12,6 +12,7 @@ from tuppence.core.pagination import PageQuery
 from tuppence.core.rate_limits import RateLimit, enforce_rate_limit
 from tuppence.core.tags import Tag
 from tuppence.dependencies import AppRuntime, DatabaseSession
+from tuppence.providers.service import get_visible_provider
 from tuppence.tasks import approval, drafts, listing
 from tuppence.tasks.decisions.responses import respond_to_request
 from tuppence.tasks.enums import TaskStatus, TaskType
@@ -19,7 +20,13 @@ from tuppence.tasks.models import Task
 from tuppence.tasks.outcomes import closing
 from tuppence.tasks.outcomes.contests import contest_outcome
 from tuppence.tasks.schemas.inputs import ContestInput, DecisionInput, TaskApprovalInput, TaskInput
-from tuppence.tasks.schemas.outputs import SavingsView, TaskPage, TaskSavingPage, TaskView
+from tuppence.tasks.schemas.outputs import (
+    AccountNumberView,
+    SavingsView,
+    TaskPage,
+    TaskSavingPage,
+    TaskView,
+)
 from tuppence.tasks.status import lock_owned_task
 from tuppence.tasks.views.savings import build_saving_page, build_savings_view
 from tuppence.tasks.views.tasks import build_task_view
@@ -46,6 +53,15 @@ def get_savings(session: DatabaseSession, user: CurrentUser) -> SavingsView:
 @router.get("/savings/items")
 def list_savings(page: PageQuery, session: DatabaseSession, user: CurrentUser) -> TaskSavingPage:
     return build_saving_page(session, user.id, page)
+
+
+@router.get("/providers/{provider_id}/account-number")
+def get_account_number(
+    provider_id: UUID, session: DatabaseSession, user: CurrentUser
+) -> AccountNumberView:
+    provider = get_visible_provider(session, user.id, provider_id)
+    account_number = listing.find_account_number(session, user.id, provider.id)
+    return AccountNumberView(account_number=account_number)
 
 
 @router.get("/tasks")

@@ -11,6 +11,7 @@ import {ClaimFields} from './ClaimFields';
 import {EvidenceFields} from './EvidenceFields';
 import {PlanFields} from './PlanFields';
 import {TaskFormLayout} from './TaskFormLayout';
+import {useKnownAccountNumber} from './useKnownAccountNumber';
 import {useTaskForm} from './useTaskForm';
 
 /** Back from the approval then leads to the list that holds the task. */
@@ -29,6 +30,7 @@ export function TaskForm({type, source, savedTaskId, isReviewed = false}) {
     savedTaskId,
     onSubmitted: task => openApproval(navigation, task),
   });
+  useKnownAccountNumber(taskForm.form);
   const {control} = taskForm.form;
   const {field, fieldState} = useController({
     control,

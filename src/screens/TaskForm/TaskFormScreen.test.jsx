@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {
   failToConnect,
@@ -17,6 +17,7 @@ import {TaskFormScreen} from './TaskFormScreen';
 jest.mock('../../utils/createUuid', () => ({createUuid: () => 'task-1'}));
 
 const SAVE_ROUTE = 'PUT /tasks/task-1';
+const NUMBER_ROUTE = 'GET /providers/provider-1/account-number';
 const PREFILL = {
   provider: buildProvider(),
   accountNumber: 'BL-2048',
@@ -132,6 +133,52 @@ it('saves a new task when prefilled from an ended one', async () => {
 
   await screen.findByText('Opened TaskDetail');
   expect(listSavedInputs()).toMatchObject([{accountNumber: 'BL-2048'}]);
+});
+
+describe('an account number from an earlier task', () => {
+  const prefill = {provider: buildProvider(), costPence: 4200};
+
+  beforeEach(() => {
+    api.routes[NUMBER_ROUTE] = {accountNumber: 'BL-1111'};
+  });
+
+  it('is submitted without being typed again', async () => {
+    const {user} = await renderForm({prefill});
+    await screen.findByDisplayValue('BL-1111');
+
+    await pressButton(user, 'Continue');
+
+    await screen.findByText('Opened TaskDetail');
+    expect(listSavedInputs()).toMatchObject([{accountNumber: 'BL-1111'}]);
+  });
+
+  it('does not replace another number', async () => {
+    const {user} = await renderForm({prefill: PREFILL});
+    await waitFor(() => expect(api.listRequests(NUMBER_ROUTE)).toHaveLength(1));
+
+    await pressButton(user, 'Continue');
+
+    await screen.findByText('Opened TaskDetail');
+    expect(listSavedInputs()).toMatchObject([{accountNumber: 'BL-2048'}]);
+  });
+
+  it('is removed with its provider', async () => {
+    const {user} = await renderForm({prefill});
+    await screen.findByDisplayValue('BL-1111');
+
+    await pressButton(user, /Change/);
+
+    expect(screen.getByLabelText('Account number')).toHaveDisplayValue('');
+  });
+
+  it('is not used as an order number', async () => {
+    const {user} = await renderForm({type: 'dispute', prefill});
+    await screen.findByDisplayValue('BL-1111');
+
+    await user.press(screen.getByRole('radio', {name: 'Damaged item'}));
+
+    expect(screen.getByLabelText('Order number')).toHaveDisplayValue('');
+  });
 });
 
 describe('leaving the form', () => {

@@ -177,6 +177,10 @@ class TaskPage(Page[TaskView]):
     pass
 
 
+class AccountNumberView(ApiModel):
+    account_number: str | None
+
+
 class TaskSavingView(ApiModel):
     task_id: UUID
     provider: ProviderView
