@@ -1,13 +1,13 @@
-import {FlatList, StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {StyleSheet, View} from 'react-native';
 
-import {useGetSavingsQuery} from '../../api';
+import {useGetSavingsQuery, useListSavingsPagesQuery} from '../../api';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {DetailRow} from '../../components/DetailRow';
 import {Divider} from '../../components/Divider';
 import {EmptyState} from '../../components/EmptyState';
 import {Headline} from '../../components/Headline';
+import {PagedList} from '../../components/PagedList';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
@@ -79,31 +79,42 @@ function NoSavings({onNewTask}) {
 
 export function SavingsBreakdownScreen({navigation}) {
   const savingsQuery = useGetSavingsQuery();
-  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+  const pagesQuery = useListSavingsPagesQuery({});
+
+  function renderList(savings) {
+    const query = {
+      ...pagesQuery,
+      // The totals include the first page, so the list opens at once and offline.
+      currentData: pagesQuery.currentData ?? {pages: [savings]},
+      refetch: () =>
+        Promise.all([savingsQuery.refetch(), pagesQuery.refetch()]),
+    };
+    return (
+      <PagedList
+        query={query}
+        keyExtractor={item => item.taskId}
+        renderItem={renderSaving}
+        ItemSeparatorComponent={Divider}
+        ListHeaderComponent={<Totals savings={savings} />}
+        emptyState={
+          <NoSavings onNewTask={() => navigation.navigate('NewTask')} />
+        }
+        contentContainerStyle={styles.content}
+      />
+    );
+  }
+
   return (
     <Screen header={<ScreenHeader title="Saved so far" />}>
       <QueryBoundary query={savingsQuery} skeleton={<CardListSkeleton />}>
-        {savings =>
-          savings.items.length === 0 ? (
-            <NoSavings onNewTask={() => navigation.navigate('NewTask')} />
-          ) : (
-            <FlatList
-              data={savings.items}
-              keyExtractor={item => item.taskId}
-              renderItem={renderSaving}
-              ItemSeparatorComponent={Divider}
-              ListHeaderComponent={<Totals savings={savings} />}
-              contentContainerStyle={[styles.content, {paddingBottom}]}
-            />
-          )
-        }
+        {renderList}
       </QueryBoundary>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {padding: spacing.gutter, paddingTop: spacing.sm},
+  content: {gap: 0, paddingTop: spacing.sm},
   totals: {
     gap: spacing.sm,
     padding: spacing.lg,
