@@ -13,7 +13,7 @@ const MESSAGES_BY_CODE = {
   invalid_offer: 'Check the offer’s amount and end date.',
   invalid_outcome: 'That outcome doesn’t fit this type of task.',
   invalid_provider_phone: 'Enter a full phone number, like 020 7946 0123.',
-  invalid_snooze: 'Choose a time in the future.',
+  invalid_snooze: 'Choose a time within the next year.',
   letter_held: 'Our email is still held. Save the provider’s address first.',
   operator_required: 'Only operators can do that.',
   outcome_not_authorised:

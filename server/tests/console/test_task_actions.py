@@ -95,6 +95,13 @@ def test_snooze_moves_the_task_to_waiting(operator_client, path):
     assert operator_client.get("/operator/task-counts").json() == {"queue": 0, "waiting": 1}
 
 
+@pytest.mark.parametrize("ends_at", ["0001-01-01T00:00:00+23:59", "9999-12-31T23:59:59-23:59"])
+def test_snooze_must_end_within_a_year(operator_client, path, ends_at):
+    response = operator_client.put(f"{path}/snooze", json={"endsAt": ends_at})
+
+    assert response.json()["code"] == "invalid_snooze"
+
+
 def test_withdraw_request_returns_the_task_to_in_progress(operator_client, path):
     operator_client.post(f"{path}/request", json={"text": "Did it arrive?"})
 

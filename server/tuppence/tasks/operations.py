@@ -1,6 +1,6 @@
 """An operator's actions on a task that `status.lock_task` has locked. Each records its operator."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 
 from sqlalchemy.orm import Session
 
@@ -33,6 +33,8 @@ from tuppence.tasks.status import announce_task_change, require_status
 from tuppence.tasks.timeline import add_event, add_internal_note, notify_owner
 from tuppence.users.models import User
 
+MAX_SNOOZE_DURATION = timedelta(days=365)
+
 
 def assign_task(session: Session, task: Task, operator: User, assignee: User | None) -> None:
     task.assignee = assignee
@@ -44,8 +46,9 @@ def snooze_task(session: Session, task: Task, operator: User, ends_at: datetime 
     """Hide a queued task until `ends_at` or its next reason to be queued. None ends the snooze."""
     if task.queued_at is None:
         raise ConflictError("task_not_queued", f"task {task.id} is not in the queue")
-    if ends_at is not None and ends_at <= get_now():
-        raise InvalidInputError("invalid_snooze", f"ends_at must be in the future, got {ends_at}")
+    if ends_at is not None and not get_now() < ends_at <= get_now() + MAX_SNOOZE_DURATION:
+        detail = f"ends_at must be within the next {MAX_SNOOZE_DURATION.days} days, got {ends_at}"
+        raise InvalidInputError("invalid_snooze", detail)
     task.snooze_ends_at = ends_at
     title = "Snooze ended"
     if ends_at is not None:
