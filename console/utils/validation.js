@@ -1,5 +1,7 @@
 import {parsePounds} from '../../src/utils/money';
 
+export const MAX_TERM_MONTHS = 60;
+
 export const optionalAmountRules = {
   validate: text =>
     text.trim() === '' ||

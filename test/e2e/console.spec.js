@@ -209,6 +209,17 @@ test('approving a customer’s provider sends the held letter', async ({
   expect(await waitForEmailText(address, /TP-\w+/)).toBe(task.reference);
 });
 
+test('a suggested reply domain survives a reload', async ({page}) => {
+  await openTask(page, 'held_letter');
+  await page.getByRole('link', {name: 'Check the provider'}).click();
+  await page.getByLabel('Contact address').fill('help@summit.example');
+
+  await pressButton(page, 'Add summit.example');
+  await page.reload();
+
+  await expect(page.getByLabel('Reply domains')).toHaveValue('summit.example');
+});
+
 test('typed text survives a live update that ends the task', async ({page}) => {
   const {session, task} = await openTask(page, 'unclear_reply');
   await page.getByLabel(QUESTION_LABEL).fill('Half a thought');

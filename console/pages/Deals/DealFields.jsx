@@ -3,13 +3,13 @@ import {useWatch} from 'react-hook-form';
 import {UNLIMITED_DATA_GB} from '../../../src/utils/deals';
 import {amountRules, nameRules} from '../../../src/utils/validation';
 import {maxLengths} from '../../api';
+import {DateField} from '../../components/DateField';
 import {CheckboxField, SelectField, TextField} from '../../components/Fields';
 import {FormRow} from '../../components/Form';
-import {optionalAmountRules} from '../../utils/validation';
+import {MAX_TERM_MONTHS, optionalAmountRules} from '../../utils/validation';
 import {LABELS_BY_SECTOR} from './dealValues';
 
 const MAX_SPEED_MBPS = 10_000;
-const MAX_TERM_MONTHS = 60;
 
 const urlRules = {
   validate: text =>
@@ -110,9 +110,8 @@ export function DealFields() {
           hint="1 for a rolling contract"
           max={MAX_TERM_MONTHS}
         />
-        <TextField
+        <DateField
           name="expiryDate"
-          type="date"
           label="Last day on sale"
           rules={{required: 'Choose a date.'}}
         />

@@ -1,11 +1,12 @@
-import {useFormContext, useWatch} from 'react-hook-form';
+import {useController, useWatch} from 'react-hook-form';
 
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
 import {findUnlistedDomain} from './providerValues';
 
 export function UnlistedDomainNotice() {
-  const {setValue} = useFormContext();
+  // Unlike `setValue`, a controller's change is saved in the draft.
+  const {field} = useController({name: 'replyDomains'});
   const values = useWatch();
   const domain = findUnlistedDomain(values);
   if (!domain) {
@@ -13,9 +14,7 @@ export function UnlistedDomainNotice() {
   }
 
   function addDomain() {
-    setValue('replyDomains', `${values.replyDomains}\n${domain}`.trim(), {
-      shouldDirty: true,
-    });
+    field.onChange(`${field.value}\n${domain}`.trim());
   }
 
   return (

@@ -9,12 +9,11 @@ import {SelectField, TextField} from '../../../components/Fields';
 import {Form, FormRow} from '../../../components/Form';
 import {useToast} from '../../../components/Toast';
 import {useDraftForm} from '../../../hooks/useDraftForm';
-import {optionalAmountRules} from '../../../utils/validation';
+import {MAX_TERM_MONTHS, optionalAmountRules} from '../../../utils/validation';
 import {isOpen, selectKindLabels} from '../tasks';
 import {ComposerFooter} from './ComposerFooter';
 import {PendingRequestNotice} from './PendingRequestNotice';
 
-const MAX_TERM_MONTHS = 60;
 const TERM_RULES = {
   validate: text =>
     text.trim() === '' ||
