@@ -8,17 +8,16 @@ from tuppence.console.schemas import (
     OperatorEventView,
     OperatorTaskFields,
     OperatorTaskView,
-    OperatorView,
 )
 from tuppence.fees.charges import get_fee_charge
 from tuppence.fees.models import FeeSourceType
 from tuppence.orders.views import build_order_view
 from tuppence.providers.escalation import get_escalation_route
 from tuppence.tasks.decisions.offers import OFFER_KINDS_BY_TYPE
-from tuppence.tasks.models import Task, TaskEvent
+from tuppence.tasks.models import Task
 from tuppence.tasks.operations import can_escalate
 from tuppence.tasks.outcomes.rules import OUTCOME_KINDS_BY_TYPE, get_authorised_outcome
-from tuppence.tasks.views.tasks import build_event_view, build_task_view, list_timeline
+from tuppence.tasks.views.tasks import build_event_view, build_outcome_view, list_timeline
 from tuppence.users.addresses import get_default_address
 from tuppence.users.models import User
 from tuppence.users.schemas import AddressView
@@ -31,8 +30,8 @@ def build_operator_task_view(session: Session, task: Task) -> OperatorTaskView:
         **dict(OperatorTaskFields.model_validate(task)),
         customer=_build_customer_view(session, task.user),
         order=build_order_view(task.order) if task.order else None,
-        events=[_build_operator_event_view(event) for event in list_timeline(task)],
-        outcome=build_task_view(task).outcome,
+        events=[build_event_view(event, OperatorEventView) for event in list_timeline(task)],
+        outcome=build_outcome_view(task, task.outcome) if task.outcome else None,
         fee_status=charge.status if charge else None,
         authorised_outcome=get_authorised_outcome(task),
         outcome_kinds=list(OUTCOME_KINDS_BY_TYPE[task.type]),
@@ -48,13 +47,4 @@ def _build_customer_view(session: Session, user: User) -> CustomerView:
         email=user.email,
         phone=user.phone,
         address=AddressView.model_validate(address) if address else None,
-    )
-
-
-def _build_operator_event_view(event: TaskEvent) -> OperatorEventView:
-    return OperatorEventView(
-        **dict(build_event_view(event)),
-        is_internal=event.is_internal,
-        operator=OperatorView.model_validate(event.operator) if event.operator else None,
-        amount_pence=event.email.amount_pence if event.email else None,
     )

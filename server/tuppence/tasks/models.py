@@ -97,6 +97,11 @@ class TaskEvent(Base):
     email: Mapped[TaskEmail | None] = relationship(lazy="joined", cascade="all, delete-orphan")
     offer: Mapped[TaskOffer | None] = relationship(lazy="joined", cascade="all, delete-orphan")
 
+    @property
+    def amount_pence(self) -> int | None:
+        """The sum that the parser read in this event's reply."""
+        return self.email.amount_pence if self.email else None
+
 
 class TaskOutcome(Base):
     """What a succeeded task achieved."""

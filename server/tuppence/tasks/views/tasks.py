@@ -1,11 +1,11 @@
 """A task as its user sees it. No field depends on today's date, so a cached copy stays correct."""
 
 from datetime import date
+from typing import TypeVar
 
 from dateutil.relativedelta import relativedelta
 
 from tuppence.core.dates import MONTHS_PER_YEAR
-from tuppence.providers.schemas import ProviderView
 from tuppence.tasks.enums import CLOSED_STATUSES, EmailStatus, OutcomeKind, TaskStatus
 from tuppence.tasks.models import Task, TaskEvent, TaskOutcome
 from tuppence.tasks.outcomes.wording import describe_outcome
@@ -14,6 +14,8 @@ from tuppence.tasks.schemas.outputs import OutcomeView, TaskEventView, TaskField
 from tuppence.tasks.status import can_change_status
 from tuppence.tasks.views.decisions import build_decision_view
 from tuppence.tasks.views.progress import build_progress_view
+
+EventViewT = TypeVar("EventViewT", bound=TaskEventView)
 
 # These replace the title and body of a letter's event until the letter has gone.
 UNSENT_TEXTS = {
@@ -25,17 +27,21 @@ UNSENT_TEXTS = {
 
 
 def build_task_view(task: Task) -> TaskView:
-    fields = TaskFields.model_validate(task)
+    fields = {name: getattr(task, name) for name in TaskFields.model_fields}
     if task.status is TaskStatus.DRAFT:
-        fields.terms = None  # They describe the task as it was last submitted.
+        fields["terms"] = None  # They describe the task as it was last submitted.
     return TaskView(
-        **dict(fields),
-        provider=ProviderView.model_validate(task.provider) if task.provider else None,
+        **fields,
+        provider=task.provider,
         progress=build_progress_view(task),
         decision=build_decision_view(task),
-        outcome=_build_outcome_view(task, task.outcome) if task.outcome else None,
+        outcome=build_outcome_view(task, task.outcome) if task.outcome else None,
         renewal_date=_calculate_renewal_date(task),
-        events=[build_event_view(event) for event in list_timeline(task) if not event.is_internal],
+        events=[
+            build_event_view(event, TaskEventView)
+            for event in list_timeline(task)
+            if not event.is_internal
+        ],
         can_edit=can_change_status(task, TaskStatus.DRAFT),
         can_cancel=can_change_status(task, TaskStatus.CANCELLED),
         can_contest=task.outcome is not None and not task.outcome.is_contested,
@@ -47,8 +53,8 @@ def list_timeline(task: Task) -> list[TaskEvent]:
     return sorted(task.events, key=lambda event: event.at)[::-1]
 
 
-def build_event_view(event: TaskEvent) -> TaskEventView:
-    view = TaskEventView.model_validate(event)
+def build_event_view(event: TaskEvent, view_class: type[EventViewT]) -> EventViewT:
+    view = view_class.model_validate(event)
     if event.email is not None and event.email.status in UNSENT_TEXTS:
         view.title, view.body = UNSENT_TEXTS[event.email.status]
     return view
@@ -63,7 +69,7 @@ def _calculate_renewal_date(task: Task) -> date | None:
     return task.contract_end_date
 
 
-def _build_outcome_view(task: Task, outcome: TaskOutcome) -> OutcomeView:
+def build_outcome_view(task: Task, outcome: TaskOutcome) -> OutcomeView:
     title, summary = describe_outcome(task, outcome)
     yearly_saving_pence = None
     if outcome.kind in RECURRING_KINDS:
