@@ -6,6 +6,7 @@ from tests.support.providers import create_provider
 from tests.support.records import record_queries
 from tests.support.tasks import confirm_success, create_approved_task, create_operator, create_task
 from tests.support.users import create_user
+from tuppence.console import task_lists
 from tuppence.core.clock import get_now
 from tuppence.tasks.enums import QueueReason
 from tuppence.tasks.operator_queue import queue_task
@@ -106,6 +107,16 @@ def test_search_finds_a_reference_in_lower_case(operator_client, task):
     references = list_references(operator_client, list="waiting", search=task.reference.lower())
 
     assert references == [task.reference]
+
+
+def test_search_finds_every_customer_above_the_literal_id_limit(
+    session, operator_client, task, monkeypatch
+):
+    monkeypatch.setattr(task_lists, "MAX_LITERAL_ID_COUNT", 1)
+    for _ in range(2):
+        create_approved_task(session, create_user(session))
+
+    assert len(list_references(operator_client, list="waiting", search="taylor")) == 3
 
 
 def test_search_treats_a_wildcard_as_text(operator_client, task):

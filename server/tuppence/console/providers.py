@@ -4,7 +4,7 @@ import logging
 from collections import Counter
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import exists, func, or_, select
 from sqlalchemy.orm import Session
 
 from tuppence.auth.identifiers import normalize_email
@@ -31,8 +31,10 @@ logger = logging.getLogger(__name__)
 
 def list_provider_views(session: Session, search: str) -> list[OperatorProviderView]:
     """A user's suggestion is listed only while an open task needs it."""
-    active_provider_ids = select(Task.provider_id).where(Task.status.in_(ACTIVE_STATUSES))
-    is_listed = or_(Provider.suggested_by_id.is_(None), Provider.id.in_(active_provider_ids))
+    has_active_task = exists().where(
+        Task.provider_id == Provider.id, Task.status.in_(ACTIVE_STATUSES)
+    )
+    is_listed = or_(Provider.suggested_by_id.is_(None), has_active_task)
     providers = list(session.scalars(select(Provider).where(is_listed)))
     task_counts = _count_blocked_tasks(session)
     if search.strip():
@@ -91,10 +93,12 @@ def _apply_identity(provider: Provider, identity: ProviderIdentityInput) -> None
 
 
 def _count_blocked_tasks(session: Session) -> Counter[UUID | None]:
-    statement = select(Task.provider_id).where(
-        Task.queued_at.is_not(None), Task.queue_reason.in_(BLOCKING_REASONS)
+    statement = (
+        select(Task.provider_id, func.count())
+        .where(Task.queued_at.is_not(None), Task.queue_reason.in_(BLOCKING_REASONS))
+        .group_by(Task.provider_id)
     )
-    return Counter(session.scalars(statement))
+    return Counter(dict(session.execute(statement).all()))
 
 
 def _build_view(provider: Provider, blocked_task_count: int) -> OperatorProviderView:

@@ -131,7 +131,22 @@ class Task(Base):
     __table_args__ = (
         Index(None, "user_id", "updated_at", "id"),
         Index(None, "user_id", "type", "updated_at", "id"),
+        Index(None, "user_id", "closed_at", "id"),
         Index(None, "status", "updated_at", "id"),
+        # The console's Waiting list. The included columns let its count read only the index.
+        Index(
+            None,
+            "updated_at",
+            "id",
+            postgresql_include=["approved_at", "closed_at", "queued_at", "snooze_ends_at"],
+            postgresql_where=text(
+                "(approved_at IS NOT NULL AND closed_at IS NULL AND queued_at IS NULL)"
+                " OR snooze_ends_at IS NOT NULL"
+            ),
+        ),
+        Index(
+            None, "reference", postgresql_using="gin", postgresql_ops={"reference": "gin_trgm_ops"}
+        ),
         Index(None, "queued_at", "id", postgresql_where=text("queued_at IS NOT NULL")),
         Index(None, "closed_at", "id", postgresql_where=text("closed_at IS NOT NULL")),
     )
