@@ -94,6 +94,6 @@ def _build_search_condition(session: Session, search: str) -> ColumnElement[bool
 
 
 def _fetch_if_few(session: Session, statement: Select[UUID]) -> Sequence[UUID] | Select[UUID]:
-    """Literal ids let PostgreSQL use indexes. With many, reading tasks in order soon fills a page."""
+    """Literal ids let PostgreSQL use indexes. With many, an ordered scan soon fills a page."""
     ids = session.scalars(statement.limit(MAX_LITERAL_ID_COUNT + 1)).all()
     return ids if len(ids) <= MAX_LITERAL_ID_COUNT else statement
