@@ -85,9 +85,10 @@ class TaskLifecycle(RuleBasedStateMachine):
         self.time_machine = time_machine
         self.contact = runtime.adapters.retailer_contact
         self.contact.sent_messages.clear()
+        self.contact.error = None
         self.session = Session(runtime.engine)
         self.operator = create_operator(self.session)
-        self.attempted_jobs = set()
+        self.attempted_jobs = []
 
     def teardown(self):
         self.session.rollback()
@@ -102,14 +103,26 @@ class TaskLifecycle(RuleBasedStateMachine):
         self.session.rollback()
         with suppress(ApiError), self.session.begin():
             yield self.session, lock_task(self.session, self.task.id)
+        if self.has_idle_worker:
+            self.run_jobs()
+
+    def run_jobs(self):
+        jobs = list_records(self.session, OutboxJob)
+        self.attempted_jobs += [(job.name, job.record_id) for job in jobs]
+        attempt_due_jobs(self.runtime, ConnectionRefusedError)
+        self.session.rollback()
 
     def list_sent_kinds(self):
         return [message["X-Tuppence-Letter"] for message in self.contact.sent_messages]
 
     @initialize(
-        task_type=st.sampled_from(TaskType), address=CONTACT_ADDRESSES, is_approved=MOSTLY_TRUE
+        task_type=st.sampled_from(TaskType),
+        address=CONTACT_ADDRESSES,
+        is_approved=MOSTLY_TRUE,
+        has_idle_worker=MOSTLY_TRUE,
     )
-    def create_task(self, task_type, address, is_approved):
+    def create_task(self, task_type, address, is_approved, has_idle_worker):
+        self.has_idle_worker = has_idle_worker
         provider = create_provider(
             self.session, contact_email=address, dispute_scheme=DisputeScheme.CISAS
         )
@@ -189,14 +202,11 @@ class TaskLifecycle(RuleBasedStateMachine):
             ruling(session, task, self.operator, "We checked.")
 
     @rule(day_count=st.sampled_from([0, 1, 7, 45]), is_smtp_down=st.booleans())
-    def run_worker(self, day_count, is_smtp_down):
+    def run_schedule(self, day_count, is_smtp_down):
         self.time_machine.shift(timedelta(days=day_count, minutes=5))
         self.contact.error = ConnectionRefusedError() if is_smtp_down else None
         enqueue_due_tasks(self.runtime)
-        jobs = list_records(self.session, OutboxJob)
-        self.attempted_jobs |= {(job.name, job.record_id) for job in jobs}
-        attempt_due_jobs(self.runtime, ConnectionRefusedError)
-        self.session.rollback()
+        self.run_jobs()
 
     @precondition(lambda self: self.attempted_jobs)
     @rule()

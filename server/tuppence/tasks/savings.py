@@ -2,11 +2,12 @@
 
 from dataclasses import dataclass
 from datetime import date
+from typing import Any
 from uuid import UUID
 
 from dateutil.relativedelta import relativedelta
 from sqlalchemy import ColumnElement, DateTime, and_, cast, func, select
-from sqlalchemy.orm import Bundle, Session, contains_eager, load_only
+from sqlalchemy.orm import Bundle, InstrumentedAttribute, Session, contains_eager, load_only
 
 from tuppence.core.dates import MONTHS_PER_YEAR
 from tuppence.core.pagination import PageRequest, RecordPage, fetch_page
@@ -54,7 +55,9 @@ def list_saving_tasks(session: Session, user_id: UUID, page: PageRequest) -> Rec
         .options(load_only(Task.monthly_cost_pence, Task.fee_pence, Task.closed_at))
         .options(contains_eager(Task.outcome))
     )
-    return fetch_page(session, statement, page, time_column=Task.closed_at, id_column=Task.id)
+    # A succeeded task always has `closed_at`.
+    time_column: InstrumentedAttribute[Any] = Task.closed_at
+    return fetch_page(session, statement, page, time_column=time_column, id_column=Task.id)
 
 
 def list_grouped_savings(session: Session, user_id: UUID, today: date) -> list[Saving]:
@@ -80,7 +83,7 @@ def list_grouped_savings(session: Session, user_id: UUID, today: date) -> list[S
         select(
             func.sum(Task.monthly_cost_pence),
             func.sum(Task.fee_pence),
-            Bundle("outcome", *outcome_columns),
+            Bundle[Any]("outcome", *outcome_columns),
         )
         .join(Task.outcome)
         .where(_build_saving_condition(user_id))
