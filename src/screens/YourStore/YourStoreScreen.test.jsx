@@ -7,7 +7,7 @@ import {
 } from '../../../test/support/fakeApi';
 import {buildPick, buildStore} from '../../../test/support/fixtures/taste';
 import {renderScreen} from '../../../test/support/renderScreen';
-import * as storePicks from '../../utils/storePicks';
+import * as money from '../../utils/money';
 import {YourStoreScreen} from './YourStoreScreen';
 
 async function renderStore(routes) {
@@ -96,22 +96,26 @@ it('clears the feedback when the selected thumb is pressed', async () => {
   );
 });
 
-it('re-renders no other card for a thumb and its refetch', async () => {
-  const {api, user} = await renderStore({'PUT /products/product-1/like': null});
-  api.routes['GET /store'] = buildStore({
-    picks: [
-      buildPick(1, {feedback: 'like', reason: 'Refetched'}),
-      buildPick(2),
-    ],
+it.each([
+  ['Like Vase 1', 'like'],
+  ['Dislike Vase 1', 'dislike'],
+])('re-renders no other card for "%s" and its refetch', async (name, feedback) => {
+  const otherPick = buildPick(2, {product: {totalPence: 2222}});
+  const {api, user} = await renderStore({
+    'GET /store': buildStore({picks: [buildPick(1), otherPick]}),
+    [`PUT /products/product-1/${feedback}`]: null,
   });
-  // Every render of a card calls it with that card's pick.
-  const getPickRibbon = jest.spyOn(storePicks, 'getPickRibbon');
+  api.routes['GET /store'] = buildStore({
+    picks: [buildPick(1, {feedback, product: {totalPence: 1111}}), otherPick],
+  });
+  // Every render of a card formats that card's price.
+  const formatPence = jest.spyOn(money, 'formatPence').mockClear();
 
-  await user.press(getThumb('Like Vase 1'));
-  await screen.findByText('Refetched');
+  await user.press(getThumb(name));
+  await screen.findByText('£11.11');
 
-  const renderedIds = getPickRibbon.mock.calls.map(([pick]) => pick.id);
-  expect(new Set(renderedIds)).toEqual(new Set(['pick-1']));
+  expect(formatPence).toHaveBeenCalledWith(1111);
+  expect(formatPence).not.toHaveBeenCalledWith(2222);
 });
 
 it('sends the reason for a dislike', async () => {
