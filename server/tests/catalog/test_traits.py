@@ -2,7 +2,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from tuppence.catalog.trait_terms import TRAIT_NAMES, extract_terms
+from tuppence.catalog.trait_terms import TRAIT_NAMES, extract_terms, split_words
 from tuppence.catalog.trait_vocabulary import ALIASES
 from tuppence.catalog.traits import derive_traits
 
@@ -22,7 +22,7 @@ from tuppence.catalog.traits import derive_traits
         ("Mug", "A white mug that goes well with pink plates.", "", ["white"]),
     ],
 )
-def test_colors(title, description, color, expected):
+def test_colors_are_those_that_describe_the_product(title, description, color, expected):
     assert derive_traits(title, description, color).colors == expected
 
 
@@ -40,7 +40,7 @@ def test_colors(title, description, color, expected):
         ("Steam iron", "", "", []),
     ],
 )
-def test_materials(title, description, material, expected):
+def test_materials_exclude_imitations_and_negations(title, description, material, expected):
     assert derive_traits(title, description, material=material).materials == expected
 
 
@@ -58,7 +58,7 @@ def test_materials(title, description, material, expected):
         ("Shelf", "Minimal assembly, with industrial strength fixings.", []),
     ],
 )
-def test_styles(title, description, expected):
+def test_style_needs_its_name_or_enough_cues(title, description, expected):
     assert derive_traits(title, description).styles == expected
 
 
@@ -66,6 +66,11 @@ def test_every_name_and_alias_is_extracted_as_its_canonical_name():
     expected = {name: name for name in TRAIT_NAMES} | ALIASES
 
     assert {phrase: " / ".join(extract_terms(phrase)) for phrase in expected} == expected
+
+
+@given(st.text(st.characters(codec="ascii")))
+def test_ascii_text_splits_into_the_same_words_as_other_text(text):
+    assert [*split_words(text), "é"] == split_words(f"{text} é")
 
 
 @given(st.lists(st.sampled_from(sorted([*TRAIT_NAMES, *ALIASES])) | st.text()).map(" ".join))

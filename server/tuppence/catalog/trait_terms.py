@@ -17,6 +17,8 @@ from tuppence.catalog.trait_vocabulary import (
 TRAIT_NAMES = STYLES | COLORS | MATERIALS
 
 _WORD_PATTERN = re.compile(r"\w+")
+# A `bytes.translate` table that replaces each character outside _WORD_PATTERN with a space.
+_ASCII_WORD_TABLE = bytes(code if _WORD_PATTERN.match(chr(code)) else ord(" ") for code in range(256))
 _NEGATING_PREFIXES = {"no", "non", "not", "without", "faux", "fake", "imitation", "artificial"}
 _NEGATING_SUFFIXES = {"free", "effect"}
 # "Marble look" is not marble, but "rustic look" is rustic.
@@ -26,6 +28,9 @@ _FAMILIES = (COLOR_FAMILIES, MATERIAL_FAMILIES)
 
 
 def split_words(text: str) -> list[str]:
+    # The same words as the pattern finds, several times faster.
+    if text.isascii():
+        return text.lower().encode().translate(_ASCII_WORD_TABLE).decode().split()
     return _WORD_PATTERN.findall(text.lower())
 
 

@@ -1,7 +1,7 @@
 """Derives a product's styles, colors and materials from its text."""
 
 import re
-from collections import Counter
+from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass
 from functools import lru_cache
@@ -15,6 +15,7 @@ from tuppence.catalog.trait_terms import (
     split_words,
 )
 from tuppence.catalog.trait_vocabulary import (
+    ALIASES,
     AMBIGUOUS_NAMES,
     COLOR_FAMILIES,
     COLORS,
@@ -39,6 +40,8 @@ _DIGRESSION_PATTERN = re.compile(
     r"|(?:pairs?|go|goes|works?|blends?|teams?|fits?) (?:\w+ )?(?:with|into)\b)"
 )
 _SIGNAL_TERMS = TRAIT_NAMES.union(STYLE_CUES) - AMBIGUOUS_NAMES
+# A sentence that has none of these words has no signal.
+_SIGNAL_WORDS = frozenset(split_words(phrase)[0] for phrase in [*_SIGNAL_TERMS, *ALIASES])
 _STYLE_CUES_BY_WORD_PAIR = {tuple(cue.split()): cue for cue in STYLE_CUES if " " in cue}
 # Copy that lists these beside a style is naming every style to suit every buyer.
 _STYLE_LIST_TERMS = STYLES | {"modern", "contemporary", "boho", "bohemian", "coastal", "eclectic"}
@@ -61,8 +64,9 @@ def derive_traits(
     title_words = split_words(title)
     title_signals = _find_signals(title_words, convert_words_to_terms(title_words))
     description_signals = _find_description_signals(description[:MAX_DESCRIPTION_LENGTH])
-    colors = _find_names(COLORS, extract_terms(color), title_signals, description_signals)
-    materials = _find_names(MATERIALS, extract_terms(material), title_signals, description_signals)
+    signals = (title_signals, description_signals)
+    colors = _find_names(COLORS, _extract_field_terms(color), *signals)
+    materials = _find_names(MATERIALS, _extract_field_terms(material), *signals)
     return ProductTraits(
         styles=_rank_styles(title_signals, description_signals),
         colors=add_families(colors, COLOR_FAMILIES),
@@ -70,10 +74,18 @@ def derive_traits(
     )
 
 
+# A feed has few distinct colors and materials.
+@lru_cache(maxsize=4096)
+def _extract_field_terms(value: str) -> tuple[str, ...]:
+    return tuple(extract_terms(value))
+
+
 def _find_names(names: frozenset[str], *sources: Iterable[str]) -> list[str]:
     """Return the terms in `names` from the first of `sources` that has any."""
-    matches = ([term for term in terms if term in names] for terms in sources)
-    return next(filter(None, matches), [])
+    for terms in sources:
+        if matches := [term for term in terms if term in names]:
+            return matches
+    return []
 
 
 def _find_signals(words: list[str], terms: list[str]) -> list[str]:
@@ -89,7 +101,11 @@ def _find_signals(words: list[str], terms: list[str]) -> list[str]:
 def _find_description_signals(description: str) -> tuple[str, ...]:
     signals: list[str] = []
     for sentence in _SENTENCE_END_PATTERN.split(description.lower()):
-        words = split_words(_DIGRESSION_PATTERN.split(sentence, maxsplit=1)[0])
+        words = split_words(sentence)
+        if _SIGNAL_WORDS.isdisjoint(words):
+            continue
+        if digression := _DIGRESSION_PATTERN.search(sentence):
+            words = split_words(sentence[: digression.start()])
         terms = convert_words_to_terms(words)
         if _is_style_list(terms):
             terms = [term for term in terms if term not in STYLES]
@@ -99,11 +115,11 @@ def _find_description_signals(description: str) -> tuple[str, ...]:
 
 def _is_style_list(terms: list[str]) -> bool:
     style_count = len(_STYLE_LIST_TERMS.intersection(terms))
-    return style_count > (MAX_STYLE_COUNT if _ROOM_TERMS.isdisjoint(terms) else 1)
+    return style_count > MAX_STYLE_COUNT or (style_count > 1 and not _ROOM_TERMS.isdisjoint(terms))
 
 
 def _rank_styles(title_signals: Iterable[str], description_signals: Iterable[str]) -> list[str]:
-    weights: Counter[str] = Counter()
+    weights: defaultdict[str, int] = defaultdict(int)
     for signals, multiplier in ((title_signals, TITLE_MULTIPLIER), (description_signals, 1)):
         for signal in dict.fromkeys(signals):
             if signal in STYLES:
@@ -116,4 +132,5 @@ def _rank_styles(title_signals: Iterable[str], description_signals: Iterable[str
             weights[STYLE_CUES[signal]] += 1
 
     threshold = max(MIN_STYLE_WEIGHT, max(weights.values(), default=0) / 2)
-    return [style for style, weight in weights.most_common(MAX_STYLE_COUNT) if weight >= threshold]
+    styles = [style for style, weight in weights.items() if weight >= threshold]
+    return sorted(styles, key=lambda style: -weights[style])[:MAX_STYLE_COUNT]

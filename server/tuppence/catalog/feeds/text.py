@@ -30,10 +30,12 @@ def clean_description(text: str) -> str:
 
 
 def strip_markup(text: str) -> str:
-    text = ENTITY_PATTERN.sub(lambda match: html.unescape(f"&{match[1]}"), text[:MAX_MARKUP_LENGTH])
+    text = text[:MAX_MARKUP_LENGTH]
+    if "&" in text:
+        text = ENTITY_PATTERN.sub(lambda match: html.unescape(f"&{match[1]}"), text)
     if "<" in text:
         text = HIDDEN_MARKUP_PATTERN.sub("", text)
         text = LIST_ITEM_PATTERN.sub("\n• ", text)
         text = BLOCK_TAG_PATTERN.sub("\n", text)
         text = TAG_PATTERN.sub("", CELL_END_PATTERN.sub(" ", text))
-    return CONTROL_CHARACTER_PATTERN.sub("", text)
+    return text if text.isprintable() else CONTROL_CHARACTER_PATTERN.sub("", text)

@@ -1,6 +1,7 @@
 """Parses the enumerations and links that feeds and schema.org share."""
 
 import re
+from functools import lru_cache
 
 from tuppence.catalog.models import Condition
 
@@ -28,6 +29,7 @@ def normalize_term(text: str) -> str:
     return re.sub(r"^.*[/:]|[^a-z]", "", text.lower())
 
 
+@lru_cache(maxsize=256)
 def parse_availability(text: str) -> bool | None:
     """Return whether a term or a stock count means in stock, or None if it is unknown."""
     if re.fullmatch(r"-?\d+(?:\.0+)?", text):
@@ -38,6 +40,7 @@ def parse_availability(text: str) -> bool | None:
     return False if term in OUT_OF_STOCK_TERMS else None
 
 
+@lru_cache(maxsize=256)
 def parse_condition(text: str) -> Condition | None:
     term = normalize_term(text)
     return next(
