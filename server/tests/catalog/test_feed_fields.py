@@ -21,7 +21,7 @@ NOW = datetime(2026, 6, 15, 12, tzinfo=UTC)
         ("1.299,50 GBP", 129950),
     ],
 )
-def test_price_spellings(parse_item, price, expected_pence):
+def test_price_is_read_in_each_spelling(parse_item, price, expected_pence):
     assert parse_item(price=price).price_pence == expected_pence
 
 
@@ -38,6 +38,7 @@ def test_price_spellings(parse_item, price, expected_pence):
         ({"sale_price": "£30", "sale_price_effective_date": "01/02/2026"}, "ISO 8601"),
         ({"id": ""}, "id is missing"),
         ({"id": "x" * 256}, "at most 255 characters"),
+        ({"id": "4.51235E+13"}, "scientific notation"),
         ({"title": "<br>"}, "title is missing"),
         ({"link": "javascript:void(0)"}, "link must be an http or https URL"),
         ({"availability": "maybe"}, "availability must be"),
@@ -63,6 +64,15 @@ def test_sale_price_applies_within_its_period(parse_item, period, expected_pence
     row = parse_item(now=NOW, sale_price="30.00 GBP", sale_price_effective_date=period)
 
     assert row.price_pence == expected_pence
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"), [("1001.0", "1001"), ("1001.05", "1001.05"), ("V2.0", "V2.0")]
+)
+def test_identifier_saved_as_a_decimal_number_is_restored(parse_item, text, expected):
+    row = parse_item(id=text, mpn=text)
+
+    assert (row.sku, row.mpn) == (expected, expected)
 
 
 @pytest.mark.parametrize("sale_price", ["0.00 GBP", " GBP", "50.00 GBP"])
@@ -104,7 +114,7 @@ def test_unavailable_item_is_out_of_stock(parse_item, availability):
         ({"condition": "new", "title": "Phone (Renewed)"}, Condition.REFURBISHED),
     ],
 )
-def test_condition(parse_item, fields, expected):
+def test_condition_comes_from_its_field_or_the_title(parse_item, fields, expected):
     assert parse_item(**fields).condition is expected
 
 

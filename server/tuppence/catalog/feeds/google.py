@@ -14,6 +14,9 @@ from tuppence.catalog.models import Condition
 MAX_SKU_LENGTH = 255
 MAX_IMAGE_COUNT = 11
 URL_SEPARATOR_PATTERN = re.compile(r"[,|\s](?=https?://)")
+# How a spreadsheet or data frame rewrites a column of digits: "1001.0" and "4.51E+13".
+WHOLE_NUMBER_PATTERN = re.compile(r"(\d+)\.0")
+SCIENTIFIC_NUMBER_PATTERN = re.compile(r"\d(?:[.,]\d+)?[Ee]\+\d+")
 TITLE_CONDITION_PATTERN = re.compile(
     r"\b(?:refurbished|reconditioned|pre-?owned|open[ -]box)\b|\((?:used|renewed)\)", re.IGNORECASE
 )
@@ -40,7 +43,7 @@ def build_feed_row(record: FeedRecord, now: datetime) -> FeedRow:
         condition=read_condition(record, title),
         brand=clean_line(record.get_value("brand")),
         gtin=read_gtin(record),
-        mpn=clean_line(record.get_value("mpn")),
+        mpn=restore_whole_number(clean_line(record.get_value("mpn"))),
         pack_count=find_pack_count(record.get_value("multipack"), f"{title}, {size}"),
         item_group_id=clean_line(record.get_value("item_group_id")),
         size=size,
@@ -58,7 +61,14 @@ def read_sku(record: FeedRecord) -> str:
         raise ValueError("id is missing")
     if len(sku) > MAX_SKU_LENGTH or "\x00" in sku:
         raise ValueError(f"id must be text of at most {MAX_SKU_LENGTH} characters")
-    return sku
+    if SCIENTIFIC_NUMBER_PATTERN.fullmatch(sku):
+        raise ValueError("id has lost digits to scientific notation; save its column as text")
+    return restore_whole_number(sku)
+
+
+def restore_whole_number(identifier: str) -> str:
+    match = WHOLE_NUMBER_PATTERN.fullmatch(identifier)
+    return match[1] if match else identifier
 
 
 def read_link(record: FeedRecord) -> str:
