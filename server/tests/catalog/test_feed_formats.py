@@ -126,13 +126,13 @@ def test_xml_product_details_become_attributes(parse_content):
         ({"in_stock": "1", "pre_order": "1"}, False),
     ],
 )
-def test_awin_stock_columns(tmp_path, fields, expected):
+def test_awin_stock_comes_from_the_first_column_that_states_it(tmp_path, fields, expected):
     [row] = parse_feed(write_feed(tmp_path, [AWIN_ITEM | fields]))
 
     assert row.in_stock is expected
 
 
-def test_awin_identity_columns(tmp_path):
+def test_awin_identity_columns_are_mapped(tmp_path):
     fields = {"product_GTIN": "0", "ean": GTIN, "Fashion:size": "38", "brand_name": "Alder"}
 
     [row] = parse_feed(write_feed(tmp_path, [AWIN_ITEM | fields]))

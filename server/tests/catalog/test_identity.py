@@ -30,7 +30,7 @@ def test_invalid_gtin_is_ignored(text):
         ("", "120 x 170 cm rug", 1),
     ],
 )
-def test_pack_count(multipack, title, expected):
+def test_pack_count_comes_from_multipack_or_the_title(multipack, title, expected):
     assert find_pack_count(multipack, title) == expected
 
 
@@ -47,5 +47,5 @@ def test_pack_count(multipack, title, expected):
         ("3+2 Seater", "Sofa", ["3x2seater"]),
     ],
 )
-def test_size_terms(size, title, expected):
+def test_size_terms_are_normalized(size, title, expected):
     assert find_size_terms(size, title) == expected

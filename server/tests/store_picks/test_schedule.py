@@ -17,7 +17,7 @@ from tuppence.store_picks.schedule import get_next_refresh, get_week_start
         pytest.param("2027-01-07T22:00:00-08:00", "2027-01-08", id="another time zone"),
     ],
 )
-def test_get_week_start(now, expected):
+def test_week_starts_on_friday_at_six_uk_time(now, expected):
     assert get_week_start(datetime.fromisoformat(now)) == date.fromisoformat(expected)
 
 

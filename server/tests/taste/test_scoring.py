@@ -34,12 +34,9 @@ def test_first_style_outranks_second_style_and_others():
 
 
 def test_price_above_the_budget_lowers_the_score():
-    assert (
-        score_product(
-            Preferences(budget_max_pence=3999), build_product(best_total_pence=4000)
-        ).value
-        < 0
-    )
+    score = score_product(Preferences(budget_max_pence=3999), build_product(best_total_pence=4000))
+
+    assert score.value < 0
 
 
 @pytest.mark.parametrize(
