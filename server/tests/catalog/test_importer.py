@@ -1,7 +1,12 @@
+import pytest
+from sqlalchemy import select, text
+from sqlalchemy.exc import OperationalError
+
 from tests.support.feeds import GTIN, build_item, write_feed
 from tests.support.records import list_records, record_queries
 from tuppence.catalog.importer import import_feed
-from tuppence.catalog.models import FeedImport, Offer, PriceChange, Product
+from tuppence.catalog.models import FeedImport, Offer, PriceChange, Product, Retailer
+from tuppence.catalog.retailers import update_retailer
 
 
 def build_items(item_count, **fields):
@@ -144,3 +149,43 @@ def test_query_count_is_independent_of_row_count(runtime, retailer, other_retail
         import_items(other_retailer, *build_items(200))
 
     assert len(large_feed_queries) == len(small_feed_queries)
+
+
+def test_import_locks_only_the_products_that_it_changes(
+    runtime, session, retailer, import_items, tmp_path
+):
+    import_items(retailer, build_item(id="A"), build_item(id="B"))
+    path = write_feed(tmp_path, [build_item(id="A"), build_item(id="B", price="1.00 GBP")])
+
+    import_feed(session, retailer, path)
+
+    with runtime.open_transaction() as other_session:
+        statement = select(Offer.sku).join(Product).with_for_update(of=Product, skip_locked=True)
+        assert other_session.scalars(statement).all() == ["A"]
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_pence"),
+    [({"shipping": "GB:::0 GBP"}, 4200), ({"availability": "out of stock"}, None)],
+)
+def test_new_delivery_charge_or_stock_updates_best_total(
+    session, retailer, import_items, fields, expected_pence
+):
+    import_items(retailer, build_item())
+
+    import_items(retailer, build_item(**fields))
+
+    assert list_records(session, Product)[0].best_total_pence == expected_pence
+
+
+def test_delivery_terms_cannot_change_while_a_feed_is_read(runtime, retailer, import_items):
+    retailer_id = retailer.id
+
+    def change_delivery_charge(_error):
+        with runtime.open_transaction() as other_session:
+            other_session.execute(text("SET LOCAL lock_timeout = '50ms'"))
+            other_retailer = other_session.get(Retailer, retailer_id)
+            update_retailer(other_session, other_retailer, delivery_pence=0)
+
+    with pytest.raises(OperationalError, match="lock timeout"):
+        import_items(retailer, build_item(title=""), on_rejected_row=change_delivery_charge)

@@ -10,7 +10,6 @@ from sqlalchemy.orm import Session
 
 from tuppence.catalog import importer, retailers
 from tuppence.catalog.models import CheckoutRoute, FeedImport, Retailer
-from tuppence.catalog.search_index import refresh_search_index
 from tuppence.core.errors import ApiError
 from tuppence.core.money import format_pence
 from tuppence.runtime import Runtime
@@ -107,8 +106,6 @@ def import_feed(runtime: Runtime, slug: str, path: Path, allow_shrink: bool) -> 
         )
     if report.failure_reason:
         raise click.ClickException(format_report(report))
-    with runtime.open_transaction() as session:
-        refresh_search_index(session)
     click.echo(format_report(report))
 
 

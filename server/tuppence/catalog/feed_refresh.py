@@ -11,7 +11,6 @@ from sqlalchemy import update
 
 from tuppence.catalog.importer import import_feed
 from tuppence.catalog.models import FeedImport, Retailer
-from tuppence.catalog.search_index import refresh_search_index
 from tuppence.core.clock import get_now
 from tuppence.core.http_client import FetchError, PublicHttpClient
 from tuppence.core.locks import try_lock
@@ -78,11 +77,7 @@ def download_and_import_feed(runtime: Runtime, retailer_id: UUID) -> None:
 def import_download(runtime: Runtime, retailer_id: UUID, path: Path) -> str | None:
     """Return the reason if the feed is refused."""
     with runtime.open_transaction() as session:
-        report = import_feed(session, session.get_one(Retailer, retailer_id), path)
-    if report.failure_reason is None:
-        with runtime.open_transaction() as session:
-            refresh_search_index(session)
-    return report.failure_reason
+        return import_feed(session, session.get_one(Retailer, retailer_id), path).failure_reason
 
 
 async def download_feed(http_client: PublicHttpClient, url: str, path: Path) -> None:

@@ -42,17 +42,22 @@ IDENTIFIER_RULES = [
 ]
 
 
-def match_products(session: Session, retailer_id: UUID) -> None:
-    """Fill `feed_matches`."""
+def match_products(session: Session, retailer_id: UUID, row_count: int) -> None:
+    """Fill `feed_matches`. `row_count` is the number of staged rows."""
     queries = [
         build_sku_query(f"{IS_SAME_VARIANT} AND {HAS_NO_NEW_IDENTIFIER}"),
         *(build_identifier_query(columns, condition) for columns, condition in IDENTIFIER_RULES),
         build_sku_query(f"{IS_SAME_VARIANT} OR {IS_EDITED_BY_SOLE_RETAILER}"),
     ]
+    unmatched_count = row_count
     for query in queries:
         statement = text(f"INSERT INTO feed_matches {query} ON CONFLICT DO NOTHING")
-        if session.connection().execute(statement, {"retailer_id": retailer_id}).rowcount:
+        match_count = session.connection().execute(statement, {"retailer_id": retailer_id}).rowcount
+        if match_count:
             session.execute(text("ANALYZE feed_matches"))
+        unmatched_count -= match_count
+        if unmatched_count == 0:
+            return
 
 
 def build_sku_query(condition: str) -> str:

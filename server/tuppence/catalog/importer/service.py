@@ -11,6 +11,7 @@ from tuppence.catalog.importer import staging, upserts
 from tuppence.catalog.importer.matching import match_products
 from tuppence.catalog.locks import lock_catalog
 from tuppence.catalog.models import FeedImport, Retailer
+from tuppence.catalog.search_index import lock_search_statistics, update_search_index
 
 PROGRESS_INTERVAL_ROW_COUNT = 10_000
 MAX_LEADING_REJECTED_COUNT = 1000
@@ -66,7 +67,7 @@ def import_feed(
     on_progress: Callable[[int], object] | None = None,
     on_rejected_row: Callable[[FeedRowError], object] | None = None,
 ) -> FeedImport:
-    """Make `retailer`'s offers match its feed. After the commit, call `refresh_search_index`.
+    """Make `retailer`'s offers match its feed.
 
     A refused feed changes nothing. Its report, which has a `failure_reason`, is returned rather
     than raised so that the caller's transaction stores it.
@@ -74,6 +75,8 @@ def import_feed(
     counter = RowCounter(on_progress, on_rejected_row)
     try:
         with session.begin_nested():
+            # Before staging, which prices rows by delivery terms that must not change meanwhile.
+            lock_catalog(session)
             staging.stage_rows(session, retailer, counter.filter_valid_rows(parse_feed(path)))
             for duplicate in staging.remove_duplicate_rows(session):
                 counter.reject_row(duplicate)
@@ -118,9 +121,10 @@ def check_shrinkage(session: Session, retailer: Retailer, valid_count: int) -> N
 
 def apply_staged_rows(session: Session, retailer: Retailer, row_count: int) -> FeedImport:
     staging.stage_variant_labels(session)
-    lock_catalog(session)
-    match_products(session, retailer.id)
+    lock_search_statistics(session)
+    match_products(session, retailer.id, row_count)
     counts = upserts.write_catalog(session, retailer.id)
+    update_search_index(session, "feed_written_products")
     return FeedImport(
         retailer_id=retailer.id,
         imported_count=row_count,

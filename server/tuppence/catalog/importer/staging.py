@@ -30,12 +30,23 @@ COLUMN_TYPES = {
 TABLE_DEFINITIONS = {
     "feed_rows": ", ".join(f"{name} {type_name}" for name, type_name in COLUMN_TYPES.items())
     + ", row_id serial, new_product_id uuid DEFAULT gen_random_uuid()",
-    "feed_labels": "row_id int4, label text",
+    "feed_labels": "row_id int4 PRIMARY KEY, label text",
     # Rows whose product exists already. No two rows of one feed share a product.
     "feed_matches": "row_id int4 PRIMARY KEY, product_id uuid UNIQUE",
     "feed_groups": "group_key text, variant_group_id uuid",
-    "feed_affected_products": "product_id uuid",
+    # Products that are new, or whose content the feed changes.
+    "feed_written_products": "product_id uuid PRIMARY KEY",
+    # Existing products whose content or offers the feed changes.
+    "feed_affected_products": "product_id uuid PRIMARY KEY",
 }
+# The planner expects one offer from a retailer that its statistics lack, and so chooses nested
+# loops. Without an index on each join key, they would take quadratic time.
+INDEX_DEFINITIONS = [
+    "feed_rows (row_id)",
+    "feed_rows (sku)",
+    # A key can be too long for a B-tree.
+    "feed_groups USING hash (group_key)",
+]
 DUPLICATE_ROWS_SQL = """
     SELECT row_id, line_number, sku, first_line_number
     FROM feed_rows JOIN (
@@ -58,6 +69,8 @@ def stage_rows(session: Session, retailer: Retailer, rows: Iterable[FeedRow]) ->
         for row in rows:
             values = build_offer_values(row, retailer) | build_product_values(row)
             copy.write_row([values[name] for name in COLUMN_TYPES])
+    for definition in INDEX_DEFINITIONS:
+        session.execute(text(f"CREATE INDEX ON {definition}"))
     # Autovacuum gathers no statistics on temporary tables.
     session.execute(text("ANALYZE feed_rows (row_id, sku, group_key, gtin, mpn_key)"))
 

@@ -18,6 +18,12 @@ CONTENT_COLUMNS = [
 NEW_PRODUCT_COLUMNS = ", ".join([*CONTENT_COLUMNS, "gtin", "mpn_key", "size_terms", "color_key"])
 OFFER_COLUMNS = ["price_pence", "delivery_pence", "uses_standard_delivery", "in_stock", "url"]
 
+STAGED_ROWS = """
+    feed_rows AS staged
+    LEFT JOIN feed_matches USING (row_id)
+    LEFT JOIN feed_labels USING (row_id)
+    LEFT JOIN feed_groups USING (group_key)
+"""
 VARIANT_GROUP_ID = """coalesce(
     feed_groups.variant_group_id, md5(concat(:retailer_id, :now, staged.group_key))::uuid
 )"""
@@ -35,10 +41,19 @@ STAGE_GROUPS_SQL = """
     ) AS assignments
     ORDER BY group_key, review_count DESC, variant_group_id
 """
+# An offer that moves to another product affects both.
 STAGE_AFFECTED_PRODUCTS_SQL = """
     INSERT INTO feed_affected_products
-    SELECT product_id FROM feed_matches
-    UNION SELECT product_id FROM offers WHERE retailer_id = :retailer_id
+    SELECT affected_id
+    FROM feed_rows AS staged
+    LEFT JOIN feed_matches USING (row_id)
+    FULL JOIN (SELECT * FROM offers WHERE retailer_id = :retailer_id) AS offer USING (sku)
+    CROSS JOIN unnest(ARRAY[offer.product_id, feed_matches.product_id]) AS affected_id
+    WHERE affected_id IS NOT NULL
+        AND (offer.product_id, offer.price_pence, offer.delivery_pence, offer.in_stock)
+        IS DISTINCT FROM
+        (feed_matches.product_id, staged.price_pence, staged.delivery_pence, staged.in_stock)
+    UNION SELECT product_id FROM feed_written_products JOIN feed_matches USING (product_id)
 """
 # A new product has one offer, so its summary is known here and the row is written only once.
 INSERT_PRODUCTS_SQL = f"""
@@ -48,10 +63,8 @@ INSERT_PRODUCTS_SQL = f"""
     )
     SELECT new_product_id, {VARIANT_GROUP_ID}, coalesce(label, ''), {NEW_PRODUCT_COLUMNS},
         total_pence, in_stock::int, 0, 0, :retailer_id, :now
-    FROM feed_rows AS staged
-    LEFT JOIN feed_labels USING (row_id)
-    LEFT JOIN feed_groups USING (group_key)
-    WHERE NOT EXISTS (SELECT FROM feed_matches WHERE row_id = staged.row_id)
+    FROM {STAGED_ROWS}
+    WHERE feed_matches.product_id IS NULL
 """
 INSERT_FIRST_PRICES_SQL = """
     INSERT INTO price_changes (product_id, changed_at, total_pence)
@@ -81,9 +94,12 @@ CLEAR_SOURCE_RETAILER_SQL = """
 """
 COPY_SIBLING_REVIEWS_SQL = """
     UPDATE products SET review_score = sibling.review_score, review_count = sibling.review_count
-    FROM feed_matches JOIN products AS sibling ON sibling.id = feed_matches.product_id
+    FROM products AS sibling
     WHERE products.variant_group_id = sibling.variant_group_id
         AND products.review_count = 0 AND sibling.review_count > 0
+        AND sibling.variant_group_id IN (
+            SELECT variant_group_id FROM feed_written_products JOIN products ON id = product_id
+        )
 """
 
 # What any retailer's feed can add to a product.
@@ -125,12 +141,15 @@ def write_catalog(session: Session, retailer_id: UUID) -> WriteCounts:
         return session.connection().execute(text(statement), parameters).rowcount
 
     execute_sql(STAGE_GROUPS_SQL)
-    execute_sql(STAGE_AFFECTED_PRODUCTS_SQL)
-    execute_sql("ANALYZE feed_matches, feed_groups, feed_affected_products")
+    execute_sql("ANALYZE feed_matches, feed_groups")
+    execute_sql(build_written_products_insert())
+    execute_sql("ANALYZE feed_written_products")
     new_product_count = execute_sql(INSERT_PRODUCTS_SQL)
     execute_sql(INSERT_FIRST_PRICES_SQL)
 
     lock_rows(session, Offer, Offer.retailer_id == retailer_id)
+    execute_sql(STAGE_AFFECTED_PRODUCTS_SQL)
+    execute_sql("ANALYZE feed_affected_products")
     execute_sql(UPSERT_OFFERS_SQL)
     delisted_count = execute_sql(DELIST_OFFERS_SQL)
 
@@ -143,16 +162,28 @@ def write_catalog(session: Session, retailer_id: UUID) -> WriteCounts:
     return WriteCounts(new_product_count, delisted_count)
 
 
-def build_product_update(values: dict[str, str], condition: str) -> str:
-    """Unchanged rows are skipped, because each write also updates the search indexes."""
-    new_values = ", ".join(values.values())
-    current_values = ", ".join(f"product.{name}" for name in values)
+def build_written_products_insert() -> str:
+    """Unchanged products are left out, because each write also updates the search indexes."""
     return f"""
-        UPDATE products AS product SET ({", ".join(values)}) = ({new_values})
-        FROM feed_rows AS staged
-        JOIN feed_matches USING (row_id)
-        LEFT JOIN feed_labels USING (row_id)
-        LEFT JOIN feed_groups USING (group_key)
+        INSERT INTO feed_written_products
+        SELECT coalesce(product.id, new_product_id)
+        FROM {STAGED_ROWS} LEFT JOIN products AS product ON product.id = feed_matches.product_id
+        WHERE CASE
+            WHEN product.id IS NULL THEN true
+            WHEN {IS_SOURCE_RETAILER} THEN {build_change_condition(SOURCE_VALUES)}
+            ELSE {build_change_condition(SUPPLEMENTARY_VALUES)}
+        END
+    """
+
+
+def build_change_condition(values: dict[str, str]) -> str:
+    current_values = ", ".join(f"product.{name}" for name in values)
+    return f"({current_values}) IS DISTINCT FROM ({', '.join(values.values())})"
+
+
+def build_product_update(values: dict[str, str], condition: str) -> str:
+    return f"""
+        UPDATE products AS product SET ({", ".join(values)}) = ({", ".join(values.values())})
+        FROM {STAGED_ROWS} JOIN feed_written_products USING (product_id)
         WHERE product.id = feed_matches.product_id AND {condition}
-            AND ({current_values}) IS DISTINCT FROM ({new_values})
     """
