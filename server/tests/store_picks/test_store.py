@@ -187,3 +187,13 @@ def test_reading_a_batch_has_a_fixed_query_count(client, session, runtime):
         list_picks(client)
 
     assert len(statements) == 4
+
+
+def test_user_with_rare_styles_gets_a_full_batch_from_other_styles(client, session):
+    [scandi_id] = create_products(session, 1, styles=["scandi"])
+    create_products(session, 400, styles=["classic"])
+
+    save_taste(client, styles=["scandi"])
+
+    product_ids = list_product_ids(client)
+    assert (product_ids[0], len(set(product_ids))) == (scandi_id, 24)

@@ -3,12 +3,12 @@
 import math
 from collections import Counter
 from collections.abc import Collection, Iterable, Sequence
-from typing import NamedTuple, Protocol
+from typing import NamedTuple
 from uuid import UUID
 
 from tuppence.catalog.ratings import PRIOR_REVIEW_SCORE, calculate_weighted_rating
-from tuppence.reviews.praise import PraisedProduct, describe_praise
-from tuppence.taste.features import ScorableProduct
+from tuppence.reviews.praise import describe_praise
+from tuppence.store_picks.candidates import Candidate
 from tuppence.taste.preferences import Preferences
 from tuppence.taste.scoring import TasteScore, is_over_budget, score_product
 
@@ -25,23 +25,11 @@ SAME_STYLE_PENALTY = 0.09
 NEIGHBOR_COUNT = 3
 
 
-class Candidate(ScorableProduct, PraisedProduct, Protocol):
-    @property
-    def id(self) -> UUID: ...
-    @property
-    def review_count(self) -> int: ...
-    @property
-    def has_image(self) -> bool: ...
-
-
 class ScoredCandidate(NamedTuple):
     product: Candidate
     taste: TasteScore
     value: float
-    # Copied from `product`, because a database row's attributes are slow to read in a loop.
-    category: str
-    product_type: str
-    style: str
+    primary_style: str
 
 
 def fill_batch(
@@ -88,26 +76,25 @@ def _score_candidate(preferences: Preferences, product: Candidate) -> ScoredCand
     value = taste.value + RATING_WEIGHT * (rating - PRIOR_REVIEW_SCORE)
     if not product.has_image:
         value -= MISSING_IMAGE_PENALTY
-    style = next(iter(product.styles), "")
-    return ScoredCandidate(product, taste, value, product.category, product.product_type, style)
+    return ScoredCandidate(product, taste, value, primary_style=next(iter(product.styles), ""))
 
 
 def _find_best_addition(
     batch: Sequence[ScoredCandidate], candidates: Collection[ScoredCandidate]
 ) -> ScoredCandidate:
     """`candidates` is in descending order of value, which a penalty can only lower."""
-    category_counts = Counter(pick.category for pick in batch)
-    type_counts = Counter(pick.product_type for pick in batch)
-    style_counts = Counter(pick.style for pick in batch[-NEIGHBOR_COUNT:])
+    category_counts = Counter(pick.product.category for pick in batch)
+    type_counts = Counter(pick.product.product_type for pick in batch)
+    style_counts = Counter(pick.primary_style for pick in batch[-NEIGHBOR_COUNT:])
     best, best_value = next(iter(candidates)), -math.inf
     for candidate in candidates:
         if candidate.value <= best_value:
             break
         penalized_value = (
             candidate.value
-            - SAME_CATEGORY_PENALTY * category_counts.get(candidate.category, 0)
-            - SAME_TYPE_PENALTY * type_counts.get(candidate.product_type, 0)
-            - SAME_STYLE_PENALTY * style_counts.get(candidate.style, 0)
+            - SAME_CATEGORY_PENALTY * category_counts.get(candidate.product.category, 0)
+            - SAME_TYPE_PENALTY * type_counts.get(candidate.product.product_type, 0)
+            - SAME_STYLE_PENALTY * style_counts.get(candidate.primary_style, 0)
         )
         if penalized_value > best_value:
             best, best_value = candidate, penalized_value
