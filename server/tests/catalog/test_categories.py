@@ -18,7 +18,9 @@ from tuppence.catalog.categories import derive_department, derive_product_type
         ("", "", "Ada", "Other"),
     ],
 )
-def test_department_comes_from_the_paths_or_the_title(google_product_category, product_type, title, expected):
+def test_department_comes_from_the_paths_or_the_title(
+    google_product_category, product_type, title, expected
+):
     assert derive_department(google_product_category, product_type, title) == expected
 
 
@@ -30,5 +32,7 @@ def test_department_comes_from_the_paths_or_the_title(google_product_category, p
         ("460", "", ""),
     ],
 )
-def test_product_type_is_the_last_descriptive_segment(google_product_category, product_type, expected):
+def test_product_type_is_the_last_descriptive_segment(
+    google_product_category, product_type, expected
+):
     assert derive_product_type(google_product_category, product_type) == expected

@@ -18,7 +18,9 @@ TRAIT_NAMES = STYLES | COLORS | MATERIALS
 
 _WORD_PATTERN = re.compile(r"\w+")
 # A `bytes.translate` table that replaces each character outside _WORD_PATTERN with a space.
-_ASCII_WORD_TABLE = bytes(code if _WORD_PATTERN.match(chr(code)) else ord(" ") for code in range(256))
+_ASCII_WORD_TABLE = bytes(
+    code if _WORD_PATTERN.match(chr(code)) else ord(" ") for code in range(256)
+)
 _NEGATING_PREFIXES = {"no", "non", "not", "without", "faux", "fake", "imitation", "artificial"}
 _NEGATING_SUFFIXES = {"free", "effect"}
 # "Marble look" is not marble, but "rustic look" is rustic.

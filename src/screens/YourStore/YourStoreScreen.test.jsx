@@ -99,24 +99,27 @@ it('clears the feedback when the selected thumb is pressed', async () => {
 it.each([
   ['Like Vase 1', 'like'],
   ['Dislike Vase 1', 'dislike'],
-])('re-renders no other card for "%s" and its refetch', async (name, feedback) => {
-  const otherPick = buildPick(2, {product: {totalPence: 2222}});
-  const {api, user} = await renderStore({
-    'GET /store': buildStore({picks: [buildPick(1), otherPick]}),
-    [`PUT /products/product-1/${feedback}`]: null,
-  });
-  api.routes['GET /store'] = buildStore({
-    picks: [buildPick(1, {feedback, product: {totalPence: 1111}}), otherPick],
-  });
-  // Every render of a card formats that card's price.
-  const formatPence = jest.spyOn(money, 'formatPence').mockClear();
+])(
+  're-renders no other card for "%s" and its refetch',
+  async (name, feedback) => {
+    const otherPick = buildPick(2, {product: {totalPence: 2222}});
+    const {api, user} = await renderStore({
+      'GET /store': buildStore({picks: [buildPick(1), otherPick]}),
+      [`PUT /products/product-1/${feedback}`]: null,
+    });
+    api.routes['GET /store'] = buildStore({
+      picks: [buildPick(1, {feedback, product: {totalPence: 1111}}), otherPick],
+    });
+    // Every render of a card formats that card's price.
+    const formatPence = jest.spyOn(money, 'formatPence').mockClear();
 
-  await user.press(getThumb(name));
-  await screen.findByText('£11.11');
+    await user.press(getThumb(name));
+    await screen.findByText('£11.11');
 
-  expect(formatPence).toHaveBeenCalledWith(1111);
-  expect(formatPence).not.toHaveBeenCalledWith(2222);
-});
+    expect(formatPence).toHaveBeenCalledWith(1111);
+    expect(formatPence).not.toHaveBeenCalledWith(2222);
+  },
+);
 
 it('sends the reason for a dislike', async () => {
   const {api, user} = await renderStore({
