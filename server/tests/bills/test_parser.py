@@ -7,6 +7,7 @@ from PIL import Image, ImageOps
 from tests.support.bills import SAMPLE_BILL_PATH, build_photo
 from tests.support.uploads import build_image, build_locked_pdf
 from tuppence.bills.parser import ParsedBill, parse_bill
+from tuppence.bills.reading import documents
 from tuppence.core.errors import ApiError
 
 SAMPLE_BILL = SAMPLE_BILL_PATH.read_bytes()
@@ -60,3 +61,12 @@ def test_parse_bill_names_cause_of_failure(build_content, expected_code):
         parse_bill(build_content())
 
     assert raised.value.code == expected_code
+
+
+def test_parse_bill_stops_ocr_at_its_timeout(monkeypatch):
+    monkeypatch.setattr(documents, "OCR_TIMEOUT_SECONDS", 0)
+
+    with pytest.raises(ApiError) as raised:
+        parse_bill(build_photo(SAMPLE_BILL))
+
+    assert raised.value.code == "bill_reading_timeout"

@@ -5,6 +5,7 @@ from sqlalchemy import select
 from tests.support.bills import SAMPLE_BILL_PATH
 from tests.support.jobs import run_due_jobs
 from tests.support.providers import create_provider
+from tests.support.records import record_queries
 from tests.support.uploads import create_upload
 from tuppence.bills.jobs import READING_TIMEOUT, delete_expired_bills
 from tuppence.bills.models import Bill
@@ -36,6 +37,17 @@ def test_bill_from_upload_has_matched_provider_and_file(client, runtime, session
 
     assert (bill["provider"]["id"], bill["monthlyCostPence"]) == (str(provider.id), 4200)
     assert [file["fileName"] for file in bill["uploads"]] == ["january.pdf"]
+
+
+@pytest.mark.parametrize("upload_count", [1, 10])
+def test_get_bill_lists_its_uploads_in_three_queries(client, runtime, session, user, upload_count):
+    upload_ids = [str(create_upload(session, user).id) for _ in range(upload_count)]
+    url = post_bill(client, uploadIds=upload_ids)
+
+    with record_queries(runtime) as statements:
+        uploads = client.get(url).json()["uploads"]
+
+    assert (len(uploads), len(statements)) == (upload_count, 3)
 
 
 def test_bill_from_unlisted_provider_has_only_its_name(client, runtime):

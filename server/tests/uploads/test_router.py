@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 import time_machine
 
+from tests.support.records import record_queries
 from tests.support.uploads import build_blank_pdf, build_image, build_locked_pdf, create_upload
 from tests.support.users import create_user, sign_in
 from tuppence.core.clock import get_now
@@ -93,6 +94,24 @@ def test_list_upload_pages_gives_aspect_ratio(client, session, user, build_conte
     [page] = client.get(f"/uploads/{upload.id}/pages").json()
 
     assert page["aspectRatio"] == 2
+
+
+def test_list_upload_pages_takes_three_queries(client, session, user, runtime):
+    url = f"/uploads/{create_upload(session, user, build_blank_pdf(page_count=30)).id}/pages"
+
+    with record_queries(runtime) as statements:
+        pages = client.get(url).json()
+
+    assert (len(pages), len(statements)) == (30, 3)
+
+
+def test_page_url_takes_two_queries(client, session, user, runtime):
+    [url] = get_page_urls(client, create_upload(session, user))
+
+    with record_queries(runtime) as statements:
+        client.get(url).raise_for_status()
+
+    assert len(statements) == 2
 
 
 def test_page_url_renders_pdf_page_without_session(client, anonymous_client, session, user):

@@ -1,4 +1,4 @@
-"""Validates an incoming file and renders a stored one."""
+"""Validates an incoming file and renders a stored one. Routes decode through `run_isolated`."""
 
 import re
 from dataclasses import dataclass

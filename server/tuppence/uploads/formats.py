@@ -2,8 +2,7 @@
 
 from enum import StrEnum
 
-from tuppence.core.body_limit import MAX_FILE_BYTES
-from tuppence.core.errors import ContentTooLargeError, InvalidInputError
+from tuppence.core.errors import InvalidInputError
 
 MAX_PAGE_COUNT = 30
 MAX_PIXEL_COUNT = 64_000_000
@@ -19,9 +18,6 @@ class ContentType(StrEnum):
 
 def detect_content_type(content: bytes) -> ContentType:
     """Judge the type by the file's signature, never by its name or declared type."""
-    if len(content) > MAX_FILE_BYTES:
-        detail = f"file must be at most {MAX_FILE_BYTES} bytes, got {len(content)}"
-        raise ContentTooLargeError("file_too_large", detail)
     if not content:
         raise InvalidInputError("file_empty", "file has 0 bytes")
     if content.startswith(b"\xff\xd8\xff"):

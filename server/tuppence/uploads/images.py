@@ -1,6 +1,5 @@
 """Decodes and encodes JPEG and PNG images."""
 
-from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
 from math import sqrt
 
@@ -10,25 +9,23 @@ from tuppence.core.errors import InvalidInputError
 from tuppence.uploads.formats import MAX_PIXEL_COUNT, ContentType
 
 JPEG_QUALITY = 85
+# JPEG cannot hold a side of over 65,500 pixels, and phones cannot display one near that.
+MAX_SIDE_LENGTH = 16_000
 
-# The largest PNG takes over 600 MB, so images are decoded one at a time. glibc returns a freed
-# block to the system only if it exceeds 32 MB, which Pillow's default block does not.
-Image.core.set_block_size(64 * 1024 * 1024)  # type: ignore[attr-defined]
-_decoding_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image-decoder")
+
+def calculate_scale(size: tuple[float, float], pixel_count: int) -> float:
+    """Return the factor that gives `size` an area of `pixel_count`, within MAX_SIDE_LENGTH."""
+    width, height = size
+    return min(sqrt(pixel_count / (width * height)), MAX_SIDE_LENGTH / max(size))
 
 
 def decode_image(content: bytes, target_pixel_count: int) -> Image.Image:
     """Return the upright RGB image, without metadata, reduced to `target_pixel_count` at most."""
-    return _decoding_executor.submit(_decode_image, content, target_pixel_count).result()
-
-
-def _decode_image(content: bytes, target_pixel_count: int) -> Image.Image:
     try:
         image = Image.open(BytesIO(content), formats=["JPEG", "PNG"])
-        pixel_count = image.width * image.height
-        if pixel_count > MAX_PIXEL_COUNT:
+        if image.width * image.height > MAX_PIXEL_COUNT:
             raise Image.DecompressionBombError
-        scale = sqrt(target_pixel_count / pixel_count)
+        scale = calculate_scale(image.size, target_pixel_count)
         image.thumbnail((max(image.width * scale, 1), max(image.height * scale, 1)), reducing_gap=1)
         return _flatten_image(ImageOps.exif_transpose(image))
     except Image.DecompressionBombError:

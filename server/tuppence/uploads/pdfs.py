@@ -1,9 +1,7 @@
-"""Opens and renders PDF documents."""
+"""Opens and renders PDF documents. PDFium is not thread-safe: see `isolation`."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager
-from math import sqrt
-from threading import Lock
 
 from PIL import Image
 from pypdfium2 import PdfDocument, PdfiumError, PdfPage
@@ -11,16 +9,14 @@ from pypdfium2.raw import FPDF_ERR_PASSWORD
 
 from tuppence.core.errors import InvalidInputError
 from tuppence.uploads.formats import MAX_PAGE_COUNT
-
-# PDFium is not thread-safe, even across different documents.
-_pdfium_lock = Lock()
+from tuppence.uploads.images import calculate_scale
 
 
 @contextmanager
 def open_pdf(content: bytes) -> Iterator[PdfDocument]:
     """No PDFium object may be used outside this block."""
     try:
-        with _pdfium_lock, PdfDocument(content) as document:
+        with PdfDocument(content) as document:
             if len(document) > MAX_PAGE_COUNT:
                 detail = f"PDF must have at most {MAX_PAGE_COUNT} pages, got {len(document)}"
                 raise InvalidInputError("too_many_pages", detail)
@@ -33,8 +29,7 @@ def open_pdf(content: bytes) -> Iterator[PdfDocument]:
 
 def render_pdf_page(page: PdfPage, pixel_count: int) -> Image.Image:
     """The scale follows from `pixel_count`, so a page's declared size cannot exhaust memory."""
-    width, height = page.get_size()
-    bitmap = page.render(scale=sqrt(pixel_count / (width * height)))
+    bitmap = page.render(scale=calculate_scale(page.get_size(), pixel_count))
     image: Image.Image = bitmap.to_pil().convert("RGB")
     bitmap.close()
     return image

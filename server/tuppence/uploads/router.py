@@ -5,12 +5,14 @@ from uuid import UUID
 
 from fastapi import APIRouter, Response, UploadFile
 
-from tuppence.core.errors import NotFoundError
+from tuppence.core.body_limit import MAX_FILE_BYTES
+from tuppence.core.errors import ContentTooLargeError, NotFoundError
 from tuppence.core.rate_limits import RateLimit, enforce_rate_limit
 from tuppence.dependencies import FILE_CONCURRENCY_LIMIT, AppRuntime, DatabaseSession
 from tuppence.uploads import service
 from tuppence.uploads.files import list_aspect_ratios, render_page_preview, sanitize_file
 from tuppence.uploads.formats import ContentType
+from tuppence.uploads.isolation import run_isolated
 from tuppence.uploads.models import Upload
 from tuppence.uploads.page_links import build_page_urls, verify_signature
 from tuppence.uploads.schemas import UploadPageView, UploadView
@@ -31,18 +33,22 @@ def create_upload(file: UploadFile, runtime: AppRuntime, user_id: CurrentUserId)
     # Separate transactions: a refused file still counts, and decoding holds no connection.
     with runtime.open_transaction() as session:
         enforce_rate_limit(session, UPLOAD_LIMIT, str(user_id))
-    sanitized_file = sanitize_file(file.filename or "", file.file.read())
+    content = file.file.read()
+    if len(content) > MAX_FILE_BYTES:
+        detail = f"file must be at most {MAX_FILE_BYTES} bytes, got {len(content)}"
+        raise ContentTooLargeError("file_too_large", detail)
+    sanitized_file = run_isolated(sanitize_file, file.filename or "", content)
     with runtime.open_transaction() as session:
         return UploadView.model_validate(service.store_upload(session, user_id, sanitized_file))
 
 
-@router.get("/{upload_id}/pages")
+@router.get("/{upload_id}/pages", dependencies=[FILE_CONCURRENCY_LIMIT])
 def list_upload_pages(
     upload_id: UUID, runtime: AppRuntime, session: DatabaseSession, user: CurrentUser
 ) -> list[UploadPageView]:
     upload = service.get_visible_upload(session, user, upload_id)
     urls = build_page_urls(runtime.settings, upload)
-    aspect_ratios = list_aspect_ratios(upload.content, upload.content_type)
+    aspect_ratios = run_isolated(list_aspect_ratios, upload.content, upload.content_type)
     return [
         UploadPageView(url=url, aspect_ratio=aspect_ratio)
         for url, aspect_ratio in zip(urls, aspect_ratios, strict=True)
@@ -71,7 +77,7 @@ def get_upload_page(
         if upload is None or page_index not in range(upload.page_count):
             raise NotFoundError("Upload page", f"{upload_id}/{page_index}")
         content = upload.content
-    preview = render_page_preview(content, upload.content_type, page_index)
+    preview = run_isolated(render_page_preview, content, upload.content_type, page_index)
     return Response(preview, media_type=ContentType.JPEG, headers=PRIVATE_FILE_HEADERS)
 
 

@@ -11,6 +11,8 @@ export const billErrorMessages = {
     'We couldn’t open that file. Save it to your phone, then choose it again.',
   file_locked:
     'That PDF is locked with a password. Send an unlocked copy or a screenshot.',
+  file_too_complex:
+    'That file is too complex for us to open. Try a screenshot or a photo of it.',
   file_type_unsupported: 'That file isn’t a PDF, JPEG or PNG.',
   image_too_large:
     'That picture is over 64 megapixels. Please choose a smaller one.',

@@ -3,6 +3,7 @@
 import os
 import re
 from math import sqrt
+from time import monotonic
 
 import pytesseract
 from PIL import Image, ImageOps
@@ -13,7 +14,6 @@ from tuppence.core.errors import InvalidInputError
 
 OCR_PIXEL_COUNT = 4_500_000
 MAX_ASPECT_RATIO = 20
-TIMEOUT_SECONDS = 30
 SPARSE_TEXT_CONFIG = "--psm 11 --dpi 220 -c tessedit_do_invert=0"
 ROTATION_ANGLES = (0, 270, 90, 180)
 MIN_WORD_CONFIDENCE = 15
@@ -28,33 +28,39 @@ MISREAD_AMOUNT_PATTERN = re.compile(r"^(?:[Ef€]?£€?|[Ef])(\d+)[.,:](\d\d)\b
 os.environ["OMP_THREAD_LIMIT"] = "1"
 
 
-def recognize_words(image: Image.Image) -> list[TextBox]:
-    """Return the words in the first orientation that is legible, or none."""
+def recognize_words(image: Image.Image, deadline: float) -> list[TextBox]:
+    """Return the words of a grayscale image in its first legible orientation, or none.
+
+    Raise InvalidInputError once `time.monotonic` passes `deadline`.
+    """
     is_blank = image.getcolors(maxcolors=1) is not None
     if is_blank or max(image.size) > MAX_ASPECT_RATIO * min(image.size):
         return []
     scale = sqrt(OCR_PIXEL_COUNT / (image.width * image.height))
-    grayscale = ImageOps.scale(image.convert("L"), scale)
+    scaled = ImageOps.scale(image, scale)
     for angle in ROTATION_ANGLES:
-        upright = deskew_image(grayscale.rotate(angle, expand=True))
-        words = _run_tesseract(remove_background(upright))
+        upright = deskew_image(scaled.rotate(angle, expand=True))
+        words = _run_tesseract(remove_background(upright), deadline)
         if _is_legible(words):
             return words
     return []
 
 
-def _run_tesseract(image: Image.Image) -> list[TextBox]:
+def _run_tesseract(image: Image.Image, deadline: float) -> list[TextBox]:
+    timeout_error = InvalidInputError("bill_reading_timeout", "OCR did not finish by its deadline")
+    timeout_seconds = deadline - monotonic()
+    if timeout_seconds <= 0:
+        raise timeout_error
     # pytesseract writes its temporary file in this format, which needs no compression.
     image.format = "PPM"
     try:
         table = pytesseract.image_to_data(
-            image, "eng", SPARSE_TEXT_CONFIG, output_type="dict", timeout=TIMEOUT_SECONDS
+            image, "eng", SPARSE_TEXT_CONFIG, output_type="dict", timeout=timeout_seconds
         )
     except pytesseract.TesseractError:
         raise
-    except RuntimeError as error:
-        detail = f"OCR exceeded {TIMEOUT_SECONDS} seconds"
-        raise InvalidInputError("bill_reading_timeout", detail) from error
+    except RuntimeError as error:  # TesseractError's base class, which reports a timeout.
+        raise timeout_error from error
 
     columns = (table[name] for name in ("text", "left", "top", "width", "height", "conf"))
     return [
