@@ -37,6 +37,7 @@ def test_provider_name_is_found_from_wording(text, expected):
         ("Your policy number is HM/4471902/B.", "HM/4471902/B"),
         ("Account number: QN 4410 2298", "QN 4410 2298"),
         ("Sort code | 20-00-00\nAccount number | 55779911\nMember ID | FL88213", "FL88213"),
+        ("Billing ID | CM-2291", "CM-2291"),
         ("Account number: ****9911", None),
         ("Mobile number | 07700 900123", None),
     ],

@@ -4,12 +4,7 @@ import re
 from collections.abc import Sequence
 
 from tuppence.bills.fields.dates import DATE_PATTERN
-from tuppence.bills.fields.mentions import (
-    Finding,
-    Mention,
-    find_mentions,
-    has_low_confidence,
-)
+from tuppence.bills.fields.mentions import Finding, Mention, find_mentions, has_low_confidence
 from tuppence.bills.reading.layout import Cell
 from tuppence.core.phrases import compile_phrases
 
@@ -17,7 +12,9 @@ CERTAIN_SCORE = 3
 IDENTIFIER_LENGTHS = range(4, 31)
 SORT_CODE_CELL_DISTANCE = 3
 
+# Capitals and digits with at least one digit, such as "BL-2048".
 _GROUP = r"(?=[A-Z/-]{0,12}\d)[A-Z\d]+(?:[/-][A-Z\d]+)*(?!\w|[.,]\d)"
+# One or more groups, after an optional prefix: "QN 4410 2298".
 IDENTIFIER_PATTERN = re.compile(
     rf"(?<![\w£*•/-])(?:(?!NO|ID|REF|IS|ACC)[A-Z]{{1,3}} )?{_GROUP}(?: {_GROUP})*"
 )
@@ -28,16 +25,15 @@ _NUMBER = r"(?:number|num|no|ref|reference|id|code)"
 _TAIL = r"(?: is)?[\s.:#,(-]*$"
 _ACCOUNT = r"(?:account|acct?\.?|a/c)"
 _CUSTOMER = r"(?:customer|client|member(?:ship)?|policy|subscri(?:ber|ption)|licence)"
+_OTHER_OWNER = r"(?:bank|our|bill|invoice|order|meter)"
+# Each label's score. The first rule that matches applies, and 0 rules a number out.
 RULES = [
-    (
-        compile_phrases(rf"(?:bank|our|bill|invoice|order|meter) (?:{_ACCOUNT} )?{_NUMBER}{_TAIL}"),
-        0,
-    ),
+    (compile_phrases(rf"{_OTHER_OWNER} (?:{_ACCOUNT} )?{_NUMBER}{_TAIL}"), 0),
     (compile_phrases(rf"{_ACCOUNT}(?: ?{_NUMBER})+{_TAIL}"), 5),
     (compile_phrases(rf"{_CUSTOMER}(?: ?{_NUMBER})+{_TAIL}"), 4),
     (compile_phrases(rf"(?<!bank )(?:{_ACCOUNT}|{_CUSTOMER}){_TAIL}"), 3),
     (compile_phrases(rf"(?:your|payment|billing) ref\w*(?: {_NUMBER})?{_TAIL}"), 2),
-    (compile_phrases(rf"(?:agreement|contract|plan|user) {_NUMBER}{_TAIL}"), 2),
+    (compile_phrases(rf"(?:agreement|billing|contract|plan|user) {_NUMBER}{_TAIL}"), 2),
     (compile_phrases(rf"(?:ref|reference|quote|quoting)(?: {_NUMBER})?{_TAIL}"), 1),
 ]
 

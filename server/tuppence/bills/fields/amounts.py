@@ -6,12 +6,14 @@ from dataclasses import dataclass, replace
 from decimal import Decimal
 
 from tuppence.bills.fields import amount_terms as terms
-from tuppence.bills.fields.amount_terms import AmountKind
+from tuppence.bills.fields.amount_kinds import AmountKind
 from tuppence.bills.fields.mentions import Mention, find_mentions
+from tuppence.bills.fields.period import is_part_month
 from tuppence.bills.reading.layout import Cell
 
 # A sentence describes its own amounts, whatever heading is near it.
 MIN_SENTENCE_WORD_COUNT = 8
+# An amount of any other kind ends the section.
 SECTION_ITEM_KINDS = {
     AmountKind.OTHER,
     AmountKind.DATED,
@@ -20,6 +22,7 @@ SECTION_ITEM_KINDS = {
     AmountKind.ONE_OFF,
     AmountKind.DISCOUNT,
 }
+# A negative amount of one of these kinds is classified again, by CREDIT_RULES.
 UNEXPLAINED_CREDIT_KINDS = {
     AmountKind.OTHER,
     AmountKind.DATED_EVENT,
@@ -29,6 +32,7 @@ UNEXPLAINED_CREDIT_KINDS = {
 
 _POUNDS = r"(?:\d{1,3},\d{3}|\d{1,6})"
 NUMBER_PATTERN = re.compile(rf"{_POUNDS}(?:\.\d\d)?")
+# "£5", "-£5.00" or a bare "5.00", but not "5.00p", "5.00%" or part of a date.
 AMOUNT_PATTERN = re.compile(
     rf"(?:^- |(?<!\w)-)?(?:(?:£|GBP) ?-?{NUMBER_PATTERN.pattern}|(?<![\w.,$€]){_POUNDS}\.\d\d)"
     r"(?![.,:]?\d|p\b(?!/m)| ?(?:%|kWh|[GM]B|m3))"
@@ -61,11 +65,8 @@ def _classify_item(amount: Amount, section_kind: AmountKind | None) -> AmountKin
     """An item whose wording conflicts with its section's heading is unclassified."""
     if section_kind and amount.kind in (AmountKind.OTHER, AmountKind.DATED):
         return section_kind
-    if (
-        section_kind is AmountKind.SERVICE
-        and amount.kind is AmountKind.ONE_OFF
-        and amount.pence < 0
-    ):
+    is_one_off_credit = amount.kind is AmountKind.ONE_OFF and amount.pence < 0
+    if section_kind is AmountKind.SERVICE and is_one_off_credit:
         return AmountKind.OTHER
     if section_kind is AmountKind.ONE_OFF and amount.kind is AmountKind.SERVICE:
         return AmountKind.OTHER
@@ -95,6 +96,8 @@ def _classify_wording(mention: Mention, suffix: str) -> AmountKind:
         labels = labels[:1]
     descriptions = tuple(f"{label} {terms.PLACEHOLDER} {suffix}".strip() for label in labels)
     kind = replace(mention, prefixes=descriptions).classify_prefix(terms.RULES) or AmountKind.OTHER
+    if kind is AmountKind.SERVICE and is_part_month(labels[0]):
+        return AmountKind.OTHER
     return AmountKind.HYPOTHETICAL if kind is AmountKind.MONTHLY and _is_offer(mention) else kind
 
 

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from tuppence.bills.fields.amount_terms import AmountKind
+from tuppence.bills.fields.amount_kinds import AmountKind
 from tuppence.bills.fields.amounts import Amount
 from tuppence.bills.fields.itemization import calculate_vat, find_itemizations, sum_amounts
 
@@ -20,7 +20,7 @@ def add_tax(price_pence: int, amounts: Sequence[Amount]) -> int:
     tax_pence = sum_amounts(amounts, {AmountKind.TAX})
     gross_pence = price_pence + tax_pence
     is_net = tax_pence == calculate_vat(price_pence) or any(
-        each.kind is AmountKind.TOTAL and each.pence == gross_pence for each in amounts
+        amount.kind is AmountKind.TOTAL and amount.pence == gross_pence for amount in amounts
     )
     return gross_pence if is_net else price_pence
 
@@ -39,6 +39,8 @@ def _includes_nonrecurring_item(cost_pence: int, amounts: Sequence[Amount]) -> b
 def _omits_discount(cost_pence: int, amounts: Sequence[Amount]) -> bool:
     """Return whether subtracting a discount from `cost_pence` gives a total or monthly price."""
     kinds = (AmountKind.TOTAL, AmountKind.MONTHLY_TOTAL, AmountKind.DIRECT_DEBIT)
-    totals = {each.pence for each in amounts if each.kind in kinds}
-    discounts = (each for each in amounts if each.kind is AmountKind.DISCOUNT and each.pence)
+    totals = {amount.pence for amount in amounts if amount.kind in kinds}
+    discounts = (
+        amount for amount in amounts if amount.kind is AmountKind.DISCOUNT and amount.pence
+    )
     return any(cost_pence + discount.pence in totals for discount in discounts)

@@ -4,11 +4,7 @@ from collections.abc import Sequence
 from datetime import date
 
 from tuppence.bills.fields.dates import DATE, DATE_PATTERN, RANGE_SEPARATOR, parse_date
-from tuppence.bills.fields.mentions import (
-    Finding,
-    find_mentions,
-    has_low_confidence,
-)
+from tuppence.bills.fields.mentions import Finding, find_mentions, has_low_confidence
 from tuppence.bills.reading.layout import Cell
 from tuppence.core.phrases import compile_phrases
 
@@ -27,10 +23,12 @@ _TAIL = r"(?:\W+(?:[a-z]+|\d\d?[:.]\d\d\w*|\d\d?[ap]m)){0,4}\W*$"
 _RANGE_START = rf"\b.*{DATE}{RANGE_SEPARATOR}$"
 _OTHER_SUBJECT = r"(?:discount|offer|promotion|trial|card|quote|(?:bill\w*|statement) period)"
 
+# Each label's score. The first rule that matches applies, and 0 rules a date out.
 RULES = [
     (compile_phrases(rf"{_OTHER_SUBJECT}(?: (?!{_CONTRACT})\w+){{0,2}} {_END}{_TAIL}"), 0),
     (
         compile_phrases(
+            # "Your minimum term ends on"
             rf"{_CONTRACT}\b.*\b{_END}{_TAIL}",
             rf"(?:end|last day|expiry)(?: date)? of (?:\S+ ){{0,3}}{_CONTRACT}{_TAIL}",
             rf"(?:tied|locked|committed|contracted|signed up)\b.*\b{_END}{_TAIL}",
@@ -39,9 +37,11 @@ RULES = [
         ),
         3,
     ),
+    # "Your tariff runs until", but not the billed period in "Plan, 3 Feb until".
     (compile_phrases(rf"{_PRODUCT}\b.*(?<!\d )\b{_END}{_TAIL}"), 2),
     (
         compile_phrases(
+            # Indirect wording.
             rf"{_PRODUCT}\b.*\b(?:ends|expires){_TAIL}",
             rf"(?:cover|policy|insurance){_RANGE_START}",
             rf"^(?:end date|ends|expiry|expires){_TAIL}",

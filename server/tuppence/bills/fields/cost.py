@@ -3,7 +3,7 @@
 from collections import Counter
 from collections.abc import Sequence
 
-from tuppence.bills.fields.amount_terms import AmountKind
+from tuppence.bills.fields.amount_kinds import AmountKind
 from tuppence.bills.fields.amounts import Amount, find_amounts
 from tuppence.bills.fields.consistency import add_tax, is_contradicted
 from tuppence.bills.fields.itemization import (
@@ -37,7 +37,7 @@ def find_monthly_cost(cells: Sequence[Cell]) -> Finding[int] | None:
 
 def _find_best_cost(amounts: list[Amount], billed_month_count: int | None) -> Finding[int] | None:
     """Try each source in order of reliability. Only a cost that the bill states is certain."""
-    if any(each.kind is AmountKind.MONTHLY_TOTAL and each.pence > 0 for each in amounts):
+    if any(amount.kind is AmountKind.MONTHLY_TOTAL and amount.pence > 0 for amount in amounts):
         return _find_stated_cost(amounts, AmountKind.MONTHLY_TOTAL)
     finding = (
         _sum_monthly_items(amounts)
@@ -73,10 +73,8 @@ def _sum_monthly_items(amounts: list[Amount]) -> Finding[int] | None:
 def _find_installment(amounts: list[Amount]) -> Finding[int] | None:
     kinds = (AmountKind.DATED, AmountKind.DIRECT_DEBIT)
     counts = Counter(abs(amount.pence) for amount in amounts if amount.kind in kinds)
-    for pence, count in counts.most_common(1):
-        if count >= MIN_INSTALLMENT_COUNT:
-            return Finding(pence, is_doubtful=False)
-    return None
+    pence = max(counts, key=lambda value: counts[value], default=0)
+    return Finding(pence, is_doubtful=False) if counts[pence] >= MIN_INSTALLMENT_COUNT else None
 
 
 def _infer_cost(amounts: list[Amount], billed_month_count: int | None) -> int | None:
@@ -85,6 +83,7 @@ def _infer_cost(amounts: list[Amount], billed_month_count: int | None) -> int | 
     # A Direct Debit that only collects this bill's total may include one-off charges.
     if direct_debit and direct_debit.pence not in totals:
         return direct_debit.pence
+    # The same payment was received in each month of the bill.
     payments = [-amount.pence for amount in amounts if amount.kind is AmountKind.PAYMENT]
     if len(payments) > 1 and payments.count(payments[0]) == billed_month_count:
         return payments[0]
@@ -97,9 +96,9 @@ def _infer_cost_from_price(amounts: list[Amount]) -> int | None:
     """Use a longer period's price or a new price, unless an unclassified amount may outrank it."""
     rival_pence = max(
         (
-            each.pence
-            for each in amounts
-            if each.kind in UNCLASSIFIED_KINDS and each.pence in PLAUSIBLE_MONTHLY_PENCE
+            amount.pence
+            for amount in amounts
+            if amount.kind in UNCLASSIFIED_KINDS and amount.pence in PLAUSIBLE_MONTHLY_PENCE
         ),
         default=0,
     )
@@ -107,7 +106,7 @@ def _infer_cost_from_price(amounts: list[Amount]) -> int | None:
         if (price := _select_amount(amounts, kind)) and price.pence >= rival_pence:
             return divide_half_up(add_tax(price.pence, amounts), month_count)
     # The size of a rise, or a former price, shows that the new price is not the current one.
-    if rival_pence or any(each.kind is AmountKind.HYPOTHETICAL for each in amounts):
+    if rival_pence or any(amount.kind is AmountKind.HYPOTHETICAL for amount in amounts):
         return None
     new_price = _select_amount(amounts, AmountKind.FUTURE_MONTHLY)
     return add_tax(new_price.pence, amounts) if new_price else None
@@ -116,8 +115,9 @@ def _infer_cost_from_price(amounts: list[Amount]) -> int | None:
 def _infer_billed_cost(amounts: list[Amount]) -> int:
     """Return the recurring part of the bill's total, or 0 if it cannot be separated."""
     total = _select_amount(amounts, AmountKind.TOTAL)
+    # A yearly or quarterly price is divided by its own period, not the bill's.
     if total and any(
-        each.kind in MONTH_COUNTS_BY_KIND and each.pence == total.pence for each in amounts
+        amount.kind in MONTH_COUNTS_BY_KIND and amount.pence == total.pence for amount in amounts
     ):
         return 0
     for items in find_itemizations(amounts):
@@ -131,7 +131,9 @@ def _infer_billed_cost(amounts: list[Amount]) -> int:
 
 def _infer_unitemized_cost(amounts: list[Amount], total: Amount | None) -> int:
     """Return the total or the only service's price, or 0 if another amount may be part of it."""
-    kinds = {each.kind for each in amounts if each.pence not in (0, total.pence if total else 0)}
+    kinds = {
+        amount.kind for amount in amounts if amount.pence not in (0, total.pence if total else 0)
+    }
     if kinds & UNCLASSIFIED_KINDS:
         return 0
     has_one_off = any(amount.kind is AmountKind.ONE_OFF and amount.pence for amount in amounts)
@@ -147,12 +149,15 @@ def _infer_unitemized_cost(amounts: list[Amount], total: Amount | None) -> int:
 def _select_amount(amounts: list[Amount], kind: AmountKind) -> Amount | None:
     """Among several values of `kind`, choose their sum or the most repeated. A tie gives None."""
     by_pence = {
-        each.pence: each for each in reversed(amounts) if each.kind is kind and each.pence > 0
+        amount.pence: amount
+        for amount in reversed(amounts)
+        if amount.kind is kind and amount.pence > 0
     }
     if not by_pence:
         return None
-    if 2 * max(by_pence) == sum(by_pence):
-        return by_pence[max(by_pence)]
+    largest_pence = max(by_pence)
+    if largest_pence == sum(by_pence) - largest_pence:
+        return by_pence[largest_pence]
     counts = Counter(abs(amount.pence) for amount in amounts if abs(amount.pence) in by_pence)
     (pence, count), *others = counts.most_common()
     return None if others and others[0][1] == count else by_pence[pence]

@@ -3,7 +3,7 @@
 from collections.abc import Iterable, Iterator, Sequence
 from itertools import islice
 
-from tuppence.bills.fields.amount_terms import AmountKind
+from tuppence.bills.fields.amount_kinds import AmountKind
 from tuppence.bills.fields.amounts import Amount
 from tuppence.core.money import divide_half_up
 
@@ -18,7 +18,7 @@ EARLIER_BILL_KINDS = {AmountKind.BALANCE, AmountKind.PAYMENT}
 
 def find_itemizations(amounts: Sequence[Amount]) -> Iterator[list[Amount]]:
     """Yield each run of two or more amounts whose sum is a total, columns first."""
-    totals = [(index, each) for index, each in enumerate(amounts) if each.kind in TOTAL_KINDS]
+    totals = [(index, amount) for index, amount in enumerate(amounts) if amount.kind in TOTAL_KINDS]
     del totals[MAX_TOTAL_COUNT:]
     for index, total in totals:
         shares_column = total.cell.first_line.shares_column
@@ -35,7 +35,7 @@ def _match_items(amounts: Iterable[Amount], total: Amount) -> Iterator[list[Amou
     run: list[Amount] = []
     for item in islice(items, MAX_ITEM_COUNT):
         run.append(item)
-        if sum(each.pence for each in run) == total.pence and len(run) > 1:
+        if sum(amount.pence for amount in run) == total.pence and len(run) > 1:
             yield run
             return
 
@@ -53,7 +53,7 @@ def sum_recurring_items(items: Sequence[Amount], amounts: Sequence[Amount]) -> i
     unclassified_count = sum(item.kind is AmountKind.OTHER and item.pence != 0 for item in items)
     if unclassified_count == 0 or (unclassified_count == 1 and classified_pence <= 0):
         return inclusive_pence
-    earlier_pence = {abs(each.pence) for each in amounts if each.kind in EARLIER_BILL_KINDS}
+    earlier_pence = {abs(amount.pence) for amount in amounts if amount.kind in EARLIER_BILL_KINDS}
     confirmed_pence = earlier_pence & {classified_pence, inclusive_pence}
     return confirmed_pence.pop() if len(confirmed_pence) == 1 else 0
 

@@ -11,6 +11,7 @@ from tuppence.bills.reading.layout import Cell
 MIN_CERTAIN_CONFIDENCE = 80
 MAX_CONTEXT_LENGTH = 200
 MAX_MENTIONS_PER_CELL = 200
+# A full stop does not end the sentence in "No.", "Ref.", "inc.", "incl.", "ex." or "exc.".
 SENTENCE_BREAK_PATTERN = re.compile(
     r"(?<!\b[Nn]o)(?<!\b[Rr]ef)(?<!\b[Ii]nc)(?<!\b[Ee]x)(?<!cl)(?<!xc)[.!?] (?=[A-Z])| [·•] "
 )

@@ -7,13 +7,17 @@ from tuppence.bills.fields.dates import DATE, PARTIAL_DATE, RANGE_SEPARATOR, par
 from tuppence.bills.fields.mentions import find_mentions
 from tuppence.bills.reading.layout import Cell
 from tuppence.core.dates import MONTHS_PER_YEAR
-from tuppence.core.phrases import MONTH, compile_phrases
+from tuppence.core.phrases import DAY, MONTH, compile_phrases
 
 DAYS_PER_MONTH = 30.4
+MAX_PART_MONTH_FRACTION = 0.8
 MONTHS_PER_QUARTER = 3
 MONTHS_PER_HALF_YEAR = 6
 
 RANGE_PATTERN = re.compile(rf"\b({PARTIAL_DATE}){RANGE_SEPARATOR}({DATE})\b", re.IGNORECASE)
+DAY_RANGE_PATTERN = compile_phrases(
+    rf"({DAY} {MONTH})(?: 20\d\d)?{RANGE_SEPARATOR}({DAY} {MONTH})",
+)
 CONTRACT_PATTERN = compile_phrases("contract|term|agreement|commitment|minimum|fixed|discount")
 # Monthly wording, or a service that is normally billed monthly.
 MONTHLY_PATTERN = compile_phrases(
@@ -60,10 +64,22 @@ def count_billed_months(cells: Sequence[Cell]) -> int | None:
     return min(filter(None, month_counts), default=next(worded_counts, default_count))
 
 
+def is_part_month(label: str) -> bool:
+    """Return whether `label` holds a range of under a month, such as "20 Dec - 5 Jan"."""
+    match = DAY_RANGE_PATTERN.search(label)
+    month_span = _measure_month_span(match[1], match[2]) if match else None
+    return month_span is not None and month_span < MAX_PART_MONTH_FRACTION
+
+
 def _count_range_months(text: str) -> int | None:
-    start, end = map(parse_date, RANGE_PATTERN.findall(text)[0])
+    month_span = _measure_month_span(*RANGE_PATTERN.findall(text)[0])
+    return None if month_span is None else round(month_span)
+
+
+def _measure_month_span(start_text: str, end_text: str) -> float | None:
+    start, end = parse_date(start_text), parse_date(end_text)
     if start is None or end is None:
         return None
     # The start's year is often omitted, so only months and days are compared.
     month_span = end.month - start.month + (end.day - start.day) / DAYS_PER_MONTH
-    return round(month_span % MONTHS_PER_YEAR) if month_span else MONTHS_PER_YEAR
+    return month_span % MONTHS_PER_YEAR or MONTHS_PER_YEAR

@@ -11,6 +11,7 @@ MAX_NAME_LENGTH = 60
 
 _KIND = r"(?:plan|package|tariff|product|membership|subscription|bundle|cover)"
 _LABEL = rf"(?i:(?:your |current |monthly |price )*(?:{_KIND}(?: name| type| charge)?|type))"
+# Up to six capitalized words or quantities: "Full Fibre 500", "25GB data".
 _NAME = r"((?:[A-Z]|\d+ ?[GM])[\w+-]*(?: (?:[A-Z&+][\w+-]*|\d+[A-Za-z]*\b(?![./]\d)|data)){0,5})"
 LABEL_PATTERN = re.compile(rf"{_LABEL}:?")
 NAME_PATTERN = re.compile(_NAME)

@@ -28,6 +28,7 @@ DOMAIN_WEIGHT = 3
 MIN_SCORE = 2
 CERTAIN_SCORE = 5
 
+# Up to five capitalized words.
 _NAME = r"(?<![\w'+-])([A-Z][\w'+-]*(?:\.[A-Z]+)?(?: (?:& )?[A-Z][\w'+-]*){0,4})"
 WEIGHTS_BY_PATTERN = {
     re.compile(rf"{_NAME} is a (?:trading|brand) (?:name|style)"): 6.0,
@@ -40,6 +41,7 @@ WEIGHTS_BY_PATTERN = {
     re.compile(rf"[Yy]our {_NAME} (?:\w+ )?(?:bill|account|membership|subscription|receipt)"): 2.0,
 }
 DOMAIN_PATTERN = re.compile(r"\b([a-z\d-]{2,40})\.(?:(?:co|org)\.uk|[a-z]{2,})\b")
+# These are trimmed from either end of a name.
 GENERIC_WORD_PATTERN = compile_phrases(
     r"your|my|our|we|you|it|this|here|hello|hi|dear|thanks?|welcome|from|to|for|is|\w+'(?:ve|re)",
     r"bills?|billing|invoice|statement|receipt|summary|notice|renewal|reminder|schedule|page",
@@ -48,6 +50,7 @@ GENERIC_WORD_PATTERN = compile_phrases(
     r"ltd|limited|plc|llp|cic|team|support|here's|subject|overview|subscription|package|tariff|back",
     MONTH,
 )
+# These can be part of a name, but not all of it.
 SECTOR_WORD_PATTERN = compile_phrases(
     r"the|and|broadband|fibre|mobile|phone|tv|energy|gas|electricity|power|water|sewerage",
     r"insurance|home|car|pet|gym|fitness|services?|uk",
@@ -68,8 +71,14 @@ def find_provider_name(cells: Sequence[Cell]) -> Finding[str] | None:
     domains = set(DOMAIN_PATTERN.findall(text))
     named = (candidate for candidate in _list_candidates(cells) if candidate.name)
     candidates = list(islice(named, MAX_CANDIDATE_COUNT))
-    scores = {each: _score_candidate(each, candidates, domains) for each in candidates}
-    best = max(candidates, key=lambda each: (scores[each], each.weight >= MIN_SCORE), default=None)
+    scores = {
+        candidate: _score_candidate(candidate, candidates, domains) for candidate in candidates
+    }
+    best = max(
+        candidates,
+        key=lambda candidate: (scores[candidate], candidate.weight >= MIN_SCORE),
+        default=None,
+    )
     if best is None or scores[best] < MIN_SCORE:
         return None
     name = _find_directory_name(best.name, text) or _restore_case(best.name, candidates)

@@ -2,6 +2,10 @@
 
 from dataclasses import dataclass
 
+# In multiples of the text's height.
+MAX_ROW_OFFSET = 0.7
+MAX_HEIGHT_RATIO = 1.45
+
 
 @dataclass(frozen=True, eq=False)
 class TextBox:
@@ -22,13 +26,13 @@ class TextBox:
         return (self.top + self.bottom) / 2
 
     def shares_row(self, other: "TextBox") -> bool:
-        return abs(self.middle - other.middle) < 0.7 * max(self.height, other.height)
+        return abs(self.middle - other.middle) < MAX_ROW_OFFSET * max(self.height, other.height)
 
     def shares_column(self, other: "TextBox") -> bool:
         return self.left < other.right and other.left < self.right
 
     def has_similar_height(self, other: "TextBox") -> bool:
-        return max(self.height, other.height) < 1.45 * min(self.height, other.height)
+        return max(self.height, other.height) < MAX_HEIGHT_RATIO * min(self.height, other.height)
 
     def join_box(self, other: "TextBox") -> "TextBox":
         return TextBox(

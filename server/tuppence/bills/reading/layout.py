@@ -59,6 +59,8 @@ def _normalize_text(text: str) -> str:
 
 
 class _Page:
+    """Keeps the segments in vertical order, so that bisection finds each one's neighbors."""
+
     def __init__(self, segments: list[TextBox]) -> None:
         self._segments = sorted(segments, key=lambda box: (box.middle, box.left))
         self._middles = [box.middle for box in self._segments]
@@ -93,11 +95,14 @@ class _Page:
         return lines
 
     def _is_wrapped(self, upper: TextBox, lower: TextBox) -> bool:
+        """Return whether `lower` continues the text of `upper`, rather than starting a new row."""
         gap = (lower.top - upper.bottom) / max(upper.height, lower.height)
         if gap > MAX_LINE_GAP or not upper.has_similar_height(lower):
             return False
+        # Two single words: a wrapped label, or a logo on two lines.
         if upper.text.isalpha() and lower.text.isalpha():
             return lower.text.islower() or lower.height > MIN_HEADING_SCALE * self._median_height
+        # A lower-case word that does not start a web or email address.
         if re.match(r"[a-z]+\b(?![.@]\w)", lower.text):
             return True
         lines = f"{upper.text}\n{lower.text}"
@@ -122,6 +127,7 @@ class _Page:
         return [*nearest, " ".join(texts)]
 
     def _find_comparison_heading(self, box: TextBox) -> str:
+        """Return a heading such as "Last year" over an amount that shares its row with another."""
         if not _is_amount(box) or sum(map(_is_amount, self._list_row(box))) == 1:
             return ""
         heading = self._find_above(box)
@@ -131,12 +137,14 @@ class _Page:
         return heading.text if heading and COMPARISON_PATTERN.search(heading.text) else ""
 
     def _unwrap_label(self, box: TextBox) -> str:
-        above = self._find_above(box)
-        first_line = above if above and self._is_wrapped(above, box) else box
-        below = self._find_below(box)
-        is_continued = below and below.text[0].islower() and self._is_wrapped(box, below)
-        lines = dict.fromkeys([first_line, box, below if below and is_continued else box])
-        return " ".join(line.text for line in lines)
+        """Return the text of `box` with the lines above and below that belong to it."""
+        above, below = self._find_above(box), self._find_below(box)
+        texts = [box.text]
+        if above and self._is_wrapped(above, box):
+            texts.insert(0, above.text)
+        if below and below.text[0].islower() and self._is_wrapped(box, below):
+            texts.append(below.text)
+        return " ".join(texts)
 
     def _find_label_above(self, box: TextBox) -> TextBox | None:
         above = self._find_above(box)
@@ -150,6 +158,7 @@ class _Page:
         return bool(corner and corner.shares_row(above)) and not VALUE_PATTERN.search(left.text)
 
     def _list_neighbors(self, box: TextBox, start: float, end: float) -> list[TextBox]:
+        """Return the segments from `start` to `end` text heights below `box`."""
         unit = max(box.height, self._median_height)
         first, last = (bisect(self._middles, box.middle + offset * unit) for offset in (start, end))
         return self._segments[first : min(last, first + MAX_NEIGHBOR_COUNT)]

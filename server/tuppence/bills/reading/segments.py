@@ -8,11 +8,15 @@ from tuppence.bills.reading.boxes import TextBox
 MAX_WORD_GAP = 1.5
 TEXT_COLUMN_WIDTH = 100
 TEXT_LINE_HEIGHT = 1.2
+COLUMN_SEPARATOR_PATTERN = re.compile(r"[\t|]|\s{3,}|\.{4,}")
+# A mail client marks bold text with asterisks. A longer run masks digits, and is kept.
+EMPHASIS_PATTERN = re.compile(r"(?<!\*)\*{1,2}(?!\*)")
 
 
 def join_words(words: list[TextBox]) -> list[TextBox]:
     segments: list[TextBox] = []
     for row in _group_rows(words):
+        # The most recently extended first. Several stay open where lines of different sizes meet.
         row_segments: list[TextBox] = []
         for word in sorted(row, key=lambda word: word.left):
             previous = next((box for box in row_segments if _is_next_word(box, word)), None)
@@ -29,7 +33,7 @@ def split_text(text: str) -> list[TextBox]:
     lines = re.sub(r"\n\s*\n", "\n\n", text).splitlines()
     for line_index, line in enumerate(lines):
         top = line_index * TEXT_LINE_HEIGHT
-        parts = re.split(r"[\t|]|\s{3,}|\.{4,}", re.sub(r"(?<!\*)\*{1,2}(?!\*)", "", line))
+        parts = COLUMN_SEPARATOR_PATTERN.split(EMPHASIS_PATTERN.sub("", line))
         for column_index, part in enumerate(filter(None, (part.strip("> ") for part in parts))):
             left = column_index * TEXT_COLUMN_WIDTH
             segments.append(TextBox(part, left, top, left + TEXT_COLUMN_WIDTH / 2, top + 1))
