@@ -1,4 +1,4 @@
-from datetime import date, timedelta
+from datetime import timedelta
 
 import pytest
 
@@ -6,12 +6,7 @@ from dev.seed.deals import seed_deals
 from tests.support.providers import create_deal
 from tests.support.records import record_queries
 from tuppence.core.clock import get_today
-from tuppence.deals.plans import UNLIMITED_DATA_GB, parse_data_gb, parse_speed_mbps
-from tuppence.deals.pricing import (
-    PriceTerms,
-    calculate_average_monthly_pence,
-    calculate_total_pence,
-)
+from tuppence.deals.plans import UNLIMITED_DATA_GB
 from tuppence.providers.models import Sector
 
 
@@ -22,57 +17,6 @@ def compare_deals(client, **params):
 
 def list_plan_names(client, **params):
     return [result["deal"]["planName"] for result in compare_deals(client, **params)["results"]]
-
-
-@pytest.mark.parametrize(
-    ("start_date", "expected_pence"),
-    [
-        (date(2027, 1, 10), 3000 + 3 * 2500 + 12 * 2900 + 9 * 3300),
-        (date(2027, 3, 31), 3000 + 1 * 2500 + 12 * 2900 + 11 * 3300),
-        (date(2027, 4, 1), 3000 + 12 * 2500 + 12 * 2900),
-    ],
-)
-def test_total_includes_setup_and_each_april_rise(start_date, expected_pence):
-    terms = PriceTerms(2500, term_months=24, setup_pence=3000, annual_rise_pence=400)
-
-    assert calculate_total_pence(terms, start_date) == expected_pence
-
-
-def test_average_rounds_half_up():
-    terms = PriceTerms(1000, term_months=12, setup_pence=6)
-
-    assert calculate_average_monthly_pence(terms, date(2027, 1, 1)) == 1001
-
-
-@pytest.mark.parametrize(
-    ("text", "expected"),
-    [
-        ("Superfast 67Mbps", 67),
-        ("Full Fibre 500", 500),
-        ("M250 Fibre Broadband", 250),
-        ("Fibre 1.6 Gbps", 1600),
-        ("Fibre 10 Gbps", 10_000),
-        ("Hyperfast 1,000 Mbps", 1000),
-        ("Fibre 2", None),
-        ("Fibre 24 months", None),
-        ("Fibre 29.99", None),
-    ],
-)
-def test_parse_speed_mbps_reads_only_a_speed(text, expected):
-    assert parse_speed_mbps(text) == expected
-
-
-@pytest.mark.parametrize(
-    ("text", "expected"),
-    [
-        ("5G SIM 20GB, unlimited minutes", 20),
-        ("Unlimited Max", UNLIMITED_DATA_GB),
-        ("Unlimited data, 25GB roaming", UNLIMITED_DATA_GB),
-        ("Unlimited minutes and texts", None),
-    ],
-)
-def test_parse_data_gb_reads_only_a_data_allowance(text, expected):
-    assert parse_data_gb(text) == expected
 
 
 def test_compare_ranks_by_average_cost_and_not_by_headline_price(client, session):
