@@ -34,6 +34,16 @@ def test_sanitize_file_applies_exif_orientation():
     assert sanitize_image(build_image(size=(40, 20), exif=exif)).size == (20, 40)
 
 
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG"])
+def test_sanitize_file_applies_exif_orientation_to_a_reduced_photo(image_format):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+
+    image = sanitize_image(build_image(image_format, size=(4000, 2100), exif=exif))
+
+    assert image.height > image.width
+
+
 def test_sanitize_file_reduces_large_photo():
     image = sanitize_image(build_image(size=(4000, 3000)))
 
@@ -63,7 +73,7 @@ def test_sanitize_file_normalizes_file_name(file_name, expected):
 
 
 def test_sanitize_file_limits_the_length_of_a_narrow_image():
-    assert sanitize_image(build_image("PNG", size=(20, 70_000))).height <= MAX_SIDE_LENGTH
+    assert sanitize_image(build_image("PNG", size=(1, 70_000))).size == (1, MAX_SIDE_LENGTH)
 
 
 def test_render_page_preview_limits_the_length_of_a_narrow_page():

@@ -20,14 +20,12 @@ def calculate_scale(size: tuple[float, float], pixel_count: int) -> float:
 
 
 def decode_image(content: bytes, target_pixel_count: int) -> Image.Image:
-    """Return the upright RGB image, without metadata, reduced to `target_pixel_count` at most."""
+    """Return the upright RGB image, without metadata, reduced to about `target_pixel_count`."""
     try:
         image = Image.open(BytesIO(content), formats=["JPEG", "PNG"])
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise Image.DecompressionBombError
-        scale = calculate_scale(image.size, target_pixel_count)
-        image.thumbnail((max(image.width * scale, 1), max(image.height * scale, 1)), reducing_gap=1)
-        return _flatten_image(ImageOps.exif_transpose(image))
+        return _flatten_image(ImageOps.exif_transpose(_reduce_image(image, target_pixel_count)))
     except Image.DecompressionBombError:
         detail = f"image must have at most {MAX_PIXEL_COUNT} pixels"
         raise InvalidInputError("image_too_large", detail) from None
@@ -39,6 +37,17 @@ def encode_image(image: Image.Image, content_type: ContentType) -> bytes:
     output = BytesIO()
     image.save(output, format=content_type.name, quality=JPEG_QUALITY)
     return output.getvalue()
+
+
+def _reduce_image(image: Image.Image, pixel_count: int) -> Image.Image:
+    """Unlike `Image.thumbnail`, keep at least one pixel on the short side."""
+    scale = calculate_scale(image.size, pixel_count)
+    if scale >= 1:
+        return image
+    size = (max(round(image.width * scale), 1), max(round(image.height * scale), 1))
+    # A JPEG is then decoded at a fraction of its size.
+    image.draft(None, size)
+    return image.resize(size, reducing_gap=1)
 
 
 def _flatten_image(image: Image.Image) -> Image.Image:

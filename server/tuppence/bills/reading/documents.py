@@ -15,7 +15,7 @@ from tuppence.uploads.isolation import run_isolated
 # Later pages hold itemized usage and terms.
 MAX_READ_PAGE_COUNT = 10
 # For all pages together, since an illegible one is tried in every orientation.
-OCR_TIMEOUT_SECONDS = 90
+OCR_TIMEOUT_SECONDS = 120
 
 
 def read_cells(files: Sequence[bytes]) -> list[Cell]:
