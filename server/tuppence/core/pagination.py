@@ -62,7 +62,7 @@ def fetch_page(
         statement = statement.where(key > cursor_key if is_ascending else key < cursor_key)
     direction = asc if is_ascending else desc
     statement = statement.order_by(direction(time_column), direction(id_column))
-    records = list(session.scalars(statement.limit(page.limit + 1)).unique())
+    records = list(session.scalars(statement.limit(page.limit + 1)))
     if len(records) <= page.limit:
         return RecordPage(records, next_cursor=None)
 
