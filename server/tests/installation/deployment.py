@@ -3,21 +3,12 @@
 import os
 import signal
 import subprocess
-import time
 from contextlib import suppress
 
 import httpx2
 
+from tests.support.polling import wait_until
 from tests.support.ports import find_free_port
-
-POLL_INTERVAL_SECONDS = 0.2
-
-
-def wait_until(condition, timeout_seconds=120):
-    deadline = time.monotonic() + timeout_seconds
-    while not condition():
-        assert time.monotonic() < deadline, f"condition was false for {timeout_seconds} s"
-        time.sleep(POLL_INTERVAL_SECONDS)
 
 
 def is_api_ready(api_url):
@@ -47,8 +38,8 @@ class Deployment:
         assert process.poll() is None, self.read_log()
         return api_url
 
-    def start_worker(self):
-        return self._start_process("celery --app tuppence.worker worker --concurrency 2")
+    def start_worker(self, options=""):
+        return self._start_process(f"celery --app tuppence.worker worker --concurrency 2 {options}")
 
     def start_beat(self):
         return self._start_process("celery --app tuppence.worker beat")

@@ -6,9 +6,9 @@ from contextlib import contextmanager
 import httpx2
 import pytest
 
-from tests.installation.deployment import wait_until
 from tests.support.faults import approve_basket_and_task, drop_database_connections
 from tests.support.fees import create_payment_method
+from tests.support.polling import wait_until
 from tests.support.records import list_records
 from tests.support.users import create_user
 from tuppence.checkouts.models import Checkout
@@ -79,6 +79,12 @@ def assert_recovery(session, mail_server, fee_gateway):
     return assert_recovery
 
 
+def replace_workers(deployment, workers, options=""):
+    for worker in workers:
+        deployment.kill_process(worker)
+    workers[:] = [deployment.start_worker(options) for _ in workers]
+
+
 @contextmanager
 def cause_outage(stop_service, restore_service):
     stop_service()
@@ -98,12 +104,24 @@ def test_recovery_from_workers_killed_during_a_call(
     approve_work()
     wait_until(service.has_request)
 
-    for worker in workers:
-        deployment.kill_process(worker)
-    workers[:] = [deployment.start_worker() for _ in workers]
+    replace_workers(deployment, workers)
     service.can_respond.set()
 
     assert_recovery()
+
+
+def test_recovery_from_jobs_that_exceed_the_time_limit(
+    deployment, workers, mail_server, approve_work, assert_recovery
+):
+    replace_workers(deployment, workers, "--time-limit 5")
+    mail_server.can_respond.clear()
+    approve_work()
+
+    wait_until(lambda: "Hard time limit" in deployment.read_log())
+    mail_server.can_respond.set()
+
+    assert_recovery()
+    replace_workers(deployment, workers)
 
 
 @pytest.mark.parametrize("service_name", ["redis_server", "mail_server", "fee_gateway"])

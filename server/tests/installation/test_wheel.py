@@ -3,7 +3,10 @@ from zipfile import ZipFile
 
 import httpx2
 
-from tests.installation.deployment import wait_until
+from tests.support.polling import wait_until
+from tests.support.uploads import build_image
+from tests.support.users import create_user
+from tuppence.users.sessions import create_session_token
 
 
 def test_wheel_installs_only_the_tuppence_package(bin_directory):
@@ -32,3 +35,13 @@ def test_user_signs_in_and_finds_a_provider_on_the_installed_wheel(deployment, m
     assert "Virgin Media" in client.get("/providers", params={"search": "virgin"}).text
     wait_until(lambda: "poll_replies raised an exception" in deployment.read_log())
     assert not re.search(f"{token}|{session_token}|sam@example.com", deployment.read_log())
+
+
+def test_installed_wheel_decodes_an_upload(deployment, session):
+    headers = {"Authorization": f"Bearer {create_session_token(session, create_user(session))}"}
+    session.commit()
+    client = httpx2.Client(base_url=deployment.start_api(), headers=headers, trust_env=False)
+
+    response = client.post("/uploads", files={"file": ("photo.jpg", build_image())}, timeout=60)
+
+    assert response.status_code == 201
