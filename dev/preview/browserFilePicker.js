@@ -2,7 +2,7 @@ import {describeFile} from '../createFakeFilePicker';
 import sampleBillUrl from '../samples/january-bill.pdf';
 
 const EXTENSIONS_BY_FORMAT = {
-  csv: '.csv',
+  csv: '.csv,.txt',
   jpeg: '.jpg,.jpeg',
   pdf: '.pdf',
   png: '.png',
