@@ -75,3 +75,7 @@ def post_decision(client, task, *, is_accepted=True, event_id=None, **fields):
     event_id = event_id or fetch_task(client, task)["decision"]["eventId"]
     body = {"isAccepted": is_accepted, **fields}
     return client.post(f"/tasks/{task.id}/decisions/{event_id}", json=body)
+
+
+def list_letter_kinds(messages):
+    return [message["X-Tuppence-Letter"] for message in messages]

@@ -5,7 +5,7 @@ import pytest
 from tests.support.jobs import run_due_jobs
 from tests.support.providers import create_provider
 from tests.support.records import list_records
-from tests.support.tasks import enter_offer, fetch_task, post_decision
+from tests.support.tasks import enter_offer, fetch_task, list_letter_kinds, post_decision
 from tests.support.users import sign_in
 from tuppence.notifications.models import Notification
 from tuppence.providers.models import DisputeScheme
@@ -29,10 +29,6 @@ def run_schedule(runtime, session, time_machine):
 @pytest.fixture
 def cisas_provider(session):
     return create_provider(session, dispute_scheme=DisputeScheme.CISAS)
-
-
-def list_letter_kinds(messages):
-    return [message["X-Tuppence-Letter"] for message in messages]
 
 
 def list_reminder_bodies(session):

@@ -19,7 +19,7 @@ from sqlalchemy.orm import Session
 from tests.support.faults import attempt_due_jobs
 from tests.support.providers import create_provider
 from tests.support.records import list_records
-from tests.support.tasks import create_operator, create_task
+from tests.support.tasks import create_operator, create_task, list_letter_kinds
 from tests.support.users import create_user
 from tests.tasks.conftest import MONDAY_4_JANUARY
 from tuppence.console.providers import update_provider
@@ -111,9 +111,6 @@ class TaskLifecycle(RuleBasedStateMachine):
         self.attempted_jobs += [(job.name, job.record_id) for job in jobs]
         attempt_due_jobs(self.runtime, ConnectionRefusedError)
         self.session.rollback()
-
-    def list_sent_kinds(self):
-        return [message["X-Tuppence-Letter"] for message in self.contact.sent_messages]
 
     @initialize(
         task_type=st.sampled_from(TaskType),
@@ -225,7 +222,7 @@ class TaskLifecycle(RuleBasedStateMachine):
 
     @invariant()
     def check_mail(self):
-        kinds = self.list_sent_kinds()
+        kinds = list_letter_kinds(self.contact.sent_messages)
         message_ids = {message["Message-ID"] for message in self.contact.sent_messages}
         assert self.task.approved_at or not self.task.letters
         assert len(message_ids) == len(kinds)

@@ -15,6 +15,7 @@ from tests.support.tasks import (
     create_approved_task,
     create_task,
     enter_offer,
+    list_letter_kinds,
     open_locked_task,
     post_decision,
 )
@@ -37,10 +38,6 @@ HAS_WAITING_TRANSACTION = text(
 @pytest.fixture
 def provider(session):
     return create_provider(session, contact_email=None)
-
-
-def list_letter_kinds(messages):
-    return [message["X-Tuppence-Letter"] for message in messages]
 
 
 def edit_provider(session, provider_id, operator, **fields):
