@@ -33,7 +33,9 @@ class ProductMatcher:
         )
         references = [reference for review in reviews for reference in review.products]
         self._load_gtins(session, {gtin for reference in references for gtin in reference.gtins})
-        self._load_skus(session, {sku for reference in references for sku in reference.skus})
+        unmatched = [reference for reference in references if not self._match_reference(reference)]
+        if skus := {sku for reference in unmatched for sku in reference.skus}:
+            self._load_skus(session, skus)
 
     def find_product_ids(self, review: FeedReview) -> list[UUID]:
         """Return one product for each variant group, so that a group counts the review once."""
@@ -60,11 +62,13 @@ class ProductMatcher:
             self._products_by_gtin[gtin][group_id] = product_id
 
     def _load_skus(self, session: Session, skus: set[str]) -> None:
+        retailer_ids = session.scalars(select(Retailer.id)).all()
         rows = session.execute(
             select(Offer.sku, Offer.url, Retailer.name, Product.variant_group_id, Product.id)
             .join_from(Offer, Retailer)
             .join_from(Offer, Product)
-            .where(Offer.sku.in_(skus))
+            # The index on SKUs starts with the retailer.
+            .where(Offer.retailer_id.in_(retailer_ids), Offer.sku.in_(skus))
         )
         for sku, url, retailer_name, group_id, product_id in rows:
             self._products_by_host_sku[_get_host(url), sku][group_id] = product_id
