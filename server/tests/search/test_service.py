@@ -85,6 +85,15 @@ def test_products_of_another_kind_do_not_crowd_out_the_kind_asked_for(session):
     assert "Oak desk" in search_titles(session, subject="desk")
 
 
+def test_cheaper_accessories_do_not_crowd_out_the_kind_asked_for(session):
+    cases = [(f"Phone case {n}", "Phone cases", 500) for n in range(4 * PAGE_SIZE)]
+    stock_products(session, *cases, ("Nimbus phone", "Phones", 20_000))
+
+    titles = search_titles(session, subject="phone", sort_order=SortOrder.LOWEST_PRICE)
+
+    assert "Nimbus phone" in titles
+
+
 def test_product_without_stock_is_not_found(session):
     stock_products(session, ("Oak lamp", "Lamps", None))
 

@@ -90,9 +90,9 @@ class _Turn:
     def _answer_shopping_text(self, text: str, prompt: Prompt) -> Reply:
         follow_up, text = extract_follow_up(text)
         statement, text = extract_taste_statement(text)
-        wants_inspiration, text = dialog.extract_inspiration(text)
+        is_browsing, text = dialog.extract_inspiration(text)
         query, corrections = parse_with_spelling(self.session, text)
-        request = self._update_request(query, text, prompt, wants_inspiration)
+        request = self._update_request(query, text, prompt, is_browsing)
 
         notes = topics.acknowledge_corrections(corrections)
         if any(statement):
@@ -106,10 +106,10 @@ class _Turn:
         )
 
     def _update_request(
-        self, query: ShoppingQuery, text: str, prompt: Prompt, wants_inspiration: bool
+        self, query: ShoppingQuery, text: str, prompt: Prompt, is_browsing: bool
     ) -> ShoppingRequest:
         previous = self.state.request
-        if wants_inspiration:
+        if is_browsing:
             previous = dialog.start_browsing(previous, subject="")
         if category := find_category(self.session, text):
             return dialog.apply_prompt_fields(dialog.start_browsing(previous, category), prompt)

@@ -57,6 +57,8 @@ class Tier(NamedTuple):
     name_terms: frozenset[Term]
     # These may occur in the description or attributes instead.
     text_terms: frozenset[Term] = frozenset()
+    # No name may contain one of these.
+    excluded_nouns: frozenset[str] = frozenset()
 
 
 def plan_tiers(terms: list[Term]) -> list[Tier]:
@@ -183,6 +185,9 @@ def _list_conditions(
         conditions.append(products.c.best_total_pence <= query.max_total_pence)
     if tier.name_terms:
         conditions.append(_match_terms(products.c.name_vector, tier.name_terms))
+    if tier.excluded_nouns:
+        tsquery = " & ".join(f"!{noun}" for noun in sorted(tier.excluded_nouns))
+        conditions.append(_match_tsquery(products.c.name_vector, tsquery))
     return conditions
 
 
@@ -195,7 +200,11 @@ def _bind_ids(ids: Iterable[UUID]) -> ColumnElement[Sequence[UUID]]:
 
 
 def _match_terms(vector: SQLColumnExpression[str], terms: Iterable[Term]) -> ColumnElement[bool]:
-    return vector.bool_op("@@")(func.to_tsquery("english", _format_tsquery(terms)))
+    return _match_tsquery(vector, _format_tsquery(terms))
+
+
+def _match_tsquery(vector: SQLColumnExpression[str], tsquery: str) -> ColumnElement[bool]:
+    return vector.bool_op("@@")(func.to_tsquery("english", tsquery))
 
 
 def _format_tsquery(terms: Iterable[Term]) -> str:

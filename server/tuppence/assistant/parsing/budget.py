@@ -14,6 +14,8 @@ from tuppence.search.lexicon import STOP_WORDS
 APPROXIMATION_PERCENT = 20
 # A smaller number without a pound sign, before a noun, is a count.
 MIN_UNMARKED_POUNDS = 10
+# How many characters before an amount are searched for a cue.
+MAX_CUE_LENGTH = 120
 
 # The parts of "no more than about £20 to £30ish max", in order.
 _AMOUNT_PATTERN = re.compile(
@@ -133,7 +135,7 @@ def _find_budget_span(match: re.Match[str]) -> tuple[int, int]:
 
 
 def _match_before(pattern: re.Pattern[str], amount: re.Match[str]) -> re.Match[str] | None:
-    return pattern.search(amount.string, 0, amount.start())
+    return pattern.search(amount.string, max(amount.start() - MAX_CUE_LENGTH, 0), amount.start())
 
 
 def _match_after(pattern: re.Pattern[str], amount: re.Match[str]) -> re.Match[str] | None:
