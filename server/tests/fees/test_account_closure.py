@@ -8,7 +8,7 @@ from tests.support.records import list_records
 from tuppence.core.clock import get_now
 from tuppence.fees.models import FeeCharge
 from tuppence.fees.payer import FeeGatewayError
-from tuppence.fees.settlement import close_fee_account
+from tuppence.fees.settlement import anonymize_fee_charges, close_fee_account
 
 
 @pytest.fixture(autouse=True)
@@ -68,6 +68,23 @@ def test_declined_refund_is_paid_after_its_user_is_deleted(
 
     fee_payer.is_declining_refunds = False
     time_machine.move_to(get_now() + timedelta(hours=2))
+    run_due_jobs(runtime)
+
+    assert list(fee_payer.amounts_by_key.values()) == [500, -280]
+
+
+def test_refund_is_paid_when_its_fee_succeeds_after_being_written_off(
+    runtime, session, user, fee_payer, monkeypatch
+):
+    create_payment_method(session, user)
+
+    def write_off_then_charge(*args, **kwargs):
+        monkeypatch.undo()
+        with runtime.open_transaction() as transaction:
+            anonymize_fee_charges(transaction, user.id)
+        return fee_payer.charge(*args, **kwargs)
+
+    monkeypatch.setattr(fee_payer, "charge", write_off_then_charge)
     run_due_jobs(runtime)
 
     assert list(fee_payer.amounts_by_key.values()) == [500, -280]

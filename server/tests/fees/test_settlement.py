@@ -13,6 +13,7 @@ from tests.support.fees import (
     create_charge,
     create_payment_method,
     create_refund,
+    replace_card,
 )
 from tests.support.jobs import run_due_jobs
 from tests.support.records import list_records
@@ -20,8 +21,7 @@ from tests.support.users import create_user
 from tuppence.core.clock import get_now
 from tuppence.fees.charges import calculate_refundable_pence
 from tuppence.fees.models import FeeCharge
-from tuppence.fees.payer import FeeGatewayError, GatewayCard, PaymentStatus
-from tuppence.fees.payment_methods import save_payment_method
+from tuppence.fees.payer import FeeGatewayError, PaymentStatus
 from tuppence.fees.settlement import calculate_decline_delay
 from tuppence.notifications.models import Notification
 
@@ -29,12 +29,6 @@ from tuppence.notifications.models import Notification
 def get_status(session, charge):
     session.refresh(charge)
     return charge.status
-
-
-def replace_card(session, user, token=VALID_TOKEN):
-    card = GatewayCard(customer_id=user.id, token=token, brand="Visa", last_four="4242")
-    save_payment_method(session, card)
-    session.commit()
 
 
 @pytest.fixture

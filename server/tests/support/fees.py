@@ -4,6 +4,7 @@ from tests.support.records import save_record
 from tuppence.fees.charges import create_fee_charge, create_fee_refund
 from tuppence.fees.models import FeeSourceType, PaymentMethod
 from tuppence.fees.payer import FeeGatewayError, GatewayCard, PaymentStatus
+from tuppence.fees.payment_methods import save_payment_method
 
 VALID_TOKEN = "valid-token"
 DECLINED_TOKEN = "declined-token"
@@ -66,6 +67,12 @@ class FakeFeePayer:
 def create_payment_method(session, user, *, token=VALID_TOKEN):
     payment_method = PaymentMethod(user_id=user.id, token=token, brand="Visa", last_four="4242")
     return save_record(session, payment_method)
+
+
+def replace_card(session, user, token=VALID_TOKEN):
+    card = GatewayCard(customer_id=user.id, token=token, brand="Visa", last_four="4242")
+    save_payment_method(session, card)
+    session.commit()
 
 
 def create_charge(session, user, amount_pence=500, description="Harbour Home"):

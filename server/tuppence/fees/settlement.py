@@ -159,4 +159,6 @@ def _record_status(session: Session, charge: FeeCharge, status: PaymentStatus) -
     charge.paid_at = get_now()
     announce_fee_change(session, charge)
     for refund in session.scalars(select(FeeCharge).filter_by(original_charge_id=charge.id)):
+        # A fee can be written off, with its refunds, while a call that collects it is in flight.
+        refund.status = FeeStatus.PENDING
         enqueue_settlement(session, refund)
