@@ -1,5 +1,7 @@
 from datetime import timedelta
 
+import pytest
+
 from tests.support.basket import (
     add_new_offer,
     apply_moves,
@@ -8,6 +10,8 @@ from tests.support.basket import (
     list_basket_items,
 )
 from tests.support.catalog import create_offer, create_retailer
+from tests.support.records import record_queries
+from tuppence.basket.models import MAX_RETAILER_LINE_COUNT
 from tuppence.core.clock import get_now
 
 
@@ -104,3 +108,28 @@ def test_unavailable_item_offers_cheapest_alternative_with_delivery(client, sess
 
     assert alternative["moves"][0]["toOfferId"] == str(expected_offer.id)
     assert alternative["totalPence"] == 4620
+
+
+def test_saving_leaves_room_for_unavailable_lines(client, session):
+    retailer = create_retailer(session)
+    for _ in range(MAX_RETAILER_LINE_COUNT - 1):
+        add_new_offer(client, session, retailer=retailer).in_stock = False
+    for _ in range(2):
+        product = add_new_offer(client, session).product
+        create_offer(session, product=product, retailer=retailer, price_pence=100)
+
+    moves = get_basket(client)["saving"]["moves"]
+
+    assert (len(moves), apply_moves(client, moves).status_code) == (1, 204)
+
+
+@pytest.mark.parametrize("line_count", [1, 5])
+def test_moves_have_fixed_query_count(client, session, runtime, line_count):
+    for _ in range(line_count):
+        create_offer(session, product=add_new_offer(client, session).product, price_pence=100)
+    moves = get_basket(client)["saving"]["moves"]
+
+    with record_queries(runtime) as statements:
+        apply_moves(client, moves)
+
+    assert len(statements) == 6

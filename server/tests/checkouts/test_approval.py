@@ -1,3 +1,5 @@
+import pytest
+
 from tests.support.adapters import replace_adapters
 from tests.support.basket import add_new_offer, get_quantities
 from tests.support.checkouts import (
@@ -7,7 +9,7 @@ from tests.support.checkouts import (
     prepare_checkouts,
 )
 from tests.support.concurrency import run_concurrently
-from tests.support.records import list_records
+from tests.support.records import list_records, record_queries
 from tuppence.checkouts.models import CheckoutApproval
 
 GIFT_ADDRESS = {
@@ -135,3 +137,14 @@ def test_checkout_keeps_approved_price_after_catalog_change(client, session):
     session.commit()
 
     assert list_checkouts(client)[0]["lines"][0]["pricePence"] == 4000
+
+
+@pytest.mark.parametrize("retailer_count", [1, 5])
+def test_approval_has_fixed_query_count(client, session, runtime, retailer_count):
+    for _ in range(retailer_count):
+        add_new_offer(client, session, price_pence=4000)
+
+    with record_queries(runtime) as statements:
+        approve_basket(client, total_pence=4200 * retailer_count).raise_for_status()
+
+    assert len(statements) == 13

@@ -1,14 +1,14 @@
 """Chooses one offer per basket line so that items plus delivery cost the least.
 
-The problem is NP-hard. A local search finds a good allocation, and branch and bound then looks
-for a better one: exhaustively in a small basket, and up to a node limit in a large one.
+The problem is NP-hard. Branch and bound solves a small basket exactly. In a large one it stops at
+a node limit, so a local search first gives it a good allocation to improve on.
 """
 
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from tuppence.basket.allocation.branch_and_bound import search_allocations
+from tuppence.basket.allocation.branch_and_bound import is_search_exhaustive, search_allocations
 from tuppence.basket.allocation.local_search import improve_allocation
 from tuppence.basket.allocation.problem import Choice, Problem
 
@@ -39,8 +39,10 @@ def find_cheapest_allocation(
         raise ValueError("every line of candidates_by_line must have at least one candidate")
 
     problem = _build_problem(candidates_by_line, free_delivery_thresholds, max_retailer_line_count)
-    local_optima = [improve_allocation(problem, start) for start in _list_starts(problem)]
-    choices = search_allocations(problem, min(local_optima, key=problem.calculate_cost))
+    starts = _list_starts(problem)
+    if not is_search_exhaustive(problem):
+        starts = [improve_allocation(problem, start) for start in starts]
+    choices = search_allocations(problem, min(starts, key=problem.calculate_cost))
     return Allocation(
         [candidates_by_line[choice.line_index][choice.offer_index].offer_id for choice in choices],
         problem.calculate_cost(choices).total_pence,

@@ -17,10 +17,9 @@ from tuppence.basket.models import (
 from tuppence.basket.schemas import BasketMove
 from tuppence.catalog.models import Offer
 from tuppence.core.clock import get_now
-from tuppence.core.errors import ConflictError, InvalidInputError
+from tuppence.core.errors import ConflictError, InvalidInputError, NotFoundError
 from tuppence.core.live_updates import announce_change
 from tuppence.core.ownership import get_owned_record
-from tuppence.core.records import get_record
 from tuppence.core.tags import Tag
 from tuppence.users.service import lock_user
 
@@ -43,7 +42,7 @@ def list_items(session: Session, user_id: UUID) -> list[BasketItem]:
 
 def add_item(session: Session, user_id: UUID, offer_id: UUID, quantity: int) -> None:
     _begin_change(session, user_id)
-    offer = _get_available_offer(session, offer_id)
+    offer = _get_available_offers(session, {offer_id})[offer_id]
     items = list_items(session, user_id)
     item = next((item for item in items if item.offer_id == offer_id), None)
     if item is not None and item.product_id != offer.product_id:
@@ -71,19 +70,20 @@ def delete_item(session: Session, user_id: UUID, item_id: UUID) -> None:
     session.delete(get_owned_record(session, BasketItem, item_id, user_id))
 
 
-def move_items(session: Session, user_id: UUID, moves: Iterable[BasketMove]) -> None:
+def move_items(session: Session, user_id: UUID, moves: Sequence[BasketMove]) -> None:
     """Apply all of `moves` or none. The limits apply to the result, not to each step."""
     _begin_change(session, user_id)
     items = {item.offer_id: item for item in list_items(session, user_id)}
     previous_offers = [item.offer for item in items.values()]
     quantities = Counter({offer_id: item.quantity for offer_id, item in items.items()})
+    new_offers = _get_available_offers(session, {move.to_offer_id for move in moves})
 
     for move in moves:
         if quantities[move.from_offer_id] < move.quantity:
             detail = f"basket holds fewer than {move.quantity} of offer {move.from_offer_id}"
             raise ConflictError("basket_changed", detail)
         source = items[move.from_offer_id]
-        offer = _get_available_offer(session, move.to_offer_id)
+        offer = new_offers[move.to_offer_id]
         if offer.product_id != source.product_id:
             detail = f"offers {source.offer.id} and {offer.id} are for different products"
             raise InvalidInputError("invalid_request", detail)
@@ -143,11 +143,15 @@ def _begin_change(session: Session, user_id: UUID) -> None:
     announce_change(session, user_id, Tag.BASKET, Tag.CHECKOUTS)
 
 
-def _get_available_offer(session: Session, offer_id: UUID) -> Offer:
-    offer = get_record(session, Offer, offer_id)
-    if not offer.in_stock:
-        raise ConflictError("offer_unavailable", f"offer {offer_id} is out of stock")
-    return offer
+def _get_available_offers(session: Session, offer_ids: set[UUID]) -> dict[UUID, Offer]:
+    statement = select(Offer).where(Offer.id.in_(offer_ids))
+    offers = {offer.id: offer for offer in session.scalars(statement)}
+    for offer_id in offer_ids:
+        if offer_id not in offers:
+            raise NotFoundError("Offer", offer_id)
+        if not offers[offer_id].in_stock:
+            raise ConflictError("offer_unavailable", f"offer {offer_id} is out of stock")
+    return offers
 
 
 def _check_quantity(quantity: int) -> None:

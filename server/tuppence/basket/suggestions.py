@@ -76,7 +76,10 @@ def find_saving(basket: Basket) -> Suggestion | None:
         if quantity_by_product_id[item.product_id] <= MAX_QUANTITY:
             offers += basket.list_other_offers(item)
 
-    suggestion = _allocate_items(offers_by_item)
+    if all(len(offers) == 1 for offers in offers_by_item.values()):
+        return None
+    unavailable_offers = [item.offer for item in basket.items if item not in offers_by_item]
+    suggestion = _allocate_items(offers_by_item, unavailable_offers)
     return suggestion if suggestion.quote.total_pence < calculate_quote(items).total_pence else None
 
 
@@ -86,13 +89,20 @@ def find_alternative(basket: Basket, items: Sequence[BasketItem]) -> Suggestion 
     return _allocate_items(offers_by_item) if offers_by_item else None
 
 
-def _allocate_items(offers_by_item: Mapping[BasketItem, Sequence[Offer]]) -> Suggestion:
+def _allocate_items(
+    offers_by_item: Mapping[BasketItem, Sequence[Offer]], unavailable_offers: Sequence[Offer] = ()
+) -> Suggestion:
+    """`unavailable_offers` cost nothing, but their lines count towards their retailer's limit."""
     offers_by_id = {offer.id: offer for offers in offers_by_item.values() for offer in offers}
+    lines = [
+        [_build_candidate(offer, item.quantity) for offer in offers]
+        for item, offers in offers_by_item.items()
+    ]
+    free_lines = [
+        [OfferCandidate(offer.id, offer.retailer_id, 0, 0)] for offer in unavailable_offers
+    ]
     allocation = find_cheapest_allocation(
-        [
-            [_build_candidate(offer, item.quantity) for offer in offers]
-            for item, offers in offers_by_item.items()
-        ],
+        lines + free_lines,
         {
             offer.retailer_id: offer.retailer.free_delivery_threshold_pence
             for offer in offers_by_id.values()
@@ -101,7 +111,7 @@ def _allocate_items(offers_by_item: Mapping[BasketItem, Sequence[Offer]]) -> Sug
     )
     offer_by_item = {
         item: offers_by_id[offer_id]
-        for item, offer_id in zip(offers_by_item, allocation.offer_ids, strict=True)
+        for item, offer_id in zip(offers_by_item, allocation.offer_ids[: len(lines)], strict=True)
     }
     return Suggestion(
         {item: offer for item, offer in offer_by_item.items() if offer is not item.offer},

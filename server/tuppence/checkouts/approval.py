@@ -16,10 +16,9 @@ from tuppence.catalog.price_refetch import is_offer_stale
 from tuppence.checkouts.models import Checkout, CheckoutApproval
 from tuppence.checkouts.schemas import ApprovalInput, CheckoutLine
 from tuppence.core.clock import get_now
-from tuppence.core.errors import ConflictError, InvalidInputError
+from tuppence.core.errors import ConflictError, InvalidInputError, NotFoundError
 from tuppence.core.live_updates import announce_change
 from tuppence.core.outbox import enqueue_job
-from tuppence.core.ownership import get_owned_record
 from tuppence.core.tags import Tag
 from tuppence.fees.charges import create_fee_charge
 from tuppence.fees.models import FeeSourceType
@@ -27,7 +26,7 @@ from tuppence.fees.payer import FeePayer
 from tuppence.fees.payment_methods import require_payment_method
 from tuppence.fees.rules import SHOPPING_FEE_PERCENT
 from tuppence.orders.schemas import DeliveryAddress
-from tuppence.users.addresses import get_default_address
+from tuppence.users.addresses import list_addresses
 from tuppence.users.models import Address
 from tuppence.users.service import lock_user
 
@@ -97,23 +96,25 @@ def _create_checkouts(
     session: Session, user_id: UUID, quote: Quote, address_id_by_retailer_id: Mapping[UUID, UUID]
 ) -> list[Checkout]:
     """Move the available items out of the basket."""
+    addresses = list_addresses(session, user_id)
     checkouts: list[Checkout] = []
     # Created in reverse, so that a newest-first list has the basket's order.
     for group in reversed(quote.available_groups):
-        address = _get_address(session, user_id, address_id_by_retailer_id.get(group.retailer.id))
+        address = _select_address(addresses, address_id_by_retailer_id.get(group.retailer.id))
         checkouts.insert(0, _build_checkout(group, address))
         for item in group.available_items:
             session.delete(item)
     return checkouts
 
 
-def _get_address(session: Session, user_id: UUID, address_id: UUID | None) -> Address:
-    if address_id is not None:
-        return get_owned_record(session, Address, address_id, user_id)
-    address = get_default_address(session, user_id)
-    if address is None:
-        raise ConflictError("address_required", f"user {user_id} has no default address")
-    return address
+def _select_address(addresses: list[Address], address_id: UUID | None) -> Address:
+    """Return the address with `address_id`, or the default one for None."""
+    for address in addresses:
+        if address.id == address_id or (address_id is None and address.is_default):
+            return address
+    if address_id is None:
+        raise ConflictError("address_required", "the user has no default address")
+    raise NotFoundError("Address", address_id)
 
 
 def _build_checkout(group: RetailerQuote, address: Address) -> Checkout:

@@ -10,6 +10,10 @@ MAX_EXHAUSTIVE_ALLOCATION_COUNT = 4**8
 MAX_NODE_COUNT = 2_000
 
 
+def is_search_exhaustive(problem: Problem) -> bool:
+    return math.prod(map(len, problem.choices_by_line)) <= MAX_EXHAUSTIVE_ALLOCATION_COUNT
+
+
 def search_allocations(problem: Problem, incumbent: list[Choice]) -> list[Choice]:
     """Return the best allocation found, which is `incumbent` unless another costs less."""
     search = _BranchAndBound(problem, incumbent)
@@ -38,8 +42,7 @@ class _BranchAndBound:
         self._reachable_thresholds = [
             _list_reachable_thresholds(problem, lines) for lines in suffixes
         ]
-        is_small = math.prod(map(len, self._lines)) <= MAX_EXHAUSTIVE_ALLOCATION_COUNT
-        self._remaining_node_count = math.inf if is_small else MAX_NODE_COUNT
+        self._remaining_node_count = math.inf if is_search_exhaustive(problem) else MAX_NODE_COUNT
 
     def visit_node(self, choices: list[Choice]) -> None:
         depth = len(choices)
