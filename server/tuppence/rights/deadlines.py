@@ -24,14 +24,11 @@ class Right:
         return LEGAL_BASIS_BY_KIND[self.kind]
 
 
-def calculate_rights_deadlines(
-    placed_date: date, delivered_date: date | None, agreed_delivery_date: date | None = None
-) -> list[Right]:
+def calculate_rights_deadlines(placed_date: date, delivered_date: date | None) -> list[Right]:
     """Return the rights before or after delivery, including those whose deadline has passed."""
     if delivered_date is None:
-        delivery_deadline_date = agreed_delivery_date or placed_date + DEFAULT_DELIVERY_PERIOD
         return [
-            Right(RightKind.TIMELY_DELIVERY, delivery_deadline_date),
+            Right(RightKind.TIMELY_DELIVERY, placed_date + DEFAULT_DELIVERY_PERIOD),
             Right(RightKind.TRANSIT_RISK),
             Right(RightKind.CANCELLATION),
             Right(RightKind.EXTRA_CHARGE_REFUND),
