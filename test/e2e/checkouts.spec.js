@@ -76,3 +76,23 @@ test('prepares a checkout on every route, and records a payment', async ({
     await expect(page.getByText('HH-20417')).toBeVisible();
   });
 });
+
+test('shows the total, terms and approve button without a scroll on a small phone', async ({
+  page,
+}) => {
+  await page.setViewportSize({width: 320, height: 568});
+  const session = await createAccount('saved_card', 'two_retailer_basket');
+  await openApp(page, {session, path: 'basket'});
+
+  await page.getByRole('button', {name: 'Prepare checkouts'}).click();
+
+  for (const text of [
+    '£105.00',
+    'asking us to start now',
+    'Approve and pay £5.00 fee',
+  ]) {
+    await expect(page.getByRole('dialog').getByText(text)).toBeInViewport({
+      ratio: 1,
+    });
+  }
+});

@@ -1,7 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
 import {Card} from '../../components/Card';
-import {DetailRow} from '../../components/DetailRow';
 import {Divider} from '../../components/Divider';
 import {Text} from '../../components/Text';
 import {spacing} from '../../theme';
@@ -55,8 +54,6 @@ export function ApprovalSummary({basket}) {
             amountPence={group.subtotalPence}
           />
         ))}
-      <Divider style={styles.divider} />
-      <DetailRow isTotal label="Total" value={formatPence(basket.totalPence)} />
     </Card>
   );
 }

@@ -3,7 +3,7 @@ import {Banner} from '../../components/Banner';
 
 function describeProblem({isAvailable, inStock}) {
   if (isAvailable) {
-    return 'Your last checkout here didn’t go through.';
+    return 'You couldn’t buy this here last time.';
   }
   return inStock
     ? 'We couldn’t check today’s price, so it isn’t in your total. Try again in a few minutes.'

@@ -6,6 +6,7 @@ import {BottomSheet} from '../../components/BottomSheet';
 import {Button} from '../../components/Button';
 import {useIsOffline} from '../../hooks/useIsOffline';
 import {AddressPicker} from './AddressPicker';
+import {ApprovalFooter} from './ApprovalFooter';
 import {ApprovalForm} from './ApprovalForm';
 import {useAddressPicker} from './useAddressPicker';
 import {useApproval} from './useApproval';
@@ -49,6 +50,12 @@ export function PrepareCheckoutsBar({basket}) {
         title={
           isPickingAddress ? 'Where should it go?' : 'Approve your checkouts'
         }
+        footer={
+          !isPickingAddress &&
+          deliveries.length > 0 && (
+            <ApprovalFooter basket={basket} approval={approval} />
+          )
+        }
         onClose={() => setIsSheetOpen(false)}>
         {isPickingAddress ? (
           <AddressPicker
@@ -61,7 +68,7 @@ export function PrepareCheckoutsBar({basket}) {
           <ApprovalForm
             basket={basket}
             deliveries={deliveries}
-            approval={approval}
+            previousBasket={approval.previousBasket}
             onChangeAddress={openAddressPicker}
           />
         )}
