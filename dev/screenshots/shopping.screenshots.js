@@ -151,6 +151,29 @@ test('checkout list', async ({page, context}) => {
   await captureScreen(page, 'basket-restored-item');
 });
 
+test('sold-out line', async ({page}) => {
+  await openBasket(
+    page,
+    'saved_card',
+    'every_route_basket',
+    'sold_out_at_checkout',
+  );
+  await approveBasket(page);
+  const removeButton = page.getByText('Remove it and buy the rest');
+  await removeButton.scrollIntoViewIfNeeded();
+  await captureAllSizes(page, 'checkouts-sold-out-line');
+
+  await pressButton(getCard(page, 'Marlowe & Finch'), 'Couldn’t buy it');
+  await page.getByRole('radio', {name: 'It had sold out'}).click();
+  await page.getByRole('checkbox', {name: 'Moss linen notebook'}).click();
+  await captureAllSizes(page, 'checkout-failure-lines');
+  await closeSheet(page);
+
+  await removeButton.click();
+  await expect(page.getByText('Prepare checkouts')).toBeVisible();
+  await captureScreen(page, 'basket-after-sold-out-line');
+});
+
 test('product page checkout', async ({page}) => {
   await openBasket(page, 'saved_card', 'every_route_basket');
   await approveBasket(page);

@@ -4,6 +4,7 @@ import {mockApi, respondWithError} from '../../../test/support/fakeApi';
 import {
   buildAlternative,
   buildCheckout,
+  buildCheckoutLine,
   buildCheckoutPage,
 } from '../../../test/support/fixtures/shopping';
 import {renderScreen} from '../../../test/support/renderScreen';
@@ -29,6 +30,29 @@ function buildFailedPage() {
       refundPence: 220,
       alternative: buildAlternative(),
     }),
+  );
+}
+
+function buildTwoLinePage(mugFields, checkoutFields) {
+  const mug = buildCheckoutLine({
+    offerId: 'offer-2',
+    title: 'Mug',
+    ...mugFields,
+  });
+  return buildCheckoutPage(
+    buildCheckout({lines: [buildCheckoutLine(), mug], ...checkoutFields}),
+  );
+}
+
+function buildFailedMugPage(mugFields, failureReason = 'sold_out') {
+  return buildTwoLinePage(
+    {isFailureCause: true, ...mugFields},
+    {
+      status: 'failed',
+      failureReason,
+      hasItemsInBasket: true,
+      failedItemIds: ['item-2'],
+    },
   );
 }
 
@@ -71,6 +95,7 @@ it('reports the selected failure reason', async () => {
   await waitFor(() =>
     expect(api.listRequests(FAILURE_ROUTE)[0].body).toEqual({
       reason: 'price_increased',
+      offerIds: [],
     }),
   );
 });
@@ -97,7 +122,9 @@ it('shows the empty state after the last checkout is removed', async () => {
 it('shows a failed checkout’s reason and refund', async () => {
   await renderCheckouts({'GET /checkouts': buildFailedPage()});
 
-  expect(await screen.findByText('This has just sold out here.')).toBeVisible();
+  expect(
+    await screen.findByText('Kiln vase has just sold out here.'),
+  ).toBeVisible();
   expect(screen.getByText('We’ve refunded £2.20 of your fee.')).toBeVisible();
 });
 
@@ -110,4 +137,57 @@ it('opens the basket after switching to the next-best retailer', async () => {
   await pressButton('Switch to Northlight for £44.10');
 
   expect(await screen.findByText('Opened Tabs')).toBeVisible();
+});
+
+it('reports which line had sold out', async () => {
+  const {api, pressButton, user} = await renderCheckouts({
+    'GET /checkouts': buildTwoLinePage(),
+    [FAILURE_ROUTE]: {},
+  });
+  await pressButton('Couldn’t buy it');
+  await user.press(screen.getByRole('radio', {name: /It had sold out/}));
+  await user.press(screen.getByRole('checkbox', {name: 'Mug'}));
+
+  await pressButton('Refund my fee');
+
+  await waitFor(() =>
+    expect(api.listRequests(FAILURE_ROUTE)[0].body.offerIds).toEqual([
+      'offer-2',
+    ]),
+  );
+});
+
+it.each([
+  ['Mug (Blue) has just sold out here.', {variantLabel: 'Blue'}, 'sold_out'],
+  ['This shop has only 1 left of Mug.', {stockCount: 1}, 'sold_out'],
+  ['Mug now costs more here.', {}, 'price_increased'],
+])('names the failed line: %s', async (expectedText, mugFields, reason) => {
+  await renderCheckouts({
+    'GET /checkouts': buildFailedMugPage(mugFields, reason),
+  });
+
+  expect(await screen.findByText(expectedText)).toBeVisible();
+});
+
+it('shows a cached failure that names no line', async () => {
+  await renderCheckouts({
+    'GET /checkouts': buildTwoLinePage(
+      {},
+      {status: 'failed', failureReason: 'sold_out'},
+    ),
+  });
+
+  expect(await screen.findByText(/^At least one of these/)).toBeVisible();
+});
+
+it('removes the sold-out item and opens the basket', async () => {
+  const {api, pressButton} = await renderCheckouts({
+    'GET /checkouts': buildFailedMugPage(),
+    'DELETE /basket/items/item-2': null,
+  });
+
+  await pressButton('Remove it and buy the rest');
+
+  expect(await screen.findByText('Opened Tabs')).toBeVisible();
+  expect(api.listRequests('DELETE /basket/items/item-2')).toHaveLength(1);
 });

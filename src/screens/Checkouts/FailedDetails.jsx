@@ -5,25 +5,24 @@ import {Button} from '../../components/Button';
 import {Text} from '../../components/Text';
 import {openTab} from '../../navigation/openTab';
 import {formatPence} from '../../utils/money';
+import {describeFailure, listFailureCauses} from './failureWording';
 import {LinePreview} from './LinePreview';
-
-function describeFailure({failureReason, lines}) {
-  return {
-    sold_out: `${lines.length === 1 ? 'This' : 'One of these'} has just sold out here.`,
-    price_increased: 'The price has gone up here.',
-    broken_link: 'The shop’s link didn’t work.',
-    address_undeliverable: 'This shop can’t deliver to that address.',
-    retailer_error: 'This shop’s checkout isn’t working just now.',
-  }[failureReason];
-}
+import {RemoveSoldOutButton} from './RemoveSoldOutButton';
 
 export function FailedDetails({checkout}) {
   const navigation = useNavigation();
-  const {alternative, refundPence} = checkout;
+  const {lines, alternative, refundPence, hasItemsInBasket} = checkout;
+  const causes = listFailureCauses(checkout);
+  const hasOtherLines = causes.length > 0 && causes.length < lines.length;
+  const canRemoveCauses =
+    hasOtherLines &&
+    checkout.failureReason === 'sold_out' &&
+    causes.every(line => !line.stockCount) &&
+    checkout.failedItemIds.length > 0;
   const openBasket = () => openTab(navigation, 'Basket');
   return (
     <>
-      <LinePreview lines={checkout.lines}>
+      <LinePreview lines={causes.length > 0 ? causes : lines}>
         <Text>{describeFailure(checkout)}</Text>
         {refundPence > 0 && (
           <Text variant="label" color="success">
@@ -31,10 +30,21 @@ export function FailedDetails({checkout}) {
           </Text>
         )}
       </LinePreview>
+      {hasOtherLines && hasItemsInBasket && (
+        <Text color="textMuted">
+          The rest is back in your basket, ready to check out again.
+        </Text>
+      )}
       {alternative && (
         <AlternativeButton alternative={alternative} onMoved={openBasket} />
       )}
-      {!alternative && checkout.hasItemsInBasket && (
+      {canRemoveCauses && (
+        <RemoveSoldOutButton
+          itemIds={checkout.failedItemIds}
+          onRemoved={openBasket}
+        />
+      )}
+      {hasItemsInBasket && !alternative && !canRemoveCauses && (
         <Button
           variant="secondary"
           isCompact
