@@ -124,6 +124,7 @@ def test_usable_session_is_ready(client, runtime, responses_by_url, fields):
         (build_session(currency="EUR"), "retailer_error"),
         (build_session(totals=[]), "retailer_error"),
         (build_session(line_items=[]), "retailer_error"),
+        (build_session(continue_url="http://shop.example/checkout/1"), "retailer_error"),
         (build_session(continue_url="shop://checkout"), "retailer_error"),
         (httpx2.Response(200, html="<p>Maintenance</p>"), "retailer_error"),
         (httpx2.Response(503), "retailer_error"),
@@ -148,6 +149,14 @@ def test_unusable_session_fails_with_refund(
 )
 def test_unusable_profile_fails_checkout(client, runtime, responses_by_url, response):
     responses_by_url.update({PROFILE_URL: response, f"{PROFILE_URL}/2": build_profile()})
+
+    assert prepare_checkouts(client, runtime)[0]["failureReason"] == "retailer_error"
+
+
+def test_endpoint_without_https_fails_checkout(client, runtime, responses_by_url):
+    service = {"transport": "rest", "endpoint": "http://api.shop.example"}
+    responses_by_url[PROFILE_URL] = build_profile(services={"dev.ucp.shopping": [service]})
+    responses_by_url["http://api.shop.example/checkout-sessions"] = build_session()
 
     assert prepare_checkouts(client, runtime)[0]["failureReason"] == "retailer_error"
 

@@ -20,7 +20,11 @@ from tuppence.checkouts.adapters.ucp_schemas import (
     CheckoutSession,
     ProfileMetadata,
 )
-from tuppence.checkouts.adapters.ucp_session import create_retailer_error, parse_session
+from tuppence.checkouts.adapters.ucp_session import (
+    create_retailer_error,
+    parse_session,
+    require_https,
+)
 from tuppence.core.http_client import FetchError, PublicHttpClient
 
 DocumentT = TypeVar("DocumentT", bound=BaseModel)
@@ -55,9 +59,11 @@ class UcpAdapter:
     async def _discover_endpoint(self, website_url: str) -> str:
         profile = await self._fetch_profile(website_url + PROFILE_PATH)
         if versioned_profile_url := profile.supported_versions.get(UCP_VERSION):
+            require_https("supported_versions entry", versioned_profile_url, website_url)
             profile = await self._fetch_profile(versioned_profile_url)
         for service in profile.services.get(SHOPPING_SERVICE, []):
             if profile.version == UCP_VERSION and service.transport == "rest" and service.endpoint:
+                require_https("endpoint", service.endpoint, website_url)
                 return service.endpoint.rstrip("/")
         raise create_retailer_error(f"profile has no REST endpoint for version {UCP_VERSION}")
 

@@ -2,6 +2,7 @@
 
 import re
 from collections import Counter
+from urllib.parse import urlsplit
 
 from tuppence.checkouts.adapters.base import (
     CheckoutError,
@@ -29,12 +30,19 @@ def parse_session(checkout_session: CheckoutSession, request: CheckoutRequest) -
     errors = [message for message in checkout_session.messages if message.type == "error"]
     _check_stock(checkout_session, errors, request)
     _check_usability(checkout_session, errors)
+    require_https("continue_url", checkout_session.continue_url, request.website_url)
     _check_total(checkout_session, request)
     return PreparedCheckout(checkout_session.continue_url, _list_policy_links(checkout_session))
 
 
 def create_retailer_error(detail: str) -> CheckoutError:
     return CheckoutError(CheckoutFailure(FailureReason.RETAILER_ERROR), detail)
+
+
+def require_https(name: str, url: str, website_url: str) -> None:
+    """UCP requires HTTPS. Only a retailer that was added with an HTTP address may use HTTP."""
+    if not url.startswith(("https://", f"{urlsplit(website_url).scheme}://")):
+        raise create_retailer_error(f"{name} is missing or is not an HTTPS URL")
 
 
 def _check_stock(
@@ -83,8 +91,6 @@ def _check_usability(checkout_session: CheckoutSession, errors: list[Message]) -
         raise create_retailer_error("session has an unrecoverable error")
     if not checkout_session.line_items:
         raise create_retailer_error("session has no line_items")
-    if not checkout_session.continue_url.startswith(WEB_URL_PREFIXES):
-        raise create_retailer_error("continue_url is missing or is not HTTP")
 
 
 def _check_total(checkout_session: CheckoutSession, request: CheckoutRequest) -> None:
