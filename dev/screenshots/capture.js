@@ -25,7 +25,7 @@ export async function captureScreen(page, name) {
 }
 
 /** Captures `<name>-large-text`, at 200% text size. */
-export async function captureLargeText(page, name) {
+async function captureLargeText(page, name) {
   await setFontScale(page, LARGE_FONT_SCALE);
   await captureScreen(page, `${name}-large-text`);
   await setFontScale(page, 1);
