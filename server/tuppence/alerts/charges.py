@@ -11,8 +11,8 @@ from sqlalchemy.orm import Session
 from tuppence.alerts.findings import RECENT_CHARGE_COUNT
 from tuppence.alerts.models import Alert, alert_charges
 from tuppence.alerts.schemas import ChargeView
-from tuppence.banking.bulk_sql import match_ids
 from tuppence.banking.models import Transaction
+from tuppence.core.bulk_sql import match_ids
 
 
 @dataclass(frozen=True)

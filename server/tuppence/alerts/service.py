@@ -8,8 +8,8 @@ from sqlalchemy.orm import Session
 from tuppence.alerts.models import SERIES_KINDS, Alert, AlertKind, IgnoredMerchant
 from tuppence.alerts.schemas import AlertSummary
 from tuppence.alerts.task_links import IS_TASK_FOR_ALERT
-from tuppence.banking.bulk_sql import match_ids
 from tuppence.banking.models import BankAccount
+from tuppence.core.bulk_sql import match_ids
 from tuppence.core.errors import InvalidInputError
 from tuppence.core.live_updates import announce_change
 from tuppence.core.ownership import get_owned_record

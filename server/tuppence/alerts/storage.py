@@ -11,8 +11,8 @@ from sqlalchemy.orm import Session
 
 from tuppence.alerts.findings import Finding
 from tuppence.alerts.models import SERIES_KINDS, Alert, AlertKind, alert_charges
-from tuppence.banking.bulk_sql import copy_rows, match_ids
 from tuppence.banking.models import BankAccount
+from tuppence.core.bulk_sql import copy_rows, match_ids
 from tuppence.core.clock import UK_TIME_ZONE, get_now
 
 

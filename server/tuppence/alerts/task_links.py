@@ -7,7 +7,7 @@ from sqlalchemy import and_, func, or_, select
 from sqlalchemy.orm import Session
 
 from tuppence.alerts.models import SERIES_KINDS, Alert
-from tuppence.banking.bulk_sql import match_ids
+from tuppence.core.bulk_sql import match_ids
 from tuppence.tasks.enums import TaskStatus, TaskType
 from tuppence.tasks.models import Task, TaskOutcome
 

@@ -8,11 +8,11 @@ from uuid import UUID, uuid4
 from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
-from tuppence.banking.bulk_sql import copy_rows
 from tuppence.banking.flags import MerchantCharges, analyze_charges, list_flags
 from tuppence.banking.matching import match_transactions
 from tuppence.banking.models import BankAccount, Transaction
 from tuppence.banking.transactions import BankTransaction, LedgerRow
+from tuppence.core.bulk_sql import copy_rows
 from tuppence.users.service import lock_user
 
 COLUMN_NAMES = [field.name for field in fields(LedgerRow)]

@@ -6,7 +6,6 @@ from uuid import UUID
 from sqlalchemy import delete, exists, func, select
 from sqlalchemy.orm import Session
 
-from tuppence.banking.bulk_sql import copy_rows
 from tuppence.banking.ledger import Ledger, MergeResult, merge_transactions, refresh_flags
 from tuppence.banking.models import (
     BankAccount,
@@ -15,6 +14,7 @@ from tuppence.banking.models import (
     statement_transactions,
 )
 from tuppence.banking.transactions import BankTransaction
+from tuppence.core.bulk_sql import copy_rows
 from tuppence.core.live_updates import announce_change
 from tuppence.core.ownership import get_owned_record
 from tuppence.core.pagination import PageRequest, RecordPage, fetch_page

@@ -8,11 +8,12 @@ from typing import Any
 from uuid import UUID, uuid4
 
 from pydantic_core import to_json
-from sqlalchemy import JSON, Uuid, any_, delete, func, literal, literal_column, select, tuple_
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy import JSON, delete, func, literal, literal_column, select, tuple_
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from tuppence.catalog.locks import lock_catalog
+from tuppence.core.bulk_sql import match_ids
 from tuppence.reviews.feed import FeedReview, RejectedReview, parse_review_feed, read_publisher_name
 from tuppence.reviews.matching import ProductMatcher
 from tuppence.reviews.models import Review
@@ -124,5 +125,5 @@ def _delete_withdrawn_reviews(
         )
         if (external_id, product_id) not in saved_keys and external_id not in rejected_ids
     ]
-    statement = delete(Review).where(Review.id == any_(literal(withdrawn_ids, ARRAY(Uuid))))
+    statement = delete(Review).where(match_ids(Review.id, withdrawn_ids))
     return session.scalars(statement.returning(Review.product_id)).all()

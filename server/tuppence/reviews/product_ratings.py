@@ -1,15 +1,15 @@
 """Stores each variant group's rating and praise on its products, so that cards read no review."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Uuid, any_, bindparam, func, literal, select, update
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Row, bindparam, func, select, update
 from sqlalchemy.orm import Session
 
 from tuppence.catalog.locks import lock_rows
 from tuppence.catalog.models import Product
+from tuppence.core.bulk_sql import bind_ids, match_ids
 from tuppence.reviews.models import Review
 from tuppence.reviews.service import summarize_variant_groups
 
@@ -31,7 +31,7 @@ def update_product_ratings(
     for index in range(0, len(ratings), GROUP_BATCH_SIZE):
         rows += _build_rows(session, ratings[index : index + GROUP_BATCH_SIZE])
     group_ids = [group_id for group_id, _, _ in ratings]
-    lock_rows(session, Product, Product.variant_group_id == any_(_bind_ids(group_ids)))
+    lock_rows(session, Product, match_ids(Product.variant_group_id, group_ids))
     statement = update(Product).where(Product.variant_group_id == bindparam("group_id"))
     session.connection().execute(statement, rows)
 
@@ -40,7 +40,7 @@ def _calculate_stale_ratings(
     session: Session, product_ids: set[UUID], changed_product_ids: set[UUID]
 ) -> Sequence[Row[UUID, Decimal, int]]:
     """A group is also stale if a stored count is wrong, as it is after a variant joins."""
-    group_ids = select(Product.variant_group_id).where(Product.id == any_(_bind_ids(product_ids)))
+    group_ids = select(Product.variant_group_id).where(match_ids(Product.id, product_ids))
     review_count = func.count(Review.id)
     statement = (
         select(
@@ -52,7 +52,7 @@ def _calculate_stale_ratings(
         .where(Product.variant_group_id.in_(group_ids))
         .group_by(Product.variant_group_id)
         .having(
-            func.bool_or(Product.id.in_(select(func.unnest(_bind_ids(changed_product_ids)))))
+            func.bool_or(Product.id.in_(select(func.unnest(bind_ids(changed_product_ids)))))
             | (func.min(Product.review_count) != review_count)
             | (func.max(Product.review_count) != review_count)
         )
@@ -77,8 +77,3 @@ def _build_rows(
             }
         )
     return rows
-
-
-def _bind_ids(ids: Iterable[UUID]) -> ColumnElement[Sequence[UUID]]:
-    """One array parameter, because a statement takes at most 65,535 parameters."""
-    return literal(list(ids), ARRAY(Uuid))

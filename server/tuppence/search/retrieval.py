@@ -5,7 +5,7 @@ come first, unless the query sorts by price.
 """
 
 import operator
-from collections.abc import Iterable, Iterator, Sequence, Set
+from collections.abc import Iterable, Iterator, Set
 from typing import NamedTuple
 from uuid import UUID
 
@@ -14,20 +14,17 @@ from sqlalchemy import (
     FromClause,
     Select,
     SQLColumnExpression,
-    Uuid,
     all_,
-    any_,
     asc,
     desc,
     func,
-    literal,
     select,
     true,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
 from tuppence.catalog.models import Product
+from tuppence.core.bulk_sql import bind_ids, match_ids
 from tuppence.search.query import SearchQuery, SortOrder
 from tuppence.search.terms import Term, TermRole
 
@@ -147,7 +144,7 @@ def _split_into_pages(
 ) -> Iterator[list[Product]]:
     rows = session.execute(statement).all()
     while unseen_ids := [row.id for row in rows if row.variant_group_id not in seen_group_ids]:
-        yield _load_products(session, Product.id == any_(_bind_ids(unseen_ids[:PAGE_SIZE])))
+        yield _load_products(session, match_ids(Product.id, unseen_ids[:PAGE_SIZE]))
 
 
 def _select_leading_matches(
@@ -179,7 +176,7 @@ def _list_conditions(
 ) -> list[ColumnElement[bool]]:
     conditions = [
         products.c.best_total_pence >= (query.min_total_pence or 0),
-        products.c.variant_group_id != all_(_bind_ids(excluded_group_ids)),
+        products.c.variant_group_id != all_(bind_ids(excluded_group_ids)),
     ]
     if query.max_total_pence is not None:
         conditions.append(products.c.best_total_pence <= query.max_total_pence)
@@ -193,10 +190,6 @@ def _list_conditions(
 
 def _load_products(session: Session, condition: ColumnElement[bool]) -> list[Product]:
     return list(session.scalars(select(Product).where(condition)))
-
-
-def _bind_ids(ids: Iterable[UUID]) -> ColumnElement[Sequence[UUID]]:
-    return literal(list(ids), ARRAY(Uuid))
 
 
 def _match_terms(vector: SQLColumnExpression[str], terms: Iterable[Term]) -> ColumnElement[bool]:

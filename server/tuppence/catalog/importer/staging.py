@@ -2,9 +2,7 @@
 
 from collections.abc import Iterable, Iterator
 from itertools import groupby, islice
-from typing import Any, cast
 
-import psycopg
 from sqlalchemy import text
 from sqlalchemy.orm import Session
 
@@ -15,6 +13,7 @@ from tuppence.catalog.models import Retailer
 from tuppence.catalog.pricing import calculate_price_breakdown
 from tuppence.catalog.traits import derive_traits
 from tuppence.catalog.variant_labels import build_variant_labels
+from tuppence.core.bulk_sql import open_driver_cursor
 
 BATCH_SIZE = 5000
 COLUMN_TYPES = {
@@ -62,9 +61,8 @@ def stage_rows(session: Session, retailer: Retailer, rows: Iterable[FeedRow]) ->
         session.execute(text(f"CREATE TEMPORARY TABLE {name} ({definition})"))
     # The connection can run no query during COPY, so expired attributes are loaded first.
     session.refresh(retailer)
-    connection = cast(psycopg.Connection[Any], session.connection().connection.driver_connection)
     statement = f"COPY feed_rows ({', '.join(COLUMN_TYPES)}) FROM STDIN (FORMAT BINARY)"
-    with connection.cursor() as cursor, cursor.copy(statement) as copy:
+    with open_driver_cursor(session) as cursor, cursor.copy(statement) as copy:
         copy.set_types(list(COLUMN_TYPES.values()))
         for row in rows:
             values = build_offer_values(row, retailer) | build_product_values(row)
