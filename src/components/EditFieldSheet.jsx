@@ -3,7 +3,7 @@ import {useForm} from 'react-hook-form';
 import {useSubmit} from '../hooks/useSubmit';
 import {BottomSheet} from './BottomSheet';
 import {FormField} from './FormField';
-import {SheetSubmit} from './SheetSubmit';
+import {SubmitButton} from './SubmitButton';
 
 /** Edits one text value. `onSave` takes the text and returns a promise. */
 export function EditFieldSheet({
@@ -30,7 +30,7 @@ export function EditFieldSheet({
         onSubmitEditing={submission.submit}
         {...fieldProps}
       />
-      <SheetSubmit label={submitLabel} submission={submission} />
+      <SubmitButton label={submitLabel} submission={submission} />
     </BottomSheet>
   );
 }

@@ -8,7 +8,7 @@ import {Checkbox} from '../Checkbox';
 import {ChoiceField} from '../ChoiceField';
 import {FieldError} from '../FieldError';
 import {FormField} from '../FormField';
-import {SheetSubmit} from '../SheetSubmit';
+import {SubmitButton} from '../SubmitButton';
 
 const SECTOR_OPTIONS = sectors.map(sector => ({
   value: sector,
@@ -61,7 +61,7 @@ export function AddProviderForm({initialName, onAdded}) {
         rules={{required: 'Choose the closest kind.'}}
       />
       <UkConfirmationField control={form.control} />
-      <SheetSubmit label="Add company" submission={submission} />
+      <SubmitButton label="Add company" submission={submission} />
     </>
   );
 }

@@ -18,7 +18,7 @@ import {FormField} from '../../components/FormField';
 import {FormLayout} from '../../components/FormLayout';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
-import {SheetSubmit} from '../../components/SheetSubmit';
+import {SubmitButton} from '../../components/SubmitButton';
 import {useSubmit} from '../../hooks/useSubmit';
 import {nameRules} from '../../utils/validation';
 import {RemoveAddressButton} from './RemoveAddressButton';
@@ -76,7 +76,7 @@ export function EditAddressScreen({navigation, route}) {
       }
       offlineMessage="You’re offline. Reconnect to save.">
       <FormLayout
-        actions={<SheetSubmit label="Save address" submission={submission} />}>
+        actions={<SubmitButton label="Save address" submission={submission} />}>
         <FormField
           control={form.control}
           name="recipientName"

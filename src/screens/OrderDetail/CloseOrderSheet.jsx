@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useCloseOrderMutation} from '../../api';
 import {BottomSheet} from '../../components/BottomSheet';
 import {OptionCard} from '../../components/OptionCard';
-import {SheetSubmit} from '../../components/SheetSubmit';
+import {SubmitButton} from '../../components/SubmitButton';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
 import {useSubmit} from '../../hooks/useSubmit';
@@ -43,7 +43,7 @@ export function CloseOrderSheet({order, isOpen, onClose}) {
           />
         ))}
       </View>
-      <SheetSubmit label="Close order" submission={submission} />
+      <SubmitButton label="Close order" submission={submission} />
     </BottomSheet>
   );
 }

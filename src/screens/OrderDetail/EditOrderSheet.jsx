@@ -3,7 +3,7 @@ import {useForm} from 'react-hook-form';
 import {maxLengths, useUpdateOrderMutation} from '../../api';
 import {BottomSheet} from '../../components/BottomSheet';
 import {FormField} from '../../components/FormField';
-import {SheetSubmit} from '../../components/SheetSubmit';
+import {SubmitButton} from '../../components/SubmitButton';
 import {useSubmit} from '../../hooks/useSubmit';
 import {formatPenceForInput, parsePounds} from '../../utils/money';
 import {amountRules} from '../../utils/validation';
@@ -44,7 +44,7 @@ export function EditOrderSheet({order, isOpen, onClose}) {
         label="Amount paid"
         rules={amountRules}
       />
-      <SheetSubmit label="Save" submission={submission} />
+      <SubmitButton label="Save" submission={submission} />
     </BottomSheet>
   );
 }

@@ -3,7 +3,7 @@ import {useForm} from 'react-hook-form';
 
 import {ADDRESS_FIELD_BY_ERROR_CODE} from '../../components/AddressFields';
 import {FormLayout} from '../../components/FormLayout';
-import {SheetSubmit} from '../../components/SheetSubmit';
+import {SubmitButton} from '../../components/SubmitButton';
 import {useSubmit} from '../../hooks/useSubmit';
 
 const FIELD_BY_ERROR_CODE = {
@@ -29,7 +29,7 @@ export function StepForm({Fields, draftRef, needsEmail, submitLabel, onSave}) {
 
   return (
     <FormLayout
-      actions={<SheetSubmit label={submitLabel} submission={submission} />}>
+      actions={<SubmitButton label={submitLabel} submission={submission} />}>
       <Fields
         form={form}
         needsEmail={needsEmail}

@@ -4,9 +4,9 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {Badge} from '../../components/Badge';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import {useAlertCount} from '../../hooks/useAlertCount';
 import {colors, sizes, spacing} from '../../theme';
 import {SAVINGS_TABS} from './tabs';
+import {useAlertCount} from './useAlertCount';
 
 function Tab({label, count, isSelected, onPress}) {
   return (

@@ -3,7 +3,7 @@ import {useForm} from 'react-hook-form';
 import {maxLengths, useContestTaskMutation} from '../../api';
 import {BottomSheet} from '../../components/BottomSheet';
 import {FormField} from '../../components/FormField';
-import {SheetSubmit} from '../../components/SheetSubmit';
+import {SubmitButton} from '../../components/SubmitButton';
 import {Text} from '../../components/Text';
 import {useSubmit} from '../../hooks/useSubmit';
 import {useCacheTask} from '../../hooks/useTask';
@@ -33,7 +33,7 @@ export function ContestSheet({task, isOpen, onClose}) {
         multiline
         maxLength={maxLengths.ContestInput.description}
       />
-      <SheetSubmit label="Ask us to check" submission={submission} />
+      <SubmitButton label="Ask us to check" submission={submission} />
     </BottomSheet>
   );
 }

@@ -1,7 +1,7 @@
 import {useForm} from 'react-hook-form';
 
 import {FormField} from '../../components/FormField';
-import {SheetSubmit} from '../../components/SheetSubmit';
+import {SubmitButton} from '../../components/SubmitButton';
 import {useSubmit} from '../../hooks/useSubmit';
 
 const FIELD_BY_ERROR_CODE = {
@@ -29,7 +29,7 @@ export function SignInForm({label, submitLabel, onSubmit, ...fieldProps}) {
         onSubmitEditing={submission.submit}
         {...fieldProps}
       />
-      <SheetSubmit label={submitLabel} submission={submission} />
+      <SubmitButton label={submitLabel} submission={submission} />
     </>
   );
 }

@@ -2,7 +2,7 @@ import {Button} from './Button';
 import {FieldError} from './FieldError';
 
 /** A form's error and main button. `submission` is the result of useSubmit. */
-export function SheetSubmit({label, submission}) {
+export function SubmitButton({label, submission}) {
   const {submit, isSubmitting, errorMessage} = submission;
   return (
     <>

@@ -1,4 +1,4 @@
-import {useGetAlertSummaryQuery} from '../api';
+import {useGetAlertSummaryQuery} from '../../api';
 
 /** The number of alerts that are neither dismissed nor taken up by a task. */
 export function useAlertCount() {
