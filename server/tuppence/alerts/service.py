@@ -12,8 +12,8 @@ from tuppence.banking.models import BankAccount
 from tuppence.core.bulk_sql import match_ids
 from tuppence.core.errors import InvalidInputError
 from tuppence.core.live_updates import announce_change
-from tuppence.core.ownership import get_owned_record
 from tuppence.core.pagination import PageRequest, RecordPage, fetch_page
+from tuppence.core.records import get_owned_record
 from tuppence.core.tags import Tag
 from tuppence.users.service import lock_user
 

@@ -18,8 +18,8 @@ from tuppence.assistant.schemas import MessageInput
 from tuppence.core.clock import get_now
 from tuppence.core.errors import NotFoundError
 from tuppence.core.live_updates import announce_change
-from tuppence.core.ownership import get_owned_record
 from tuppence.core.pagination import PageRequest, RecordPage, fetch_page
+from tuppence.core.records import get_owned_record
 from tuppence.core.tags import Tag
 from tuppence.taste.preferences import load_preferences
 from tuppence.taste.service import add_terms

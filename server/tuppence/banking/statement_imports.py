@@ -16,8 +16,8 @@ from tuppence.banking.models import (
 from tuppence.banking.transactions import BankTransaction
 from tuppence.core.bulk_sql import copy_rows
 from tuppence.core.live_updates import announce_change
-from tuppence.core.ownership import get_owned_record
 from tuppence.core.pagination import PageRequest, RecordPage, fetch_page
+from tuppence.core.records import get_owned_record
 from tuppence.core.tags import Tag
 from tuppence.users.service import lock_user
 

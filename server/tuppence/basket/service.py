@@ -19,7 +19,7 @@ from tuppence.catalog.models import Offer
 from tuppence.core.clock import get_now
 from tuppence.core.errors import ConflictError, InvalidInputError, NotFoundError
 from tuppence.core.live_updates import announce_change
-from tuppence.core.ownership import get_owned_record
+from tuppence.core.records import get_owned_record
 from tuppence.core.tags import Tag
 from tuppence.users.service import lock_user
 

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 from tuppence.bills import service
 from tuppence.bills.models import Bill
 from tuppence.bills.schemas import BillInput, BillView
-from tuppence.core.ownership import get_owned_record
+from tuppence.core.records import get_owned_record
 from tuppence.core.tags import Tag
 from tuppence.dependencies import DatabaseSession
 from tuppence.uploads.schemas import UploadView

@@ -15,8 +15,8 @@ from tuppence.checkouts.schemas import CheckoutLine, CheckoutPaymentInput
 from tuppence.core.clock import get_now
 from tuppence.core.errors import ConflictError, InvalidInputError, NotFoundError
 from tuppence.core.live_updates import announce_change
-from tuppence.core.ownership import get_owned_record
 from tuppence.core.pagination import PageRequest, RecordPage, fetch_page
+from tuppence.core.records import get_owned_record
 from tuppence.core.tags import Tag
 from tuppence.fees.charges import create_fee_refund, get_fee_charge
 from tuppence.fees.models import FeeSourceType

@@ -9,7 +9,7 @@ from tuppence.core.clock import get_now, get_today
 from tuppence.core.dates import format_long_date
 from tuppence.core.errors import ConflictError, InvalidInputError
 from tuppence.core.live_updates import announce_change
-from tuppence.core.ownership import get_owned_record
+from tuppence.core.records import get_owned_record
 from tuppence.core.tags import Tag
 from tuppence.deals.models import REMINDER_NOTICE, ContractReminder
 from tuppence.deals.schemas import ContractReminderInput

@@ -9,8 +9,8 @@ from sqlalchemy import delete
 
 from tuppence.core.clock import get_now
 from tuppence.core.errors import ConflictError, ServiceUnavailableError
-from tuppence.core.ownership import get_owned_record
 from tuppence.core.rate_limits import RateLimit, enforce_rate_limit
+from tuppence.core.records import get_owned_record
 from tuppence.fees.models import CardSetup
 from tuppence.fees.payer import FeeGatewayError, FeePayer
 from tuppence.fees.payment_methods import save_payment_method

@@ -5,8 +5,8 @@ from sqlalchemy.orm import Session
 
 from tuppence.core.live_updates import announce_change
 from tuppence.core.outbox import enqueue_job
-from tuppence.core.ownership import get_owned_record
 from tuppence.core.pagination import PageRequest, RecordPage, fetch_page
+from tuppence.core.records import get_owned_record
 from tuppence.core.tags import Tag
 from tuppence.notifications.models import Notification, NotificationChannel, NotificationKind
 from tuppence.notifications.preferences import ALWAYS_EMAILED_KINDS, get_preferences

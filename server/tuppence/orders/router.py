@@ -3,8 +3,8 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends
 
-from tuppence.core.ownership import get_owned_record
 from tuppence.core.pagination import PageQuery
+from tuppence.core.records import get_owned_record
 from tuppence.core.tags import Tag
 from tuppence.dependencies import DatabaseSession
 from tuppence.orders import service

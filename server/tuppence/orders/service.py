@@ -11,8 +11,8 @@ from tuppence.catalog.models import Retailer
 from tuppence.core.clock import get_now, get_today, get_uk_date
 from tuppence.core.errors import ConflictError, InvalidInputError
 from tuppence.core.live_updates import announce_change
-from tuppence.core.ownership import get_owned_record
 from tuppence.core.pagination import PageRequest, RecordPage, fetch_page
+from tuppence.core.records import get_owned_record
 from tuppence.core.tags import Tag
 from tuppence.core.working_days import add_working_days
 from tuppence.orders.models import CloseReason, Order, OrderStatus

@@ -7,9 +7,9 @@ from fastapi import APIRouter, Depends, Query
 from fastapi.responses import JSONResponse
 
 from tuppence.core.error_responses import create_error_response
-from tuppence.core.ownership import get_owned_record
 from tuppence.core.pagination import PageQuery
 from tuppence.core.rate_limits import RateLimit, enforce_rate_limit
+from tuppence.core.records import get_owned_record
 from tuppence.core.tags import Tag
 from tuppence.dependencies import AppRuntime, DatabaseSession
 from tuppence.providers.service import get_visible_provider

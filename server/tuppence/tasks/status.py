@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 from tuppence.core.clock import get_now
 from tuppence.core.errors import ConflictError, NotFoundError
 from tuppence.core.live_updates import announce_change, announce_operator_change
-from tuppence.core.ownership import get_owned_record
+from tuppence.core.records import get_owned_record
 from tuppence.core.tags import Tag
 from tuppence.tasks.enums import TaskStatus
 from tuppence.tasks.models import Task

@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 
 from tuppence.core.clock import get_now
 from tuppence.core.errors import ConflictError, NotFoundError
-from tuppence.core.ownership import get_owned_record
+from tuppence.core.records import get_owned_record
 from tuppence.uploads.files import SanitizedFile
 from tuppence.uploads.models import Upload
 from tuppence.users.models import Role, User

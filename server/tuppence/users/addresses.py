@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 
 from tuppence.core.errors import ConflictError, InvalidInputError
 from tuppence.core.live_updates import announce_change
-from tuppence.core.ownership import get_owned_record
+from tuppence.core.records import get_owned_record
 from tuppence.core.tags import Tag
 from tuppence.users.models import Address
 from tuppence.users.postcodes import normalize_postcode

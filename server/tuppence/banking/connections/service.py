@@ -18,8 +18,8 @@ from tuppence.core.clock import get_now
 from tuppence.core.errors import ConflictError, RateLimitError
 from tuppence.core.live_updates import announce_change
 from tuppence.core.outbox import enqueue_job
-from tuppence.core.ownership import get_owned_record
 from tuppence.core.rate_limits import RateLimit, enforce_rate_limit
+from tuppence.core.records import get_owned_record
 from tuppence.core.tags import Tag
 from tuppence.notifications.models import NotificationKind
 from tuppence.notifications.service import notify_user
