@@ -1,4 +1,5 @@
 // Runs a shell command against a temporary stack: free ports and a new, seeded database.
+// The first argument is the command. Any others are quoted and appended to it.
 const {randomInt} = require('node:crypto');
 
 const {concurrently} = require('concurrently');
@@ -25,7 +26,7 @@ function getTestDatabaseUrl() {
   return url.href;
 }
 
-async function runWithTestStack(command) {
+async function runWithTestStack([command, ...additionalArguments]) {
   const portOffset = await findFreePortOffset();
   const addresses = getAddresses(portOffset);
   const env = {
@@ -48,7 +49,10 @@ async function runWithTestStack(command) {
       ),
     ]);
     const [{status}] = await Promise.allSettled([
-      concurrently([{command, env}], {raw: true}).result,
+      concurrently([{command: `${command} {@}`, env}], {
+        raw: true,
+        additionalArguments,
+      }).result,
     ]);
     process.exitCode = status === 'fulfilled' ? 0 : 1;
   } finally {
@@ -58,4 +62,4 @@ async function runWithTestStack(command) {
   }
 }
 
-runWithTestStack(process.argv.slice(2).join(' '));
+runWithTestStack(process.argv.slice(2));
