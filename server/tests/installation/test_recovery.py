@@ -113,7 +113,8 @@ def test_recovery_from_workers_killed_during_a_call(
 def test_recovery_from_jobs_that_exceed_the_time_limit(
     deployment, workers, mail_server, approve_work, assert_recovery
 ):
-    replace_workers(deployment, workers, "--time-limit 5")
+    # The configured limit takes precedence over `--time-limit`, so this overrides the setting.
+    replace_workers(deployment, workers, "-- task.time_limit=5")
     mail_server.can_respond.clear()
     approve_work()
 
